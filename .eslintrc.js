@@ -1,0 +1,67 @@
+const SHIPPED = ['App.js', 'index.js', 'src', 'server', 'rules'];
+
+// A layer may import only from the layers after it.
+const APP_LAYERS = [
+  ['src/navigation'],
+  ['src/screens'],
+  ['src/components', 'src/hooks'],
+  ['src/redux'],
+  ['src/offline', 'src/printing'],
+  ['src/api'],
+  ['src/styles', 'src/utils'],
+];
+
+const zones = [
+  ...APP_LAYERS.slice(1).map((target, index) => ({
+    target,
+    from: APP_LAYERS.slice(0, index + 1).flat(),
+  })),
+  { target: ['App.js', ...APP_LAYERS.flat()], from: 'src/services' },
+  { target: SHIPPED, from: ['dev', 'test', 'bench'] },
+  { target: ['server', 'rules'], from: 'src' },
+  { target: ['src', 'rules'], from: 'server' },
+];
+
+module.exports = {
+  root: true,
+  extends: ['eslint:recommended', '@react-native'],
+  plugins: ['import'],
+  env: { es2022: true },
+  ignorePatterns: ['build/', 'coverage/', '!.*.js'],
+  settings: { 'import/ignore': ['node_modules'] },
+  rules: {
+    'import/default': 'error',
+    'import/named': 'error',
+    'import/no-duplicates': 'error',
+    'import/no-restricted-paths': ['error', { zones }],
+    'import/order': [
+      'error',
+      { alphabetize: { order: 'asc', caseInsensitive: true } },
+    ],
+    'no-console': 'error',
+    'no-unused-vars': [
+      'error',
+      { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+    ],
+    'react-native/no-unused-styles': 'error',
+  },
+  overrides: [
+    {
+      files: ['server/**', 'dev/**', 'test/**', 'bench/**', '*.config.js'],
+      env: { node: true },
+    },
+    { files: ['dev/preview/**'], env: { browser: true } },
+    {
+      files: ['dev/**', 'bench/**', 'server/admin.js'],
+      rules: { 'no-console': 'off' },
+    },
+    {
+      files: ['*.test.js', 'test/**'],
+      env: { jest: true, node: true },
+      rules: {
+        'import/no-restricted-paths': 'off',
+        'jest/expect-expect': 'error',
+      },
+    },
+  ],
+};
