@@ -1,0 +1,99 @@
+// Turns a scanned or typed code into products. It never guesses: a code matches
+// exactly or not at all, and where several products fit, all are returned.
+import { readGs1 } from './gs1.js';
+import { gtinSpellings, ndcDigitsOf, toGtin, unitGtinOf } from './gtin.js';
+import {
+  ndcSpellings,
+  paddedSpellings,
+  printedSpellings,
+  toNdc11,
+} from './ndc.js';
+
+/** Drops the white space and the symbology prefix, such as `]d2`, that scanners add. */
+export const cleanCode = code => code.trim().replace(/^\][A-Za-z]\d/, '');
+
+/** Every code under which a product can be found. */
+export const codesOf = product =>
+  [product.upc, product.ndc, product.gtin, product.itemNumber].concat(
+    product.innerNdcs,
+  );
+
+const ownNdcDigits = product => {
+  const gtin = toGtin(product.upc ?? product.gtin ?? '');
+  return gtin && ndcDigitsOf(gtin);
+};
+
+// Each step is a way to match, tried in turn: the spec's order, then inner packs.
+const matchingSteps = (text, gtin) => {
+  const ndc11 = toNdc11(text);
+  const tenDigits = /^\d{10}$/.test(text) ? text : gtin && ndcDigitsOf(gtin);
+  const printed = tenDigits ? printedSpellings(tenDigits) : [];
+  const ndcs = ndc11 ? ndcSpellings(ndc11) : printed;
+  const paddings = printed.flatMap(ndc => paddedSpellings(toNdc11(ndc)));
+  const gtins = gtin ? gtinSpellings(gtin) : [];
+
+  // A catalog that holds only 11 digits has lost the printed form, so each padding may
+  // be the one, unless the product's own barcode shows other digits.
+  const mayHaveTheseDigits = product =>
+    (ownNdcDigits(product) ?? tenDigits) === tenDigits;
+
+  return [
+    { field: 'upc', codes: gtins },
+    { field: 'ndc', codes: ndcs },
+    { field: 'gtin', codes: gtins },
+    { field: 'ndc', codes: paddings, accepts: mayHaveTheseDigits },
+    { field: 'itemNumber', codes: [text] },
+    { field: 'innerNdcs', codes: [...ndcs, ...paddings], pack: 'inner' },
+  ];
+};
+
+const caseSteps = gtin => {
+  const unitGtin = gtin && unitGtinOf(gtin);
+  return unitGtin
+    ? matchingSteps('', unitGtin).map(step => ({ ...step, pack: 'case' }))
+    : [];
+};
+
+const holds = (value, code) =>
+  Array.isArray(value) ? value.includes(code) : value === code;
+
+const productsFor = (
+  { field, codes, accepts = () => true },
+  productsWithCode,
+) => [
+  ...new Set(
+    codes.flatMap(code =>
+      productsWithCode(code).filter(
+        product => holds(product[field], code) && accepts(product),
+      ),
+    ),
+  ),
+];
+
+/**
+ * `productsWithCode(code)` gives the products that have that very text among their `codesOf`.
+ * The answer's `pack` is 'unit', 'case' or 'inner', and `field` is the one that matched.
+ */
+export const matchCode = (code, productsWithCode) => {
+  const text = cleanCode(code);
+  const { lot, serial, expiry, count, ...fields } = readGs1(text);
+  const gtin = fields.gtin ?? toGtin(text);
+  const scan = { lot, serial, expiry };
+
+  for (const step of [...matchingSteps(text, gtin), ...caseSteps(gtin)]) {
+    const products = productsFor(step, productsWithCode);
+    if (products.length > 0) {
+      return {
+        products,
+        field: step.field,
+        pack: step.pack ?? 'unit',
+        scan,
+        count,
+      };
+    }
+  }
+  return { products: [], field: null, pack: 'unit', scan, count };
+};
+
+/** Matches against a few products, with no index. */
+export const matchAmong = (code, products) => matchCode(code, () => products);

@@ -1,0 +1,15 @@
+export const MAX_QTY = 9999;
+export const MAX_LINES = 5000;
+export const MAX_ORDER_TOTAL = '10000000.00';
+export const LOW_STOCK = 10;
+
+export const MIN_SEARCH_LENGTH = 2;
+export const MAX_SEARCH_LENGTH = 100;
+export const MAX_CODE_LENGTH = 500;
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_PO_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 1000;
+
+/** How long the server remembers that it has applied a write. */
+export const IDEMPOTENCY_DAYS = 90;

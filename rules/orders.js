@@ -1,0 +1,82 @@
+import { MAX_LINES, MAX_QTY } from './limits.js';
+import { multiply, sum } from './money.js';
+import { priceOn } from './prices.js';
+import { withCommas } from './words.js';
+
+export const ORDER_STEPS = [
+  'draft',
+  'submitted',
+  'processing',
+  'shipped',
+  'invoiced',
+];
+export const ORDER_STATUSES = [...ORDER_STEPS, 'cancelled'];
+
+/** The wholesaler moves a submitted order forward only, and may cancel it until it is invoiced. */
+export const canMove = (from, to) => {
+  if (['draft', 'invoiced', 'cancelled'].includes(from)) {
+    return false;
+  }
+  return (
+    to === 'cancelled' || ORDER_STEPS.indexOf(to) > ORDER_STEPS.indexOf(from)
+  );
+};
+
+/** Why the product can't be put on an order, as `{ code, message }`, or null if it can. */
+export const orderingBar = product => {
+  if (product.deaSchedule === 'CII') {
+    return {
+      code: 'schedule_ii',
+      message: `${product.name} is Schedule II. Order it through CSOS or with DEA Form 222.`,
+    };
+  }
+  if (!product.price) {
+    return {
+      code: 'not_offered',
+      message: `${product.name} is not offered to your store.`,
+    };
+  }
+  return null;
+};
+
+/** The quantity of each product, by id, once the edits are made. A removed one is left out. */
+export const quantitiesAfter = (lines, edits) => {
+  const quantities = new Map(lines.map(line => [line.productId, line.qty]));
+  for (const { productId, qty, add, remove } of edits) {
+    if (remove) {
+      quantities.delete(productId);
+    } else {
+      quantities.set(productId, qty ?? (quantities.get(productId) ?? 0) + add);
+    }
+  }
+  return quantities;
+};
+
+/** The limit that these quantities would pass, in words, or null. */
+export const passedLimit = quantities => {
+  if (quantities.size > MAX_LINES) {
+    return `An order holds up to ${withCommas(MAX_LINES)} lines. Start another for the rest.`;
+  }
+  if ([...quantities.values()].some(qty => qty > MAX_QTY)) {
+    return `A line holds up to ${withCommas(MAX_QTY)}.`;
+  }
+  return null;
+};
+
+/** A draft's line at today's price. A product that lost its price counts as discontinued. */
+export const draftLine = (today, { product, qty, unitPrice: lastPrice }) => {
+  const unitPrice = product.price ? priceOn(today, product.price) : lastPrice;
+  return {
+    productId: product.id,
+    product,
+    qty,
+    unitPrice,
+    extendedPrice: multiply(unitPrice, qty),
+    status: product.price?.status ?? 'discontinued',
+  };
+};
+
+export const totalOf = lines => sum(lines.map(line => line.extendedPrice));
+
+export const blocksSubmit = line =>
+  line.status === 'discontinued' || orderingBar(line.product) !== null;
