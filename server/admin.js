@@ -1,0 +1,53 @@
+import { program } from 'commander';
+import { importCatalog } from './catalog/importCatalog.js';
+import { connect, explainFailure, migrate } from './database.js';
+import { adminSettings, readSettings } from './settings.js';
+
+const withDatabase =
+  command =>
+  async (...args) => {
+    const db = connect(readSettings(adminSettings, process.env).DATABASE_URL);
+    try {
+      console.log(await command(db, ...args));
+    } finally {
+      await db.destroy();
+    }
+  };
+
+const report = progress => console.error(progress);
+
+program
+  .name('npm run admin --')
+  .description("Looks after Amberline's database, at DATABASE_URL.");
+
+program
+  .command('migrate')
+  .description('bring the schema up to date')
+  .action(
+    withDatabase(async db => {
+      const names = await migrate(db);
+      return names.length > 0
+        ? `Ran ${names.join(', ')}.`
+        : 'The schema is up to date.';
+    }),
+  );
+
+program
+  .command('import-catalog')
+  .description("add or update products, stock and one tier's prices")
+  .argument('<file>', 'CSV, TSV or xlsx, gzipped or not')
+  .option('--tier <name>', 'the price tier', 'standard')
+  .action(
+    withDatabase(async (db, file, { tier }) => {
+      const { rows, added, changed, priced } = await importCatalog(db, file, {
+        tier,
+        report,
+      });
+      return `Read ${rows} rows: ${added} products added, ${changed} changed, ${priced} ${tier} prices set.`;
+    }),
+  );
+
+program.parseAsync().catch(error => {
+  console.error(explainFailure(error));
+  process.exitCode = 1;
+});

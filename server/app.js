@@ -1,0 +1,70 @@
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { accountWholesalerRoutes } from './accounts/wholesalerRoutes.js';
+import { requireUser, requireWholesaler } from './auth/guards.js';
+import { authRoutes } from './auth/routes.js';
+import { catalogRoutes } from './catalog/routes.js';
+import { catalogWholesalerRoutes } from './catalog/wholesalerRoutes.js';
+import { answerError, notFound, Refusal } from './http/errors.js';
+import { logRequests } from './http/logging.js';
+import { orderRoutes } from './orders/routes.js';
+import { orderWholesalerRoutes } from './orders/wholesalerRoutes.js';
+import { promotionWholesalerRoutes } from './promotions/wholesalerRoutes.js';
+
+const STORE_AREAS = [catalogRoutes, orderRoutes];
+
+const WHOLESALER_AREAS = [
+  accountWholesalerRoutes,
+  catalogWholesalerRoutes,
+  promotionWholesalerRoutes,
+  orderWholesalerRoutes,
+];
+
+const noStore = (_req, res, next) => {
+  res.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
+const noSuchRoute = () => {
+  throw notFound('route');
+};
+
+export const createApp = context => {
+  const { db, logger, sessions, settings } = context;
+  const app = express();
+  app.set('trust proxy', settings.TRUSTED_PROXIES);
+  app.set('etag', false);
+  app.use(logRequests(logger), helmet(), compression(), noStore);
+
+  app.get('/health', async (_req, res) => {
+    await db.raw('SELECT 1').catch(() => {
+      throw new Refusal(503, 'database_down', 'The database is not answering.');
+    });
+    res.json({ status: 'ok' });
+  });
+
+  app.use('/auth', express.json({ limit: '1mb' }));
+  app.use(authRoutes(context));
+
+  // Every route below is guarded, and a body is read only once its sender is known.
+  app.use(
+    '/wholesaler',
+    requireWholesaler(settings.WHOLESALER_API_KEY),
+    express.json({ limit: '4mb' }),
+  );
+  app.use(
+    '/wholesaler',
+    WHOLESALER_AREAS.map(area => area(context)),
+    noSuchRoute,
+  );
+
+  app.use(requireUser(sessions), express.json({ limit: '4mb' }));
+  app.use(
+    STORE_AREAS.map(area => area(context)),
+    noSuchRoute,
+  );
+
+  app.use(answerError);
+  return app;
+};

@@ -1,0 +1,38 @@
+import { hash, timingSafeEqual } from 'node:crypto';
+import { todayIn } from '@amberline/rules/calendar';
+import { missingRole } from '@amberline/rules/roles';
+import { Refusal } from '../http/errors.js';
+
+const bearerOf = req =>
+  /^Bearer (.+)$/i.exec(req.get('Authorization') ?? '')?.[1] ?? '';
+
+const digest = text => hash('sha256', text, 'buffer');
+
+/** Sets `req.user` and `req.store`, the only source of a store's id for any route. */
+export const requireUser = sessions => async (req, _res, next) => {
+  const { user, store } = await sessions.forToken(bearerOf(req));
+  req.callerId = user.id;
+  req.user = user;
+  req.store = { ...store, today: todayIn(store.timeZone) };
+  next();
+};
+
+export const requireRole = role => (req, _res, next) => {
+  const message = missingRole(req.user.roles, role);
+  if (message) {
+    throw new Refusal(403, 'role_needed', message);
+  }
+  next();
+};
+
+export const requireWholesaler = apiKey => (req, _res, next) => {
+  if (!timingSafeEqual(digest(bearerOf(req)), digest(apiKey))) {
+    throw new Refusal(
+      401,
+      'bad_api_key',
+      "This route needs the wholesaler's API key.",
+    );
+  }
+  req.callerId = 'wholesaler';
+  next();
+};

@@ -1,0 +1,48 @@
+import { Router } from 'express';
+import { z } from 'zod';
+import { usernameInput } from '../accounts/accounts.js';
+import { Refusal } from '../http/errors.js';
+import { parse } from '../http/input.js';
+import { isPassword } from './passwords.js';
+import { accountLocked } from './sessions.js';
+
+const loginBody = z.object({
+  username: usernameInput,
+  password: z.string().min(1).max(200),
+});
+const refreshBody = z.object({ refreshToken: z.string().min(1).max(200) });
+
+export const authRoutes = ({ db, sessions, throttle }) => {
+  const router = Router();
+
+  router.post('/auth/login', async (req, res) => {
+    const { username, password } = parse(loginBody, req.body);
+    const user = await db('users').where({ username }).first();
+    const isRight = await throttle.attempt(
+      { account: user?.id ?? username, address: req.ip },
+      () => isPassword(user?.passwordHash, password),
+    );
+    if (!isRight) {
+      throw new Refusal(
+        401,
+        'bad_credentials',
+        'Username or password is incorrect.',
+      );
+    }
+    if (user.locked) {
+      throw accountLocked();
+    }
+    res.json(await sessions.open(user));
+  });
+
+  router.post('/auth/refresh', async (req, res) => {
+    res.json(await sessions.refresh(parse(refreshBody, req.body).refreshToken));
+  });
+
+  router.post('/auth/logout', async (req, res) => {
+    await sessions.close(parse(refreshBody, req.body).refreshToken);
+    res.status(204).end();
+  });
+
+  return router;
+};

@@ -1,0 +1,49 @@
+// The server's search index. It holds names and codes only, never a price or stock, and
+// follows the products table by its page checksums.
+import { createCatalogIndex } from '@amberline/rules/catalogIndex';
+import { coalesce } from '@amberline/rules/coalesce';
+import { listPages, rowRangeOf } from './pages.js';
+import { splitNdcs } from './products.js';
+
+const INDEXED_FIELDS = [
+  'id',
+  'itemNumber',
+  'ndc',
+  'innerNdcs',
+  'upc',
+  'gtin',
+  'name',
+  'genericName',
+  'brandName',
+  'manufacturer',
+  'units',
+  'discontinued',
+];
+
+export const createLiveIndex = db => {
+  const index = createCatalogIndex();
+  const checksums = new Map();
+
+  const readPage = async pageNo => {
+    const rows = await db('products')
+      .select(INDEXED_FIELDS)
+      .whereBetween('rowNo', rowRangeOf(pageNo));
+    index.setPage(
+      pageNo,
+      rows.map(row => ({ ...row, innerNdcs: splitNdcs(row.innerNdcs) })),
+    );
+  };
+
+  const refresh = coalesce(async () => {
+    const pages = await listPages(db, 'products');
+    const current = new Map(pages.map(page => [page.pageNo, page.checksum]));
+    for (const pageNo of new Set([...current.keys(), ...checksums.keys()])) {
+      if (current.get(pageNo) !== checksums.get(pageNo)) {
+        await readPage(pageNo);
+        checksums.set(pageNo, current.get(pageNo));
+      }
+    }
+  });
+
+  return { refresh, match: index.match, search: index.search };
+};

@@ -1,0 +1,95 @@
+// The catalog in fixed pages, each with a checksum of its rows. Whoever keeps a copy
+// fetches the pages whose checksum differs, and so notices changes made by anyone.
+import { packRows } from '@amberline/rules/catalogPages';
+import {
+  PRICE_JOINS,
+  PRODUCT_FIELDS,
+  STORE_PRICE,
+  toProduct,
+} from './products.js';
+
+const PAGE_SIZE = 500;
+
+// Prices and offers are paged apart from products, since they change daily.
+const KINDS = {
+  products: {
+    from: 'products WHERE TRUE',
+    columns: 'products.*',
+    rowChecksum: 'checksum',
+    fields: ['rowNo', ...PRODUCT_FIELDS],
+    toRecord: row => ({ rowNo: row.rowNo, ...toProduct(row) }),
+  },
+  prices: {
+    from: `products ${PRICE_JOINS} WHERE ${STORE_PRICE} IS NOT NULL`,
+    columns: `rowNo, ${STORE_PRICE} AS unitPrice, qtyAvailable`,
+    rowChecksum: `CRC32(CONCAT(${STORE_PRICE}, ' ', qtyAvailable))`,
+    fields: ['rowNo', 'unitPrice', 'qtyAvailable'],
+    toRecord: row => row,
+  },
+  offers: {
+    from: `promotions
+      JOIN promotion_items ON promotionId = promotions.id
+      JOIN products ON products.id = productId
+      WHERE :today BETWEEN startsAt AND endsAt`,
+    columns: 'rowNo, promoPrice, endsAt AS promoEnds',
+    rowChecksum: "CRC32(CONCAT(promoPrice, ' ', endsAt))",
+    fields: ['rowNo', 'promoPrice', 'promoEnds'],
+    toRecord: row => row,
+  },
+};
+
+export const rowRangeOf = pageNo => [
+  pageNo * PAGE_SIZE,
+  (pageNo + 1) * PAGE_SIZE - 1,
+];
+
+/** Each row is weighted by its place, so two rows that trade values still change the sum. */
+export const listPages = async (db, kind, store = {}) => {
+  const { from, rowChecksum } = KINDS[kind];
+  const [pages] = await db.raw(
+    `SELECT rowNo DIV ${PAGE_SIZE} AS pageNo,
+       SUM(${rowChecksum} * (rowNo MOD ${PAGE_SIZE} + 1)) AS total
+     FROM ${from} GROUP BY pageNo ORDER BY pageNo`,
+    store,
+  );
+  return pages.map(({ pageNo, total }) => ({
+    pageNo,
+    checksum: String(total),
+  }));
+};
+
+/** A page of products comes after its offers and prices, so a half-made copy has no wrong price. */
+export const loadManifest = async (db, store) => {
+  const asOf = new Date();
+  const pages = [];
+  for (const kind of ['offers', 'prices', 'products']) {
+    const ofKind = await listPages(db, kind, store);
+    pages.push(
+      ...ofKind.map(({ pageNo, checksum }) => ({
+        id: `${kind}-${pageNo}`,
+        checksum,
+      })),
+    );
+  }
+  return { asOf, items: pages, nextCursor: null };
+};
+
+/** Answers null for an id that names no kind of page. */
+export const loadPage = async (db, store, id) => {
+  const [, kind, pageNo] =
+    /^(products|prices|offers)-(\d{1,7})$/.exec(id) ?? [];
+  if (!kind) {
+    return null;
+  }
+  const { from, columns, rowChecksum, fields, toRecord } = KINDS[kind];
+  const [first, last] = rowRangeOf(Number(pageNo));
+  const [rows] = await db.raw(
+    `SELECT ${columns}, ${rowChecksum} * (rowNo MOD ${PAGE_SIZE} + 1) AS weighted
+     FROM ${from} AND rowNo BETWEEN :first AND :last`,
+    { ...store, first, last },
+  );
+  const checksum = String(
+    rows.reduce((total, row) => total + Number(row.weighted), 0),
+  );
+  return { id, checksum, ...packRows(fields, rows.map(toRecord)) };
+};

@@ -1,0 +1,156 @@
+// Reads products with a store's price and stock, always from the database.
+import { bestOffer, stockStatus } from '@amberline/rules/prices';
+import { badInput } from '../http/errors.js';
+
+export const PRODUCT_FIELDS = [
+  'id',
+  'itemNumber',
+  'ndc',
+  'innerNdcs',
+  'upc',
+  'gtin',
+  'name',
+  'genericName',
+  'brandName',
+  'manufacturer',
+  'size',
+  'units',
+  'unit',
+  'packQty',
+  'description',
+  'imageUrl',
+  'rx',
+  'deaSchedule',
+  'serialized',
+  'discontinued',
+  'equivalenceGroup',
+];
+
+// These take a store's `:priceTier` and `:today`.
+export const STORE_PRICE =
+  'COALESCE(tierPrice.unitPrice, standardPrice.unitPrice)';
+
+export const PRICE_JOINS = `
+  LEFT JOIN prices tierPrice
+    ON tierPrice.productId = products.id AND tierPrice.tier = :priceTier
+  LEFT JOIN prices standardPrice
+    ON standardPrice.productId = products.id AND standardPrice.tier = 'standard'`;
+
+export const PRICED_COLUMNS = `
+  ${PRODUCT_FIELDS.map(field => `products.${field}`).join(', ')}, products.qtyAvailable,
+  ${STORE_PRICE} AS storePrice,
+  (SELECT GROUP_CONCAT(promoPrice, ' ', endsAt)
+    FROM promotion_items offer JOIN promotions ON promotions.id = offer.promotionId
+    WHERE offer.productId = products.id AND :today BETWEEN startsAt AND endsAt) AS offers`;
+
+export const splitNdcs = innerNdcs => (innerNdcs ? innerNdcs.split(' ') : []);
+
+export const toProduct = row => ({
+  id: row.id,
+  itemNumber: row.itemNumber,
+  ndc: row.ndc,
+  innerNdcs: splitNdcs(row.innerNdcs),
+  upc: row.upc,
+  gtin: row.gtin,
+  name: row.name,
+  genericName: row.genericName,
+  brandName: row.brandName,
+  manufacturer: row.manufacturer,
+  size: row.size,
+  units: row.units,
+  unit: row.unit,
+  packQty: row.packQty,
+  description: row.description,
+  imageUrl: row.imageUrl,
+  rx: Boolean(row.rx),
+  deaSchedule: row.deaSchedule,
+  serialized: Boolean(row.serialized),
+  discontinued: Boolean(row.discontinued),
+  equivalenceGroup: row.equivalenceGroup,
+});
+
+const toOffer = text => {
+  const [promoPrice, promoEnds] = text.split(' ');
+  return { promoPrice, promoEnds };
+};
+
+const toPrice = (row, store, fetchedAt) => {
+  const offers = row.offers ? row.offers.split(',').map(toOffer) : [];
+  const { promoPrice, promoEnds } = bestOffer(
+    store.today,
+    row.storePrice,
+    offers,
+  );
+  return {
+    productId: row.id,
+    storeId: store.id,
+    unitPrice: row.storePrice,
+    promoPrice,
+    promoEnds,
+    qtyAvailable: row.qtyAvailable,
+    status: stockStatus(row),
+    fetchedAt,
+  };
+};
+
+/** For rows with the PRICED_COLUMNS. `price` is null where the store isn't offered the product. */
+export const toPricedProducts = (rows, store) => {
+  const fetchedAt = new Date().toISOString();
+  return rows.map(row => {
+    const product = toProduct(row);
+    product.price =
+      row.storePrice === null ? null : toPrice(row, store, fetchedAt);
+    return product;
+  });
+};
+
+export const selectProducts = async (db, store, condition, values) => {
+  const [rows] = await db.raw(
+    `SELECT ${PRICED_COLUMNS} FROM products ${PRICE_JOINS} WHERE ${condition}`,
+    { priceTier: store.priceTier, today: store.today, ...values },
+  );
+  return toPricedProducts(rows, store);
+};
+
+/** A Map by id. */
+export const loadProducts = async (db, store, ids) => {
+  const products =
+    ids.length > 0
+      ? await selectProducts(db, store, 'products.id IN (:ids)', { ids })
+      : [];
+  return new Map(products.map(product => [product.id, product]));
+};
+
+/** Those that the store is offered, in the order of `ids`. */
+export const loadOffered = async (db, store, ids) => {
+  const products = await loadProducts(db, store, ids);
+  return ids.map(id => products.get(id)).filter(product => product?.price);
+};
+
+/** Gives each row that has a `productId` its `product`. */
+export const withProducts = async (db, store, rows) => {
+  const products = await loadProducts(db, store, [
+    ...new Set(rows.map(row => row.productId)),
+  ]);
+  return rows.map(row => ({ ...row, product: products.get(row.productId) }));
+};
+
+/** Gives each item that has an `itemNumber` its `productId`, or refuses and names the unknown. */
+export const withProductIds = async (db, items) => {
+  const rows = await db('products')
+    .select('id', 'itemNumber')
+    .whereIn(
+      'itemNumber',
+      items.map(item => item.itemNumber),
+    );
+  const ids = new Map(rows.map(row => [row.itemNumber, row.id]));
+  const unknown = items
+    .map(item => item.itemNumber)
+    .filter(itemNumber => !ids.has(itemNumber));
+  if (unknown.length > 0) {
+    throw badInput(
+      `No product has the item number ${unknown.slice(0, 20).join(', ')}.`,
+    );
+  }
+  return items.map(item => ({ ...item, productId: ids.get(item.itemNumber) }));
+};

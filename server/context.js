@@ -1,0 +1,21 @@
+import { createSessions } from './auth/sessions.js';
+import { createThrottle } from './auth/throttle.js';
+import { createLiveIndex } from './catalog/liveIndex.js';
+import { connect } from './database.js';
+import { createLogger } from './http/logging.js';
+
+/** What the routes and the background jobs of one server process share. */
+export const createContext = (
+  settings,
+  logger = createLogger(settings.LOG_LEVEL),
+) => {
+  const db = connect(settings.DATABASE_URL);
+  return {
+    settings,
+    logger,
+    db,
+    catalog: createLiveIndex(db),
+    sessions: createSessions(db, settings),
+    throttle: createThrottle(db, settings),
+  };
+};

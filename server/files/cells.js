@@ -1,0 +1,32 @@
+// Reads single cells as spreadsheets write them. Where two readings are possible, none is chosen.
+
+/** "Item #", "item_number" and "ITEM NUMBER" are the same heading. */
+export const headingOf = cell =>
+  cell
+    .toLowerCase()
+    .replace(/#|\b(no|num|nbr)\b/g, 'number')
+    .replace(/[^a-z0-9]/g, '');
+
+/** Drops the marks that keep a code as text in a spreadsheet: ="0123" and '0123. */
+export const codeOf = cell =>
+  cell.replace(/^="?|"$|^'/g, '').replace(/^(\d+)[.,]0{1,2}$/, '$1');
+
+export const isRuinedCode = cell => /^\d([.,]\d+)?E\+?\d+$/i.test(cell);
+
+export const RUINED_CODE =
+  'A spreadsheet shortened this code and its digits are lost. Format the column as text and export again.';
+
+/** A number with up to two decimals, or null. "1.200" could be 1.2 or 1,200, and so is null. */
+export const numberOf = cell => {
+  if (
+    /^(\d+|[1-9]\d{0,2}([, \u00a0\u202f]\d{3})+)(\.\d{1,2})?$|^\.\d{1,2}$/.test(
+      cell,
+    )
+  ) {
+    return Number(cell.replace(/[^\d.]/g, ''));
+  }
+  if (/^(\d+|[1-9]\d{0,2}([. \u00a0\u202f]\d{3})+),\d{1,2}$/.test(cell)) {
+    return Number(cell.replace(/[^\d,]/g, '').replace(',', '.'));
+  }
+  return null;
+};

@@ -1,0 +1,47 @@
+import { textUpTo } from '@amberline/rules/inputs';
+import { toCents, toMoney } from '@amberline/rules/money';
+import { z } from 'zod';
+import { badInput, found } from './errors.js';
+
+export const idInput = z.guid('Give a UUID.').toLowerCase();
+
+export const dateInput = z.iso
+  .date('Give a date as YYYY-MM-DD.')
+  .refine(date => date >= '1900', 'Give a date after 1900.');
+
+export const moneyInput = z
+  .string('Give money as a string, such as "4.50".')
+  .regex(/^\d{1,8}(\.\d{1,2})?$/, 'Give an amount such as "4.50".')
+  .transform(money => toMoney(toCents(money)));
+
+export const requiredText = max =>
+  textUpTo(max).min(1, 'This must not be empty.');
+
+/** An optional text that null or an empty string clears. */
+export const clearable = text =>
+  text.transform(value => value || null).nullish();
+
+/** One or more of `values` in a query string, as in `status=submitted,shipped`. */
+export const commaList = values =>
+  z
+    .string()
+    .transform(list => list.split(','))
+    .pipe(z.array(z.enum(values)));
+
+export const itemNumberInput = requiredText(20);
+export const accountNumberInput = requiredText(40);
+export const tierInput = requiredText(40);
+
+/** Answers the checked value, or refuses with 400 and the field at fault. */
+export const parse = (schema, value) => {
+  const { data, error } = schema.safeParse(value ?? {});
+  if (error) {
+    const [{ path, message }] = error.issues;
+    throw badInput(path.length > 0 ? `${path.join('.')}: ${message}` : message);
+  }
+  return data;
+};
+
+/** The `:id` in the path. One that is no UUID names nothing. */
+export const idOf = (req, thing) =>
+  found(idInput.safeParse(req.params.id).data, thing);

@@ -1,0 +1,42 @@
+import { IDEMPOTENCY_DAYS } from '@amberline/rules/limits';
+import { subDays } from 'date-fns';
+
+const INDEX_EVERY_MS = 5_000;
+const CLEAN_UP_EVERY_MS = 10 * 60_000;
+const ROWS_PER_DELETE = 5000;
+
+// In small steps, so that no request waits long for a lock.
+const deleteBefore = async (db, table, column, moment) => {
+  let deleted;
+  do {
+    [{ affectedRows: deleted }] = await db.raw(
+      'DELETE FROM ?? WHERE ?? < ? LIMIT ?',
+      [table, column, moment, ROWS_PER_DELETE],
+    );
+  } while (deleted === ROWS_PER_DELETE);
+};
+
+export const cleanUp = async db => {
+  await deleteBefore(db, 'sessions', 'expiresAt', new Date());
+  await deleteBefore(db, 'sign_in_failures', 'expire', Date.now());
+  await deleteBefore(
+    db,
+    'idempotency_keys',
+    'createdAt',
+    subDays(Date.now(), IDEMPOTENCY_DAYS),
+  );
+};
+
+/** Answers a function that stops the jobs. One that fails is logged, and runs again in its turn. */
+export const startJobs = ({ db, catalog, logger }) => {
+  const every = (ms, job, run) =>
+    setInterval(
+      () => run().catch(err => logger.error({ err, job }, 'job failed')),
+      ms,
+    );
+  const timers = [
+    every(INDEX_EVERY_MS, 'search index', catalog.refresh),
+    every(CLEAN_UP_EVERY_MS, 'clean-up', () => cleanUp(db)),
+  ];
+  return () => timers.forEach(clearInterval);
+};

@@ -1,0 +1,116 @@
+import { multiply } from '@amberline/rules/money';
+import { draftLine, totalOf } from '@amberline/rules/orders';
+import groupBy from 'lodash/groupBy.js';
+import {
+  PRICE_JOINS,
+  PRICED_COLUMNS,
+  toPricedProducts,
+} from '../catalog/products.js';
+import { found } from '../http/errors.js';
+
+/** The lines as stored: with the price and status of when each was added, or was submitted. */
+export const loadStoredLines = async (db, store, orderIds) => {
+  if (orderIds.length === 0) {
+    return [];
+  }
+  const [rows] = await db.raw(
+    `SELECT line.id AS lineId, orderId, qty, line.unitPrice, status, ${PRICED_COLUMNS}
+     FROM order_lines line STRAIGHT_JOIN products ON products.id = line.productId ${PRICE_JOINS}
+     WHERE orderId IN (:orderIds)`,
+    { priceTier: store.priceTier, today: store.today, orderIds },
+  );
+  // Line ids are UUIDv7, which sort by when they were made.
+  rows.sort((a, b) => (a.lineId < b.lineId ? -1 : 1));
+  return toPricedProducts(rows, store).map((product, index) => {
+    const { lineId: id, orderId, qty, unitPrice, status } = rows[index];
+    const extendedPrice = multiply(unitPrice, qty);
+    return {
+      id,
+      orderId,
+      productId: product.id,
+      product,
+      qty,
+      unitPrice,
+      extendedPrice,
+      status,
+    };
+  });
+};
+
+const headerOf = row => ({
+  id: row.id,
+  storeId: row.storeId,
+  name: row.name,
+  poNumber: row.poNumber,
+  note: row.note,
+  status: row.status,
+  createdBy: row.createdBy,
+  createdAt: row.createdAt,
+  submittedAt: row.submittedAt,
+  updatedAt: row.updatedAt,
+});
+
+export const toOrder = (row, storedLines, store) => {
+  const lines =
+    row.status === 'draft'
+      ? storedLines.map(line => ({ ...line, ...draftLine(store.today, line) }))
+      : storedLines;
+  return {
+    ...headerOf(row),
+    lineCount: lines.length,
+    total: totalOf(lines),
+    lines,
+  };
+};
+
+export const withLines = async (db, store, rows) => {
+  const lines = groupBy(
+    await loadStoredLines(
+      db,
+      store,
+      rows.map(row => row.id),
+    ),
+    'orderId',
+  );
+  return rows.map(row => toOrder(row, lines[row.id] ?? [], store));
+};
+
+/** Orders without their lines. Only a draft's total needs today's prices. */
+export const summarize = async (db, store, rows) => {
+  const drafts = await withLines(
+    db,
+    store,
+    rows.filter(row => row.status === 'draft'),
+  );
+  const frozen = await db('order_lines')
+    .select({ id: 'orderId', total: db.raw('SUM(qty * unitPrice)') })
+    .count({ lineCount: '*' })
+    .whereIn(
+      'orderId',
+      rows.filter(row => row.status !== 'draft').map(row => row.id),
+    )
+    .groupBy('orderId');
+  const sums = new Map([...drafts, ...frozen].map(order => [order.id, order]));
+  return rows.map(row => {
+    const { lineCount = 0, total = '0.00' } = sums.get(row.id) ?? {};
+    return { ...headerOf(row), lineCount, total };
+  });
+};
+
+export const storeOrders = (db, store) =>
+  db('orders').where({ storeId: store.id });
+
+export const loadOrder = async (db, store, id) => {
+  const row = found(
+    await storeOrders(db, store).where({ id }).first(),
+    'order',
+  );
+  return toOrder(row, await loadStoredLines(db, store, [id]), store);
+};
+
+/** Edits and submits take this lock, and so happen one after another. */
+export const lockOrder = async (trx, store, id) =>
+  found(
+    await storeOrders(trx, store).where({ id }).forUpdate().first(),
+    'order',
+  );

@@ -1,0 +1,132 @@
+import { datedName } from '@amberline/rules/calendar';
+import {
+  nameInput,
+  noteInput,
+  poNumberInput,
+  qtyInput,
+} from '@amberline/rules/inputs';
+import { MAX_LINES } from '@amberline/rules/limits';
+import { ORDER_STATUSES } from '@amberline/rules/orders';
+import { STOCK_STATUSES } from '@amberline/rules/prices';
+import { Router } from 'express';
+import { z } from 'zod';
+import { requireRole } from '../auth/guards.js';
+import { insertIfNew } from '../database.js';
+import {
+  clearable,
+  commaList,
+  idInput,
+  idOf,
+  moneyInput,
+  parse,
+} from '../http/input.js';
+import { datedPage, pageByDate } from '../http/paging.js';
+import { answerWrite, newIdFor, writeOnce } from '../http/writeOnce.js';
+import { deleteDraft, editDraft } from './drafts.js';
+import { loadOrder, storeOrders, summarize, withLines } from './queries.js';
+import { submitOrder } from './submit.js';
+
+const listQuery = datedPage.extend({
+  status: commaList(ORDER_STATUSES).default(ORDER_STATUSES),
+  lines: z.stringbool().default(true),
+});
+
+const createBody = z.object({
+  id: idInput.optional(),
+  name: nameInput.optional(),
+});
+
+const lineEdit = z
+  .object({
+    productId: idInput,
+    qty: qtyInput.optional(),
+    add: qtyInput.optional(),
+    remove: z.literal(true).optional(),
+  })
+  .refine(
+    ({ qty, add, remove }) => [qty, add, remove].filter(Boolean).length === 1,
+    'Give one of qty, add and remove.',
+  );
+
+const editBody = z.object({
+  name: nameInput.optional(),
+  poNumber: clearable(poNumberInput),
+  note: clearable(noteInput),
+  lines: z.array(lineEdit).max(MAX_LINES).optional(),
+});
+
+const shownLine = z.object({
+  productId: idInput,
+  qty: qtyInput,
+  unitPrice: moneyInput,
+  status: z.enum(STOCK_STATUSES),
+  qtyAvailable: z.int().optional(),
+});
+
+const submitBody = z.object({
+  confirm: z.boolean().optional(),
+  shown: z.array(shownLine).max(MAX_LINES).optional(),
+});
+const submitQuery = z.object({ confirm: z.stringbool().optional() });
+
+export const orderRoutes = ({ db }) => {
+  const router = Router();
+  const buyer = requireRole('buyer');
+
+  router.get('/orders', async (req, res) => {
+    const { status, lines, ...page } = parse(listQuery, req.query);
+    const { items, nextCursor } = await pageByDate(
+      storeOrders(db, req.store).whereIn('status', status),
+      page,
+      { table: 'orders', column: 'listedAt' },
+    );
+    res.json({
+      items: await (lines ? withLines : summarize)(db, req.store, items),
+      nextCursor,
+    });
+  });
+
+  router.post('/orders', buyer, async (req, res) => {
+    const { id = newIdFor(req), name = datedName('Order', req.store.today) } =
+      parse(createBody, req.body);
+    await writeOnce(db, req, trx =>
+      insertIfNew(trx, 'orders', {
+        id,
+        name,
+        storeId: req.store.id,
+        createdBy: req.user.id,
+      }),
+    );
+    res.status(201).json(await loadOrder(db, req.store, id));
+  });
+
+  router.get('/orders/:id', async (req, res) => {
+    res.json(await loadOrder(db, req.store, idOf(req, 'order')));
+  });
+
+  router.patch('/orders/:id', buyer, async (req, res) => {
+    const id = idOf(req, 'order');
+    const edit = parse(editBody, req.body);
+    await writeOnce(db, req, trx => editDraft(trx, req.store, id, edit));
+    await answerWrite(req, res, () => loadOrder(db, req.store, id));
+  });
+
+  router.delete('/orders/:id', buyer, async (req, res) => {
+    await writeOnce(db, req, trx =>
+      deleteDraft(trx, req.store, idOf(req, 'order')),
+    );
+    res.status(204).end();
+  });
+
+  router.post('/orders/:id/submit', buyer, async (req, res) => {
+    const id = idOf(req, 'order');
+    const submit = {
+      ...parse(submitQuery, req.query),
+      ...parse(submitBody, req.body),
+    };
+    await writeOnce(db, req, trx => submitOrder(trx, req.store, id, submit));
+    res.json(await loadOrder(db, req.store, id));
+  });
+
+  return router;
+};
