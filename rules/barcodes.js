@@ -12,6 +12,14 @@ import {
 /** Drops the white space and the symbology prefix, such as `]d2`, that scanners add. */
 export const cleanCode = code => code.trim().replace(/^\][A-Za-z]\d/, '');
 
+/** The GTIN in a code of any kind, or null. */
+export const gtinOf = code =>
+  readGs1(cleanCode(code)).gtin ?? toGtin(cleanCode(code));
+
+/** The code that staff know a product by, with its name: "NDC 0574-2008-02". */
+export const printedCode = ({ ndc, upc }) =>
+  ndc ? `NDC ${ndc}` : upc && `UPC ${upc}`;
+
 /** Every code under which a product can be found. */
 export const codesOf = product =>
   [product.upc, product.ndc, product.gtin, product.itemNumber].concat(

@@ -1,6 +1,15 @@
 // The form in which a page of products travels to a device and is stored there. Products
 // repeat each other's texts, so a page lists each value once and its rows point into that list.
 
+export const PAGE_SIZE = 500;
+
+export const pageNoOf = rowNo => Math.floor(rowNo / PAGE_SIZE);
+
+export const rowRangeOf = pageNo => [
+  pageNo * PAGE_SIZE,
+  (pageNo + 1) * PAGE_SIZE - 1,
+];
+
 export const packRows = (fields, records) => {
   const places = new Map();
   const placeOf = value => {

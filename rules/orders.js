@@ -63,20 +63,28 @@ export const passedLimit = quantities => {
   return null;
 };
 
-/** A draft's line at today's price. A product that lost its price counts as discontinued. */
-export const draftLine = (today, { product, qty, unitPrice: lastPrice }) => {
-  const unitPrice = product.price ? priceOn(today, product.price) : lastPrice;
+// A product that has lost its price counts as discontinued.
+const draftLine = (today, line) => {
+  const { price } = line.product;
+  const unitPrice = price ? priceOn(today, price) : line.unitPrice;
   return {
-    productId: product.id,
-    product,
-    qty,
+    ...line,
     unitPrice,
-    extendedPrice: multiply(unitPrice, qty),
-    status: product.price?.status ?? 'discontinued',
+    extendedPrice: multiply(unitPrice, line.qty),
+    status: price?.status ?? 'discontinued',
   };
 };
 
 export const totalOf = lines => sum(lines.map(line => line.extendedPrice));
+
+/** The order with its totals. A draft follows today's prices, and any other keeps its own. */
+export const pricedOn = (today, order) => {
+  const lines =
+    order.status === 'draft'
+      ? order.lines.map(line => draftLine(today, line))
+      : order.lines;
+  return { ...order, lineCount: lines.length, total: totalOf(lines), lines };
+};
 
 export const blocksSubmit = line =>
   line.status === 'discontinued' || orderingBar(line.product) !== null;

@@ -1,8 +1,9 @@
 // The server's search index. It holds names and codes only, never a price or stock, and
 // follows the products table by its page checksums.
 import { createCatalogIndex } from '@amberline/rules/catalogIndex';
+import { rowRangeOf } from '@amberline/rules/catalogPages';
 import { coalesce } from '@amberline/rules/coalesce';
-import { listPages, rowRangeOf } from './pages.js';
+import { listPages } from './pages.js';
 import { splitNdcs } from './products.js';
 
 const INDEXED_FIELDS = [

@@ -1,14 +1,12 @@
 // The catalog in fixed pages, each with a checksum of its rows. Whoever keeps a copy
 // fetches the pages whose checksum differs, and so notices changes made by anyone.
-import { packRows } from '@amberline/rules/catalogPages';
+import { packRows, PAGE_SIZE, rowRangeOf } from '@amberline/rules/catalogPages';
 import {
   PRICE_JOINS,
   PRODUCT_FIELDS,
   STORE_PRICE,
   toProduct,
 } from './products.js';
-
-const PAGE_SIZE = 500;
 
 // Prices and offers are paged apart from products, since they change daily.
 const KINDS = {
@@ -37,11 +35,6 @@ const KINDS = {
     toRecord: row => row,
   },
 };
-
-export const rowRangeOf = pageNo => [
-  pageNo * PAGE_SIZE,
-  (pageNo + 1) * PAGE_SIZE - 1,
-];
 
 /** Each row is weighted by its place, so two rows that trade values still change the sum. */
 export const listPages = async (db, kind, store = {}) => {

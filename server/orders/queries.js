@@ -1,5 +1,5 @@
 import { multiply } from '@amberline/rules/money';
-import { draftLine, totalOf } from '@amberline/rules/orders';
+import { pricedOn } from '@amberline/rules/orders';
 import groupBy from 'lodash/groupBy.js';
 import {
   PRICE_JOINS,
@@ -50,18 +50,8 @@ const headerOf = row => ({
   updatedAt: row.updatedAt,
 });
 
-export const toOrder = (row, storedLines, store) => {
-  const lines =
-    row.status === 'draft'
-      ? storedLines.map(line => ({ ...line, ...draftLine(store.today, line) }))
-      : storedLines;
-  return {
-    ...headerOf(row),
-    lineCount: lines.length,
-    total: totalOf(lines),
-    lines,
-  };
-};
+export const toOrder = (row, lines, store) =>
+  pricedOn(store.today, { ...headerOf(row), lines });
 
 export const withLines = async (db, store, rows) => {
   const lines = groupBy(

@@ -1,0 +1,76 @@
+import { useContext, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { colors } from '../styles/colors';
+import { TARGET } from '../styles/layout';
+import { fonts, MAX_FONT_SCALE } from '../styles/type';
+import { createKeyBuffer } from '../utils/keyBuffer';
+import { KeyboardScans } from './scanning/KeyboardScans';
+
+/** The base of every field. A scan that lands in it acts as a scan and leaves the text as it was. */
+const Input = ({
+  value,
+  onChangeText,
+  onSubmit = () => Keyboard.dismiss(),
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}) => {
+  const scans = useContext(KeyboardScans);
+  const [keys] = useState(createKeyBuffer);
+
+  useEffect(() => () => scans?.leaveField(keys), [scans, keys]);
+
+  const submit = () => {
+    const scan = keys.enter();
+    if (scan) {
+      onChangeText(scan.original);
+      scans.deliver(scan.code);
+    } else {
+      onSubmit();
+    }
+  };
+
+  return (
+    <TextInput
+      value={value}
+      onChangeText={text => {
+        if (scans) {
+          keys.change({ value, text, gapMs: scans.gapMs() });
+        }
+        onChangeText(text);
+      }}
+      onSubmitEditing={submit}
+      onFocus={() => {
+        scans?.enterField(keys);
+        onFocus?.();
+      }}
+      onBlur={() => {
+        scans?.leaveField(keys);
+        onBlur?.();
+      }}
+      submitBehavior="submit"
+      returnKeyType="done"
+      // Correction would rewrite drug names and scanned codes.
+      autoCorrect={false}
+      autoCapitalize="none"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.secondary}
+      style={[styles.input, style]}
+      {...props}
+    />
+  );
+};
+
+export default Input;
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: TARGET,
+    minWidth: 0,
+    padding: 0,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.ink,
+  },
+});

@@ -1,0 +1,14 @@
+import Page from './Page';
+import Pending from './Pending';
+import Screen from './Screen';
+
+/** A detail screen whose query has no data. */
+const PendingScreen = ({ title, query }) => (
+  <Screen title={title}>
+    <Page>
+      <Pending query={query} />
+    </Page>
+  </Screen>
+);
+
+export default PendingScreen;

@@ -1,0 +1,39 @@
+import { countOf } from '@amberline/rules/words';
+import { useDispatch } from 'react-redux';
+import useDrafts from '../../hooks/useDrafts';
+import useTask from '../../hooks/useTask';
+import { chooseDraft, switchDraft } from '../../redux/actions/drafts';
+import ErrorNotice from '../ErrorNotice';
+import Option from '../Option';
+import Sheet from '../Sheet';
+
+const DraftSheet = ({ activeId, onClose }) => {
+  const dispatch = useDispatch();
+  const drafts = useDrafts();
+  const choice = useTask(async action => {
+    await dispatch(action);
+    onClose();
+  });
+
+  return (
+    <Sheet title="Add to which order?" onClose={onClose}>
+      <ErrorNotice error={choice.error} />
+      {drafts.items?.map(({ id, name, lines, lineCount }) => (
+        <Option
+          key={id}
+          label={name}
+          detail={countOf(lines?.length ?? lineCount, 'line')}
+          isChosen={id === activeId}
+          onPress={() => choice.run(switchDraft(id))}
+        />
+      ))}
+      <Option
+        label="A new order"
+        isChosen={!activeId}
+        onPress={() => choice.run(chooseDraft(null))}
+      />
+    </Sheet>
+  );
+};
+
+export default DraftSheet;

@@ -1,0 +1,22 @@
+import { formatDate } from '@amberline/rules/calendar';
+import { hasPromoOn } from '@amberline/rules/prices';
+import { View } from 'react-native';
+import { layout } from '../../styles/layout';
+import Badge from '../Badge';
+import StockBadge from './StockBadge';
+
+const ProductBadges = ({ product: { price, deaSchedule }, today }) => (
+  <View style={layout.wrap}>
+    <StockBadge status={price?.status ?? 'discontinued'} />
+    {price && hasPromoOn(today, price) && (
+      <Badge
+        tone="accent"
+        icon="tag"
+        label={`Promo to ${formatDate(price.promoEnds, 'MMM d')}`}
+      />
+    )}
+    {Boolean(deaSchedule) && <Badge tone="info" label={deaSchedule} />}
+  </View>
+);
+
+export default ProductBadges;

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useProductSearch from '../../hooks/useProductSearch';
+import { colors } from '../../styles/colors';
+import EmptyState from '../EmptyState';
+import SearchField from '../SearchField';
+import Sheet from '../Sheet';
+import Toolbar from '../Toolbar';
+import SearchResults from './SearchResults';
+
+export const SEARCH_HINT = {
+  icon: 'magnify',
+  title: 'Find a product',
+  message:
+    'Type a name and strength, such as “atorv 20”, or a manufacturer, NDC or item number.',
+};
+
+const ProductPicker = ({ title, initialText = '', onPick, onClose }) => {
+  const [typed, setTyped] = useState(initialText);
+  const search = useProductSearch(typed);
+
+  const pick = product => {
+    onClose();
+    onPick(product);
+  };
+
+  return (
+    <Sheet title={title} isTall onClose={onClose}>
+      <Toolbar>
+        <SearchField
+          label="Find a product"
+          value={typed}
+          onChangeText={setTyped}
+          autoFocus
+        />
+      </Toolbar>
+      <View style={styles.results}>
+        {search.text ? (
+          <SearchResults search={search} onPick={pick} />
+        ) : (
+          <EmptyState {...SEARCH_HINT} />
+        )}
+      </View>
+    </Sheet>
+  );
+};
+
+export default ProductPicker;
+
+const styles = StyleSheet.create({
+  results: { flex: 1, overflow: 'hidden', backgroundColor: colors.ground },
+});

@@ -1,0 +1,23 @@
+import { printedCode } from '@amberline/rules/barcodes';
+import { View } from 'react-native';
+import { layout } from '../../styles/layout';
+import { dotted, unbroken } from '../../utils/text';
+import Text from '../Text';
+
+export const packageOf = ({ size, packQty }) =>
+  dotted(size, packQty > 1 && `pack of ${packQty}`);
+
+/** Names a product in full, on every screen alike. Nothing is cut short, since the end may be the strength. */
+const ProductTitle = ({ product, variant = 'strong' }) => (
+  <View style={layout.fill}>
+    <Text variant={variant}>{product.name}</Text>
+    <Text variant="detail">
+      {dotted(packageOf(product), product.manufacturer)}
+    </Text>
+    <Text variant="detail">
+      {dotted(printedCode(product), unbroken(`Item ${product.itemNumber}`))}
+    </Text>
+  </View>
+);
+
+export default ProductTitle;

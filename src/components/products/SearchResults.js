@@ -1,0 +1,47 @@
+import useToday from '../../hooks/useToday';
+import List from '../List';
+import Notice from '../Notice';
+import PricesAsOf from './PricesAsOf';
+import ProductRow from './ProductRow';
+
+const quoted = words => words.map(word => `“${word}”`).join(' and ');
+
+/** `search` is what useProductSearch answers. */
+const SearchResults = ({ search, selectedId, onPick }) => {
+  const today = useToday();
+  const { items, corrections, isFresh, text } = search;
+  return (
+    <List
+      list={search}
+      header={
+        items?.length > 0 && (
+          <>
+            {corrections.length > 0 && (
+              <Notice
+                tone="warning"
+                title={`Spelling corrected to ${quoted(corrections.map(({ meant }) => meant))}`}
+                detail={`Nothing matches ${quoted(corrections.map(({ typed }) => typed))}. Drug names look alike, so check this is the one.`}
+              />
+            )}
+            <PricesAsOf product={items[0]} isFresh={isFresh} />
+          </>
+        )
+      }
+      renderItem={product => (
+        <ProductRow
+          product={product}
+          today={today}
+          isSelected={product.id === selectedId}
+          onPress={() => onPick(product)}
+        />
+      )}
+      empty={{
+        icon: 'magnify-close',
+        title: `Nothing matches “${text}”`,
+        message: 'Check the strength, use fewer words, or try the NDC.',
+      }}
+    />
+  );
+};
+
+export default SearchResults;

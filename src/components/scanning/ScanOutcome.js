@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { space } from '../../styles/layout';
+import Notice from '../Notice';
+import CandidatesSheet from '../products/CandidatesSheet';
+
+/** What the last scan did, and the question if its code fits several products. */
+const ScanOutcome = ({
+  scanner: { result, dismiss, candidates, choose },
+  onAction,
+}) => {
+  useEffect(() => {
+    if (result) {
+      AccessibilityInfo.announceForAccessibility(result.title);
+    }
+  }, [result]);
+
+  const action = result?.action && {
+    label: result.action.label,
+    onPress: () => {
+      dismiss();
+      onAction();
+      result.action.onPress();
+    },
+  };
+
+  return (
+    <>
+      {result && (
+        <View style={styles.strip}>
+          <Notice
+            tone={result.tone}
+            title={result.title}
+            detail={result.detail}
+            action={action}
+            onDismiss={dismiss}
+          />
+        </View>
+      )}
+      {candidates && (
+        <CandidatesSheet
+          products={candidates}
+          onPick={choose}
+          onClose={() => choose(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ScanOutcome;
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

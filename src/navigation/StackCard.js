@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import EmptyState from '../components/EmptyState';
+import Screen from '../components/Screen';
+import useIsWide from '../hooks/useIsWide';
+import useLookupScanner from '../hooks/useLookupScanner';
+import { PaneContext } from '../hooks/usePane';
+import { selectStore } from '../redux/slices/sessionSlice';
+import { openInTab } from './openInTab';
+import { SCREENS } from './screens';
+
+const NothingOpen = ({ list: { prompt, useScanner = useLookupScanner } }) => (
+  <Screen title={useSelector(selectStore).name} scanner={useScanner()}>
+    <EmptyState {...prompt} />
+  </Screen>
+);
+
+/** A screen in the stack. A list that is drawn in the side pane leaves a prompt in its place. */
+const StackCard = ({ route, navigation }) => {
+  const { Component, list } = SCREENS[route.name];
+  const isBeside = useIsWide() && Boolean(list);
+
+  const pane = useMemo(() => {
+    const isFirst = navigation.getState().routes[0].key === route.key;
+    return {
+      // Scan after scan replaces the product instead of piling screens up.
+      open: (name, params) =>
+        navigation[name === route.name && params?.scan ? 'replace' : 'push'](
+          name,
+          params,
+        ),
+      openInTab: (...destination) => openInTab(navigation, ...destination),
+      back: isFirst || isBeside ? null : () => navigation.goBack(),
+    };
+  }, [navigation, route.key, route.name, isBeside]);
+
+  return (
+    <PaneContext value={pane}>
+      {isBeside ? <NothingOpen list={list} /> : <Component {...route.params} />}
+    </PaneContext>
+  );
+};
+
+export default StackCard;

@@ -1,0 +1,97 @@
+// The catalog in the device's memory: the server's own search and matching, over downloaded pages.
+import { todayIn } from '@amberline/rules/calendar';
+import { createCatalogIndex } from '@amberline/rules/catalogIndex';
+import { pageNoOf, unpackRows } from '@amberline/rules/catalogPages';
+import { cheapestFirst } from '@amberline/rules/equivalents';
+import { bestOffer, isAvailable, stockStatus } from '@amberline/rules/prices';
+import groupBy from 'lodash/groupBy';
+
+export const createDeviceCatalog = timeZone => {
+  const index = createCatalogIndex();
+  const pages = { products: new Map(), prices: new Map(), offers: new Map() };
+  let pricesAsOf = null;
+
+  /** A page of null is one that no longer exists. */
+  const setPage = (id, page) => {
+    const [kind, pageNo] = id.split('-');
+    const records = page ? unpackRows(page) : [];
+    if (kind === 'products') {
+      pages.products.set(pageNo, records);
+      index.setPage(pageNo, records);
+    } else {
+      pages[kind].set(Number(pageNo), groupBy(records, 'rowNo'));
+    }
+  };
+
+  const rowsFor = (kind, { rowNo }) =>
+    pages[kind].get(pageNoOf(rowNo))?.[rowNo] ?? [];
+
+  const withPrice = (product, today) => {
+    const [stock] = rowsFor('prices', product);
+    if (!stock) {
+      return [];
+    }
+    const { unitPrice, qtyAvailable } = stock;
+    const { promoPrice, promoEnds } = bestOffer(
+      today,
+      unitPrice,
+      rowsFor('offers', product),
+    );
+    const status = stockStatus({
+      discontinued: product.discontinued,
+      qtyAvailable,
+    });
+    return {
+      ...product,
+      price: {
+        unitPrice,
+        promoPrice,
+        promoEnds,
+        qtyAvailable,
+        status,
+        fetchedAt: pricesAsOf,
+      },
+    };
+  };
+
+  const offered = products => {
+    const today = todayIn(timeZone);
+    return products.flatMap(product => withPrice(product, today));
+  };
+
+  const productsWhere = fits =>
+    offered([...pages.products.values()].flatMap(page => page.filter(fits)));
+
+  const search = (text, count) => {
+    // Look further while products that the store isn't offered leave the list short.
+    for (let reach = count; ; reach *= 4) {
+      const { products, corrections } = index.search(text, reach);
+      const items = offered(products);
+      if (items.length >= count || products.length < reach) {
+        return { items: items.slice(0, count), corrections };
+      }
+    }
+  };
+
+  const equivalents = groups => {
+    const wanted = new Set(groups.filter(Boolean));
+    const products = productsWhere(product =>
+      wanted.has(product.equivalenceGroup),
+    );
+    return cheapestFirst(
+      todayIn(timeZone),
+      products.filter(product => isAvailable(product.price.status)),
+    );
+  };
+
+  return {
+    setPage,
+    setPricesAsOf: instant => {
+      pricesAsOf = instant;
+    },
+    search,
+    equivalents,
+    withCode: code => offered(index.match(code).products),
+    withId: id => productsWhere(product => product.id === id)[0],
+  };
+};

@@ -1,0 +1,38 @@
+import { isRefusal } from '../../api/errors';
+import { orderQuery, reviewSchema, submitOrder } from '../../api/orders';
+
+import { sendChanges } from '../slices/outboxSlice';
+
+/**
+ * Submits the order as the buyer sees it. Answers null once it is in, or with a review,
+ * `{ order, changes }`, to show them and then submit with `confirm`.
+ */
+export const submitDraft =
+  (order, { confirm }) =>
+  async (dispatch, _getState, { workspace: { http, outbox, refresh } }) => {
+    const query = orderQuery(order.id);
+
+    await dispatch(sendChanges());
+    if (
+      outbox.entriesFor(query.path).some(entry => entry.state !== 'delivered')
+    ) {
+      throw new Error(
+        'A change to this order was refused. Retry or discard it first.',
+      );
+    }
+
+    try {
+      await outbox.settle(query, await submitOrder(http, order, confirm));
+      return null;
+    } catch (error) {
+      if (error.code === 'order_changed') {
+        const review = reviewSchema.parse(error.details);
+        await outbox.settle(query, review.order);
+        return review;
+      }
+      if (isRefusal(error)) {
+        await refresh(query);
+      }
+      throw error;
+    }
+  };

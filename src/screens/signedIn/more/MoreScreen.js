@@ -1,0 +1,47 @@
+import { roleName } from '@amberline/rules/roles';
+import upperFirst from 'lodash/upperFirst';
+import { useSelector } from 'react-redux';
+import Card from '../../../components/Card';
+import Page from '../../../components/Page';
+import Screen from '../../../components/Screen';
+import Text from '../../../components/Text';
+import { selectRefusedCount } from '../../../redux/slices/outboxSlice';
+import { selectSession } from '../../../redux/slices/sessionSlice';
+import { dotted } from '../../../utils/text';
+import Menu from './components/Menu';
+import SignOutButton from './components/SignOutButton';
+
+const MoreScreen = () => {
+  const { user, store } = useSelector(selectSession);
+  const refused = useSelector(selectRefusedCount);
+
+  return (
+    <Screen title="More">
+      <Page>
+        <Card>
+          <Text variant="heading">{user.displayName}</Text>
+          <Text variant="detail">
+            {dotted(
+              store.name,
+              `Account ${store.accountNumber}`,
+              upperFirst(user.roles.map(roleName).join(', ')),
+            )}
+          </Text>
+        </Card>
+        <Menu
+          rows={[
+            {
+              screen: 'Sync',
+              icon: 'cloud-sync-outline',
+              label: 'Waiting changes',
+              alert: refused > 0 && `${refused} set aside`,
+            },
+          ]}
+        />
+        <SignOutButton />
+      </Page>
+    </Screen>
+  );
+};
+
+export default MoreScreen;

@@ -1,0 +1,119 @@
+import { dollars } from '@amberline/rules/money';
+import { blocksSubmit } from '@amberline/rules/orders';
+import { countOf } from '@amberline/rules/words';
+import { useFocusEffect } from '@react-navigation/native';
+import partition from 'lodash/partition';
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
+import Button from '../../../../components/Button';
+import Footer from '../../../../components/Footer';
+import List from '../../../../components/List';
+import PricesAsOf from '../../../../components/products/PricesAsOf';
+import ProductPicker from '../../../../components/products/ProductPicker';
+import Screen from '../../../../components/Screen';
+import useAttempt from '../../../../hooks/useAttempt';
+import useMissingRole from '../../../../hooks/useMissingRole';
+import { chooseDraft, editLines } from '../../../../redux/actions/drafts';
+import DraftHeading from './DraftHeading';
+import DraftLine from './DraftLine';
+import SubmitSheet from './SubmitSheet';
+import useDraftScanner from './useDraftScanner';
+
+const DraftEditor = ({ order, query, today }) => {
+  const dispatch = useDispatch();
+  const attempt = useAttempt();
+  const missingRole = useMissingRole('buyer');
+  const [sheet, setSheet] = useState(null);
+  const scanner = useDraftScanner(order.id, () => setSheet('search'));
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(chooseDraft(order.id));
+    }, [dispatch, order.id]),
+  );
+
+  const edit = useLatestCallback(edits => {
+    scanner.dismiss();
+    return attempt(editLines(order.id, edits));
+  });
+
+  const remove = useLatestCallback((product, qty) => {
+    if (edit([{ product, remove: true }])) {
+      scanner.report({
+        title: `Removed ${product.name}`,
+        action: { label: 'Undo', onPress: () => edit([{ product, add: qty }]) },
+      });
+    }
+  });
+
+  // The newest line is where the eye is, just under the camera, but what blocks the order comes first.
+  const [blocked, others] = partition([...order.lines].reverse(), blocksSubmit);
+
+  const submit = () => {
+    Keyboard.dismiss();
+    if (blocked.length === 0) {
+      setSheet('submit');
+    } else {
+      scanner.report({
+        tone: 'danger',
+        title: "This order can't be submitted yet",
+        detail: `Remove or swap the ${countOf(blocked.length, 'highlighted line')} at the top.`,
+      });
+    }
+  };
+
+  return (
+    <Screen title="Draft" scanner={scanner}>
+      <List
+        list={{ items: [...blocked, ...others], refresh: query.refresh }}
+        keyOf={line => line.productId}
+        header={
+          <>
+            <DraftHeading
+              order={order}
+              missingRole={missingRole}
+              onSearch={() => setSheet('search')}
+            />
+            <PricesAsOf
+              product={order.lines[0]?.product}
+              isFresh={query.isFresh}
+            />
+          </>
+        }
+        renderItem={line => (
+          <DraftLine {...line} today={today} onEdit={edit} onRemove={remove} />
+        )}
+        empty={{
+          icon: 'barcode-scan',
+          title: 'Nothing on this order yet',
+          message: 'Scan a product, or add one by name. Each scan adds one.',
+        }}
+      />
+      <Footer
+        caption={`Subtotal, ${countOf(order.lineCount, 'line')}`}
+        figure={dollars(order.total)}
+      >
+        <Button
+          label="Submit"
+          icon="send"
+          disabled={order.lineCount === 0 || Boolean(missingRole)}
+          onPress={submit}
+        />
+      </Footer>
+      {sheet === 'search' && (
+        <ProductPicker
+          title="Add a product"
+          onPick={product => scanner.accept({ product })}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'submit' && (
+        <SubmitSheet order={order} onClose={() => setSheet(null)} />
+      )}
+    </Screen>
+  );
+};
+
+export default DraftEditor;

@@ -1,0 +1,76 @@
+import { qtyInput } from '@amberline/rules/inputs';
+import { dollars } from '@amberline/rules/money';
+import { blocksSubmit, orderingBar } from '@amberline/rules/orders';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Card from '../../../../components/Card';
+import Notice from '../../../../components/Notice';
+import ProductBadges from '../../../../components/products/ProductBadges';
+import ProductLink from '../../../../components/products/ProductLink';
+import Stepper from '../../../../components/Stepper';
+import SwipeToDelete, {
+  deleteAction,
+} from '../../../../components/SwipeToDelete';
+import Text from '../../../../components/Text';
+import { colors } from '../../../../styles/colors';
+import { layout } from '../../../../styles/layout';
+
+const DraftLine = ({
+  product,
+  qty,
+  unitPrice,
+  extendedPrice,
+  status,
+  today,
+  onEdit,
+  onRemove,
+}) => {
+  const isBlocked = blocksSubmit({ product, status });
+  const remove = () => onRemove(product, qty);
+
+  return (
+    <SwipeToDelete name={product.name} onDelete={remove}>
+      <Card
+        testID={`line-${product.itemNumber}`}
+        style={isBlocked && styles.blocked}
+      >
+        <ProductLink product={product} {...deleteAction(remove)}>
+          <View style={styles.amounts}>
+            <Text variant="strong">{dollars(extendedPrice)}</Text>
+            <Text variant="detail">{`${dollars(unitPrice)} each`}</Text>
+          </View>
+        </ProductLink>
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <ProductBadges product={product} today={today} />
+          </View>
+          <Stepper
+            name={product.name}
+            value={qty}
+            input={qtyInput}
+            onChange={next => onEdit([{ product, qty: next }])}
+            onPlus={() => onEdit([{ product, add: 1 }])}
+            onRemove={remove}
+          />
+        </View>
+        {isBlocked && (
+          <Notice
+            tone="danger"
+            title={
+              orderingBar(product)?.message ??
+              "Discontinued, so it can't be ordered."
+            }
+            action={{ label: 'Remove', onPress: remove }}
+          />
+        )}
+      </Card>
+    </SwipeToDelete>
+  );
+};
+
+export default memo(DraftLine);
+
+const styles = StyleSheet.create({
+  blocked: { borderColor: colors.danger },
+  amounts: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,28 @@
+import { dollars } from '@amberline/rules/money';
+import { pricedOn } from '@amberline/rules/orders';
+import { countOf } from '@amberline/rules/words';
+import SummaryCard from '../../../../components/SummaryCard';
+import { dotted } from '../../../../utils/text';
+import { formatMoment } from '../../../../utils/time';
+import OrderStatusBadge from './OrderStatusBadge';
+
+/** `order` is a summary from the list, or a whole order that the device knows better. */
+const OrderRow = ({ order, today }) => {
+  const { total, lineCount } = order.lines ? pricedOn(today, order) : order;
+  return (
+    <SummaryCard
+      screen="Order"
+      id={order.id}
+      title={order.name}
+      amount={dollars(total)}
+      detail={dotted(
+        countOf(lineCount, 'line'),
+        formatMoment(order.submittedAt ?? order.createdAt),
+      )}
+    >
+      <OrderStatusBadge status={order.status} />
+    </SummaryCard>
+  );
+};
+
+export default OrderRow;

@@ -1,0 +1,97 @@
+import { dollars } from '@amberline/rules/money';
+import { countOf } from '@amberline/rules/words';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../../../components/Button';
+import ErrorNotice from '../../../../components/ErrorNotice';
+import Facts from '../../../../components/Facts';
+import Notice from '../../../../components/Notice';
+import Sheet from '../../../../components/Sheet';
+import Text from '../../../../components/Text';
+import { showToast } from '../../../../components/Toasts';
+import useTask from '../../../../hooks/useTask';
+import { submitDraft } from '../../../../redux/actions/submit';
+import { selectIsOnline } from '../../../../redux/slices/connectionSlice';
+import { layout } from '../../../../styles/layout';
+import { describeChange } from './describeChange';
+
+/** Confirms the total, and then any lines that the server found changed. */
+const SubmitSheet = ({ order: draft, onClose }) => {
+  const dispatch = useDispatch();
+  const isOnline = useSelector(selectIsOnline);
+  const [review, setReview] = useState(null);
+  const order = review?.order ?? draft;
+
+  const submit = useTask(async () => {
+    const next = await dispatch(
+      submitDraft(order, { confirm: review !== null }),
+    );
+    setReview(next);
+    if (!next) {
+      showToast({
+        title: 'Order submitted',
+        detail: `${order.name}, ${dollars(order.total)}`,
+      });
+    }
+  });
+
+  return (
+    <Sheet
+      title={review ? 'Some lines have changed' : 'Submit this order?'}
+      onClose={onClose}
+      actions={
+        <>
+          <View accessible style={layout.spread}>
+            <Text variant="strong">{`Total, ${countOf(order.lineCount, 'line')}`}</Text>
+            <Text variant="display">{dollars(order.total)}</Text>
+          </View>
+          <Button
+            label={review ? 'Accept changes and submit' : 'Submit order'}
+            disabled={!isOnline}
+            isBusy={submit.isBusy}
+            onPress={submit.run}
+          />
+          <Button kind="quiet" label="Keep editing" onPress={onClose} />
+        </>
+      }
+    >
+      {isOnline ? (
+        <ErrorNotice error={submit.error} />
+      ) : (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          title="Submitting needs a connection"
+          detail="The order is saved on this device. Submit it when you're back online."
+        />
+      )}
+      {review ? (
+        review.changes.map(change => (
+          <Notice
+            key={change.productId}
+            tone="warning"
+            title={change.product.name}
+            detail={describeChange(change)}
+          />
+        ))
+      ) : (
+        <>
+          <Facts
+            facts={{
+              Order: order.name,
+              'PO number': order.poNumber,
+              Note: order.note,
+            }}
+          />
+          <Text variant="detail">
+            Prices and stock are checked again first. A submitted order can't be
+            changed.
+          </Text>
+        </>
+      )}
+    </Sheet>
+  );
+};
+
+export default SubmitSheet;

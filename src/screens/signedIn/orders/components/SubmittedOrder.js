@@ -1,0 +1,61 @@
+import { dollars } from '@amberline/rules/money';
+import { countOf } from '@amberline/rules/words';
+import { View } from 'react-native';
+import { orderQuery } from '../../../../api/orders';
+import Card from '../../../../components/Card';
+import Facts from '../../../../components/Facts';
+import Footer from '../../../../components/Footer';
+import List from '../../../../components/List';
+import Notice from '../../../../components/Notice';
+import BilledLine from '../../../../components/products/BilledLine';
+import Screen from '../../../../components/Screen';
+import SetAsideNotice from '../../../../components/SetAsideNotice';
+import Text from '../../../../components/Text';
+import { layout } from '../../../../styles/layout';
+import { formatMoment } from '../../../../utils/time';
+import OrderProgress from './OrderProgress';
+import OrderStatusBadge from './OrderStatusBadge';
+
+const SubmittedOrder = ({ order, onRefresh }) => (
+  <Screen title="Order">
+    <List
+      list={{ items: order.lines, refresh: onRefresh }}
+      keyOf={line => line.productId}
+      renderItem={line => <BilledLine line={line} qty={line.qty} />}
+      header={
+        <>
+          <SetAsideNotice query={orderQuery(order.id)} />
+          <Card style={layout.stack}>
+            <View style={layout.rowTop}>
+              <Text variant="heading" style={layout.fill}>
+                {order.name}
+              </Text>
+              <OrderStatusBadge status={order.status} />
+            </View>
+            {order.status === 'cancelled' ? (
+              <Notice
+                tone="danger"
+                title="The wholesaler cancelled this order. Contact them to find out why."
+              />
+            ) : (
+              <OrderProgress status={order.status} />
+            )}
+            <Facts
+              facts={{
+                Sent: order.submittedAt && formatMoment(order.submittedAt),
+                'PO number': order.poNumber,
+                Note: order.note,
+              }}
+            />
+          </Card>
+        </>
+      }
+    />
+    <Footer
+      caption={`Total, ${countOf(order.lineCount, 'line')}`}
+      figure={dollars(order.total)}
+    />
+  </Screen>
+);
+
+export default SubmittedOrder;

@@ -1,0 +1,36 @@
+import { isAvailable } from '@amberline/rules/prices';
+import { useDispatch } from 'react-redux';
+import { STOCK_BADGES } from '../../../../components/products/StockBadge';
+import useProductScanner from '../../../../hooks/useProductScanner';
+import { editLines } from '../../../../redux/actions/drafts';
+import { dotted } from '../../../../utils/text';
+
+const PACK_NOTES = {
+  case: 'That code is a case; one package was added',
+  inner: 'That code is from inside a package; the whole package was added',
+};
+
+/** Each scan adds one to the draft. */
+const useDraftScanner = (orderId, onSearch) => {
+  const dispatch = useDispatch();
+  return useProductScanner({
+    onSearch,
+    onProduct: ({ product, pack }) => {
+      const { lines } = dispatch(editLines(orderId, [{ product, add: 1 }]));
+      const { qty } = lines.find(line => line.productId === product.id);
+      const { status } = product.price;
+      const caution = dotted(
+        !isAvailable(status) && STOCK_BADGES[status].label,
+        PACK_NOTES[pack],
+      );
+      return {
+        signal: caution ? 'over' : 'counted',
+        tone: caution ? 'warning' : 'good',
+        title: `Added ${product.name}`,
+        detail: dotted(`${qty} on this order`, caution),
+      };
+    },
+  });
+};
+
+export default useDraftScanner;

@@ -1,0 +1,41 @@
+import { Keyboard } from 'react-native';
+import EmptyState from '../../../components/EmptyState';
+import { SEARCH_HINT } from '../../../components/products/ProductPicker';
+import SearchResults from '../../../components/products/SearchResults';
+import Screen from '../../../components/Screen';
+import SearchField from '../../../components/SearchField';
+import Toolbar from '../../../components/Toolbar';
+import useBrowsing from '../../../hooks/useBrowsing';
+import usePane from '../../../hooks/usePane';
+import useProductSearch from '../../../hooks/useProductSearch';
+
+const ProductsScreen = () => {
+  const pane = usePane();
+  const [typed, setTyped] = useBrowsing('productSearch');
+  const search = useProductSearch(typed);
+  const selectedId = pane.openRoute?.params?.id;
+
+  const open = product => {
+    Keyboard.dismiss();
+    pane.open('Product', { id: product.id });
+  };
+
+  return (
+    <Screen title="Products">
+      <Toolbar>
+        <SearchField
+          label="Name, NDC or item number"
+          value={typed}
+          onChangeText={setTyped}
+        />
+      </Toolbar>
+      {search.text ? (
+        <SearchResults search={search} selectedId={selectedId} onPick={open} />
+      ) : (
+        <EmptyState {...SEARCH_HINT} />
+      )}
+    </Screen>
+  );
+};
+
+export default ProductsScreen;

@@ -1,0 +1,69 @@
+import { problemWith, qtyInput } from '@amberline/rules/inputs';
+import { orderingBar } from '@amberline/rules/orders';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import Button from '../../../../components/Button';
+import Footer from '../../../../components/Footer';
+import Notice from '../../../../components/Notice';
+import DraftChooser from '../../../../components/orders/DraftChooser';
+import Stepper from '../../../../components/Stepper';
+import useAddToOrder from '../../../../hooks/useAddToOrder';
+import useMissingRole from '../../../../hooks/useMissingRole';
+import { layout } from '../../../../styles/layout';
+import { typedNumber } from '../../../../utils/text';
+
+const AddToOrderBar = ({ product }) => {
+  const addToOrder = useAddToOrder();
+  const missingRole = useMissingRole('buyer');
+  const [qty, setQty] = useState(1);
+  const [typed, setTyped] = useState(null);
+
+  const reason =
+    orderingBar(product)?.message ??
+    (product.discontinued
+      ? "This product is discontinued, so it can't be ordered."
+      : missingRole);
+  if (reason) {
+    return (
+      <Footer>
+        <View style={layout.fill}>
+          <Notice title={reason} />
+        </View>
+      </Footer>
+    );
+  }
+
+  // The button may be tapped while a number is still being typed.
+  const add = () => {
+    const wanted = typed ? typedNumber(typed) : qty;
+    Keyboard.dismiss();
+    if (!problemWith(qtyInput, wanted)) {
+      addToOrder(product, wanted);
+    }
+  };
+
+  return (
+    <Footer>
+      <DraftChooser productId={product.id} />
+      <Stepper
+        name={product.name}
+        value={qty}
+        input={qtyInput}
+        onChange={setQty}
+        onType={setTyped}
+      />
+      <Button
+        label="Add to order"
+        icon="cart-plus"
+        onPress={add}
+        style={styles.add}
+      />
+    </Footer>
+  );
+};
+
+export default AddToOrderBar;
+
+const styles = StyleSheet.create({
+  add: { flexGrow: 1 },
+});

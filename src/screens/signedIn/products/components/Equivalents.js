@@ -1,0 +1,62 @@
+import { isAvailable } from '@amberline/rules/prices';
+import { useState } from 'react';
+import { substitutesQuery } from '../../../../api/products';
+import Button from '../../../../components/Button';
+import Heading from '../../../../components/Heading';
+import ProductRow from '../../../../components/products/ProductRow';
+import Text from '../../../../components/Text';
+import useDeviceCatalog from '../../../../hooks/useDeviceCatalog';
+import useList from '../../../../hooks/useList';
+import usePane from '../../../../hooks/usePane';
+import { perUnit } from './perUnit';
+
+const SHOWN_AT_FIRST = 5;
+
+const inGroup = (catalog, group) => catalog.equivalents([group]);
+
+const Equivalents = ({ product, today }) => {
+  const pane = usePane();
+  const [showsAll, setShowsAll] = useState(false);
+  const live = useList(substitutesQuery(product.id));
+  const onDevice = useDeviceCatalog(inGroup, product.equivalenceGroup);
+  const others = (live.isFresh ? live.items : (onDevice ?? live.items))?.filter(
+    other => other.id !== product.id,
+  );
+  if (!others) {
+    return null;
+  }
+
+  const shown = showsAll ? others : others.slice(0, SHOWN_AT_FIRST);
+  return (
+    <>
+      <Heading>
+        {isAvailable(product.price.status)
+          ? 'Equivalents'
+          : 'Substitutes in stock'}
+      </Heading>
+      <Text variant="detail">
+        {others.length > 0
+          ? 'As the wholesaler groups them, cheapest per unit first.'
+          : 'The wholesaler has no equivalent in stock.'}
+      </Text>
+      {shown.map(other => (
+        <ProductRow
+          key={other.id}
+          product={other}
+          today={today}
+          note={perUnit(today, other)}
+          onPress={() => pane.open('Product', { id: other.id })}
+        />
+      ))}
+      {shown.length < others.length && (
+        <Button
+          kind="quiet"
+          label={`Show all ${others.length}`}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </>
+  );
+};
+
+export default Equivalents;

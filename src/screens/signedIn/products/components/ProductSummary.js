@@ -1,0 +1,41 @@
+import { withCommas } from '@amberline/rules/words';
+import { View } from 'react-native';
+import Card from '../../../../components/Card';
+import Price from '../../../../components/products/Price';
+import PricesAsOf from '../../../../components/products/PricesAsOf';
+import ProductBadges from '../../../../components/products/ProductBadges';
+import ProductTitle from '../../../../components/products/ProductTitle';
+import Text from '../../../../components/Text';
+import { layout } from '../../../../styles/layout';
+import { dotted } from '../../../../utils/text';
+import { perUnit } from './perUnit';
+import ProductImage from './ProductImage';
+
+const ProductSummary = ({ product, today, isFresh }) => (
+  <Card style={layout.stack}>
+    <View style={layout.rowTop}>
+      <ProductImage product={product} />
+      <ProductTitle product={product} variant="heading" />
+    </View>
+    <View style={layout.spread}>
+      <Price
+        price={product.price}
+        today={today}
+        variant="display"
+        style={layout.wrap}
+      />
+      <ProductBadges product={product} today={today} />
+    </View>
+    <View>
+      <Text>
+        {dotted(
+          perUnit(today, product),
+          `${withCommas(product.price.qtyAvailable)} at the distribution center`,
+        )}
+      </Text>
+      <PricesAsOf product={product} isFresh={isFresh} />
+    </View>
+  </Card>
+);
+
+export default ProductSummary;

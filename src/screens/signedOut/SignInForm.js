@@ -1,0 +1,79 @@
+import { useRef, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../components/Button';
+import ErrorNotice from '../../components/ErrorNotice';
+import Field from '../../components/Field';
+import IconButton from '../../components/IconButton';
+import Notice from '../../components/Notice';
+import Toggle from '../../components/Toggle';
+import useTask from '../../hooks/useTask';
+import { signIn } from '../../redux/actions/session';
+import { selectSession } from '../../redux/slices/sessionSlice';
+import { selectSettings } from '../../redux/slices/settingsSlice';
+
+const SignInForm = () => {
+  const dispatch = useDispatch();
+  const { notice } = useSelector(selectSession);
+  const { rememberedUsername } = useSelector(selectSettings);
+  const passwordField = useRef(null);
+  const [username, setUsername] = useState(rememberedUsername ?? '');
+  const [password, setPassword] = useState('');
+  const [remember, setRemember] = useState(Boolean(rememberedUsername));
+  const [isPasswordShown, setIsPasswordShown] = useState(false);
+  const [hasTried, setHasTried] = useState(false);
+
+  const attempt = useTask(async () => {
+    setHasTried(true);
+    if (username.trim() && password) {
+      await dispatch(signIn({ username: username.trim(), password, remember }));
+    }
+  });
+
+  return (
+    <>
+      {notice && !hasTried && (
+        <Notice
+          tone="warning"
+          title={notice}
+          detail="Your drafts are saved on this device."
+        />
+      )}
+      <ErrorNotice error={attempt.error} />
+      <Field
+        label="Username"
+        value={username}
+        onChangeText={setUsername}
+        onSubmit={() => passwordField.current.focus()}
+        error={hasTried && !username.trim() && 'Enter your username.'}
+        autoComplete="username"
+        returnKeyType="next"
+      />
+      <Field
+        ref={passwordField}
+        label="Password"
+        value={password}
+        onChangeText={setPassword}
+        onSubmit={attempt.run}
+        error={hasTried && !password && 'Enter your password.'}
+        secureTextEntry={!isPasswordShown}
+        autoComplete="current-password"
+        returnKeyType="go"
+        accessory={
+          <IconButton
+            icon={isPasswordShown ? 'eye-off-outline' : 'eye-outline'}
+            label={isPasswordShown ? 'Hide password' : 'Show password'}
+            onPress={() => setIsPasswordShown(!isPasswordShown)}
+          />
+        }
+      />
+      <Toggle
+        label="Remember username"
+        value={remember}
+        onChange={setRemember}
+      />
+      <Button label="Sign in" isBusy={attempt.isBusy} onPress={attempt.run} />
+    </>
+  );
+};
+
+export default SignInForm;

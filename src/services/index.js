@@ -1,0 +1,20 @@
+// uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Config from 'react-native-config';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { camera } from './camera';
+import { keychain } from './keychain';
+import { createNetwork } from './network';
+import { createSound } from './sound';
+
+/** The device's real services. docs/architecture.md lists what each offers. */
+export const createServices = (apiUrl = Config.API_URL) => ({
+  apiUrl,
+  windowMetrics: initialWindowMetrics,
+  storage: createAsyncStorage('amberline'),
+  keychain,
+  network: createNetwork(apiUrl),
+  camera,
+  sound: createSound(),
+});

@@ -1,0 +1,15 @@
+/** Joins the parts that are there: "100 EA · Item 1000101". */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** A typed whole number, or NaN for anything else. */
+export const typedNumber = text =>
+  /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
+
+export const unbroken = text => text.replace(/ /g, '\u00a0');
+
+/** A scanned code as it can be shown: no control characters, and not too long. */
+export const readableCode = code =>
+  code
+    .replace(/[^ -~]+/g, ' ')
+    .trim()
+    .slice(0, 80);

@@ -1,0 +1,12 @@
+import { format, isThisYear, isToday } from 'date-fns';
+
+/** An instant on the device's clock: "2:05 PM" today, with its date on any other day. */
+export const formatMoment = instant => {
+  if (isToday(instant)) {
+    return format(instant, 'h:mm a');
+  }
+  return format(
+    instant,
+    isThisYear(instant) ? 'MMM d, h:mm a' : 'MMM d, yyyy, h:mm a',
+  );
+};
