@@ -1,0 +1,85 @@
+// Fills an empty database. The fixtures count in days from now, so they never go stale.
+import { readFileSync } from 'node:fs';
+import { addDays, formatISO, subDays } from 'date-fns';
+import { v7 as uuid } from 'uuid';
+import { ORIGIN } from './settings.js';
+
+const fixture = name =>
+  JSON.parse(readFileSync(new URL(`./fixtures/${name}.json`, import.meta.url)));
+
+const dateIn = days =>
+  formatISO(addDays(Date.now(), days), { representation: 'date' });
+
+const loadAccounts = async wholesaler => {
+  for (const { accountNumber, users, ...store } of fixture('stores')) {
+    await wholesaler('PUT', `/stores/${accountNumber}`, store);
+    for (const { username, ...user } of users) {
+      await wholesaler('PUT', `/users/${username}`, { accountNumber, ...user });
+    }
+  }
+};
+
+const loadProducts = async db => {
+  for (const { prices, picture, ...product } of fixture('products')) {
+    const id = uuid();
+    await db('products').insert({
+      id,
+      ...product,
+      imageUrl: picture && `${ORIGIN}/pictures/${picture}.png`,
+    });
+    await db('prices').insert(
+      Object.entries(prices).map(([tier, unitPrice]) => ({
+        productId: id,
+        tier,
+        unitPrice,
+      })),
+    );
+  }
+};
+
+const loadPromotions = async wholesaler => {
+  for (const { startsInDays, endsInDays, ...promotion } of fixture(
+    'promotions',
+  )) {
+    await wholesaler('PUT', `/promotions/${uuid()}`, {
+      ...promotion,
+      startsAt: dateIn(startsInDays),
+      endsAt: dateIn(endsInDays),
+    });
+  }
+};
+
+// Written straight to the tables, as the portal would.
+const loadOrders = async db => {
+  for (const { username, daysAgo, lines, ...order } of fixture('orders')) {
+    const user = await db('users').where({ username }).first();
+    const createdAt = subDays(Date.now(), daysAgo);
+    const submittedAt = order.status === 'draft' ? null : createdAt;
+    const id = uuid();
+    await db('orders').insert({
+      id,
+      ...order,
+      storeId: user.storeId,
+      createdBy: user.id,
+      createdAt,
+      submittedAt,
+      updatedAt: createdAt,
+    });
+    for (const { itemNumber, ...line } of lines) {
+      const product = await db('products').where({ itemNumber }).first();
+      await db('order_lines').insert({
+        id: uuid(),
+        orderId: id,
+        productId: product.id,
+        ...line,
+      });
+    }
+  }
+};
+
+export const loadFixtures = async (db, wholesaler) => {
+  await loadAccounts(wholesaler);
+  await loadProducts(db);
+  await loadPromotions(wholesaler);
+  await loadOrders(db);
+};

@@ -1,0 +1,34 @@
+@font-face {
+  font-family: 'Lato-Regular';
+  src: url('../../assets/fonts/Lato-Regular.ttf');
+}
+@font-face {
+  font-family: 'Lato-Bold';
+  src: url('../../assets/fonts/Lato-Bold.ttf');
+}
+@font-face {
+  font-family: 'Lato-Black';
+  src: url('../../assets/fonts/Lato-Black.ttf');
+}
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#app {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#app {
+  display: flex;
+}
+
+/* A device draws no ring of its own around a field. */
+input,
+textarea {
+  outline: none;
+}
