@@ -91,6 +91,7 @@ export const matchCode = (code, productsWithCode) => {
   for (const step of [...matchingSteps(text, gtin), ...caseSteps(gtin)]) {
     const products = productsFor(step, productsWithCode);
     if (products.length > 0) {
+      products.sort((a, b) => (a.itemNumber < b.itemNumber ? -1 : 1));
       return {
         products,
         field: step.field,

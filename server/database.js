@@ -1,7 +1,7 @@
-import { fileURLToPath } from 'node:url';
 import knex from 'knex';
 import chunk from 'lodash/chunk.js';
 import pRetry from 'p-retry';
+import { migrationSource } from './migrations/index.js';
 
 const ROWS_PER_INSERT = 1000;
 
@@ -48,8 +48,7 @@ export const explainFailure = error => {
 
 /** Answers the names of the migrations that it ran. */
 export const migrate = async db => {
-  const directory = fileURLToPath(new URL('./migrations', import.meta.url));
-  const [, names] = await db.migrate.latest({ directory });
+  const [, names] = await db.migrate.latest({ migrationSource });
   return names;
 };
 

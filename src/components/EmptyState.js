@@ -11,7 +11,7 @@ const EmptyState = ({ icon, title, message, action }) => (
     <View style={styles.disc}>
       <Icon name={icon} size={36} color={colors.orangeText} />
     </View>
-    <Text variant="heading" align="center">
+    <Text role="heading" variant="heading" align="center">
       {title}
     </Text>
     <Text color={colors.secondary} align="center" style={styles.message}>

@@ -1,0 +1,16 @@
+// In the order they run. A released migration is never edited: a change gets a new one.
+import * as accounts from './001_accounts.js';
+import * as catalog from './002_catalog.js';
+import * as orders from './003_orders.js';
+
+const MIGRATIONS = {
+  '001_accounts': accounts,
+  '002_catalog': catalog,
+  '003_orders': orders,
+};
+
+export const migrationSource = {
+  getMigrations: async () => Object.keys(MIGRATIONS),
+  getMigrationName: name => name,
+  getMigration: async name => MIGRATIONS[name],
+};

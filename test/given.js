@@ -1,0 +1,52 @@
+// Sets the scene for a test, through the API.
+import { randomUUID } from 'node:crypto';
+import { addDays, formatISO } from 'date-fns';
+import { bodyOf } from './client';
+
+export const dateIn = days =>
+  formatISO(addDays(Date.now(), days), { representation: 'date' });
+
+/** `lines` are `[product, qty]`. */
+export const givenDraft = async (client, lines = [], name = 'Restock') => {
+  const { id } = await bodyOf(client.post('/orders', { name }));
+  return bodyOf(
+    client.patch(`/orders/${id}`, {
+      lines: lines.map(([product, qty]) => ({ productId: product.id, qty })),
+    }),
+  );
+};
+
+export const givenSubmitted = async (client, lines) => {
+  const { id } = await givenDraft(client, lines);
+  return bodyOf(client.post(`/orders/${id}/submit`, { confirm: true }));
+};
+
+export const givenProductChange = (server, product, change) =>
+  bodyOf(
+    server.wholesaler.patch('/products', {
+      items: [{ itemNumber: product.itemNumber, ...change }],
+    }),
+  );
+
+export const givenPrice = (server, product, standard) =>
+  givenProductChange(server, product, { prices: { standard } });
+
+export const givenPromotion = (server, product, promoPrice, fields) =>
+  bodyOf(
+    server.wholesaler.put(`/promotions/${randomUUID()}`, {
+      title: 'Heart health',
+      startsAt: dateIn(-2),
+      endsAt: dateIn(10),
+      items: [{ itemNumber: product.itemNumber, promoPrice }],
+      ...fields,
+    }),
+  );
+
+/** An order's quantities on the server, by product name. */
+export const quantitiesOn = async (client, { id }) =>
+  Object.fromEntries(
+    (await bodyOf(client.get(`/orders/${id}`))).lines.map(line => [
+      line.product.name,
+      line.qty,
+    ]),
+  );

@@ -1,0 +1,157 @@
+// A real server on a database of its own, for one test file. Each test starts from the same rows.
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createDatabase, dropDatabase } from '../dev/database';
+import { createApp } from '../server/app';
+import { hashPassword } from '../server/auth/passwords';
+import { createContext } from '../server/context';
+import { migrate } from '../server/database';
+import { createLogger } from '../server/http/logging';
+import { apiClient } from './client';
+import { products } from './products';
+
+export const PASSWORD = randomUUID();
+
+const ALL_ROLES = 'buyer,receiver,shelf_manager';
+
+export const NORTH = {
+  id: randomUUID(),
+  accountNumber: '100',
+  name: 'North Pharmacy',
+  priceTier: 'standard',
+  timeZone: 'America/New_York',
+};
+export const SOUTH = {
+  id: randomUUID(),
+  accountNumber: '200',
+  name: 'South Pharmacy',
+  priceTier: 'gold',
+  timeZone: 'America/Chicago',
+};
+
+const USERS = [
+  {
+    username: 'north',
+    displayName: 'North Manager',
+    storeId: NORTH.id,
+    roles: ALL_ROLES,
+  },
+  {
+    username: 'colleague',
+    displayName: 'North Colleague',
+    storeId: NORTH.id,
+    roles: ALL_ROLES,
+  },
+  {
+    username: 'trainee',
+    displayName: 'North Trainee',
+    storeId: NORTH.id,
+    roles: '',
+  },
+  {
+    username: 'south',
+    displayName: 'South Manager',
+    storeId: SOUTH.id,
+    roles: ALL_ROLES,
+  },
+];
+
+const makeSettings = () => ({
+  DATABASE_URL: new URL(
+    `/amberline_test_${randomUUID().slice(0, 8)}`,
+    process.env.DATABASE_URL ?? 'mysql://root@127.0.0.1:3306',
+  ).href,
+  TOKEN_SECRET: randomUUID(),
+  WHOLESALER_API_KEY: randomUUID(),
+  COMMUNITY_URL: 'https://community.example/sso',
+  COMMUNITY_SECRET: randomUUID(),
+  TRUSTED_PROXIES: 0,
+});
+
+const emptyTables = db =>
+  db.transaction(async trx => {
+    const [rows] = await trx.raw('SHOW TABLES');
+    await trx.raw('SET FOREIGN_KEY_CHECKS = 0');
+    for (const table of rows
+      .flatMap(Object.values)
+      .filter(name => !name.startsWith('knex'))) {
+      await trx(table).delete();
+    }
+    await trx.raw('SET FOREIGN_KEY_CHECKS = 1');
+  });
+
+/**
+ * The answer has the server's context, its `url` and `logs`, and an API client for the
+ * `wholesaler`, a `stranger`, and each user by username.
+ */
+export const setUpServer = () => {
+  const logs = [];
+  const context = createContext(
+    makeSettings(),
+    createLogger('info', { write: line => logs.push(line) }),
+  );
+  const { db, settings, catalog, sessions } = context;
+  const server = { ...context, logs, app: createApp(context) };
+  let listener;
+
+  server.addProducts = async list => {
+    await db('products').insert(
+      list.map(({ unitPrice, innerNdcs, ...product }) => ({
+        ...product,
+        innerNdcs: innerNdcs.join(' '),
+      })),
+    );
+    for (const { id, unitPrice } of list.filter(product => product.unitPrice)) {
+      await db('prices').insert({ productId: id, tier: 'standard', unitPrice });
+    }
+    await catalog.refresh();
+  };
+
+  beforeAll(async () => {
+    await createDatabase(settings.DATABASE_URL);
+    await migrate(db);
+    listener = server.app.listen(0, '127.0.0.1');
+    listener.keepAliveTimeout = 0;
+    await once(listener, 'listening');
+    server.url = `http://127.0.0.1:${listener.address().port}`;
+    server.stranger = apiClient(server.url);
+    server.wholesaler = apiClient(
+      `${server.url}/wholesaler`,
+      settings.WHOLESALER_API_KEY,
+    );
+  });
+
+  beforeEach(async () => {
+    logs.length = 0;
+    await emptyTables(db);
+    await db('stores').insert([NORTH, SOUTH]);
+    const passwordHash = await hashPassword(PASSWORD);
+    for (const fields of USERS) {
+      const user = { id: randomUUID(), passwordHash, ...fields };
+      await db('users').insert(user);
+      server[user.username] = apiClient(
+        server.url,
+        (await sessions.open(user)).token,
+      );
+    }
+    await server.addProducts(Object.values(products));
+  });
+
+  afterAll(async () => {
+    listener?.closeAllConnections();
+    listener?.close();
+    await db.destroy();
+    await dropDatabase(settings.DATABASE_URL);
+  });
+
+  /** A new client for the user, such as after the clock has moved. */
+  server.signIn = async username => {
+    const { body } = await server.stranger.post('/auth/login', {
+      username,
+      password: PASSWORD,
+    });
+    return { ...apiClient(server.url, body.token), ...body };
+  };
+
+  return server;
+};

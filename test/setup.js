@@ -1,0 +1,3 @@
+import { returnToPresent } from './time';
+
+afterEach(returnToPresent);
