@@ -34,9 +34,13 @@ module.exports = {
     'import/named': 'error',
     'import/no-duplicates': 'error',
     'import/no-restricted-paths': ['error', { zones }],
+    'import/newline-after-import': 'error',
     'import/order': [
       'error',
-      { alphabetize: { order: 'asc', caseInsensitive: true } },
+      {
+        alphabetize: { order: 'asc', caseInsensitive: true },
+        'newlines-between': 'never',
+      },
     ],
     'no-console': 'error',
     'no-unused-vars': [

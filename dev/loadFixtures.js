@@ -2,7 +2,9 @@
 import { readFileSync } from 'node:fs';
 import { addDays, formatISO, subDays } from 'date-fns';
 import { v7 as uuid } from 'uuid';
+import { clientFor } from './client.js';
 import { ORIGIN } from './settings.js';
+import { invoiceOrder } from './warehouse.js';
 
 const fixture = name =>
   JSON.parse(readFileSync(new URL(`./fixtures/${name}.json`, import.meta.url)));
@@ -77,9 +79,47 @@ const loadOrders = async db => {
   }
 };
 
+// All but the last few days' deliveries have been received, with the lots in lots.json.
+const loadDeliveries = async (db, wholesaler) => {
+  const { token } = await clientFor(ORIGIN)(
+    'POST',
+    '/auth/login',
+    fixture('stores')[0].users[0],
+  );
+  const clerk = clientFor(ORIGIN, token);
+  const lots = fixture('lots');
+  const receivedLine = ({ productId, product, qtyShipped }) => ({
+    productId,
+    receivedQty: qtyShipped,
+    units: lots[product.itemNumber]
+      ? [{ ...lots[product.itemNumber], qty: qtyShipped }]
+      : [],
+  });
+
+  for (const order of (await wholesaler('GET', '/orders?status=invoiced'))
+    .items) {
+    const invoice = await invoiceOrder(
+      db,
+      wholesaler,
+      order,
+      addDays(order.submittedAt, 1),
+    );
+    for (const tote of invoice.date < dateIn(-3) ? invoice.totes : []) {
+      const lines = invoice.lines
+        .filter(line => line.toteId === tote.id)
+        .map(receivedLine);
+      await clerk('POST', `/totes/${tote.id}/receipt`, {
+        lines,
+        receivedAt: `${invoice.date}T15:00:00Z`,
+      });
+    }
+  }
+};
+
 export const loadFixtures = async (db, wholesaler) => {
   await loadAccounts(wholesaler);
   await loadProducts(db);
   await loadPromotions(wholesaler);
   await loadOrders(db);
+  await loadDeliveries(db, wholesaler);
 };

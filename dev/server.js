@@ -9,6 +9,7 @@ import { startJobs } from '../server/jobs.js';
 import { clientFor } from './client.js';
 import { loadFixtures } from './loadFixtures.js';
 import { HOST, ORIGIN, PORT, settings } from './settings.js';
+import { runWarehouse } from './warehouse.js';
 
 const serve = async () => {
   const context = createContext(settings);
@@ -35,6 +36,7 @@ const serve = async () => {
   }
   await catalog.refresh();
   startJobs(context);
+  runWarehouse(db, wholesaler);
   console.log(`Ready on ${ORIGIN}`);
 };
 

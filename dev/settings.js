@@ -18,6 +18,7 @@ export const settings = {
   WHOLESALER_API_KEY: 'dev-only-wholesaler-key',
   COMMUNITY_URL: `${ORIGIN}/community-site`,
   COMMUNITY_SECRET: 'dev-only-community-secret',
+  LETTERHEAD: 'Amberline|100 Distribution Way|Columbus, OH 43219',
   TRUSTED_PROXIES: 0,
   LOG_LEVEL: 'warn',
 };

@@ -1,4 +1,5 @@
 export const MAX_QTY = 9999;
+export const MAX_COUNT = 99_999;
 export const MAX_LINES = 5000;
 export const MAX_ORDER_TOTAL = '10000000.00';
 export const LOW_STOCK = 10;

@@ -8,17 +8,28 @@ import { catalogRoutes } from './catalog/routes.js';
 import { catalogWholesalerRoutes } from './catalog/wholesalerRoutes.js';
 import { answerError, notFound, Refusal } from './http/errors.js';
 import { logRequests } from './http/logging.js';
+import { invoiceRoutes } from './invoices/routes.js';
+import { invoiceWholesalerRoutes } from './invoices/wholesalerRoutes.js';
 import { orderRoutes } from './orders/routes.js';
 import { orderWholesalerRoutes } from './orders/wholesalerRoutes.js';
 import { promotionWholesalerRoutes } from './promotions/wholesalerRoutes.js';
+import { receivingRoutes } from './receiving/routes.js';
+import { receivingWholesalerRoutes } from './receiving/wholesalerRoutes.js';
 
-const STORE_AREAS = [catalogRoutes, orderRoutes];
+const STORE_AREAS = [
+  catalogRoutes,
+  orderRoutes,
+  invoiceRoutes,
+  receivingRoutes,
+];
 
 const WHOLESALER_AREAS = [
   accountWholesalerRoutes,
   catalogWholesalerRoutes,
   promotionWholesalerRoutes,
   orderWholesalerRoutes,
+  invoiceWholesalerRoutes,
+  receivingWholesalerRoutes,
 ];
 
 const noStore = (_req, res, next) => {

@@ -74,6 +74,9 @@ export const insertIfNew = async (db, table, row) => {
   }
 };
 
+/** A LIKE pattern that finds the text as it is, wildcards and all. */
+export const containing = text => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+
 export const insertAll = async (db, table, rows) => {
   for (const batch of chunk(rows, ROWS_PER_INSERT)) {
     await db(table).insert(batch);

@@ -28,6 +28,9 @@ export const serverSettings = adminSettings.extend({
     z.url({ protocol: /^https?$/, error: 'must be a web address' }),
   ),
   COMMUNITY_SECRET: secret,
+  LETTERHEAD: given
+    .max(300, 'can have up to 300 characters')
+    .default('Amberline'),
   TRUSTED_PROXIES: wholeNumber.default(0),
   LOG_LEVEL: z
     .enum(

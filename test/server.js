@@ -65,6 +65,7 @@ const makeSettings = () => ({
   WHOLESALER_API_KEY: randomUUID(),
   COMMUNITY_URL: 'https://community.example/sso',
   COMMUNITY_SECRET: randomUUID(),
+  LETTERHEAD: 'Test Wholesale|1 Depot Road',
   TRUSTED_PROXIES: 0,
 });
 

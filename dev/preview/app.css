@@ -32,3 +32,14 @@ input,
 textarea {
   outline: none;
 }
+
+iframe {
+  flex: 1;
+  border: 0;
+  background: white;
+}
+
+input[type='date'] {
+  padding: 14px;
+  font: 16px 'Lato-Regular';
+}

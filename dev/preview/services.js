@@ -1,5 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { format, parseISO } from 'date-fns';
 import { createCamera } from '../standIns/camera';
+import { createPdfFiles } from '../standIns/pdfFiles';
 import { createWatched } from '../standIns/watched';
 
 const keychain = {
@@ -15,6 +17,31 @@ const sound = {
       .play()
       .catch(() => {}),
 };
+
+const datePicker = {
+  isDialog: false,
+  Calendar: ({ value, onPick }) => (
+    <input
+      type="date"
+      aria-label="Date"
+      defaultValue={format(value, 'yyyy-MM-dd')}
+      onChange={({ target }) =>
+        target.value >= '2000' && onPick(parseISO(target.value))
+      }
+    />
+  ),
+};
+
+const pdf = {
+  ...createPdfFiles(),
+  Viewer: ({ uri }) => <iframe title="PDF" src={uri} />,
+};
+
+const sharePdf = async ({ uri, title }) =>
+  Object.assign(document.createElement('a'), {
+    href: uri,
+    download: `${title}.pdf`,
+  }).click();
 
 export const createBrowserServices = () => {
   const camera = createCamera();
@@ -33,6 +60,9 @@ export const createBrowserServices = () => {
       network,
       camera,
       sound,
+      datePicker,
+      pdf,
+      sharePdf,
     },
     controls: { camera, setOffline },
   };

@@ -9,6 +9,17 @@ export const dateInput = z.iso
   .date('Give a date as YYYY-MM-DD.')
   .refine(date => date >= '1900', 'Give a date after 1900.');
 
+export const instantInput = z.iso
+  .datetime({
+    offset: true,
+    error: 'Give an ISO time, such as 2027-03-31T14:00:00Z.',
+  })
+  .refine(
+    instant => instant >= '1900' && instant < '9999',
+    'Give a time between the years 1900 and 9998.',
+  )
+  .transform(instant => new Date(instant));
+
 export const moneyInput = z
   .string('Give money as a string, such as "4.50".')
   .regex(/^\d{1,8}(\.\d{1,2})?$/, 'Give an amount such as "4.50".')
@@ -27,6 +38,16 @@ export const commaList = values =>
     .string()
     .transform(list => list.split(','))
     .pipe(z.array(z.enum(values)));
+
+/** A query parameter that may be left out or left empty. */
+export const optionalParam = input =>
+  z.preprocess(value => value || undefined, input.optional());
+
+export const eachOnce = (list, key) =>
+  list.refine(
+    items => new Set(items.map(item => item[key])).size === items.length,
+    `Give each ${key} once.`,
+  );
 
 export const itemNumberInput = requiredText(20);
 export const accountNumberInput = requiredText(40);

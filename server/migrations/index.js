@@ -2,11 +2,13 @@
 import * as accounts from './001_accounts.js';
 import * as catalog from './002_catalog.js';
 import * as orders from './003_orders.js';
+import * as receiving from './004_receiving.js';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
   '002_catalog': catalog,
   '003_orders': orders,
+  '004_receiving': receiving,
 };
 
 export const migrationSource = {

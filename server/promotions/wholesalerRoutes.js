@@ -1,11 +1,11 @@
 import { MAX_LINES } from '@amberline/rules/limits';
 import { Router } from 'express';
-import uniqBy from 'lodash/uniqBy.js';
 import { z } from 'zod';
 import { withProductIds } from '../catalog/products.js';
 import { insertAll } from '../database.js';
 import {
   dateInput,
+  eachOnce,
   idInput,
   itemNumberInput,
   moneyInput,
@@ -19,13 +19,14 @@ const promotionBody = z
     title: requiredText(200),
     startsAt: dateInput,
     endsAt: dateInput,
-    items: z
-      .array(z.object({ itemNumber: itemNumberInput, promoPrice: moneyInput }))
-      .max(MAX_LINES)
-      .refine(
-        items => uniqBy(items, 'itemNumber').length === items.length,
-        'Name each item once.',
-      ),
+    items: eachOnce(
+      z
+        .array(
+          z.object({ itemNumber: itemNumberInput, promoPrice: moneyInput }),
+        )
+        .max(MAX_LINES),
+      'itemNumber',
+    ),
   })
   .refine(
     ({ startsAt, endsAt }) => startsAt <= endsAt,

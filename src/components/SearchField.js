@@ -1,6 +1,8 @@
 import Field from './Field';
 import IconButton from './IconButton';
 
+export const SEARCH_DEBOUNCE_MS = 250;
+
 const SearchField = ({ value, onChangeText, ...props }) => (
   <Field
     icon="magnify"

@@ -5,9 +5,9 @@ import { selectPages } from '../redux/slices/readsSlice';
 import useFetch from './useFetch';
 
 /** A paged query: `{ items, firstPage, hasMore, loadMore, error, isFresh, refresh }`. */
-const useList = query => {
+const useList = (query, pagesAtFirst = 1) => {
   const [wanted, setWanted] = useState({ path: null, count: 1 });
-  const pageCount = wanted.path === query?.path ? wanted.count : 1;
+  const pageCount = wanted.path === query?.path ? wanted.count : pagesAtFirst;
   const pages = useSelector(
     state => (query ? selectPages(state, query, pageCount) : []),
     shallowEqual,

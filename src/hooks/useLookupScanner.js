@@ -7,7 +7,7 @@ const useLookupScanner = () => {
   return useProductScanner({
     keepsCamera: false,
     onProduct: ({ product, scan }) => {
-      pane.open('Product', { id: product.id, scan });
+      pane.show('Product', { id: product.id, scan });
       return { signal: 'counted' };
     },
   });

@@ -2,11 +2,11 @@ import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from '@amberline/rules/limits';
 import { useSelector } from 'react-redux';
 import { useDebounce } from 'use-debounce';
 import { searchQuery } from '../api/products';
+import { SEARCH_DEBOUNCE_MS } from '../components/SearchField';
 import { selectCatalog } from '../redux/slices/catalogSlice';
 import useDeviceCatalog from './useDeviceCatalog';
 import useList from './useList';
 
-const DEBOUNCE_MS = 250;
 const MAX_DEVICE_RESULTS = 200;
 
 const searchDevice = (catalog, text) =>
@@ -16,7 +16,7 @@ const searchDevice = (catalog, text) =>
 const useProductSearch = typed => {
   const [settled] = useDebounce(
     typed.trim().slice(0, MAX_SEARCH_LENGTH),
-    DEBOUNCE_MS,
+    SEARCH_DEBOUNCE_MS,
   );
   const text = settled.length >= MIN_SEARCH_LENGTH ? settled : null;
   const live = useList(text && searchQuery(text));

@@ -23,12 +23,11 @@ const StackCard = ({ route, navigation }) => {
   const pane = useMemo(() => {
     const isFirst = navigation.getState().routes[0].key === route.key;
     return {
-      // Scan after scan replaces the product instead of piling screens up.
-      open: (name, params) =>
-        navigation[name === route.name && params?.scan ? 'replace' : 'push'](
-          name,
-          params,
-        ),
+      open: (name, params) => navigation.push(name, params),
+      show: (name, params) =>
+        name === route.name
+          ? navigation.replace(name, params)
+          : navigation.push(name, params),
       openInTab: (...destination) => openInTab(navigation, ...destination),
       back: isFirst || isBeside ? null : () => navigation.goBack(),
     };

@@ -21,6 +21,7 @@ const TAB_BAR_HEIGHT = 58;
 const TAB_ICONS = {
   Products: 'bottle-tonic-plus',
   Orders: 'clipboard-list',
+  Receiving: 'truck',
   More: 'dots-horizontal-circle',
 };
 

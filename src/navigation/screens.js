@@ -1,9 +1,16 @@
+import InvoicePdfScreen from '../screens/signedIn/invoices/InvoicePdfScreen';
+import InvoiceScreen from '../screens/signedIn/invoices/InvoiceScreen';
+import InvoicesScreen from '../screens/signedIn/invoices/InvoicesScreen';
 import MoreScreen from '../screens/signedIn/more/MoreScreen';
 import SyncScreen from '../screens/signedIn/more/SyncScreen';
 import OrderScreen from '../screens/signedIn/orders/OrderScreen';
 import OrdersScreen from '../screens/signedIn/orders/OrdersScreen';
 import ProductScreen from '../screens/signedIn/products/ProductScreen';
 import ProductsScreen from '../screens/signedIn/products/ProductsScreen';
+import useToteFinder from '../screens/signedIn/receiving/components/useToteFinder';
+import ReceivingScreen from '../screens/signedIn/receiving/ReceivingScreen';
+import ToteChoiceScreen from '../screens/signedIn/receiving/ToteChoiceScreen';
+import ToteScreen from '../screens/signedIn/receiving/ToteScreen';
 
 const detail = Component => ({ Component });
 
@@ -27,6 +34,21 @@ export const SCREENS = {
     message: 'Or start a new one, and scan products into it.',
   }),
   Order: detail(OrderScreen),
+  Receiving: list(ReceivingScreen, {
+    icon: 'package-variant-closed',
+    title: "Scan a tote's label",
+    message: 'Or choose a tote from the list.',
+    useScanner: useToteFinder,
+  }),
+  Tote: detail(ToteScreen),
+  ToteChoice: detail(ToteChoiceScreen),
+  Invoices: list(InvoicesScreen, {
+    icon: 'receipt-text-outline',
+    title: 'Choose an invoice',
+    message: 'Its lines, totes and PDF open here.',
+  }),
+  Invoice: detail(InvoiceScreen),
+  InvoicePdf: detail(InvoicePdfScreen),
   More: list(MoreScreen, {
     icon: 'dots-horizontal',
     title: 'Choose from the menu',

@@ -2,11 +2,10 @@
 // so a download resumes where it stopped, and later ones fetch only the pages that differ.
 import { coalesce } from '@amberline/rules/coalesce';
 import { fetchCatalogPage, fetchManifest } from '../api/catalog';
+import { nextFrame } from '../utils/time';
 import { createDeviceCatalog } from './deviceCatalog';
 
 const NOTHING_YET = { checksums: {}, asOf: null, isComplete: false };
-
-const letScreensDraw = () => new Promise(resolve => setTimeout(resolve, 0));
 
 // A timer waits for the next frame, so yielding after every page would mostly be waiting.
 const WORK_BETWEEN_FRAMES_MS = 30;
@@ -27,7 +26,7 @@ export const openCatalogCopy = ({ shelf, http, timeZone, onChange }) => {
     for (const id of Object.keys(saved.checksums)) {
       catalog.setPage(id, await shelf.read(id));
       if (Date.now() - restedAt > WORK_BETWEEN_FRAMES_MS) {
-        await letScreensDraw();
+        await nextFrame();
         restedAt = Date.now();
       }
     }

@@ -2,6 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import browsing from './slices/browsingSlice';
 import catalog from './slices/catalogSlice';
 import connection from './slices/connectionSlice';
+import counts from './slices/countsSlice';
 import outbox from './slices/outboxSlice';
 import personal from './slices/personalSlice';
 import reads from './slices/readsSlice';
@@ -12,6 +13,7 @@ const slices = combineSlices(
   browsing,
   catalog,
   connection,
+  counts,
   outbox,
   personal,
   reads,

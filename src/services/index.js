@@ -4,8 +4,11 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Config from 'react-native-config';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { camera } from './camera';
+import { datePicker } from './datePicker';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
+import { pdf } from './pdf';
+import { sharePdf } from './share';
 import { createSound } from './sound';
 
 /** The device's real services. docs/architecture.md lists what each offers. */
@@ -17,4 +20,7 @@ export const createServices = (apiUrl = Config.API_URL) => ({
   network: createNetwork(apiUrl),
   camera,
   sound: createSound(),
+  datePicker,
+  pdf,
+  sharePdf,
 });

@@ -10,3 +10,8 @@ export const formatMoment = instant => {
     isThisYear(instant) ? 'MMM d, h:mm a' : 'MMM d, yyyy, h:mm a',
   );
 };
+
+export const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
+
+/** Gives screens a turn to draw. */
+export const nextFrame = () => pause(1);

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { space } from '../../styles/layout';
 import Notice from '../Notice';
 import CandidatesSheet from '../products/CandidatesSheet';
+import LastScan from './LastScan';
 
 /** What the last scan did, and the question if its code fits several products. */
 const ScanOutcome = ({
@@ -11,7 +12,11 @@ const ScanOutcome = ({
 }) => {
   useEffect(() => {
     if (result) {
-      AccessibilityInfo.announceForAccessibility(result.title);
+      AccessibilityInfo.announceForAccessibility(
+        [result.title, result.figure, ...(result.warnings ?? [])]
+          .filter(Boolean)
+          .join('. '),
+      );
     }
   }, [result]);
 
@@ -28,13 +33,11 @@ const ScanOutcome = ({
     <>
       {result && (
         <View style={styles.strip}>
-          <Notice
-            tone={result.tone}
-            title={result.title}
-            detail={result.detail}
-            action={action}
-            onDismiss={dismiss}
-          />
+          {result.figure ? (
+            <LastScan {...result} />
+          ) : (
+            <Notice {...result} action={action} onDismiss={dismiss} />
+          )}
         </View>
       )}
       {candidates && (

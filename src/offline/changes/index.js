@@ -5,8 +5,9 @@
 //   apply(copy, payload)  the copy as it will be once the change has arrived
 //   describe(payload)     the change in the user's words
 import { orderChanges } from './orders';
+import { toteChanges } from './totes';
 
-export const CHANGES = { ...orderChanges };
+export const CHANGES = { ...orderChanges, ...toteChanges };
 
 // Each step is remembered, so the thousandth scan of an offline day costs no more than the first.
 const steps = new WeakMap();

@@ -5,6 +5,7 @@ import { openShelf } from '../../offline/shelf';
 import { openWorkspace } from '../../offline/workspace';
 import { catalogChanged } from '../slices/catalogSlice';
 import { watchedHttp } from '../slices/connectionSlice';
+import { loadCounts } from '../slices/countsSlice';
 import { outboxChanged, storageReported } from '../slices/outboxSlice';
 import { loadPersonal } from '../slices/personalSlice';
 import { readsChanged } from '../slices/readsSlice';
@@ -61,6 +62,7 @@ const enter = signIn => async (dispatch, _getState, extra) => {
     },
   });
   await dispatch(loadPersonal());
+  await dispatch(loadCounts());
   await dispatch(restoreEssentials());
   dispatch(signedIn({ user, store }));
 };

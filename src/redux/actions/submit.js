@@ -1,6 +1,5 @@
 import { isRefusal } from '../../api/errors';
 import { orderQuery, reviewSchema, submitOrder } from '../../api/orders';
-
 import { sendChanges } from '../slices/outboxSlice';
 
 /**

@@ -1,5 +1,7 @@
 // Fetches ahead what a store needs when the Wi-Fi goes.
+import { invoicesQuery } from '../../api/invoices';
 import { draftsQuery, orderQuery } from '../../api/orders';
+import { SHIPMENT_PAGES, shipmentsQuery } from '../../api/receiving';
 import { fetchQuery, restoreQuery, selectPages } from '../slices/readsSlice';
 
 /** Brings into memory what a scan or an "Add" needs, from any screen. */
@@ -30,6 +32,8 @@ export const syncEverything =
     await workspace.outbox.replay();
     await Promise.allSettled([
       dispatch(fetchWithItems(draftsQuery(), orderQuery)),
+      dispatch(fetchQuery(shipmentsQuery(), SHIPMENT_PAGES)),
+      dispatch(fetchQuery(invoicesQuery())),
       workspace.catalog.sync(),
     ]);
   };

@@ -3,7 +3,12 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const slice = createSlice({
   name: 'browsing',
-  initialState: { productSearch: '', orderSegment: 'open' },
+  initialState: {
+    productSearch: '',
+    orderSegment: 'open',
+    invoiceNumber: '',
+    invoiceRange: { from: null, to: null },
+  },
   reducers: {
     browsed: (state, { payload }) => ({ ...state, ...payload }),
   },

@@ -31,6 +31,15 @@ const MoreScreen = () => {
         <Menu
           rows={[
             {
+              screen: 'Invoices',
+              icon: 'receipt-text-outline',
+              label: 'Invoices',
+            },
+          ]}
+        />
+        <Menu
+          rows={[
+            {
               screen: 'Sync',
               icon: 'cloud-sync-outline',
               label: 'Waiting changes',

@@ -34,6 +34,17 @@ const RefusalActions = ({ refused, entries }) => {
   );
   const unwanted = isTooLate ? entries : [refused];
 
+  // The server has kept these counts, so there is nothing to retry or to lose.
+  if (refused.refusal.code === 'tote_received') {
+    return (
+      <Button
+        isSmall
+        label="Got it"
+        onPress={() => dispatch(discardChanges([refused]))}
+      />
+    );
+  }
+
   const move = () => {
     const draft = attempt(moveToNewDraft(entries));
     if (draft) {

@@ -1,0 +1,200 @@
+import { buffer } from 'node:stream/consumers';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import { formatDate } from '@amberline/rules/calendar';
+import { dollars } from '@amberline/rules/money';
+import { countOf, withCommas } from '@amberline/rules/words';
+import PDFDocument from 'pdfkit';
+
+const font = name =>
+  fileURLToPath(
+    new URL(`../../assets/fonts/Lato-${name}.ttf`, import.meta.url),
+  );
+const [REGULAR, BOLD] = [font('Regular'), font('Bold')];
+const [INK, GREY, ORANGE, TINT, RULE] = [
+  '#2B2B2B',
+  '#666666',
+  '#F7941E',
+  '#FEEFDD',
+  '#E3E3E3',
+];
+
+// US Letter, in points.
+const MARGIN = 40;
+const WIDTH = 532;
+const BOTTOM = 730;
+const PAD = 5;
+const HEADER_HEIGHT = 21;
+const TOTAL_HEIGHT = 40;
+
+const COLUMNS = [
+  { title: 'Item', width: 62, of: ({ product }) => product.itemNumber },
+  {
+    title: 'NDC or UPC',
+    width: 82,
+    of: ({ product }) => product.ndc ?? product.upc ?? '',
+  },
+  {
+    title: 'Product',
+    width: 208,
+    of: ({ product }) =>
+      [product.name, product.size].filter(Boolean).join(', '),
+  },
+  {
+    title: 'Qty',
+    width: 40,
+    align: 'right',
+    of: line => withCommas(line.qtyShipped),
+  },
+  {
+    title: 'Unit price',
+    width: 64,
+    align: 'right',
+    of: line => dollars(line.unitPrice),
+  },
+  {
+    title: 'Amount',
+    width: 76,
+    align: 'right',
+    of: line => dollars(line.extendedPrice),
+  },
+];
+
+const cellBox = ({ width, align }) => ({ width: width - 2 * PAD, align });
+
+const drawCells = (doc, texts, top) => {
+  let left = MARGIN;
+  COLUMNS.forEach((column, index) => {
+    doc.text(texts[index], left + PAD, top + PAD, cellBox(column));
+    left += column.width;
+  });
+};
+
+// Each part is drawn from a `top`, and answers with where it ended.
+
+const drawLetterhead = (doc, { invoice, order, store, letterhead }) => {
+  const [name, ...address] = letterhead.split('|');
+  const half = { width: WIDTH / 2 };
+  const rightHalf = { ...half, align: 'right' };
+
+  doc.rect(0, 0, doc.page.width, 10).fill(ORANGE).fillColor(INK);
+  doc.font(BOLD, 22).text(name, MARGIN, MARGIN, half);
+  doc
+    .font(REGULAR, 10)
+    .fillColor(GREY)
+    .text(address.join('\n'), half)
+    .moveDown()
+    .text('Sold to', half);
+  doc.font(BOLD, 12).fillColor(INK).text(store.name, half);
+  doc.font(REGULAR, 10).text(`Account ${store.accountNumber}`, half);
+  const leftEnd = doc.y;
+
+  doc
+    .font(BOLD, 16)
+    .text(
+      `Invoice ${invoice.number}`,
+      MARGIN + WIDTH / 2,
+      MARGIN + 5,
+      rightHalf,
+    );
+  const facts = [
+    formatDate(invoice.date, 'MMMM d, yyyy'),
+    order?.name,
+    order?.poNumber && `PO ${order.poNumber}`,
+  ];
+  doc.font(REGULAR, 10).text(facts.filter(Boolean).join('\n'), rightHalf);
+  return Math.max(leftEnd, doc.y) + 18;
+};
+
+const drawColumnTitles = (doc, top) => {
+  doc
+    .rect(MARGIN, top, WIDTH, HEADER_HEIGHT)
+    .fill(TINT)
+    .fillColor(INK)
+    .font(BOLD, 9);
+  drawCells(
+    doc,
+    COLUMNS.map(column => column.title),
+    top,
+  );
+  doc.font(REGULAR, 9);
+  return top + HEADER_HEIGHT;
+};
+
+const drawLines = async (doc, lines, start) => {
+  let top = drawColumnTitles(doc, start);
+  for (const line of lines) {
+    const texts = COLUMNS.map(column => column.of(line));
+    const height =
+      2 * PAD +
+      Math.max(
+        ...COLUMNS.map((column, index) =>
+          doc.heightOfString(texts[index], cellBox(column)),
+        ),
+      );
+    // The last line takes the total with it, so that the total is never alone on a page.
+    if (top + height + (line === lines.at(-1) ? TOTAL_HEIGHT : 0) > BOTTOM) {
+      await letOthersRun();
+      top = drawColumnTitles(doc.addPage(), MARGIN);
+    }
+    drawCells(doc, texts, top);
+    top += height;
+    doc
+      .moveTo(MARGIN, top)
+      .lineTo(MARGIN + WIDTH, top)
+      .lineWidth(0.5)
+      .stroke(RULE);
+  }
+  return top;
+};
+
+const drawTotal = (doc, { lineCount, itemCount, total }, top) => {
+  doc
+    .font(REGULAR, 10)
+    .text(
+      `${countOf(lineCount, 'line')}, ${countOf(itemCount, 'item')}`,
+      MARGIN + PAD,
+      top + 16,
+    );
+  doc
+    .font(BOLD, 14)
+    .text(`Total ${dollars(total)}`, MARGIN, top + 12, {
+      width: WIDTH - PAD,
+      align: 'right',
+    });
+};
+
+const drawPageNumbers = (doc, invoice) => {
+  const { count } = doc.bufferedPageRange();
+  for (let page = 0; page < count; page++) {
+    doc.switchToPage(page);
+    doc.font(REGULAR, 8).fillColor(GREY);
+    doc.text(
+      `Invoice ${invoice.number}, page ${page + 1} of ${count}`,
+      MARGIN,
+      BOTTOM + 18,
+      { width: WIDTH, align: 'center' },
+    );
+  }
+};
+
+/** `letterhead` is the wholesaler's name and address lines, with a bar between them. */
+export const drawInvoice = async details => {
+  const { invoice } = details;
+  const doc = new PDFDocument({
+    size: 'LETTER',
+    margin: 0,
+    font: REGULAR,
+    bufferPages: true,
+    info: { Title: `Invoice ${invoice.number}` },
+  });
+  const linesEnd = await drawLines(
+    doc,
+    invoice.lines,
+    drawLetterhead(doc, details),
+  );
+  drawTotal(doc, invoice, linesEnd);
+  drawPageNumbers(doc, invoice);
+  doc.end();
+  return buffer(doc);
+};

@@ -1,0 +1,82 @@
+import { multiply, sum } from '@amberline/rules/money';
+import { v7 as uuid } from 'uuid';
+import { withProductIds } from '../catalog/products.js';
+import { insertAll } from '../database.js';
+import { badInput, Refusal } from '../http/errors.js';
+
+// What the total's column holds.
+const MAX_TOTAL = 1e10;
+
+const saveHeader = async (
+  trx,
+  store,
+  { number, orderId = null, date, lines },
+) => {
+  const total = sum(
+    lines.map(line => multiply(line.unitPrice, line.qtyShipped)),
+  );
+  if (Number(total) >= MAX_TOTAL) {
+    throw badInput("The invoice's total is too large.");
+  }
+  if (
+    orderId &&
+    !(await trx('orders').where({ id: orderId, storeId: store.id }).first())
+  ) {
+    throw badInput(`Store ${store.accountNumber} has no order ${orderId}.`);
+  }
+
+  await trx('invoices')
+    .insert({ id: uuid(), storeId: store.id, number, orderId, date, total })
+    .onConflict()
+    .merge(['orderId', 'date', 'total']);
+  const invoice = await trx('invoices').where({ number }).first();
+  if (invoice.storeId !== store.id) {
+    throw new Refusal(
+      409,
+      'number_taken',
+      `Invoice ${number} belongs to another store.`,
+    );
+  }
+  return invoice.id;
+};
+
+/** Answers with tote ids by barcode. A tote keeps its id, and so its receipt, when an invoice is sent again. */
+const saveTotes = async (trx, invoiceId, lines) => {
+  const ids = new Map();
+  for (const barcode of new Set(
+    lines.map(line => line.toteBarcode).filter(Boolean),
+  )) {
+    await trx('totes')
+      .insert({ id: uuid(), invoiceId, barcode })
+      .onConflict()
+      .merge(['barcode']);
+    ids.set(
+      barcode,
+      (await trx('totes').where({ invoiceId, barcode }).first()).id,
+    );
+  }
+  await trx('totes')
+    .where({ invoiceId, status: 'expected' })
+    .whereNotIn('id', [...ids.values()])
+    .delete();
+  return ids;
+};
+
+export const saveInvoice = async (trx, store, invoice) => {
+  const lines = await withProductIds(trx, invoice.lines);
+  const invoiceId = await saveHeader(trx, store, invoice);
+  await trx('invoice_lines').where({ invoiceId }).delete();
+  const toteIds = await saveTotes(trx, invoiceId, lines);
+  await insertAll(
+    trx,
+    'invoice_lines',
+    lines.map(({ productId, qtyShipped, unitPrice, toteBarcode }, index) => ({
+      invoiceId,
+      lineNo: index + 1,
+      productId,
+      qtyShipped,
+      unitPrice,
+      toteId: toteIds.get(toteBarcode) ?? null,
+    })),
+  );
+};

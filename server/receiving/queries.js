@@ -1,0 +1,115 @@
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+import { withProducts } from '../catalog/products.js';
+import { found } from '../http/errors.js';
+
+const NOT_RECEIVED = {
+  receivedBy: null,
+  receivedAt: null,
+  note: null,
+  unknownItems: [],
+  claim: null,
+};
+
+/** What the invoice says is in each tote, a row for each product. */
+export const loadExpectedLines = async (db, toteIds) => {
+  const rows = await db('invoice_lines')
+    .select('toteId', 'productId')
+    .sum({ expectedQty: 'qtyShipped' })
+    .select({ billed: db.raw('SUM(qtyShipped * unitPrice)') })
+    .whereIn('toteId', toteIds)
+    .where('qtyShipped', '>', 0)
+    .groupBy('toteId', 'productId');
+  return rows.map(row => ({ ...row, expectedQty: Number(row.expectedQty) }));
+};
+
+export const selectReceipts = db =>
+  db('receipts')
+    .select('receipts.*', { receivedBy: 'users.displayName' })
+    .join('users', 'users.id', 'receipts.userId');
+
+/** Gives rows of `selectReceipts` their lines and claims. `describe` adds to each line what names its product. */
+export const completeReceipts = async (db, rows, describe) => {
+  if (rows.length === 0) {
+    return [];
+  }
+  const ids = rows.map(row => row.id);
+  const lines = groupBy(
+    await describe(
+      await db('receipt_lines').whereIn('receiptId', ids).orderBy('id'),
+    ),
+    'receiptId',
+  );
+  const claims = await db('claims').whereIn('receiptId', ids);
+  return rows.map(row => ({
+    ...row,
+    isRecount: Boolean(row.isRecount),
+    unknownItems: JSON.parse(row.unknownItems),
+    claim: claims.find(claim => claim.receiptId === row.id) ?? null,
+    lines: (lines[row.id] ?? []).map(line => ({
+      ...line,
+      toteId: row.toteId,
+      overage: Boolean(line.overage),
+      units: JSON.parse(line.units),
+    })),
+  }));
+};
+
+export const storeTotes = (db, store) =>
+  db('totes')
+    .select('totes.*', { invoiceNumber: 'invoices.number' })
+    .join('invoices', 'invoices.id', 'totes.invoiceId')
+    .where({ storeId: store.id });
+
+/** A tote's `lines` are what is expected until it is received, and those of its receipt after. */
+export const completeTotes = async (db, store, totes) => {
+  const describe = async lines =>
+    sortBy(await withProducts(db, store, lines), 'product.name');
+  const receiptRows = await selectReceipts(db)
+    .whereIn(
+      'toteId',
+      totes.map(tote => tote.id),
+    )
+    .orderBy('createdAt');
+  const receipts = groupBy(
+    await completeReceipts(db, receiptRows, describe),
+    'toteId',
+  );
+  const unreceived = totes
+    .filter(tote => !receipts[tote.id])
+    .map(tote => tote.id);
+  const expected = groupBy(
+    await describe(await loadExpectedLines(db, unreceived)),
+    'toteId',
+  );
+
+  return sortBy(totes, 'barcode').map(tote => {
+    const all = receipts[tote.id] ?? [];
+    const { receivedBy, receivedAt, note, unknownItems, claim, lines } =
+      all.find(receipt => !receipt.isRecount) ?? {
+        ...NOT_RECEIVED,
+        lines: expected[tote.id] ?? [],
+      };
+    const recounts = all.filter(receipt => receipt.isRecount);
+    return {
+      ...tote,
+      receivedBy,
+      receivedAt,
+      note,
+      unknownItems,
+      claim,
+      lines,
+      recounts,
+    };
+  });
+};
+
+export const findTote = async (db, store, id) =>
+  found(await storeTotes(db, store).where('totes.id', id).first(), 'tote');
+
+export const loadTote = async (db, store, id) => {
+  const [tote] = await completeTotes(db, store, [
+    await findTote(db, store, id),
+  ]);
+  return tote;
+};

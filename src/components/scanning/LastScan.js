@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { tones } from '../../styles/colors';
+import { layout, radius, space } from '../../styles/layout';
+import Icon from '../Icon';
+import Text from '../Text';
+
+/** A scan's result, large enough to read at arm's length. */
+const LastScan = ({ tone, figure, title, detail, warnings }) => {
+  const { text: color, fill, icon } = tones[tone];
+  return (
+    <View
+      accessible
+      testID="last-scan"
+      style={[styles.card, { backgroundColor: fill }]}
+    >
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Text variant="heading">{title}</Text>
+          {Boolean(detail) && (
+            <Text variant="detail" color={color}>
+              {detail}
+            </Text>
+          )}
+        </View>
+        <Text variant="display" color={color} maxFontSizeMultiplier={1.3}>
+          {figure}
+        </Text>
+      </View>
+      {warnings.map(warning => (
+        <View key={warning} style={styles.warning}>
+          <Icon name={icon} size={20} color={color} />
+          <Text variant="strong" color={color} style={layout.fill}>
+            {warning}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+export default LastScan;
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+  },
+  warning: { ...layout.row, gap: space.sm },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import usePane from '../../hooks/usePane';
+import { selectCount } from '../../redux/slices/countsSlice';
+import { colors } from '../../styles/colors';
+import { layout, radius, space } from '../../styles/layout';
+import Badge from '../Badge';
+import Icon from '../Icon';
+import Text from '../Text';
+import Touchable from '../Touchable';
+
+const BADGES = {
+  expected: { label: 'Expected', tone: 'info' },
+  in_progress: { label: 'In progress', tone: 'warning' },
+  received: { label: 'Received', tone: 'good' },
+};
+
+const ToteLink = ({ tote: { id, barcode, status }, detail }) => {
+  const pane = usePane();
+  const isBeingCounted = useSelector(state => Boolean(selectCount(state, id)));
+  const isOpen = pane.openRoute?.params?.id === id;
+  return (
+    <Touchable
+      aria-selected={isOpen}
+      onPress={() => pane.open('Tote', { id })}
+      style={[styles.link, isOpen && styles.open]}
+    >
+      <Icon name="package-variant-closed" color={colors.orangeText} />
+      <View style={layout.fill}>
+        <Text variant="label">{barcode}</Text>
+        {detail && <Text variant="detail">{detail}</Text>}
+      </View>
+      <Badge {...BADGES[isBeingCounted ? 'in_progress' : status]} />
+    </Touchable>
+  );
+};
+
+export default ToteLink;
+
+const styles = StyleSheet.create({
+  link: {
+    ...layout.row,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.ground,
+  },
+  open: { backgroundColor: colors.tint },
+});

@@ -1,0 +1,34 @@
+import { totesWithLabel } from '@amberline/rules/receiving';
+import List from '../../../components/List';
+import Notice from '../../../components/Notice';
+import Screen from '../../../components/Screen';
+import ShipmentCard from './components/ShipmentCard';
+import useToteFinder from './components/useToteFinder';
+
+const ToteChoiceScreen = ({ code }) => {
+  const { shipments, ...scanner } = useToteFinder();
+  const items = shipments.items
+    ?.map(shipment => ({
+      ...shipment,
+      totes: totesWithLabel(shipment.totes, code),
+    }))
+    .filter(shipment => shipment.totes.length > 0);
+
+  return (
+    <Screen title="Which tote?" scanner={scanner}>
+      <List
+        list={{ ...shipments, items }}
+        header={
+          <Notice
+            tone="warning"
+            title="More than one tote has this label"
+            detail="Check the invoice number on the packing slip."
+          />
+        }
+        renderItem={shipment => <ShipmentCard shipment={shipment} />}
+      />
+    </Screen>
+  );
+};
+
+export default ToteChoiceScreen;

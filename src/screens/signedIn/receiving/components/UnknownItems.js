@@ -1,0 +1,14 @@
+import Notice from '../../../../components/Notice';
+
+const UnknownItems = ({ items }) =>
+  items.map(({ code, note }, index) => (
+    <Notice
+      key={index}
+      tone="warning"
+      icon="help-circle-outline"
+      title={`Unknown code ${code}`}
+      detail={note}
+    />
+  ));
+
+export default UnknownItems;
