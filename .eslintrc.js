@@ -27,6 +27,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2022: true },
+  globals: { atob: 'readonly', btoa: 'readonly' },
   ignorePatterns: ['build/', 'coverage/', '!.*.js'],
   settings: { 'import/ignore': ['node_modules'] },
   rules: {

@@ -7,6 +7,7 @@ const ES_MODULES = [
   'react-redux',
   'uuid',
   'p-retry',
+  'p-timeout',
   'is-network-error',
 ];
 

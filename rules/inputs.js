@@ -1,6 +1,7 @@
 // What a user may type. The app's forms and the server's routes both check with these.
 import { z } from 'zod';
 import {
+  MAX_COPIES,
   MAX_COUNT,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
@@ -22,6 +23,7 @@ export const textUpTo = max =>
 
 export const qtyInput = wholeNumber(1, MAX_QTY);
 export const countInput = wholeNumber(0, MAX_COUNT);
+export const copiesInput = wholeNumber(1, MAX_COPIES);
 export const nameInput = textUpTo(MAX_NAME_LENGTH).min(1, 'Enter a name.');
 export const poNumberInput = textUpTo(MAX_PO_LENGTH);
 export const noteInput = textUpTo(MAX_NOTE_LENGTH);

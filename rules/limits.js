@@ -4,6 +4,9 @@ export const MAX_LINES = 5000;
 export const MAX_ORDER_TOTAL = '10000000.00';
 export const LOW_STOCK = 10;
 
+export const MAX_COPIES = 99;
+export const MAX_LABELS = 500;
+
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 100;
 export const MAX_CODE_LENGTH = 500;

@@ -10,6 +10,7 @@ import { answerError, notFound, Refusal } from './http/errors.js';
 import { logRequests } from './http/logging.js';
 import { invoiceRoutes } from './invoices/routes.js';
 import { invoiceWholesalerRoutes } from './invoices/wholesalerRoutes.js';
+import { labelRoutes } from './labels/routes.js';
 import { orderRoutes } from './orders/routes.js';
 import { orderWholesalerRoutes } from './orders/wholesalerRoutes.js';
 import { promotionWholesalerRoutes } from './promotions/wholesalerRoutes.js';
@@ -21,6 +22,7 @@ const STORE_AREAS = [
   orderRoutes,
   invoiceRoutes,
   receivingRoutes,
+  labelRoutes,
 ];
 
 const WHOLESALER_AREAS = [

@@ -31,6 +31,13 @@
       <button id="camera">Show it to the open camera</button>
       <label><input id="offline" type="checkbox" /> Offline</label>
       <label><input id="denied" type="checkbox" /> Camera access denied</label>
+      <label
+        ><input id="printer-off" type="checkbox" /> Printer switched off</label
+      >
+      <label
+        ><input id="no-paper" type="checkbox" /> Printer out of paper</label
+      >
+      <div id="labels"></div>
     </details>
     <script type="module" src="./panel.js"></script>
   </body>

@@ -33,6 +33,19 @@ const typeLikeAScanner = () => {
   );
 };
 
+const showLabel = async zpl => {
+  const { api } = await (await import('zpl-renderer-js')).ready;
+  const DOTS_PER_MM = 8;
+  const [width, height] = /\^PW(\d+)\^LL(\d+)/
+    .exec(zpl)
+    .slice(1)
+    .map(dots => dots / DOTS_PER_MM);
+  const src = `data:image/png;base64,${await api.zplToBase64Async(zpl, width, height, DOTS_PER_MM)}`;
+  element('labels').prepend(
+    Object.assign(new Image(), { src, alt: 'A printed label' }),
+  );
+};
+
 element('panel').open = window.innerWidth > 1000;
 element('samples').append(
   ...Object.entries(samples).map(([label, value]) => new Option(label, value)),
@@ -52,3 +65,11 @@ on('offline', 'change', ({ checked }) => controls().setOffline(checked));
 on('denied', 'change', ({ checked }) =>
   controls().camera.setPermission(checked ? 'denied' : 'granted'),
 );
+
+on('printer-off', 'change', ({ checked }) => {
+  controls().zebra.isOn = !checked;
+});
+on('no-paper', 'change', ({ checked }) =>
+  controls().zebra.loadPaper(checked ? 0 : Infinity),
+);
+window.addEventListener('printed', ({ detail }) => showLabel(detail));

@@ -1,5 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { format, parseISO } from 'date-fns';
+import { createZebraPrinter } from '../../src/printing/zebraPrinter';
+import { createFakeZebra } from '../../test/fakeZebra';
 import { createCamera } from '../standIns/camera';
 import { createPdfFiles } from '../standIns/pdfFiles';
 import { createWatched } from '../standIns/watched';
@@ -45,6 +47,10 @@ const sharePdf = async ({ uri, title }) =>
 
 export const createBrowserServices = () => {
   const camera = createCamera();
+  const zebra = createFakeZebra({
+    onPrint: detail =>
+      window.parent.dispatchEvent(new CustomEvent('printed', { detail })),
+  });
   const network = createWatched(true);
 
   const setOffline = isOffline => {
@@ -63,7 +69,10 @@ export const createBrowserServices = () => {
       datePicker,
       pdf,
       sharePdf,
+      deviceIdentity: async () => 'browser',
+      bluetooth: zebra.bluetooth,
+      printer: createZebraPrinter(zebra.bluetooth),
     },
-    controls: { camera, setOffline },
+    controls: { camera, zebra, setOffline },
   };
 };

@@ -1,16 +1,15 @@
+import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 import { formatDate } from '@amberline/rules/calendar';
 import { dollars } from '@amberline/rules/money';
 import { countOf, withCommas } from '@amberline/rules/words';
 import PDFDocument from 'pdfkit';
 
-const font = name =>
-  fileURLToPath(
-    new URL(`../../assets/fonts/Lato-${name}.ttf`, import.meta.url),
-  );
-const [REGULAR, BOLD] = [font('Regular'), font('Bold')];
+// The app's Lato lacks many accents, and a PDF has no system font to fall back on.
+const { resolve } = createRequire(import.meta.url);
+const REGULAR = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
+const BOLD = resolve('dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf');
 const [INK, GREY, ORANGE, TINT, RULE] = [
   '#2B2B2B',
   '#666666',
@@ -28,7 +27,7 @@ const HEADER_HEIGHT = 21;
 const TOTAL_HEIGHT = 40;
 
 const COLUMNS = [
-  { title: 'Item', width: 62, of: ({ product }) => product.itemNumber },
+  { title: 'Item', width: 58, of: ({ product }) => product.itemNumber },
   {
     title: 'NDC or UPC',
     width: 82,
@@ -36,7 +35,7 @@ const COLUMNS = [
   },
   {
     title: 'Product',
-    width: 208,
+    width: 212,
     of: ({ product }) =>
       [product.name, product.size].filter(Boolean).join(', '),
   },
@@ -156,12 +155,10 @@ const drawTotal = (doc, { lineCount, itemCount, total }, top) => {
       MARGIN + PAD,
       top + 16,
     );
-  doc
-    .font(BOLD, 14)
-    .text(`Total ${dollars(total)}`, MARGIN, top + 12, {
-      width: WIDTH - PAD,
-      align: 'right',
-    });
+  doc.font(BOLD, 14).text(`Total ${dollars(total)}`, MARGIN, top + 12, {
+    width: WIDTH - PAD,
+    align: 'right',
+  });
 };
 
 const drawPageNumbers = (doc, invoice) => {

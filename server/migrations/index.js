@@ -3,12 +3,14 @@ import * as accounts from './001_accounts.js';
 import * as catalog from './002_catalog.js';
 import * as orders from './003_orders.js';
 import * as receiving from './004_receiving.js';
+import * as labels from './005_labels.js';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
   '002_catalog': catalog,
   '003_orders': orders,
   '004_receiving': receiving,
+  '005_labels': labels,
 };
 
 export const migrationSource = {

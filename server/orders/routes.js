@@ -15,6 +15,7 @@ import { insertIfNew } from '../database.js';
 import {
   clearable,
   commaList,
+  createBody,
   idInput,
   idOf,
   moneyInput,
@@ -29,11 +30,6 @@ import { submitOrder } from './submit.js';
 const listQuery = datedPage.extend({
   status: commaList(ORDER_STATUSES).default(ORDER_STATUSES),
   lines: z.stringbool().default(true),
-});
-
-const createBody = z.object({
-  id: idInput.optional(),
-  name: nameInput.optional(),
 });
 
 const lineEdit = z

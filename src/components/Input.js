@@ -6,11 +6,12 @@ import { fonts, MAX_FONT_SCALE } from '../styles/type';
 import { createKeyBuffer } from '../utils/keyBuffer';
 import { KeyboardScans } from './scanning/KeyboardScans';
 
-/** The base of every field. A scan that lands in it acts as a scan and leaves the text as it was. */
+/** The base of every field. Unless it `keepsScans`, a scan that lands in it acts as a scan and leaves its text alone. */
 const Input = ({
   value,
   onChangeText,
   onSubmit = () => Keyboard.dismiss(),
+  keepsScans,
   onFocus,
   onBlur,
   style,
@@ -35,7 +36,7 @@ const Input = ({
     <TextInput
       value={value}
       onChangeText={text => {
-        if (scans) {
+        if (scans && !keepsScans) {
           keys.change({ value, text, gapMs: scans.gapMs() });
         }
         onChangeText(text);

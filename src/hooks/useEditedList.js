@@ -8,7 +8,7 @@ import useNewer from './useNewer';
  * A list of things that this device also edits. What it has made, changed or deleted since
  * the list was fetched shows at once. `belongs(item)` says whether one is for this list.
  */
-const useEditedList = (listQuery, itemQuery, belongs) => {
+const useEditedList = (listQuery, itemQuery, belongs = Boolean) => {
   const list = useList(listQuery);
   const newer = useNewer(listQuery, itemQuery);
 

@@ -22,6 +22,7 @@ const TAB_ICONS = {
   Products: 'bottle-tonic-plus',
   Orders: 'clipboard-list',
   Receiving: 'truck',
+  Labels: 'label',
   More: 'dots-horizontal-circle',
 };
 

@@ -1,7 +1,11 @@
 import InvoicePdfScreen from '../screens/signedIn/invoices/InvoicePdfScreen';
 import InvoiceScreen from '../screens/signedIn/invoices/InvoiceScreen';
 import InvoicesScreen from '../screens/signedIn/invoices/InvoicesScreen';
+import BatchScreen from '../screens/signedIn/labels/BatchScreen';
+import LabelsScreen from '../screens/signedIn/labels/LabelsScreen';
 import MoreScreen from '../screens/signedIn/more/MoreScreen';
+import PrinterScreen from '../screens/signedIn/more/PrinterScreen';
+import ScannerScreen from '../screens/signedIn/more/ScannerScreen';
 import SyncScreen from '../screens/signedIn/more/SyncScreen';
 import OrderScreen from '../screens/signedIn/orders/OrderScreen';
 import OrdersScreen from '../screens/signedIn/orders/OrdersScreen';
@@ -49,10 +53,18 @@ export const SCREENS = {
   }),
   Invoice: detail(InvoiceScreen),
   InvoicePdf: detail(InvoicePdfScreen),
+  Labels: list(LabelsScreen, {
+    icon: 'label-outline',
+    title: 'Choose a batch',
+    message: 'Or start a new one, and scan the shelf into it.',
+  }),
+  Batch: detail(BatchScreen),
   More: list(MoreScreen, {
     icon: 'dots-horizontal',
     title: 'Choose from the menu',
     message: 'Invoices, recalls, devices and settings are here.',
   }),
+  Printer: detail(PrinterScreen),
+  Scanner: detail(ScannerScreen),
   Sync: detail(SyncScreen),
 };

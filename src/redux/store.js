@@ -5,6 +5,7 @@ import connection from './slices/connectionSlice';
 import counts from './slices/countsSlice';
 import outbox from './slices/outboxSlice';
 import personal from './slices/personalSlice';
+import printJobs from './slices/printJobsSlice';
 import reads from './slices/readsSlice';
 import session, { signedOut } from './slices/sessionSlice';
 import settings from './slices/settingsSlice';
@@ -16,6 +17,7 @@ const slices = combineSlices(
   counts,
   outbox,
   personal,
+  printJobs,
   reads,
   session,
   settings,

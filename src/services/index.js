@@ -3,13 +3,18 @@ import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Config from 'react-native-config';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { createZebraPrinter } from '../printing/zebraPrinter';
+import { createBluetooth } from './bluetooth';
 import { camera } from './camera';
 import { datePicker } from './datePicker';
+import { deviceIdentity } from './identity';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
 import { pdf } from './pdf';
 import { sharePdf } from './share';
 import { createSound } from './sound';
+
+const bluetooth = createBluetooth();
 
 /** The device's real services. docs/architecture.md lists what each offers. */
 export const createServices = (apiUrl = Config.API_URL) => ({
@@ -23,4 +28,7 @@ export const createServices = (apiUrl = Config.API_URL) => ({
   datePicker,
   pdf,
   sharePdf,
+  deviceIdentity,
+  bluetooth,
+  printer: createZebraPrinter(bluetooth),
 });

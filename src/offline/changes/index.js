@@ -4,10 +4,11 @@
 //   send(http, payload)   answers with the new copy, null if it is gone, or undefined if none came
 //   apply(copy, payload)  the copy as it will be once the change has arrived
 //   describe(payload)     the change in the user's words
+import { labelChanges } from './labels';
 import { orderChanges } from './orders';
 import { toteChanges } from './totes';
 
-export const CHANGES = { ...orderChanges, ...toteChanges };
+export const CHANGES = { ...orderChanges, ...toteChanges, ...labelChanges };
 
 // Each step is remembered, so the thousandth scan of an offline day costs no more than the first.
 const steps = new WeakMap();

@@ -8,6 +8,7 @@ import { watchedHttp } from '../slices/connectionSlice';
 import { loadCounts } from '../slices/countsSlice';
 import { outboxChanged, storageReported } from '../slices/outboxSlice';
 import { loadPersonal } from '../slices/personalSlice';
+import { loadPrintJobs } from '../slices/printJobsSlice';
 import { readsChanged } from '../slices/readsSlice';
 import {
   signedIn,
@@ -16,6 +17,7 @@ import {
   startFailed,
 } from '../slices/sessionSlice';
 import { loadSettings, saveSettings } from '../slices/settingsSlice';
+import { dropForeignPairings } from './pairing';
 import { restoreEssentials } from './sync';
 
 const storageListener = dispatch => (shelf, isWorking) =>
@@ -63,6 +65,7 @@ const enter = signIn => async (dispatch, _getState, extra) => {
   });
   await dispatch(loadPersonal());
   await dispatch(loadCounts());
+  await dispatch(loadPrintJobs());
   await dispatch(restoreEssentials());
   dispatch(signedIn({ user, store }));
 };
@@ -78,6 +81,7 @@ export const startApp = () => async (dispatch, _getState, extra) => {
       storageListener(dispatch),
     );
     await dispatch(loadSettings());
+    await dispatch(dropForeignPairings());
     const kept = await keychain.read();
     await dispatch(kept ? enter(JSON.parse(kept)) : signedOut(null));
   } catch (error) {

@@ -1,13 +1,15 @@
 // Fetches ahead what a store needs when the Wi-Fi goes.
 import { invoicesQuery } from '../../api/invoices';
+import { batchesQuery, batchQuery } from '../../api/labels';
 import { draftsQuery, orderQuery } from '../../api/orders';
 import { SHIPMENT_PAGES, shipmentsQuery } from '../../api/receiving';
 import { fetchQuery, restoreQuery, selectPages } from '../slices/readsSlice';
 
 /** Brings into memory what a scan or an "Add" needs, from any screen. */
 export const restoreEssentials = () => (dispatch, getState) => {
-  const { activeDraftId } = getState().personal;
-  return dispatch(restoreQuery(orderQuery(activeDraftId)));
+  const { activeDraftId, activeBatchId } = getState().personal;
+  const queries = [orderQuery(activeDraftId), batchQuery(activeBatchId)];
+  return Promise.all(queries.map(query => dispatch(restoreQuery(query))));
 };
 
 const fetchWithItems = (listQuery, itemQuery) => async (dispatch, getState) => {
@@ -34,6 +36,7 @@ export const syncEverything =
       dispatch(fetchWithItems(draftsQuery(), orderQuery)),
       dispatch(fetchQuery(shipmentsQuery(), SHIPMENT_PAGES)),
       dispatch(fetchQuery(invoicesQuery())),
+      dispatch(fetchWithItems(batchesQuery(), batchQuery)),
       workspace.catalog.sync(),
     ]);
   };

@@ -3,7 +3,7 @@ import { createSavedSlice } from '../savedSlice';
 
 const { slice, load, save } = createSavedSlice({
   name: 'personal',
-  initialState: { activeDraftId: null },
+  initialState: { activeDraftId: null, activeBatchId: null },
   shelfOf: ({ workspace }) => workspace.shelves.personal,
 });
 

@@ -9,6 +9,11 @@ const { slice, load, save } = createSavedSlice({
     receivePromptMode: 'ask',
     scanSound: true,
     scanGapMs: SCAN_GAP_MS,
+    scannerDeviceId: null,
+    printerDeviceId: null,
+    printerName: null,
+    pairedOn: null,
+    labelSize: '2x1',
   },
   shelfOf: ({ deviceShelf }) => deviceShelf,
 });

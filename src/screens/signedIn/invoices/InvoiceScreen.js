@@ -13,12 +13,14 @@ import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import ClaimNotice from '../../../components/totes/ClaimNotice';
 import ToteLink from '../../../components/totes/ToteLink';
+import useAddLabels from '../../../hooks/useAddLabels';
 import usePane from '../../../hooks/usePane';
 import useQuery from '../../../hooks/useQuery';
 import { layout } from '../../../styles/layout';
 
 const InvoiceScreen = ({ id }) => {
   const pane = usePane();
+  const addLabels = useAddLabels();
   const query = useQuery(invoiceQuery(id));
   if (!query.data) {
     return <PendingScreen title="Invoice" query={query} />;
@@ -45,6 +47,12 @@ const InvoiceScreen = ({ id }) => {
               <ToteLink key={tote.id} tote={tote} />
             ))}
             <View style={layout.wrap}>
+              <Button
+                kind="outline"
+                isSmall
+                label="Label everything"
+                onPress={() => addLabels(lines.map(line => line.product))}
+              />
               {orderId && (
                 <Button
                   kind="outline"

@@ -39,6 +39,8 @@ const MoreScreen = () => {
         />
         <Menu
           rows={[
+            { screen: 'Scanner', icon: 'barcode-scan', label: 'Scanner' },
+            { screen: 'Printer', icon: 'printer-outline', label: 'Printer' },
             {
               screen: 'Sync',
               icon: 'cloud-sync-outline',

@@ -1,10 +1,12 @@
 import { productQuery } from '../../../api/products';
+import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Facts from '../../../components/Facts';
 import Page from '../../../components/Page';
 import PendingScreen from '../../../components/PendingScreen';
 import { packageOf } from '../../../components/products/ProductTitle';
 import Screen from '../../../components/Screen';
+import useAddLabels from '../../../hooks/useAddLabels';
 import useDeviceCatalog from '../../../hooks/useDeviceCatalog';
 import useQuery from '../../../hooks/useQuery';
 import useToday from '../../../hooks/useToday';
@@ -15,6 +17,7 @@ import ProductSummary from './components/ProductSummary';
 const withId = (catalog, id) => catalog.withId(id);
 
 const ProductScreen = ({ id }) => {
+  const addLabels = useAddLabels();
   const today = useToday();
   const query = useQuery(productQuery(id));
   const onDevice = useDeviceCatalog(withId, id);
@@ -45,6 +48,13 @@ const ProductScreen = ({ id }) => {
               UPC: product.upc,
               Sale: product.rx ? 'Prescription only' : 'Over the counter',
             }}
+          />
+          <Button
+            kind="outline"
+            isSmall
+            icon="label-outline"
+            label="Add to label batch"
+            onPress={() => addLabels([product])}
           />
         </Card>
         <Equivalents product={product} today={today} />

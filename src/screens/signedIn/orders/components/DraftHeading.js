@@ -4,13 +4,10 @@ import { View } from 'react-native';
 import { orderQuery } from '../../../../api/orders';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
-import ConfirmSheet from '../../../../components/ConfirmSheet';
-import FormSheet from '../../../../components/FormSheet';
+import DetailsSheet from '../../../../components/DetailsSheet';
 import Notice from '../../../../components/Notice';
 import SetAsideNotice from '../../../../components/SetAsideNotice';
 import Text from '../../../../components/Text';
-import useAttempt from '../../../../hooks/useAttempt';
-import usePane from '../../../../hooks/usePane';
 import { deleteDraft, editDetails } from '../../../../redux/actions/drafts';
 import { layout } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
@@ -22,9 +19,7 @@ const FIELDS = {
 };
 
 const DraftHeading = ({ order, missingRole, onSearch }) => {
-  const pane = usePane();
-  const attempt = useAttempt();
-  const [sheet, setSheet] = useState(null);
+  const [isEditing, setIsEditing] = useState(false);
   const details = dotted(order.poNumber && `PO ${order.poNumber}`, order.note);
 
   return (
@@ -48,31 +43,19 @@ const DraftHeading = ({ order, missingRole, onSearch }) => {
               isSmall
               icon="pencil-outline"
               label="PO and note"
-              onPress={() => setSheet('details')}
+              onPress={() => setIsEditing(true)}
             />
           </View>
         )}
       </Card>
-      {sheet === 'details' && (
-        <FormSheet
-          title="Order details"
+      {isEditing && (
+        <DetailsSheet
+          noun="order"
           fields={FIELDS}
           values={order}
-          onSave={fields => attempt(editDetails(order.id, fields))}
-          onClose={() => setSheet(null)}
-          extraAction={{
-            label: 'Delete order',
-            onPress: () => setSheet('delete'),
-          }}
-        />
-      )}
-      {sheet === 'delete' && (
-        <ConfirmSheet
-          title="Delete this order?"
-          message={`“${order.name}” will be deleted for everyone at your store.`}
-          confirmLabel="Delete order"
-          onConfirm={() => attempt(deleteDraft(order.id)) && pane.back()}
-          onClose={() => setSheet(null)}
+          saving={fields => editDetails(order.id, fields)}
+          deletion={deleteDraft(order.id)}
+          onClose={() => setIsEditing(false)}
         />
       )}
     </>

@@ -1,0 +1,93 @@
+import { datedName } from '@amberline/rules/calendar';
+import { copiesInput, nameInput } from '@amberline/rules/inputs';
+import { MAX_LABELS } from '@amberline/rules/limits';
+import { Router } from 'express';
+import { z } from 'zod';
+import { requireRole } from '../auth/guards.js';
+import { insertIfNew } from '../database.js';
+import { createBody, eachOnce, idInput, idOf, parse } from '../http/input.js';
+import { datedPage, pageByDate } from '../http/paging.js';
+import { answerWrite, newIdFor, writeOnce } from '../http/writeOnce.js';
+import {
+  deleteBatch,
+  editBatch,
+  editItems,
+  loadBatch,
+  storeBatches,
+  summarize,
+} from './batches.js';
+
+const editBody = z.object({
+  name: nameInput.optional(),
+  showPrice: z.boolean().optional(),
+  status: z.enum(['open', 'printed']).optional(),
+  printed: z.record(idInput, z.int()).optional(),
+});
+
+const itemsBody = z.object({
+  items: eachOnce(
+    z
+      .array(z.object({ productId: idInput, copies: copiesInput }))
+      .max(MAX_LABELS),
+    'productId',
+  ),
+  removed: z.array(idInput).max(MAX_LABELS).default([]),
+});
+
+export const labelRoutes = ({ db }) => {
+  const router = Router();
+  const shelfManager = requireRole('shelf_manager');
+
+  router.get('/label-batches', async (req, res) => {
+    const { items, nextCursor } = await pageByDate(
+      storeBatches(db, req.store),
+      parse(datedPage, req.query),
+      {
+        table: 'label_batches',
+        column: 'createdAt',
+      },
+    );
+    res.json({ items: await summarize(db, items), nextCursor });
+  });
+
+  router.post('/label-batches', shelfManager, async (req, res) => {
+    const { id = newIdFor(req), name = datedName('Labels', req.store.today) } =
+      parse(createBody, req.body);
+    await writeOnce(db, req, trx =>
+      insertIfNew(trx, 'label_batches', {
+        id,
+        name,
+        storeId: req.store.id,
+        createdBy: req.user.id,
+      }),
+    );
+    res.status(201).json(await loadBatch(db, req.store, id));
+  });
+
+  router.get('/label-batches/:id', async (req, res) => {
+    res.json(await loadBatch(db, req.store, idOf(req, 'batch')));
+  });
+
+  router.patch('/label-batches/:id', shelfManager, async (req, res) => {
+    const id = idOf(req, 'batch');
+    const edit = parse(editBody, req.body);
+    await writeOnce(db, req, trx => editBatch(trx, req.store, id, edit));
+    await answerWrite(req, res, () => loadBatch(db, req.store, id));
+  });
+
+  router.put('/label-batches/:id/items', shelfManager, async (req, res) => {
+    const id = idOf(req, 'batch');
+    const edit = parse(itemsBody, req.body);
+    await writeOnce(db, req, trx => editItems(trx, req.store, id, edit));
+    await answerWrite(req, res, () => loadBatch(db, req.store, id));
+  });
+
+  router.delete('/label-batches/:id', shelfManager, async (req, res) => {
+    await writeOnce(db, req, trx =>
+      deleteBatch(trx, req.store, idOf(req, 'batch')),
+    );
+    res.status(204).end();
+  });
+
+  return router;
+};

@@ -1,0 +1,108 @@
+// The LabelPrinter for Zebra mobile printers. One label is in flight at a time, with the
+// printer's status checked before and after it, so the caller always knows which label failed.
+import { pause } from '../utils/time';
+import { PrinterError } from './errors';
+import { openChannel } from './zebraChannel';
+
+const TIMING = {
+  connectMs: 15_000,
+  replyMs: 3000,
+  labelMs: 20_000,
+  pollMs: 100,
+};
+
+const PAPER_OUT = 0x1;
+const HEAD_OPEN = 0x4;
+
+const END_OF_RECORD = '\x03';
+const TWO_RECORDS_OF_THREE = new RegExp(
+  `(.*?)${END_OF_RECORD}(.*?)${END_OF_RECORD}.*?${END_OF_RECORD}`,
+  's',
+);
+
+const hasFlag = (flags, flag) => Math.floor(flags / flag) % 2 === 1;
+
+export const createZebraPrinter = (bluetooth, timing = TIMING) => {
+  let channel = null;
+
+  const getSetting = async name => {
+    const reply = await channel.ask(`! U1 getvar "${name}"\r\n`, /"([^"]*)"/);
+    if (!reply) {
+      throw new PrinterError('unreachable');
+    }
+    return reply[1];
+  };
+
+  const checkStatus = async ({ mayHavePrinted } = {}) => {
+    const [paused, , , errors] = (await getSetting('zpl.system_status')).split(
+      ',',
+    );
+    const flags = parseInt(errors, 16);
+    if (hasFlag(flags, HEAD_OPEN) || hasFlag(flags, PAPER_OUT)) {
+      throw new PrinterError(
+        hasFlag(flags, HEAD_OPEN) ? 'head_open' : 'out_of_paper',
+        { mayHavePrinted },
+      );
+    }
+    return { isPaused: paused === '1' };
+  };
+
+  // ~HS gets no reply while paper is out, so silence here only means "not yet".
+  const isDrained = async () => {
+    const records = await channel.ask('~HS', TWO_RECORDS_OF_THREE);
+    const formatsBuffered = Number(records?.[1].split(',')[4]);
+    const labelsRemaining = Number(records?.[2].split(',')[8]);
+    return formatsBuffered === 0 && labelsRemaining === 0;
+  };
+
+  const untilPrinted = async () => {
+    const deadline = Date.now() + timing.labelMs;
+    while (Date.now() < deadline) {
+      await checkStatus();
+      if (await isDrained()) {
+        return checkStatus({ mayHavePrinted: true });
+      }
+      await pause(timing.pollMs);
+    }
+    throw new PrinterError('unreachable');
+  };
+
+  /** Answers `{ dpi }`. `switchToZpl` changes the printer's language for good, so ask the user first. */
+  const connect = async (deviceId, { switchToZpl } = {}) => {
+    channel = await openChannel(bluetooth, deviceId, timing);
+    if (switchToZpl) {
+      await channel.send('! U1 setvar "device.languages" "zpl"\r\n');
+    }
+    if (!(await getSetting('device.languages')).includes('zpl')) {
+      throw new PrinterError('wrong_language');
+    }
+    // Drops whatever is left of a label that failed, before anything can resume it.
+    await channel.send('~JA');
+    if ((await checkStatus()).isPaused) {
+      await channel.send('~PS');
+    }
+    return {
+      dpi: (await getSetting('head.resolution.in_dpi')) === '300' ? 300 : 203,
+    };
+  };
+
+  const printLabel = async zpl => {
+    await checkStatus();
+    try {
+      await channel.send(zpl);
+      await untilPrinted();
+    } catch (error) {
+      throw error.code === 'unreachable'
+        ? new PrinterError('unreachable', { mayHavePrinted: true })
+        : error;
+    }
+  };
+
+  // Closing a link that has already dropped fails, and that is no news.
+  const disconnect = async () => {
+    await Promise.allSettled([channel?.close()]);
+    channel = null;
+  };
+
+  return { connect, printLabel, disconnect };
+};

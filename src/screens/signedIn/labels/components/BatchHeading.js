@@ -1,0 +1,89 @@
+import { nameInput } from '@amberline/rules/inputs';
+import { labelPrice } from '@amberline/rules/labels';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { batchQuery } from '../../../../api/labels';
+import Button from '../../../../components/Button';
+import Card from '../../../../components/Card';
+import DetailsSheet from '../../../../components/DetailsSheet';
+import LabelPreview from '../../../../components/LabelPreview';
+import Notice from '../../../../components/Notice';
+import SetAsideNotice from '../../../../components/SetAsideNotice';
+import Text from '../../../../components/Text';
+import Toggle from '../../../../components/Toggle';
+import useAttempt from '../../../../hooks/useAttempt';
+import useToday from '../../../../hooks/useToday';
+import {
+  deleteBatch,
+  renameBatch,
+  showPriceOnLabels,
+} from '../../../../redux/actions/batches';
+import { layout } from '../../../../styles/layout';
+import BatchStatusBadge from './BatchStatusBadge';
+
+const FIELDS = { name: { label: 'Name', input: nameInput } };
+
+const BatchHeading = ({ batch, missingRole, onSearch }) => {
+  const attempt = useAttempt();
+  const today = useToday();
+  const [isEditing, setIsEditing] = useState(false);
+  const newest = batch.items.at(-1)?.product;
+
+  return (
+    <>
+      <SetAsideNotice query={batchQuery(batch.id)} />
+      {missingRole && <Notice title={missingRole} />}
+      <Card>
+        <View style={layout.rowTop}>
+          <Text variant="heading" style={layout.fill}>
+            {batch.name}
+          </Text>
+          <BatchStatusBadge status={batch.status} />
+        </View>
+        {newest && (
+          <LabelPreview
+            product={newest}
+            price={labelPrice(today, batch, newest)}
+          />
+        )}
+        {!missingRole && (
+          <>
+            <Toggle
+              label="Print our cost on the labels"
+              value={batch.showPrice}
+              onChange={isOn => attempt(showPriceOnLabels(batch.id, isOn))}
+            />
+            <View style={layout.wrap}>
+              <Button
+                kind="outline"
+                isSmall
+                icon="plus"
+                label="Add product"
+                onPress={onSearch}
+              />
+              <Button
+                kind="outline"
+                isSmall
+                icon="pencil-outline"
+                label="Rename or delete"
+                onPress={() => setIsEditing(true)}
+              />
+            </View>
+          </>
+        )}
+      </Card>
+      {isEditing && (
+        <DetailsSheet
+          noun="batch"
+          fields={FIELDS}
+          values={batch}
+          saving={({ name }) => renameBatch(batch.id, name)}
+          deletion={deleteBatch(batch.id)}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default BatchHeading;

@@ -1,0 +1,174 @@
+import { labelCount, labelPrice, labelsLeft } from '@amberline/rules/labels';
+import { countOf } from '@amberline/rules/words';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
+import BluetoothProblem from '../../../../components/BluetoothProblem';
+import Button from '../../../../components/Button';
+import LabelPreview from '../../../../components/LabelPreview';
+import Notice from '../../../../components/Notice';
+import Sheet from '../../../../components/Sheet';
+import Text from '../../../../components/Text';
+import { showToast } from '../../../../components/Toasts';
+import usePane from '../../../../hooks/usePane';
+import useTask from '../../../../hooks/useTask';
+import useToday from '../../../../hooks/useToday';
+import {
+  printBatch,
+  recordLabel,
+  selectPrintJob,
+} from '../../../../redux/slices/printJobsSlice';
+import { selectSettings } from '../../../../redux/slices/settingsSlice';
+import { colors } from '../../../../styles/colors';
+
+const NoPrinter = ({ onClose }) => {
+  const pane = usePane();
+  const pair = () => {
+    onClose();
+    pane.open('Printer');
+  };
+  return (
+    <Sheet
+      title="No printer is paired"
+      onClose={onClose}
+      actions={<Button label="Pair a printer" onPress={pair} />}
+    >
+      <Text>Pair this device with your label printer once, then print.</Text>
+    </Sheet>
+  );
+};
+
+const Printing = ({ batch, onClose }) => {
+  const dispatch = useDispatch();
+  const today = useToday();
+  const { printed, inDoubt } = useSelector(state =>
+    selectPrintJob(state, batch.id),
+  );
+  const isCancelled = useRef(false);
+
+  const printing = useTask(async ({ switchToZpl } = {}) => {
+    if (
+      await dispatch(
+        printBatch(batch.id, {
+          switchToZpl,
+          isCancelled: () => isCancelled.current,
+        }),
+      )
+    ) {
+      showToast({ title: `${batch.name} is printed` });
+    }
+    onClose();
+  });
+
+  const start = useLatestCallback(() => !inDoubt && printing.run());
+  useEffect(() => {
+    start();
+    return () => {
+      isCancelled.current = true;
+    };
+  }, [start]);
+
+  // The label that is under way finishes first, and then the sheet closes.
+  const cancel = () => {
+    isCancelled.current = true;
+  };
+
+  const answer = async cameOut => {
+    await dispatch(recordLabel(batch.id, cameOut));
+    printing.run();
+  };
+
+  const renderActions = () => {
+    if (printing.isBusy) {
+      return <Button kind="outline" label="Cancel" onPress={cancel} />;
+    }
+    if (inDoubt) {
+      return (
+        <>
+          <Notice
+            tone="warning"
+            title="Did this label come out?"
+            detail={inDoubt.name}
+          />
+          <Button
+            kind="outline"
+            label="Yes, go on to the next"
+            onPress={() => answer(true)}
+          />
+          <Button
+            kind="outline"
+            label="No, print it again"
+            onPress={() => answer(false)}
+          />
+        </>
+      );
+    }
+    const switchToZpl = printing.error?.code === 'wrong_language';
+    return (
+      <Button
+        label={switchToZpl ? 'Switch it to ZPL and print' : 'Retry'}
+        onPress={() => printing.run({ switchToZpl })}
+      />
+    );
+  };
+
+  const left = labelsLeft(batch.items, printed);
+  const total = labelCount(batch.items);
+  const done = total - left.length;
+  return (
+    <Sheet
+      title={
+        printing.error || (inDoubt && !printing.isBusy)
+          ? 'Printing stopped'
+          : 'Printing'
+      }
+      onClose={printing.isBusy ? cancel : onClose}
+      actions={renderActions()}
+    >
+      <BluetoothProblem error={printing.error} />
+      {left[0] && (
+        <LabelPreview
+          product={left[0].product}
+          price={labelPrice(today, batch, left[0].product)}
+        />
+      )}
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Labels printed"
+        aria-valuemin={0}
+        aria-valuemax={total}
+        aria-valuenow={done}
+        style={styles.track}
+      >
+        <View style={[styles.bar, { flex: done / total }]} />
+      </View>
+      <Text
+        variant="strong"
+        align="center"
+      >{`${done} of ${countOf(total, 'label')} printed`}</Text>
+    </Sheet>
+  );
+};
+
+/** Starts printing as it opens, from the first label that has not come out yet. */
+const PrintSheet = props =>
+  useSelector(selectSettings).printerDeviceId ? (
+    <Printing {...props} />
+  ) : (
+    <NoPrinter {...props} />
+  );
+
+export default PrintSheet;
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: 4,
+    backgroundColor: colors.line,
+  },
+  bar: { backgroundColor: colors.orange },
+});

@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import BluetoothProblem from '../../../components/BluetoothProblem';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import Heading from '../../../components/Heading';
+import LabelPreview from '../../../components/LabelPreview';
+import Option from '../../../components/Option';
+import Page from '../../../components/Page';
+import Screen from '../../../components/Screen';
+import Text from '../../../components/Text';
+import useTask from '../../../hooks/useTask';
+import { LABEL_SIZES } from '../../../printing/labelLayout';
+import { forgetPrinter, pairPrinter } from '../../../redux/actions/pairing';
+import { withPrinter } from '../../../redux/slices/printJobsSlice';
+import {
+  saveSettings,
+  selectSettings,
+} from '../../../redux/slices/settingsSlice';
+import { layout } from '../../../styles/layout';
+import PrinterSearch from './components/PrinterSearch';
+import useBluetoothCheck from './components/useBluetoothCheck';
+
+const TEST_LABEL = {
+  name: 'AMBERLINE TEST LABEL',
+  size: '100 EA',
+  manufacturer: 'Not a product',
+  ndc: '00000-000-00',
+  itemNumber: 'TEST00',
+};
+
+const PrinterScreen = () => {
+  const dispatch = useDispatch();
+  const { printerDeviceId, printerName, labelSize } =
+    useSelector(selectSettings);
+  const bluetooth = useBluetoothCheck();
+  const [isSearching, setIsSearching] = useState(false);
+  const task = useTask(dispatch);
+
+  const pair = device => {
+    setIsSearching(false);
+    task.run(pairPrinter(device));
+  };
+
+  const switchToZpl = task.error?.code === 'wrong_language';
+  const printTest = () =>
+    task.run(withPrinter(print => print(TEST_LABEL), { switchToZpl }));
+
+  return (
+    <Screen title="Printer">
+      <Page>
+        <BluetoothProblem error={bluetooth.error ?? task.error} />
+        <Card>
+          <Text variant="heading">{printerName ?? 'No printer is paired'}</Text>
+          <Text variant="detail">
+            {printerDeviceId
+              ? 'Paired with this device.'
+              : 'Amberline prints on Zebra ZQ500 and ZQ600 series printers over Bluetooth.'}
+          </Text>
+          {printerDeviceId ? (
+            <View style={layout.wrap}>
+              <Button
+                isSmall
+                icon="printer"
+                label={
+                  switchToZpl
+                    ? 'Switch it to ZPL and print'
+                    : 'Print a test label'
+                }
+                isBusy={task.isBusy}
+                onPress={() => bluetooth.run(printTest)}
+              />
+              <Button
+                isSmall
+                kind="danger"
+                label="Forget printer"
+                disabled={task.isBusy}
+                onPress={() => task.run(forgetPrinter())}
+              />
+            </View>
+          ) : (
+            <Button
+              icon="bluetooth"
+              label="Find printers"
+              isBusy={task.isBusy}
+              onPress={() => bluetooth.run(() => setIsSearching(true))}
+            />
+          )}
+        </Card>
+        <Heading>Label size</Heading>
+        <Card>
+          {Object.entries(LABEL_SIZES).map(([size, { name }]) => (
+            <Option
+              key={size}
+              label={name}
+              isChosen={size === labelSize}
+              onPress={() => dispatch(saveSettings({ labelSize: size }))}
+            />
+          ))}
+          <LabelPreview product={TEST_LABEL} />
+        </Card>
+      </Page>
+      {isSearching && (
+        <PrinterSearch onPick={pair} onClose={() => setIsSearching(false)} />
+      )}
+    </Screen>
+  );
+};
+
+export default PrinterScreen;

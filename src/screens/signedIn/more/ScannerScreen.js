@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import BluetoothProblem from '../../../components/BluetoothProblem';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import Field from '../../../components/Field';
+import Heading from '../../../components/Heading';
+import Notice from '../../../components/Notice';
+import Page from '../../../components/Page';
+import Screen from '../../../components/Screen';
+import Text from '../../../components/Text';
+import { forgetScanner, pairScanner } from '../../../redux/actions/pairing';
+import {
+  saveSettings,
+  selectSettings,
+} from '../../../redux/slices/settingsSlice';
+import { colors } from '../../../styles/colors';
+import { layout } from '../../../styles/layout';
+import { SCAN_GAP_MS } from '../../../utils/keyBuffer';
+import TestScanSheet from './components/TestScanSheet';
+import useBluetoothCheck from './components/useBluetoothCheck';
+
+const STEPS = [
+  'Set the scanner or sled to keyboard (HID) mode, with Enter after each code. Its manual has the set-up barcodes.',
+  "Pair it in this device's own Bluetooth settings.",
+  'Come back here and make a test scan. After that it works on every screen.',
+];
+
+const ScannerScreen = () => {
+  const dispatch = useDispatch();
+  const { scannerDeviceId, scanGapMs } = useSelector(selectSettings);
+  const bluetooth = useBluetoothCheck();
+  const [isTesting, setIsTesting] = useState(false);
+
+  const pass = gapMs => {
+    setIsTesting(false);
+    dispatch(pairScanner(gapMs));
+  };
+
+  return (
+    <Screen title="Scanner">
+      <Page onRefresh={bluetooth.run}>
+        <BluetoothProblem error={bluetooth.error} />
+        {scannerDeviceId !== null && (
+          <Card>
+            <Notice
+              tone="good"
+              title="The scanner works"
+              detail={
+                scanGapMs > SCAN_GAP_MS &&
+                'It types slowly, so Amberline now waits longer between keys.'
+              }
+            />
+            <Field
+              label="Scanner name"
+              value={scannerDeviceId}
+              onChangeText={name =>
+                dispatch(saveSettings({ scannerDeviceId: name }))
+              }
+            />
+            <View style={layout.wrap}>
+              <Button
+                isSmall
+                kind="danger"
+                label="Forget scanner"
+                onPress={() => dispatch(forgetScanner())}
+              />
+            </View>
+          </Card>
+        )}
+        <Heading>Pair a scanner</Heading>
+        <Card style={layout.stack}>
+          {STEPS.map((step, index) => (
+            <View key={step} accessible style={layout.rowTop}>
+              <Text variant="strong" color={colors.orangeText}>
+                {index + 1}
+              </Text>
+              <Text style={layout.fill}>{step}</Text>
+            </View>
+          ))}
+          <Button
+            icon="barcode-scan"
+            label="Make a test scan"
+            onPress={() => setIsTesting(true)}
+          />
+        </Card>
+      </Page>
+      {isTesting && (
+        <TestScanSheet onPass={pass} onClose={() => setIsTesting(false)} />
+      )}
+    </Screen>
+  );
+};
+
+export default ScannerScreen;

@@ -1,0 +1,123 @@
+import pTimeout from 'p-timeout';
+import { PermissionsAndroid, Platform } from 'react-native';
+import { BleErrorCode, BleManager, State } from 'react-native-ble-plx';
+import { PrinterError } from '../printing/errors';
+
+const ANDROID_12 = 31;
+const WANTED_MTU = 185;
+const DEFAULT_MTU = 23;
+
+// On iOS the state stays unknown until the user has answered the permission prompt.
+const STATE_TIMEOUT_MS = 60_000;
+
+const STATE_PROBLEMS = {
+  [State.PoweredOff]: 'bluetooth_off',
+  [State.Unauthorized]: 'bluetooth_denied',
+  [State.Unsupported]: 'bluetooth_missing',
+};
+
+const hasAndroidPermissions = async () => {
+  const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } =
+    PermissionsAndroid.PERMISSIONS;
+  const needed =
+    Platform.Version >= ANDROID_12
+      ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT]
+      : [ACCESS_FINE_LOCATION];
+  const answers = await PermissionsAndroid.requestMultiple(needed);
+  return needed.every(
+    permission => answers[permission] === PermissionsAndroid.RESULTS.GRANTED,
+  );
+};
+
+export const createBluetooth = () => {
+  // Made on first use, since making it is what shows iOS's permission prompt.
+  let made;
+  const manager = () => (made ??= new BleManager());
+
+  const settledState = async () => {
+    let subscription;
+    const settled = new Promise(resolve => {
+      const onState = state =>
+        state !== State.Unknown && state !== State.Resetting && resolve(state);
+      subscription = manager().onStateChange(onState, true);
+    });
+    const state = await pTimeout(settled, {
+      milliseconds: STATE_TIMEOUT_MS,
+      fallback: () => State.PoweredOff,
+    });
+    subscription.remove();
+    return state;
+  };
+
+  const ensureReady = async () => {
+    if (Platform.OS === 'android' && !(await hasAndroidPermissions())) {
+      throw new PrinterError('bluetooth_denied');
+    }
+    const problem = STATE_PROBLEMS[await settledState()];
+    if (problem) {
+      throw new PrinterError(problem);
+    }
+  };
+
+  /** Unfiltered, since a Zebra doesn't advertise its printing service. Answers with a function that stops. */
+  const scan = ({ onFound, onError }) => {
+    const fail = error =>
+      onError(
+        new PrinterError(
+          error.errorCode === BleErrorCode.LocationServicesDisabled
+            ? 'location_off'
+            : 'bluetooth_off',
+        ),
+      );
+    manager()
+      .startDeviceScan(null, null, (error, device) =>
+        error
+          ? fail(error)
+          : onFound({
+              id: device.id,
+              name: device.localName ?? device.name,
+              services: device.serviceUUIDs ?? [],
+            }),
+      )
+      .catch(fail);
+    return () => Promise.allSettled([manager().stopDeviceScan()]);
+  };
+
+  const openLink = async (id, { gatt, onData }) => {
+    const device =
+      await manager().discoverAllServicesAndCharacteristicsForDevice(id);
+    if (
+      !(await device.services()).some(service => service.uuid === gatt.service)
+    ) {
+      throw new PrinterError('not_a_printer');
+    }
+    // The monitor ends by itself, with an error, when the link does. The next write reports that.
+    device.monitorCharacteristicForService(
+      gatt.service,
+      gatt.read,
+      (_error, reply) => reply?.value && onData(atob(reply.value)),
+    );
+    return {
+      mtu: Math.min(device.mtu || DEFAULT_MTU, WANTED_MTU),
+      write: text =>
+        device.writeCharacteristicWithResponseForService(
+          gatt.service,
+          gatt.write,
+          btoa(text),
+        ),
+      close: () => manager().cancelDeviceConnection(id),
+    };
+  };
+
+  const connect = async (id, { timeout, ...options }) => {
+    await manager().connectToDevice(id, { timeout, requestMTU: WANTED_MTU });
+    try {
+      return await openLink(id, options);
+    } catch (error) {
+      await Promise.allSettled([manager().cancelDeviceConnection(id)]);
+      throw error;
+    }
+  };
+
+  return { ensureReady, scan, connect };
+};

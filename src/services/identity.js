@@ -1,0 +1,4 @@
+import { syncUniqueId } from 'react-native-device-info';
+
+// Not getUniqueId: on iOS that one is cached where a backup would carry it to another tablet.
+export const deviceIdentity = () => syncUniqueId();
