@@ -51,6 +51,15 @@ const loadPromotions = async wholesaler => {
   }
 };
 
+const loadArticles = async wholesaler => {
+  for (const { daysAgo, ...article } of fixture('articles')) {
+    await wholesaler('PUT', `/articles/${uuid()}`, {
+      ...article,
+      publishedAt: subDays(Date.now(), daysAgo),
+    });
+  }
+};
+
 // Written straight to the tables, as the portal would.
 const loadOrders = async db => {
   for (const { username, daysAgo, lines, ...order } of fixture('orders')) {
@@ -120,6 +129,7 @@ export const loadFixtures = async (db, wholesaler) => {
   await loadAccounts(wholesaler);
   await loadProducts(db);
   await loadPromotions(wholesaler);
+  await loadArticles(wholesaler);
   await loadOrders(db);
   await loadDeliveries(db, wholesaler);
 };

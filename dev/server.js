@@ -7,6 +7,7 @@ import { createContext } from '../server/context.js';
 import { migrate } from '../server/database.js';
 import { startJobs } from '../server/jobs.js';
 import { clientFor } from './client.js';
+import { communitySite } from './communitySite.js';
 import { loadFixtures } from './loadFixtures.js';
 import { HOST, ORIGIN, PORT, settings } from './settings.js';
 import { runWarehouse } from './warehouse.js';
@@ -23,6 +24,7 @@ const serve = async () => {
       fileURLToPath(new URL('./fixtures/pictures', import.meta.url)),
     ),
   );
+  app.get('/community-site', communitySite(settings.COMMUNITY_SECRET));
   app.use(createApp(context));
   await once(app.listen(PORT, HOST), 'listening');
 

@@ -1,4 +1,5 @@
 import { program } from 'commander';
+import { importRecalls } from './articles/importRecalls.js';
 import { importCatalog } from './catalog/importCatalog.js';
 import { connect, explainFailure, migrate } from './database.js';
 import { adminSettings, readSettings } from './settings.js';
@@ -44,6 +45,17 @@ program
         report,
       });
       return `Read ${rows} rows: ${added} products added, ${changed} changed, ${priced} ${tier} prices set.`;
+    }),
+  );
+
+program
+  .command('import-recalls')
+  .description("add or update recalls from openFDA's drug enforcement download")
+  .argument('<file>', 'JSON, zipped or not')
+  .action(
+    withDatabase(async (db, file) => {
+      const { recalls, inCatalog } = await importRecalls(db, file, { report });
+      return `Imported ${recalls} recalls, of which ${inCatalog} name a product in the catalog.`;
     }),
   );
 

@@ -2,17 +2,22 @@ import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { accountWholesalerRoutes } from './accounts/wholesalerRoutes.js';
+import { articleRoutes } from './articles/routes.js';
+import { articleWholesalerRoutes } from './articles/wholesalerRoutes.js';
 import { requireUser, requireWholesaler } from './auth/guards.js';
 import { authRoutes } from './auth/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
 import { catalogWholesalerRoutes } from './catalog/wholesalerRoutes.js';
+import { communityRoutes } from './community/routes.js';
 import { answerError, notFound, Refusal } from './http/errors.js';
 import { logRequests } from './http/logging.js';
 import { invoiceRoutes } from './invoices/routes.js';
 import { invoiceWholesalerRoutes } from './invoices/wholesalerRoutes.js';
 import { labelRoutes } from './labels/routes.js';
+import { notificationRoutes } from './notifications/routes.js';
 import { orderRoutes } from './orders/routes.js';
 import { orderWholesalerRoutes } from './orders/wholesalerRoutes.js';
+import { promotionRoutes } from './promotions/routes.js';
 import { promotionWholesalerRoutes } from './promotions/wholesalerRoutes.js';
 import { receivingRoutes } from './receiving/routes.js';
 import { receivingWholesalerRoutes } from './receiving/wholesalerRoutes.js';
@@ -23,6 +28,10 @@ const STORE_AREAS = [
   invoiceRoutes,
   receivingRoutes,
   labelRoutes,
+  promotionRoutes,
+  articleRoutes,
+  notificationRoutes,
+  communityRoutes,
 ];
 
 const WHOLESALER_AREAS = [
@@ -32,6 +41,7 @@ const WHOLESALER_AREAS = [
   orderWholesalerRoutes,
   invoiceWholesalerRoutes,
   receivingWholesalerRoutes,
+  articleWholesalerRoutes,
 ];
 
 const noStore = (_req, res, next) => {

@@ -37,6 +37,7 @@
       <label
         ><input id="no-paper" type="checkbox" /> Printer out of paper</label
       >
+      <button id="notify">Send a test notification</button>
       <div id="labels"></div>
     </details>
     <script type="module" src="./panel.js"></script>

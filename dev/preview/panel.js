@@ -59,6 +59,7 @@ on('size', 'change', ({ value }) => {
 on('samples', 'change', ({ value }) => {
   element('code').value = value;
 });
+on('notify', 'click', () => controls().push.emitTestMessage());
 on('keyboard', 'click', typeLikeAScanner);
 on('camera', 'click', () => controls().camera.showFrame([code()]));
 on('offline', 'change', ({ checked }) => controls().setOffline(checked));

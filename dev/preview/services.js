@@ -1,10 +1,13 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { format, parseISO } from 'date-fns';
 import { createZebraPrinter } from '../../src/printing/zebraPrinter';
+import { createPush } from '../../src/services/push';
 import { createFakeZebra } from '../../test/fakeZebra';
 import { createCamera } from '../standIns/camera';
 import { createPdfFiles } from '../standIns/pdfFiles';
+import { createFakePush } from '../standIns/push';
 import { createWatched } from '../standIns/watched';
+import { webView } from './webView';
 
 const keychain = {
   read: async () => sessionStorage.getItem('keychain'),
@@ -51,6 +54,7 @@ export const createBrowserServices = () => {
     onPrint: detail =>
       window.parent.dispatchEvent(new CustomEvent('printed', { detail })),
   });
+  const push = createFakePush(createPush(5000));
   const network = createWatched(true);
 
   const setOffline = isOffline => {
@@ -69,10 +73,12 @@ export const createBrowserServices = () => {
       datePicker,
       pdf,
       sharePdf,
+      webView,
+      push,
       deviceIdentity: async () => 'browser',
       bluetooth: zebra.bluetooth,
       printer: createZebraPrinter(zebra.bluetooth),
     },
-    controls: { camera, zebra, setOffline },
+    controls: { camera, zebra, push, setOffline },
   };
 };

@@ -4,6 +4,7 @@ import * as catalog from './002_catalog.js';
 import * as orders from './003_orders.js';
 import * as receiving from './004_receiving.js';
 import * as labels from './005_labels.js';
+import * as articles from './006_articles.js';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -11,6 +12,7 @@ const MIGRATIONS = {
   '003_orders': orders,
   '004_receiving': receiving,
   '005_labels': labels,
+  '006_articles': articles,
 };
 
 export const migrationSource = {

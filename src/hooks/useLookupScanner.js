@@ -1,14 +1,23 @@
+import { recallOfPack } from '@amberline/rules/recalls';
+import { useStore } from 'react-redux';
+import { selectOpenRecalls } from '../redux/actions/recalls';
 import usePane from './usePane';
 import useProductScanner from './useProductScanner';
 
 /** What a scan does unless the screen has its own use for it: it opens the product. */
 const useLookupScanner = () => {
   const pane = usePane();
+  const store = useStore();
   return useProductScanner({
     keepsCamera: false,
     onProduct: ({ product, scan }) => {
       pane.show('Product', { id: product.id, scan });
-      return { signal: 'counted' };
+      const isSuspect = recallOfPack(
+        selectOpenRecalls(store.getState()),
+        product.id,
+        scan.lot,
+      );
+      return { signal: isSuspect ? 'alert' : 'counted' };
     },
   });
 };

@@ -1,3 +1,4 @@
+import { countOf } from '@amberline/rules/words';
 import {
   BottomTabBar,
   createBottomTabNavigator,
@@ -8,6 +9,8 @@ import KeyboardScansProvider from '../components/scanning/KeyboardScans';
 import ScanCatcher from '../components/scanning/ScanCatcher';
 import SyncBanner from '../components/SyncBanner';
 import useBackgroundSync from '../hooks/useBackgroundSync';
+import usePushMessages from '../hooks/usePushMessages';
+import useWaitingRecalls from '../hooks/useWaitingRecalls';
 import { colors } from '../styles/colors';
 import { type } from '../styles/type';
 import { openInTab } from './openInTab';
@@ -33,9 +36,13 @@ const renderTabBar = props => (
   </>
 );
 
-const optionsFor = name => ({
+const optionsFor = (name, recalls) => ({
   title: name,
-  tabBarAccessibilityLabel: `${name} tab`,
+  tabBarAccessibilityLabel:
+    recalls > 0
+      ? `${name} tab, ${countOf(recalls, 'recall')} to check`
+      : `${name} tab`,
+  tabBarBadge: recalls > 0 ? recalls : undefined,
   tabBarIcon: ({ color, focused }) => (
     <Icon
       name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
@@ -44,9 +51,11 @@ const optionsFor = name => ({
   ),
 });
 
-const Tabs = () => {
+const Tabs = ({ navigation }) => {
+  const recalls = useWaitingRecalls();
   const insets = useSafeAreaInsets();
   useBackgroundSync();
+  usePushMessages((...destination) => openInTab(navigation, ...destination));
 
   return (
     <KeyboardScansProvider>
@@ -56,6 +65,10 @@ const Tabs = () => {
         screenOptions={{
           headerShown: false,
           tabBarInactiveTintColor: colors.secondary,
+          tabBarBadgeStyle: {
+            backgroundColor: colors.danger,
+            color: colors.white,
+          },
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: type.caption,
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
@@ -63,7 +76,11 @@ const Tabs = () => {
         }}
       >
         {Object.keys(TAB_ICONS).map(name => (
-          <Tab.Screen key={name} name={`${name}Tab`} options={optionsFor(name)}>
+          <Tab.Screen
+            key={name}
+            name={`${name}Tab`}
+            options={optionsFor(name, name === 'More' ? recalls : 0)}
+          >
             {() => <TabStack first={name} />}
           </Tab.Screen>
         ))}

@@ -3,14 +3,21 @@ import InvoiceScreen from '../screens/signedIn/invoices/InvoiceScreen';
 import InvoicesScreen from '../screens/signedIn/invoices/InvoicesScreen';
 import BatchScreen from '../screens/signedIn/labels/BatchScreen';
 import LabelsScreen from '../screens/signedIn/labels/LabelsScreen';
+import CommunityScreen from '../screens/signedIn/more/CommunityScreen';
 import MoreScreen from '../screens/signedIn/more/MoreScreen';
+import NotificationsScreen from '../screens/signedIn/more/NotificationsScreen';
 import PrinterScreen from '../screens/signedIn/more/PrinterScreen';
 import ScannerScreen from '../screens/signedIn/more/ScannerScreen';
+import SettingsScreen from '../screens/signedIn/more/SettingsScreen';
 import SyncScreen from '../screens/signedIn/more/SyncScreen';
+import ArticleScreen from '../screens/signedIn/news/ArticleScreen';
+import NewsScreen from '../screens/signedIn/news/NewsScreen';
 import OrderScreen from '../screens/signedIn/orders/OrderScreen';
 import OrdersScreen from '../screens/signedIn/orders/OrdersScreen';
 import ProductScreen from '../screens/signedIn/products/ProductScreen';
 import ProductsScreen from '../screens/signedIn/products/ProductsScreen';
+import PromotionScreen from '../screens/signedIn/promotions/PromotionScreen';
+import PromotionsScreen from '../screens/signedIn/promotions/PromotionsScreen';
 import useToteFinder from '../screens/signedIn/receiving/components/useToteFinder';
 import ReceivingScreen from '../screens/signedIn/receiving/ReceivingScreen';
 import ToteChoiceScreen from '../screens/signedIn/receiving/ToteChoiceScreen';
@@ -32,6 +39,12 @@ export const SCREENS = {
     message: "A product's price and stock open here.",
   }),
   Product: detail(ProductScreen),
+  Promotions: list(PromotionsScreen, {
+    icon: 'tag-outline',
+    title: 'Choose a promotion',
+    message: 'Its products and prices open here.',
+  }),
+  Promotion: detail(PromotionScreen),
   Orders: list(OrdersScreen, {
     icon: 'clipboard-list-outline',
     title: 'Choose an order',
@@ -64,6 +77,15 @@ export const SCREENS = {
     title: 'Choose from the menu',
     message: 'Invoices, recalls, devices and settings are here.',
   }),
+  News: list(NewsScreen, {
+    icon: 'newspaper-variant-outline',
+    title: 'Choose something to read',
+    message: 'Recalls of what you bought come first.',
+  }),
+  Article: detail(ArticleScreen),
+  Community: detail(CommunityScreen),
+  Notifications: detail(NotificationsScreen),
+  Settings: detail(SettingsScreen),
   Printer: detail(PrinterScreen),
   Scanner: detail(ScannerScreen),
   Sync: detail(SyncScreen),

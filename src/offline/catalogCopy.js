@@ -72,7 +72,7 @@ export const openCatalogCopy = ({ shelf, http, timeZone, onChange }) => {
     announce();
   });
 
-  const { search, equivalents, withCode, withId } = catalog;
+  const { search, equivalents, withCode, withIds } = catalog;
   return {
     loaded,
     sync,
@@ -80,6 +80,6 @@ export const openCatalogCopy = ({ shelf, http, timeZone, onChange }) => {
     search,
     equivalents,
     withCode,
-    withId,
+    withIds,
   };
 };

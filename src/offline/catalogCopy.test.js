@@ -43,7 +43,7 @@ test("the copy has the store's own prices", async () => {
 
   await catalog().sync();
 
-  expect(catalog().withId(atorvastatin.id).price.unitPrice).toBe('4.00');
+  expect(catalog().withIds([atorvastatin.id])[0].price.unitPrice).toBe('4.00');
 });
 
 test('a download that is cut off resumes without fetching a page twice', async () => {
@@ -74,7 +74,7 @@ describe('once downloaded', () => {
     await catalog().sync();
 
     expect(pagesFetched()).toEqual(['GET /catalog/prices-2000']);
-    expect(catalog().withId(farAway.id).price.unitPrice).toBe('7.77');
+    expect(catalog().withIds([farAway.id])[0].price.unitPrice).toBe('7.77');
   });
 
   test('a product renamed by the portal is found by its new name', async () => {
@@ -103,6 +103,8 @@ describe('once downloaded', () => {
 
     travelTo(addDays(Date.now(), 4));
 
-    expect(catalog().withId(atorvastatin.id).price.promoPrice).toBe('4.00');
+    expect(catalog().withIds([atorvastatin.id])[0].price.promoPrice).toBe(
+      '4.00',
+    );
   });
 });

@@ -59,8 +59,14 @@ export const createDeviceCatalog = timeZone => {
     return products.flatMap(product => withPrice(product, today));
   };
 
-  const productsWhere = fits =>
-    offered([...pages.products.values()].flatMap(page => page.filter(fits)));
+  const productsWith = (field, values) => {
+    const wanted = new Set(values);
+    return offered(
+      [...pages.products.values()].flatMap(page =>
+        page.filter(product => wanted.has(product[field])),
+      ),
+    );
+  };
 
   const search = (text, count) => {
     // Look further while products that the store isn't offered leave the list short.
@@ -73,11 +79,8 @@ export const createDeviceCatalog = timeZone => {
     }
   };
 
-  const equivalents = groups => {
-    const wanted = new Set(groups.filter(Boolean));
-    const products = productsWhere(product =>
-      wanted.has(product.equivalenceGroup),
-    );
+  const equivalents = group => {
+    const products = productsWith('equivalenceGroup', [group]);
     return cheapestFirst(
       todayIn(timeZone),
       products.filter(product => isAvailable(product.price.status)),
@@ -92,6 +95,6 @@ export const createDeviceCatalog = timeZone => {
     search,
     equivalents,
     withCode: code => offered(index.match(code).products),
-    withId: id => productsWhere(product => product.id === id)[0],
+    withIds: ids => productsWith('id', ids),
   };
 };

@@ -11,8 +11,10 @@ import { deviceIdentity } from './identity';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
 import { pdf } from './pdf';
+import { createPush } from './push';
 import { sharePdf } from './share';
 import { createSound } from './sound';
+import { webView } from './webView';
 
 const bluetooth = createBluetooth();
 
@@ -28,6 +30,8 @@ export const createServices = (apiUrl = Config.API_URL) => ({
   datePicker,
   pdf,
   sharePdf,
+  webView,
+  push: createPush(),
   deviceIdentity,
   bluetooth,
   printer: createZebraPrinter(bluetooth),

@@ -12,5 +12,24 @@ const EXPIRY_WARNINGS = {
 export const expiryWarning = (today, expiry) =>
   EXPIRY_WARNINGS[expiryFlag(today, expiry)];
 
+/** The same for what `recallOfPack` answers. */
+export const recallWarning = hit =>
+  hit &&
+  (hit.isCertain
+    ? { tone: 'danger', label: 'Recalled lot: set it aside' }
+    : { tone: 'warning', label: 'Under recall: check the lot' });
+
 export const describeLot = ({ lot, expiry }) =>
   dotted(lot && `Lot ${lot}`, expiry && `Exp. ${formatDate(expiry)}`);
+
+/** Names up to `count` lots. */
+export const describeLots = ({ lotNumbers, checkAllLots }, count) => {
+  const more = lotNumbers.length - count;
+  const named =
+    lotNumbers.slice(0, count).join(', ') +
+    (more > 0 ? ` and ${more} more` : '');
+  if (checkAllLots) {
+    return named ? `Check all lots, including ${named}` : 'Check all lots';
+  }
+  return `${lotNumbers.length === 1 ? 'Lot' : 'Lots'} ${named}`;
+};

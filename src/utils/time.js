@@ -11,6 +11,8 @@ export const formatMoment = instant => {
   );
 };
 
+export const formatDay = instant => format(instant, 'MMM d, yyyy');
+
 export const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
 
 /** Gives screens a turn to draw. */

@@ -6,9 +6,15 @@
 //   describe(payload)     the change in the user's words
 import { labelChanges } from './labels';
 import { orderChanges } from './orders';
+import { recallChanges } from './recalls';
 import { toteChanges } from './totes';
 
-export const CHANGES = { ...orderChanges, ...toteChanges, ...labelChanges };
+export const CHANGES = {
+  ...orderChanges,
+  ...toteChanges,
+  ...labelChanges,
+  ...recallChanges,
+};
 
 // Each step is remembered, so the thousandth scan of an offline day costs no more than the first.
 const steps = new WeakMap();

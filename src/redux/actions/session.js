@@ -110,6 +110,11 @@ export const signIn =
     await dispatch(enter(reply));
   };
 
+export const signedInHttp =
+  () =>
+  (_dispatch, _getState, { workspace }) =>
+    workspace.http;
+
 export const signOut =
   () =>
   (dispatch, _getState, { workspace }) => {

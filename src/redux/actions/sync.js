@@ -1,25 +1,33 @@
 // Fetches ahead what a store needs when the Wi-Fi goes.
+import isMatch from 'lodash/isMatch';
+import { articlesQuery, openRecallsQuery } from '../../api/articles';
 import { invoicesQuery } from '../../api/invoices';
 import { batchesQuery, batchQuery } from '../../api/labels';
+import { notificationsQuery } from '../../api/notifications';
 import { draftsQuery, orderQuery } from '../../api/orders';
+import { promotionQuery, promotionsQuery } from '../../api/promotions';
 import { SHIPMENT_PAGES, shipmentsQuery } from '../../api/receiving';
 import { fetchQuery, restoreQuery, selectPages } from '../slices/readsSlice';
 
 /** Brings into memory what a scan or an "Add" needs, from any screen. */
 export const restoreEssentials = () => (dispatch, getState) => {
   const { activeDraftId, activeBatchId } = getState().personal;
-  const queries = [orderQuery(activeDraftId), batchQuery(activeBatchId)];
+  const queries = [
+    orderQuery(activeDraftId),
+    batchQuery(activeBatchId),
+    openRecallsQuery(),
+  ];
   return Promise.all(queries.map(query => dispatch(restoreQuery(query))));
 };
 
 const fetchWithItems = (listQuery, itemQuery) => async (dispatch, getState) => {
   await dispatch(fetchQuery(listQuery));
   const [page] = selectPages(getState(), listQuery, 1);
-  for (const { id, updatedAt, total } of page?.data.items ?? []) {
-    await dispatch(restoreQuery(itemQuery(id)));
-    const copy = getState().reads[itemQuery(id).path]?.data;
-    if (copy?.updatedAt !== updatedAt || copy.total !== total) {
-      await dispatch(fetchQuery(itemQuery(id)));
+  for (const summary of page?.data.items ?? []) {
+    const query = itemQuery(summary.id);
+    await dispatch(restoreQuery(query));
+    if (!isMatch(getState().reads[query.path]?.data, summary)) {
+      await dispatch(fetchQuery(query));
     }
   }
 };
@@ -37,6 +45,27 @@ export const syncEverything =
       dispatch(fetchQuery(shipmentsQuery(), SHIPMENT_PAGES)),
       dispatch(fetchQuery(invoicesQuery())),
       dispatch(fetchWithItems(batchesQuery(), batchQuery)),
+      dispatch(fetchWithItems(promotionsQuery(), promotionQuery)),
+      dispatch(fetchQuery(openRecallsQuery())),
+      ...['recall', 'news', 'newsletter'].map(kind =>
+        dispatch(fetchQuery(articlesQuery(kind))),
+      ),
       workspace.catalog.sync(),
     ]);
+  };
+
+/** Fetches what a notification says has changed. */
+export const catchUpWith =
+  ({ topic, subjectId }) =>
+  dispatch => {
+    const changed = {
+      orderStatus: [orderQuery(subjectId), shipmentsQuery()],
+      recalls: [openRecallsQuery(), articlesQuery('recall')],
+      promotions: [promotionsQuery()],
+    };
+    return Promise.allSettled(
+      [notificationsQuery(), ...changed[topic]].map(query =>
+        dispatch(fetchQuery(query)),
+      ),
+    );
   };

@@ -6,6 +6,8 @@ const slice = createSlice({
   initialState: {
     productSearch: '',
     orderSegment: 'open',
+    articleKind: 'recall',
+    recallSearch: '',
     invoiceNumber: '',
     invoiceRange: { from: null, to: null },
   },

@@ -1,9 +1,14 @@
 // What one user has chosen on this device.
+import { TOPICS } from '../../utils/topics';
 import { createSavedSlice } from '../savedSlice';
 
 const { slice, load, save } = createSavedSlice({
   name: 'personal',
-  initialState: { activeDraftId: null, activeBatchId: null },
+  initialState: {
+    activeDraftId: null,
+    activeBatchId: null,
+    topics: Object.keys(TOPICS),
+  },
   shelfOf: ({ workspace }) => workspace.shelves.personal,
 });
 

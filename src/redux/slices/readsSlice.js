@@ -85,4 +85,11 @@ export const selectNewer = (state, start, stamp) => {
   );
 };
 
+/** An item of any list in memory whose path has this `start`. */
+export const selectListed = (state, start, id) =>
+  Object.entries(state.reads)
+    .filter(([path]) => path.startsWith(start))
+    .flatMap(([, { data }]) => data?.items ?? [])
+    .find(item => item.id === id);
+
 export default slice;

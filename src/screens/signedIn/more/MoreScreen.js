@@ -2,18 +2,20 @@ import { roleName } from '@amberline/rules/roles';
 import upperFirst from 'lodash/upperFirst';
 import { useSelector } from 'react-redux';
 import Card from '../../../components/Card';
+import Menu from '../../../components/Menu';
 import Page from '../../../components/Page';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
+import useWaitingRecalls from '../../../hooks/useWaitingRecalls';
 import { selectRefusedCount } from '../../../redux/slices/outboxSlice';
 import { selectSession } from '../../../redux/slices/sessionSlice';
 import { dotted } from '../../../utils/text';
-import Menu from './components/Menu';
 import SignOutButton from './components/SignOutButton';
 
 const MoreScreen = () => {
   const { user, store } = useSelector(selectSession);
   const refused = useSelector(selectRefusedCount);
+  const recalls = useWaitingRecalls();
 
   return (
     <Screen title="More">
@@ -35,12 +37,26 @@ const MoreScreen = () => {
               icon: 'receipt-text-outline',
               label: 'Invoices',
             },
+            {
+              screen: 'News',
+              icon: 'newspaper-variant-outline',
+              label: 'News and recalls',
+              alert: recalls > 0 && `${recalls} to check`,
+            },
+            { screen: 'Promotions', icon: 'tag-outline', label: 'Promotions' },
+            { screen: 'Community', icon: 'forum-outline', label: 'Community' },
+            {
+              screen: 'Notifications',
+              icon: 'bell-outline',
+              label: 'Notifications',
+            },
           ]}
         />
         <Menu
           rows={[
             { screen: 'Scanner', icon: 'barcode-scan', label: 'Scanner' },
             { screen: 'Printer', icon: 'printer-outline', label: 'Printer' },
+            { screen: 'Settings', icon: 'cog-outline', label: 'Settings' },
             {
               screen: 'Sync',
               icon: 'cloud-sync-outline',

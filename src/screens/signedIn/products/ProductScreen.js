@@ -12,11 +12,12 @@ import useQuery from '../../../hooks/useQuery';
 import useToday from '../../../hooks/useToday';
 import AddToOrderBar from './components/AddToOrderBar';
 import Equivalents from './components/Equivalents';
+import PackWarnings from './components/PackWarnings';
 import ProductSummary from './components/ProductSummary';
 
-const withId = (catalog, id) => catalog.withId(id);
+const withId = (catalog, id) => catalog.withIds([id])[0];
 
-const ProductScreen = ({ id }) => {
+const ProductScreen = ({ id, scan }) => {
   const addLabels = useAddLabels();
   const today = useToday();
   const query = useQuery(productQuery(id));
@@ -33,6 +34,7 @@ const ProductScreen = ({ id }) => {
   return (
     <Screen title="Product">
       <Page onRefresh={query.refresh}>
+        <PackWarnings productId={id} scan={scan} today={today} />
         <ProductSummary
           product={product}
           today={today}

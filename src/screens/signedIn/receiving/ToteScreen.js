@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { openRecallsQuery } from '../../../api/articles';
 import { toteQuery } from '../../../api/receiving';
 import PendingScreen from '../../../components/PendingScreen';
 import useQuery from '../../../hooks/useQuery';
@@ -10,6 +11,8 @@ import useToteFinder from './components/useToteFinder';
 const ToteScreen = ({ id }) => {
   const { shipments, ...finder } = useToteFinder();
   const query = useQuery(toteQuery(id));
+  // Each scan is checked against these, so they are brought up to date first.
+  useQuery(openRecallsQuery());
   const hasCount = useSelector(state => Boolean(selectCount(state, id)));
   const tote = shipments.totes.find(listed => listed.id === id) ?? query.data;
 

@@ -12,7 +12,7 @@ import { perUnit } from './perUnit';
 
 const SHOWN_AT_FIRST = 5;
 
-const inGroup = (catalog, group) => catalog.equivalents([group]);
+const inGroup = (catalog, group) => catalog.equivalents(group);
 
 const Equivalents = ({ product, today }) => {
   const pane = usePane();

@@ -2,50 +2,34 @@ import { noteInput, problemWith, qtyInput } from '@amberline/rules/inputs';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../../../components/Button';
+import CountSheet from '../../../../components/CountSheet';
 import Field from '../../../../components/Field';
 import ProductTitle from '../../../../components/products/ProductTitle';
 import Sheet from '../../../../components/Sheet';
 import Text from '../../../../components/Text';
 import { layout } from '../../../../styles/layout';
-import { typedNumber } from '../../../../utils/text';
 
 const PACKS = {
   case: 'This code is on a case.',
   inner: 'This code is from inside a package.',
 };
 
-const HowMany = ({ question: { item }, answer }) => {
-  const [typed, setTyped] = useState(item.count ? String(item.count) : '');
-  const problem = problemWith(qtyInput, typedNumber(typed));
-  const finish = () => !problem && answer.howMany(typedNumber(typed));
-  return (
-    <Sheet
-      title="How many?"
-      onClose={answer.skip}
-      actions={
-        <Button
-          label="Count them"
-          disabled={Boolean(problem)}
-          onPress={finish}
-        />
-      }
-    >
-      <View style={layout.row}>
-        <ProductTitle product={item.product} />
-      </View>
-      <Text>{`${PACKS[item.pack]} How many whole packages are there?`}</Text>
-      <Field
-        label="Packages"
-        inputMode="numeric"
-        value={typed}
-        onChangeText={setTyped}
-        onSubmit={finish}
-        error={typed !== '' && problem}
-        autoFocus
-      />
-    </Sheet>
-  );
-};
+const HowMany = ({ question: { item }, answer }) => (
+  <CountSheet
+    title="How many?"
+    label="Packages"
+    input={qtyInput}
+    initial={item.count}
+    saveLabel="Count them"
+    onSave={answer.howMany}
+    onClose={answer.skip}
+  >
+    <View style={layout.row}>
+      <ProductTitle product={item.product} />
+    </View>
+    <Text>{`${PACKS[item.pack]} How many whole packages are there?`}</Text>
+  </CountSheet>
+);
 
 const WhichTote = ({ question: { item, other }, answer, tote }) => (
   <Sheet

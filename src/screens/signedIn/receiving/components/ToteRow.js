@@ -1,4 +1,4 @@
-import { countInput, problemWith } from '@amberline/rules/inputs';
+import { countInput } from '@amberline/rules/inputs';
 import {
   countedLine,
   setDamaged,
@@ -6,48 +6,13 @@ import {
 } from '@amberline/rules/toteCount';
 import { memo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import Button from '../../../../components/Button';
-import Field from '../../../../components/Field';
+import CountSheet from '../../../../components/CountSheet';
 import IconButton from '../../../../components/IconButton';
-import Sheet from '../../../../components/Sheet';
 import Stepper from '../../../../components/Stepper';
 import Text from '../../../../components/Text';
 import { selectCount } from '../../../../redux/slices/countsSlice';
 import { colors } from '../../../../styles/colors';
-import { typedNumber } from '../../../../utils/text';
 import CountedLine from './CountedLine';
-
-const DamageSheet = ({ product, damagedQty, onSave, onClose }) => {
-  const [typed, setTyped] = useState(String(damagedQty || 1));
-  const problem = problemWith(countInput, typedNumber(typed));
-
-  const save = () => {
-    onSave(typedNumber(typed));
-    onClose();
-  };
-
-  return (
-    <Sheet
-      title="Damaged stock"
-      onClose={onClose}
-      actions={
-        <Button label="Save" disabled={Boolean(problem)} onPress={save} />
-      }
-    >
-      <Text variant="strong">{product.name}</Text>
-      <Field
-        label="How many are damaged?"
-        inputMode="numeric"
-        value={typed}
-        onChangeText={setTyped}
-        error={problem}
-      />
-      <Text variant="detail">
-        They count as received, and are claimed from the wholesaler.
-      </Text>
-    </Sheet>
-  );
-};
 
 /** Reads its own count, so that a scan redraws this row and no other. */
 const ToteRow = ({ toteId, product, expectedQty, today, onChange }) => {
@@ -55,6 +20,11 @@ const ToteRow = ({ toteId, product, expectedQty, today, onChange }) => {
     countedLine(selectCount(state, toteId), product.id),
   );
   const [isAsking, setIsAsking] = useState(false);
+
+  const saveDamage = qty => {
+    setIsAsking(false);
+    onChange(count => setDamaged(count, product.id, qty));
+  };
 
   return (
     <CountedLine line={{ ...counted, product, expectedQty }} today={today}>
@@ -71,12 +41,21 @@ const ToteRow = ({ toteId, product, expectedQty, today, onChange }) => {
         onChange={qty => onChange(count => setReceived(count, product.id, qty))}
       />
       {isAsking && (
-        <DamageSheet
-          product={product}
-          damagedQty={counted.damagedQty}
-          onSave={qty => onChange(count => setDamaged(count, product.id, qty))}
+        <CountSheet
+          title="Damaged stock"
+          label="How many are damaged?"
+          input={countInput}
+          initial={counted.damagedQty || null}
+          saveLabel="Save"
+          onSave={saveDamage}
           onClose={() => setIsAsking(false)}
-        />
+        >
+          <Text variant="strong">{product.name}</Text>
+          <Text>
+            Damaged packs count as received, and are claimed from the
+            wholesaler.
+          </Text>
+        </CountSheet>
       )}
     </CountedLine>
   );

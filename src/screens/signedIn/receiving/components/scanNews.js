@@ -1,4 +1,8 @@
-import { describeLot, expiryWarning } from '../../../../utils/stockNews';
+import {
+  describeLot,
+  expiryWarning,
+  recallWarning,
+} from '../../../../utils/stockNews';
 
 /** What to tell the clerk about a pack that was just counted. */
 export const countedNews = ({
@@ -7,10 +11,14 @@ export const countedNews = ({
   receivedQty,
   expectedQty,
   today,
+  recallHit,
   elsewhere,
 }) => {
   const isOver = receivedQty > expectedQty;
-  const alerts = [expiryWarning(today, scan.expiry)].filter(Boolean);
+  const alerts = [
+    recallWarning(recallHit),
+    expiryWarning(today, scan.expiry),
+  ].filter(Boolean);
   const warnings = [
     ...alerts,
     isOver && {
@@ -26,7 +34,10 @@ export const countedNews = ({
   const countSignal = isOver ? 'over' : 'counted';
   return {
     signal: alerts.length > 0 ? 'alert' : countSignal,
-    tone: warnings[0]?.tone ?? 'good',
+    tone:
+      ['danger', 'warning', 'info'].find(tone =>
+        warnings.some(warning => warning.tone === tone),
+      ) ?? 'good',
     figure: `${receivedQty} of ${expectedQty}`,
     title: product.name,
     detail: describeLot(scan),

@@ -1,3 +1,4 @@
+import { recallOfPack } from '@amberline/rules/recalls';
 import { totesWithLabel } from '@amberline/rules/receiving';
 import {
   addScan,
@@ -10,6 +11,7 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 import useProductScanner from '../../../../hooks/useProductScanner';
 import useToday from '../../../../hooks/useToday';
+import { selectOpenRecalls } from '../../../../redux/actions/recalls';
 import { selectCount } from '../../../../redux/slices/countsSlice';
 import { readableCode } from '../../../../utils/text';
 import { countedNews, repeatedSerialNews } from './scanNews';
@@ -66,6 +68,11 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
     return countedNews({
       ...item,
       today,
+      recallHit: recallOfPack(
+        selectOpenRecalls(store.getState()),
+        item.product.id,
+        item.scan.lot,
+      ),
       receivedQty: countedLine(count, item.product.id).receivedQty,
       expectedQty: expectedIn(where, item.product.id),
       elsewhere: where.id === tote.id ? null : where,

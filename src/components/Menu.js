@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import Badge from '../../../../components/Badge';
-import Card from '../../../../components/Card';
-import Icon from '../../../../components/Icon';
-import Text from '../../../../components/Text';
-import Touchable from '../../../../components/Touchable';
-import usePane from '../../../../hooks/usePane';
-import { colors } from '../../../../styles/colors';
-import { layout, radius, space } from '../../../../styles/layout';
+import usePane from '../hooks/usePane';
+import { colors } from '../styles/colors';
+import { layout, radius, space } from '../styles/layout';
+import Badge from './Badge';
+import Card from './Card';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
 
 const Menu = ({ rows }) => {
   const pane = usePane();

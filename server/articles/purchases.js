@@ -1,0 +1,66 @@
+// What a store bought that recalls name.
+import { namesLot } from '@amberline/rules/recalls';
+import { format, parseISO, subMonths } from 'date-fns';
+import groupBy from 'lodash/groupBy.js';
+import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+
+const MONTHS_BACK = 12;
+
+/** The store's invoice lines of the last 12 months, each with the `articleId` of an article that names its product. */
+export const boughtAndNamed = (db, store) =>
+  db('invoices')
+    .joinRaw(
+      'STRAIGHT_JOIN invoice_lines ON invoice_lines.invoiceId = invoices.id',
+    )
+    .joinRaw(
+      'STRAIGHT_JOIN article_products ON article_products.productId = invoice_lines.productId',
+    )
+    .where({ storeId: store.id })
+    .where(
+      'date',
+      '>=',
+      format(subMonths(parseISO(store.today), MONTHS_BACK), 'yyyy-MM-dd'),
+    )
+    .where('qtyShipped', '>', 0);
+
+export const loadPurchases = (db, store) =>
+  boughtAndNamed(db, store)
+    .select(
+      'articleId',
+      'invoiceId',
+      'number',
+      'date',
+      'qtyShipped',
+      'invoice_lines.productId',
+    )
+    .orderBy('date', 'desc');
+
+/** The lots of these products that the store's clerks scanned in, recounts included. */
+export const loadReceivedLots = async (db, store, productIds) => {
+  const lines = await db('invoices')
+    .select('productId', 'units', 'receivedAt', 'invoiceId', 'number', 'toteId')
+    .join('totes', 'totes.invoiceId', 'invoices.id')
+    .join('receipts', 'receipts.toteId', 'totes.id')
+    .join('receipt_lines', 'receipt_lines.receiptId', 'receipts.id')
+    .where({ storeId: store.id })
+    .whereIn('productId', productIds)
+    .orderBy('isRecount');
+  return lines.flatMap(({ units, ...line }) =>
+    Object.entries(
+      groupBy(
+        JSON.parse(units).filter(unit => unit.lot),
+        'lot',
+      ),
+    ).map(([lot, ofLot]) => ({ ...line, lot, qty: sumBy(ofLot, 'qty') })),
+  );
+};
+
+export const recalledAmong = (receivedLots, recall) =>
+  uniqBy(
+    receivedLots.filter(
+      ({ productId, lot }) =>
+        recall.productIds.includes(productId) && namesLot(recall, lot),
+    ),
+    ({ toteId, productId, lot }) => [toteId, productId, lot].join(),
+  );

@@ -1,0 +1,63 @@
+import { qtyInput } from '@amberline/rules/inputs';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import useAttempt from '../../hooks/useAttempt';
+import {
+  addToActiveDraft,
+  editLines,
+  selectActiveDraft,
+} from '../../redux/actions/drafts';
+import { layout } from '../../styles/layout';
+import Button from '../Button';
+import Card from '../Card';
+import Price from '../products/Price';
+import ProductBadges from '../products/ProductBadges';
+import ProductLink from '../products/ProductLink';
+import Stepper from '../Stepper';
+
+/** A product with an "Add to order" button, which turns into its quantity on the active draft. */
+const QuickOrderRow = ({ product, today }) => {
+  const attempt = useAttempt();
+  const draftId = useSelector(state => selectActiveDraft(state)?.id);
+  const qty = useSelector(
+    state =>
+      selectActiveDraft(state)?.lines.find(
+        line => line.productId === product.id,
+      )?.qty,
+  );
+  const edit = change => attempt(editLines(draftId, [{ product, ...change }]));
+  const addOne = () => attempt(addToActiveDraft([{ product, qty: 1 }]));
+
+  return (
+    <Card testID={`line-${product.itemNumber}`}>
+      <ProductLink product={product}>
+        <Price price={product.price} today={today} />
+      </ProductLink>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <ProductBadges product={product} today={today} />
+        </View>
+        {qty ? (
+          <Stepper
+            name={product.name}
+            value={qty}
+            input={qtyInput}
+            onChange={next => edit({ qty: next })}
+            onPlus={addOne}
+            onRemove={() => edit({ remove: true })}
+          />
+        ) : (
+          <Button
+            isSmall
+            icon="cart-plus"
+            label="Add to order"
+            disabled={product.discontinued}
+            onPress={addOne}
+          />
+        )}
+      </View>
+    </Card>
+  );
+};
+
+export default QuickOrderRow;

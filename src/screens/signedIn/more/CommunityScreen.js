@@ -1,0 +1,93 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { ActivityIndicator, BackHandler, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { fetchCommunityUrl } from '../../../api/community';
+import Footer from '../../../components/Footer';
+import IconButton from '../../../components/IconButton';
+import PendingScreen from '../../../components/PendingScreen';
+import Screen from '../../../components/Screen';
+import useLoaded from '../../../hooks/useLoaded';
+import useServices from '../../../hooks/useServices';
+import { signedInHttp } from '../../../redux/actions/session';
+import { colors } from '../../../styles/colors';
+import { layout } from '../../../styles/layout';
+import { openOutside, originOf } from '../../../utils/links';
+
+const Browser = ({ url, onError }) => {
+  const { webView } = useServices();
+  const site = useRef(null);
+  const [{ canGoBack, isLoading }, setPage] = useState({
+    canGoBack: false,
+    isLoading: true,
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          if (canGoBack) {
+            site.current.goBack();
+          }
+          return canGoBack;
+        },
+      );
+      return () => subscription.remove();
+    }, [canGoBack]),
+  );
+
+  const mayLoad = next => {
+    const isOurs = originOf(next) === originOf(url);
+    if (!isOurs) {
+      openOutside(next);
+    }
+    return isOurs;
+  };
+
+  return (
+    <Screen title="Community">
+      <webView.Site
+        ref={site}
+        url={url}
+        mayLoad={mayLoad}
+        onChange={change => setPage(page => ({ ...page, ...change }))}
+        onError={onError}
+        style={layout.fill}
+      />
+      <Footer>
+        <View style={layout.row}>
+          <IconButton
+            icon="chevron-left"
+            label="Previous page"
+            disabled={!canGoBack}
+            onPress={() => site.current.goBack()}
+          />
+          <IconButton
+            icon="refresh"
+            label="Reload"
+            onPress={() => site.current.reload()}
+          />
+        </View>
+        {isLoading && (
+          <ActivityIndicator aria-label="Loading" color={colors.orangeText} />
+        )}
+      </Footer>
+    </Screen>
+  );
+};
+
+const CommunityScreen = () => {
+  const dispatch = useDispatch();
+  const link = useLoaded(() => fetchCommunityUrl(dispatch(signedInHttp())));
+  return link.data ? (
+    <Browser
+      url={link.data}
+      onError={() => link.fail('The community site is not answering.')}
+    />
+  ) : (
+    <PendingScreen title="Community" query={link} />
+  );
+};
+
+export default CommunityScreen;

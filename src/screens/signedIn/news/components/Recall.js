@@ -1,0 +1,72 @@
+import { countInput } from '@amberline/rules/inputs';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import Button from '../../../../components/Button';
+import CountSheet from '../../../../components/CountSheet';
+import Footer from '../../../../components/Footer';
+import Segments from '../../../../components/Segments';
+import Text from '../../../../components/Text';
+import { acknowledgeRecall } from '../../../../redux/actions/recalls';
+import { layout } from '../../../../styles/layout';
+import ArticleBody from './ArticleBody';
+import RecallDetails from './RecallDetails';
+
+const VIEWS = { store: 'Your store', notice: 'Full notice' };
+
+const Recall = ({ recall, onRefresh }) => {
+  const dispatch = useDispatch();
+  const [view, setView] = useState('store');
+  const [isAsking, setIsAsking] = useState(false);
+
+  const acknowledge = qtyFound => {
+    setIsAsking(false);
+    dispatch(acknowledgeRecall(recall, qtyFound));
+  };
+
+  return (
+    <>
+      <Segments options={VIEWS} value={view} onChange={setView} />
+      {view === 'store' ? (
+        <RecallDetails
+          recall={recall}
+          onRefresh={onRefresh}
+          onReadNotice={() => setView('notice')}
+        />
+      ) : (
+        <ArticleBody article={recall} />
+      )}
+      {!recall.isTerminated && (
+        <Footer>
+          <Button
+            kind={recall.acknowledgement ? 'outline' : 'main'}
+            label={
+              recall.acknowledgement
+                ? 'Change the quantity found'
+                : 'Acknowledge'
+            }
+            onPress={() => setIsAsking(true)}
+            style={layout.fill}
+          />
+        </Footer>
+      )}
+      {isAsking && (
+        <CountSheet
+          title="Acknowledge this recall"
+          label="Packages found"
+          input={countInput}
+          initial={recall.acknowledgement?.qtyFound}
+          saveLabel="Save"
+          onSave={acknowledge}
+          onClose={() => setIsAsking(false)}
+        >
+          <Text>
+            Check your shelves, and set aside what you find. Enter 0 if you have
+            none.
+          </Text>
+        </CountSheet>
+      )}
+    </>
+  );
+};
+
+export default Recall;

@@ -1,0 +1,61 @@
+import { recallOfPack } from '@amberline/rules/recalls';
+import { useSelector } from 'react-redux';
+import { productRecallsQuery } from '../../../../api/articles';
+import Notice from '../../../../components/Notice';
+import useList from '../../../../hooks/useList';
+import usePane from '../../../../hooks/usePane';
+import { selectOpenRecalls } from '../../../../redux/actions/recalls';
+import {
+  describeLot,
+  describeLots,
+  expiryWarning,
+  recallWarning,
+} from '../../../../utils/stockNews';
+import { dotted } from '../../../../utils/text';
+
+const LOTS_NAMED = 12;
+
+/** The product's open recalls, and what the scanned pack's lot and expiry mean. */
+const PackWarnings = ({ productId, scan, today }) => {
+  const pane = usePane();
+  const live = useList(productRecallsQuery(productId));
+  const saved = useSelector(selectOpenRecalls);
+  const recalls = (live.isFresh ? (live.items ?? saved) : saved).filter(
+    recall => recall.productIds.includes(productId),
+  );
+
+  const hit = scan?.lot && recallOfPack(recalls, productId, scan.lot);
+  const warnings = [
+    recallWarning(hit),
+    expiryWarning(today, scan?.expiry),
+  ].filter(Boolean);
+  return (
+    <>
+      {Boolean(scan?.lot || scan?.expiry) && (
+        <Notice
+          tone={warnings[0]?.tone ?? 'neutral'}
+          icon="barcode-scan"
+          title={
+            dotted(...warnings.map(warning => warning.label)) ||
+            'The pack you scanned'
+          }
+          detail={describeLot(scan)}
+        />
+      )}
+      {recalls.map(recall => (
+        <Notice
+          key={recall.id}
+          tone="warning"
+          title={dotted('Open recall', recall.recallNumber)}
+          detail={describeLots(recall, LOTS_NAMED)}
+          action={{
+            label: 'View recall',
+            onPress: () => pane.open('Article', { id: recall.id }),
+          }}
+        />
+      ))}
+    </>
+  );
+};
+
+export default PackWarnings;

@@ -1,0 +1,24 @@
+/** What a notification can be about, and where its subject opens. */
+export const TOPICS = {
+  orderStatus: {
+    label: 'Order status',
+    icon: 'truck-outline',
+    tone: 'info',
+    tab: 'Orders',
+    screen: 'Order',
+  },
+  recalls: {
+    label: 'Recalls',
+    icon: 'alert-octagon-outline',
+    tone: 'danger',
+    tab: 'More',
+    screen: 'Article',
+  },
+  promotions: {
+    label: 'Promotions',
+    icon: 'tag-outline',
+    tone: 'accent',
+    tab: 'Products',
+    screen: 'Promotion',
+  },
+};
