@@ -58,5 +58,5 @@ export const createCatalogIndex = () => {
       : names.search(text, count);
   };
 
-  return { setPage, match, search };
+  return { setPage, match, search, withCode: productsWithCode };
 };

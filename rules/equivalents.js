@@ -32,7 +32,7 @@ export const swapFor = (today, line, candidates) => {
   const [product] = candidates
     .filter(
       other =>
-        other.id !== line.productId && isSamePackage(line.product, other),
+        other.id !== line.product.id && isSamePackage(line.product, other),
     )
     .filter(other => !orderingBar(other) && isAvailable(other.price.status))
     .filter(other => other.price.qtyAvailable >= line.qty)

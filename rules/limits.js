@@ -11,6 +11,10 @@ export const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 100;
 export const MAX_CODE_LENGTH = 500;
 
+export const MAX_UPLOAD_BYTES = 5 * 2 ** 20;
+export const UPLOAD_TOO_LARGE =
+  'The file is larger than 5 MB. Split it into smaller files.';
+
 export const MAX_NAME_LENGTH = 80;
 export const MAX_PO_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 1000;

@@ -6,6 +6,7 @@ import { articleRoutes } from './articles/routes.js';
 import { articleWholesalerRoutes } from './articles/wholesalerRoutes.js';
 import { requireUser, requireWholesaler } from './auth/guards.js';
 import { authRoutes } from './auth/routes.js';
+import { buyingRoutes } from './buying/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
 import { catalogWholesalerRoutes } from './catalog/wholesalerRoutes.js';
 import { communityRoutes } from './community/routes.js';
@@ -21,10 +22,13 @@ import { promotionRoutes } from './promotions/routes.js';
 import { promotionWholesalerRoutes } from './promotions/wholesalerRoutes.js';
 import { receivingRoutes } from './receiving/routes.js';
 import { receivingWholesalerRoutes } from './receiving/wholesalerRoutes.js';
+import { uploadRoutes } from './upload/routes.js';
 
 const STORE_AREAS = [
   catalogRoutes,
   orderRoutes,
+  buyingRoutes,
+  uploadRoutes,
   invoiceRoutes,
   receivingRoutes,
   labelRoutes,

@@ -48,6 +48,16 @@ const sharePdf = async ({ uri, title }) =>
     download: `${title}.pdf`,
   }).click();
 
+const pickFile = () =>
+  new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+    });
+    input.onchange = () => resolve(input.files[0]);
+    input.oncancel = () => resolve(null);
+    input.click();
+  });
+
 export const createBrowserServices = () => {
   const camera = createCamera();
   const zebra = createFakeZebra({
@@ -73,6 +83,7 @@ export const createBrowserServices = () => {
       datePicker,
       pdf,
       sharePdf,
+      pickFile,
       webView,
       push,
       deviceIdentity: async () => 'browser',

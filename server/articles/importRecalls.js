@@ -13,7 +13,8 @@ import { createLiveIndex } from '../catalog/liveIndex.js';
 import { insertAll, inTransaction } from '../database.js';
 import { badFile } from '../files/readTable.js';
 import { parse } from '../http/input.js';
-import { findLots, findNdcs } from './recallText.js';
+import { findLots } from './findLots.js';
+import { findNdcs } from './findNdcs.js';
 
 // Some reports pass 100,000 characters, so a batch is kept small.
 const REPORTS_PER_BATCH = 100;

@@ -66,7 +66,7 @@ export const readCatalogFile = async bytes => {
   }
   const header = table[headerAt];
   const rows = table.slice(headerAt + 1);
-  checkRowCount(rows, CATALOG_LIMITS);
+  checkRowCount(rows.length, CATALOG_LIMITS);
 
   const columns = columnsOf(header);
   const known = columns.filter(column => column.field);

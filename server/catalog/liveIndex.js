@@ -46,5 +46,6 @@ export const createLiveIndex = db => {
     }
   });
 
-  return { refresh, match: index.match, search: index.search };
+  const { match, search, withCode } = index;
+  return { refresh, match, search, withCode };
 };

@@ -20,6 +20,16 @@ const tooBig = megabytes =>
     `The file unpacks to more than ${megabytes} MB. Split it into smaller files.`,
   );
 
+export const checkRowCount = (count, { maxRows }) => {
+  if (count > maxRows) {
+    throw new Refusal(
+      413,
+      'too_large',
+      `The file has more than ${withCommas(maxRows)} rows. Split it into smaller files.`,
+    );
+  }
+};
+
 const gunzip = (bytes, { maxUnpackedMb }) => {
   try {
     return gunzipSync(bytes, { maxOutputLength: maxUnpackedMb * 2 ** 20 });
@@ -79,7 +89,12 @@ const separatorOf = text => {
   return maxBy(Object.keys(votes), separator => votes[separator]) ?? ',';
 };
 
-const textRows = bytes => {
+const textRows = (bytes, limits) => {
+  // Decoding is the slow part, so a file with twice the rows allowed is refused before it.
+  checkRowCount(
+    (bytes.toString('latin1').match(/\d.*/g)?.length ?? 0) / 2,
+    limits,
+  );
   const encoding = chardet.detect(bytes);
   const text = iconv.encodingExists(encoding)
     ? iconv.decode(bytes, encoding)
@@ -103,9 +118,11 @@ const textRows = bytes => {
 const cellsOf = (bytes, limits) => {
   const kinds = filetypeextension(bytes.subarray(0, 100));
   if (kinds.includes('gz')) {
-    return textRows(gunzip(bytes, limits));
+    return textRows(gunzip(bytes, limits), limits);
   }
-  return kinds.includes('zip') ? workbookRows(bytes, limits) : textRows(bytes);
+  return kinds.includes('zip')
+    ? workbookRows(bytes, limits)
+    : textRows(bytes, limits);
 };
 
 /** The rows that hold anything, as `{ row, cells }`, numbered as a spreadsheet numbers them. */
@@ -120,14 +137,4 @@ export const readTable = async (bytes, limits) => {
     throw badFile('The file is empty.');
   }
   return rows;
-};
-
-export const checkRowCount = (rows, { maxRows }) => {
-  if (rows.length > maxRows) {
-    throw new Refusal(
-      413,
-      'too_large',
-      `The file has more than ${withCommas(maxRows)} rows. Split it into smaller files.`,
-    );
-  }
 };

@@ -22,6 +22,7 @@ import useToteFinder from '../screens/signedIn/receiving/components/useToteFinde
 import ReceivingScreen from '../screens/signedIn/receiving/ReceivingScreen';
 import ToteChoiceScreen from '../screens/signedIn/receiving/ToteChoiceScreen';
 import ToteScreen from '../screens/signedIn/receiving/ToteScreen';
+import UploadScreen from '../screens/signedIn/upload/UploadScreen';
 
 const detail = Component => ({ Component });
 
@@ -51,6 +52,7 @@ export const SCREENS = {
     message: 'Or start a new one, and scan products into it.',
   }),
   Order: detail(OrderScreen),
+  Upload: detail(UploadScreen),
   Receiving: list(ReceivingScreen, {
     icon: 'package-variant-closed',
     title: "Scan a tote's label",

@@ -7,6 +7,7 @@ import { createZebraPrinter } from '../printing/zebraPrinter';
 import { createBluetooth } from './bluetooth';
 import { camera } from './camera';
 import { datePicker } from './datePicker';
+import { pickFile } from './filePicker';
 import { deviceIdentity } from './identity';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
@@ -30,6 +31,7 @@ export const createServices = (apiUrl = Config.API_URL) => ({
   datePicker,
   pdf,
   sharePdf,
+  pickFile,
   webView,
   push: createPush(),
   deviceIdentity,

@@ -7,6 +7,7 @@ import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Footer from '../../../components/Footer';
 import List from '../../../components/List';
+import BuyAgainButton from '../../../components/orders/BuyAgainButton';
 import PendingScreen from '../../../components/PendingScreen';
 import BilledLine from '../../../components/products/BilledLine';
 import Screen from '../../../components/Screen';
@@ -47,6 +48,14 @@ const InvoiceScreen = ({ id }) => {
               <ToteLink key={tote.id} tote={tote} />
             ))}
             <View style={layout.wrap}>
+              <BuyAgainButton
+                items={lines.map(({ product, qtyShipped }) => ({
+                  product,
+                  qty: qtyShipped,
+                }))}
+                kind="outline"
+                isSmall
+              />
               <Button
                 kind="outline"
                 isSmall

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { orderHistoryQuery, orderQuery } from '../../../api/orders';
 import Button from '../../../components/Button';
 import List from '../../../components/List';
@@ -10,6 +11,7 @@ import useEditedList from '../../../hooks/useEditedList';
 import usePane from '../../../hooks/usePane';
 import useToday from '../../../hooks/useToday';
 import { startDraft } from '../../../redux/actions/drafts';
+import { layout } from '../../../styles/layout';
 import OrderRow from './components/OrderRow';
 
 const SEGMENTS = { open: 'Open', history: 'Submitted' };
@@ -31,7 +33,22 @@ const OpenOrders = ({ renderItem }) => {
     <List
       list={useDrafts()}
       renderItem={renderItem}
-      header={<Button label="New order" icon="plus" onPress={start} />}
+      header={
+        <View style={layout.row}>
+          <Button
+            label="New order"
+            icon="plus"
+            onPress={start}
+            style={layout.fill}
+          />
+          <Button
+            kind="outline"
+            label="Upload"
+            icon="file-upload-outline"
+            onPress={() => pane.open('Upload')}
+          />
+        </View>
+      }
       empty={{
         icon: 'clipboard-list-outline',
         title: 'No open orders',

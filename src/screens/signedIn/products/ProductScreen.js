@@ -14,6 +14,7 @@ import AddToOrderBar from './components/AddToOrderBar';
 import Equivalents from './components/Equivalents';
 import PackWarnings from './components/PackWarnings';
 import ProductSummary from './components/ProductSummary';
+import PurchaseHistory from './components/PurchaseHistory';
 
 const withId = (catalog, id) => catalog.withIds([id])[0];
 
@@ -40,6 +41,7 @@ const ProductScreen = ({ id, scan }) => {
           today={today}
           isFresh={query.isFresh}
         />
+        <PurchaseHistory productId={id} />
         <Card>
           <Facts
             facts={{

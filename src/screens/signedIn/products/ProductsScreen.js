@@ -1,6 +1,4 @@
 import { Keyboard } from 'react-native';
-import EmptyState from '../../../components/EmptyState';
-import { SEARCH_HINT } from '../../../components/products/ProductPicker';
 import SearchResults from '../../../components/products/SearchResults';
 import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
@@ -8,6 +6,7 @@ import Toolbar from '../../../components/Toolbar';
 import useBrowsing from '../../../hooks/useBrowsing';
 import usePane from '../../../hooks/usePane';
 import useProductSearch from '../../../hooks/useProductSearch';
+import MostOrdered from './components/MostOrdered';
 
 const ProductsScreen = () => {
   const pane = usePane();
@@ -32,7 +31,7 @@ const ProductsScreen = () => {
       {search.text ? (
         <SearchResults search={search} selectedId={selectedId} onPick={open} />
       ) : (
-        <EmptyState {...SEARCH_HINT} />
+        <MostOrdered />
       )}
     </Screen>
   );

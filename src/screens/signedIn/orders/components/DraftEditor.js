@@ -20,11 +20,13 @@ import DraftHeading from './DraftHeading';
 import DraftLine from './DraftLine';
 import SubmitSheet from './SubmitSheet';
 import useDraftScanner from './useDraftScanner';
+import useSwapCandidates from './useSwapCandidates';
 
 const DraftEditor = ({ order, query, today }) => {
   const dispatch = useDispatch();
   const attempt = useAttempt();
   const missingRole = useMissingRole('buyer');
+  const swapCandidates = useSwapCandidates(order);
   const [sheet, setSheet] = useState(null);
   const scanner = useDraftScanner(order.id, () => setSheet('search'));
 
@@ -83,7 +85,13 @@ const DraftEditor = ({ order, query, today }) => {
           </>
         }
         renderItem={line => (
-          <DraftLine {...line} today={today} onEdit={edit} onRemove={remove} />
+          <DraftLine
+            {...line}
+            today={today}
+            equivalent={swapCandidates.get(line.productId)}
+            onEdit={edit}
+            onRemove={remove}
+          />
         )}
         empty={{
           icon: 'barcode-scan',

@@ -11,6 +11,7 @@ import Text from '../../../../components/Text';
 import { deleteDraft, editDetails } from '../../../../redux/actions/drafts';
 import { layout } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
+import Cutoff from './Cutoff';
 
 const FIELDS = {
   name: { label: 'Name', input: nameInput },
@@ -29,6 +30,7 @@ const DraftHeading = ({ order, missingRole, onSearch }) => {
       <Card>
         <Text variant="heading">{order.name}</Text>
         {details !== '' && <Text variant="detail">{details}</Text>}
+        <Cutoff />
         {!missingRole && (
           <View style={layout.wrap}>
             <Button

@@ -1,3 +1,4 @@
+import { swapFor } from '@amberline/rules/equivalents';
 import { qtyInput } from '@amberline/rules/inputs';
 import { dollars } from '@amberline/rules/money';
 import { blocksSubmit, orderingBar } from '@amberline/rules/orders';
@@ -14,6 +15,7 @@ import SwipeToDelete, {
 import Text from '../../../../components/Text';
 import { colors } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
+import SwapOffer from './SwapOffer';
 
 const DraftLine = ({
   product,
@@ -22,10 +24,14 @@ const DraftLine = ({
   extendedPrice,
   status,
   today,
+  equivalent,
   onEdit,
   onRemove,
 }) => {
   const isBlocked = blocksSubmit({ product, status });
+  const swap =
+    equivalent &&
+    swapFor(today, { product, qty, unitPrice, status }, [equivalent]);
   const remove = () => onRemove(product, qty);
 
   return (
@@ -61,6 +67,17 @@ const DraftLine = ({
               "Discontinued, so it can't be ordered."
             }
             action={{ label: 'Remove', onPress: remove }}
+          />
+        )}
+        {swap && (
+          <SwapOffer
+            swap={swap}
+            onSwap={() =>
+              onEdit([
+                { product, remove: true },
+                { product: swap.product, add: qty },
+              ])
+            }
           />
         )}
       </Card>

@@ -7,6 +7,7 @@ import Facts from '../../../../components/Facts';
 import Footer from '../../../../components/Footer';
 import List from '../../../../components/List';
 import Notice from '../../../../components/Notice';
+import BuyAgainButton from '../../../../components/orders/BuyAgainButton';
 import BilledLine from '../../../../components/products/BilledLine';
 import Screen from '../../../../components/Screen';
 import SetAsideNotice from '../../../../components/SetAsideNotice';
@@ -54,7 +55,9 @@ const SubmittedOrder = ({ order, onRefresh }) => (
     <Footer
       caption={`Total, ${countOf(order.lineCount, 'line')}`}
       figure={dollars(order.total)}
-    />
+    >
+      <BuyAgainButton items={order.lines} kind="outline" icon="repeat" />
+    </Footer>
   </Screen>
 );
 

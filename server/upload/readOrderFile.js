@@ -1,0 +1,103 @@
+// Matches every row of an order file to a product, or says why it can't. No row is dropped,
+// and no product is guessed from its name.
+import { problemWith, qtyInput } from '@amberline/rules/inputs';
+import { MAX_LINES } from '@amberline/rules/limits';
+import { orderingBar } from '@amberline/rules/orders';
+import { loadProducts } from '../catalog/products.js';
+import { codeOf, isRuinedCode, numberOf, RUINED_CODE } from '../files/cells.js';
+import { checkRowCount, readTable } from '../files/readTable.js';
+import { findColumns, splitTable } from './columns.js';
+import { matchCell } from './matchCell.js';
+
+const LIMITS = { maxUnpackedMb: 10, maxRows: MAX_LINES };
+
+const readRow = (catalog, { row, cells }, columns) => {
+  const { index, kind } =
+    columns.codes.find(column => cells[column.index]) ?? columns.codes[0];
+  const code = codeOf(cells[index] ?? '');
+  const qtyText = cells[columns.quantity] ?? '';
+  const qty = numberOf(qtyText);
+  return {
+    row,
+    code,
+    qtyText,
+    qty: problemWith(qtyInput, qty) ? null : qty,
+    description: cells[columns.description] ?? '',
+    matches: matchCell(catalog, code, kind),
+  };
+};
+
+const doubtAbout = ({ code, matches }, isMostlyBarcodes) => {
+  if (code === '') {
+    return 'This row has no NDC, UPC or item number.';
+  }
+  if (isRuinedCode(code)) {
+    return RUINED_CODE;
+  }
+  if (matches.length !== 1) {
+    return matches.length === 0
+      ? 'No product has this code.'
+      : 'This code can be read as more than one product. A spreadsheet may have dropped its leading zeros.';
+  }
+  if (matches[0].pack !== 'unit') {
+    return 'This is the code of a case or an inner pack. Confirm the product and the quantity.';
+  }
+  return matches[0].isItemNumber && isMostlyBarcodes
+    ? 'This is an item number, but may be an NDC that lost its leading zeros. Confirm the product.'
+    : null;
+};
+
+const problemOf = (product, { qty, qtyText }) => {
+  if (product.discontinued) {
+    return `${product.name} is discontinued.`;
+  }
+  return (
+    orderingBar(product)?.message ??
+    (qty ? null : `The quantity is “${qtyText}”. ${problemWith(qtyInput, qty)}`)
+  );
+};
+
+export const readOrderFile = async (
+  { db, catalog },
+  store,
+  bytes,
+  chosenColumns,
+) => {
+  const {
+    titles,
+    header,
+    rows: table,
+  } = splitTable(await readTable(bytes, LIMITS));
+  checkRowCount(table.length, LIMITS);
+  const columns = findColumns(header, table, chosenColumns);
+
+  await catalog.refresh();
+  const rows = table.map(row => readRow(catalog, row, columns));
+  const allMatches = rows.flatMap(row => row.matches);
+  const products = await loadProducts(db, store, [
+    ...new Set(allMatches.map(match => match.id)),
+  ]);
+  const isMostlyBarcodes =
+    columns.codes[0].kind === 'any' &&
+    allMatches.filter(match => match.isItemNumber).length <
+      allMatches.length / 5;
+
+  const toResult = ({ matches: nominated, qtyText, ...row }) => {
+    const matches = nominated.filter(match => products.get(match.id)?.price);
+    const candidates = matches.map(match => products.get(match.id));
+    const doubt = doubtAbout({ code: row.code, matches }, isMostlyBarcodes);
+    return doubt
+      ? { ...row, product: null, candidates, problem: doubt }
+      : {
+          ...row,
+          product: candidates[0],
+          candidates: [],
+          problem: problemOf(candidates[0], { qty: row.qty, qtyText }),
+        };
+  };
+
+  return {
+    rows: rows.map(toResult),
+    titles: titles.map(({ cells }) => cells.filter(Boolean).join(' ')),
+  };
+};

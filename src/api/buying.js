@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { productSchema } from './products';
+import { listOf, money, query, textOrNull, unsavedQuery } from './query';
+
+const historySchema = z.object({
+  lastBought: z
+    .object({ date: z.string(), qtyShipped: z.number(), unitPrice: money })
+    .nullable(),
+  onOrderQty: z.number(),
+});
+
+const uploadSchema = z.object({
+  titles: z.array(z.string()),
+  rows: z.array(
+    z.object({
+      row: z.number(),
+      code: z.string(),
+      description: z.string(),
+      qty: z.number().nullable(),
+      product: productSchema.nullable(),
+      candidates: z.array(productSchema),
+      problem: textOrNull,
+    }),
+  ),
+});
+
+export const mostOrderedQuery = () =>
+  query('/most-ordered', listOf(productSchema));
+
+export const productHistoryQuery = id =>
+  unsavedQuery(`/products/${id}/history`, historySchema);
+
+export const swapsQuery = orderId =>
+  query(
+    `/orders/${orderId}/swaps`,
+    listOf(z.object({ productId: z.string(), product: productSchema })),
+  );
+
+/** `columns` has the `codeColumn` and `qtyColumn`, if the buyer had to choose them. */
+export const uploadOrderFile = (http, file, columns = {}) => {
+  const form = new FormData();
+  Object.entries(columns).forEach(([name, index]) =>
+    form.append(name, String(index)),
+  );
+  form.append('file', file);
+  // Without this, axios labels the form as URL-encoded, which Android refuses to send.
+  return http
+    .withHeaders({ 'Content-Type': 'multipart/form-data' })
+    .post('/orders/upload', form, uploadSchema);
+};

@@ -1,0 +1,35 @@
+import { formatDate } from '@amberline/rules/calendar';
+import { nextDelivery } from '@amberline/rules/cutoff';
+import { memo } from 'react';
+import { useSelector } from 'react-redux';
+import Text from '../../../../components/Text';
+import useNow from '../../../../hooks/useNow';
+import { selectStore } from '../../../../redux/slices/sessionSlice';
+import { colors } from '../../../../styles/colors';
+
+const describeWait = minutes => {
+  const hours = Math.floor(minutes / 60);
+  if (hours >= 48) {
+    return `${Math.floor(hours / 24)} days`;
+  }
+  return hours > 0 ? `${hours} h ${minutes % 60} min` : `${minutes} min`;
+};
+
+const Cutoff = () => {
+  const now = useNow();
+  const next = nextDelivery(useSelector(selectStore), now);
+  if (!next) {
+    return null;
+  }
+  const minutes = Math.floor((next.cutoffAt - now) / 60_000);
+  return (
+    <Text
+      variant="label"
+      color={minutes < 60 ? colors.danger : colors.orangeText}
+    >
+      {`Submit within ${describeWait(minutes)} for delivery ${formatDate(next.deliveryDate, 'EEE, MMM d')}`}
+    </Text>
+  );
+};
+
+export default memo(Cutoff);

@@ -1,0 +1,85 @@
+import { MAX_UPLOAD_BYTES, UPLOAD_TOO_LARGE } from '@amberline/rules/limits';
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { uploadOrderFile } from '../../../api/buying';
+import EmptyState from '../../../components/EmptyState';
+import Page from '../../../components/Page';
+import Screen from '../../../components/Screen';
+import Skeleton from '../../../components/Skeleton';
+import useServices from '../../../hooks/useServices';
+import useTask from '../../../hooks/useTask';
+import { signedInHttp } from '../../../redux/actions/session';
+import ColumnChooser from './components/ColumnChooser';
+import UploadReview from './components/UploadReview';
+
+const INVITATION = {
+  icon: 'file-upload-outline',
+  title: 'Upload a reorder list',
+  message:
+    'A CSV, TSV or xlsx file with an NDC, UPC or item number and a quantity on each row.',
+};
+
+const UploadScreen = () => {
+  const dispatch = useDispatch();
+  const { pickFile } = useServices();
+  const [file, setFile] = useState(null);
+  const [result, setResult] = useState(null);
+
+  // With `columns`, the same file is sent again.
+  const {
+    run: upload,
+    isBusy,
+    error,
+  } = useTask(async columns => {
+    const chosen = columns ? file : await pickFile();
+    if (chosen?.size > MAX_UPLOAD_BYTES) {
+      throw new Error(UPLOAD_TOO_LARGE);
+    }
+    if (chosen) {
+      setFile(chosen);
+      setResult(
+        await uploadOrderFile(dispatch(signedInHttp()), chosen, columns),
+      );
+    }
+  });
+
+  useEffect(() => {
+    upload();
+  }, [upload]);
+
+  if (result) {
+    return <UploadReview fileName={file.name} {...result} />;
+  }
+
+  const renderBody = () => {
+    if (isBusy) {
+      return <Skeleton />;
+    }
+    if (error?.code === 'columns_unclear') {
+      return (
+        <ColumnChooser columns={error.details.columns} onChoose={upload} />
+      );
+    }
+    const words = error
+      ? {
+          icon: 'file-alert-outline',
+          title: 'The file was not read',
+          message: error.message,
+        }
+      : INVITATION;
+    return (
+      <EmptyState
+        {...words}
+        action={{ label: 'Choose a file', onPress: upload }}
+      />
+    );
+  };
+
+  return (
+    <Screen title="Upload">
+      <Page>{renderBody()}</Page>
+    </Screen>
+  );
+};
+
+export default UploadScreen;

@@ -1,0 +1,91 @@
+import { countOf } from '@amberline/rules/words';
+import sortBy from 'lodash/sortBy';
+import { useState } from 'react';
+import Button from '../../../../components/Button';
+import Card from '../../../../components/Card';
+import ConfirmSheet from '../../../../components/ConfirmSheet';
+import Footer from '../../../../components/Footer';
+import List from '../../../../components/List';
+import Notice from '../../../../components/Notice';
+import DraftChooser from '../../../../components/orders/DraftChooser';
+import Screen from '../../../../components/Screen';
+import Text from '../../../../components/Text';
+import useAttempt from '../../../../hooks/useAttempt';
+import usePane from '../../../../hooks/usePane';
+import { addToActiveDraft } from '../../../../redux/actions/drafts';
+import { layout } from '../../../../styles/layout';
+import { dotted } from '../../../../utils/text';
+import UploadRow, { remedyFor } from './UploadRow';
+
+const UploadReview = ({ fileName, titles, rows: uploaded }) => {
+  const attempt = useAttempt();
+  const pane = usePane();
+  // Those that need attention come first, and stay in place once they have had it.
+  const [rows, setRows] = useState(() =>
+    sortBy(uploaded, row => !remedyFor(row)),
+  );
+  const [isAsking, setIsAsking] = useState(false);
+  const ready = rows.filter(row => !remedyFor(row));
+  const unready = rows.length - ready.length;
+
+  const fix = (fixed, changes) =>
+    setRows(all =>
+      all.map(row => (row === fixed ? { ...row, ...changes } : row)),
+    );
+
+  const add = () => {
+    const draft = attempt(addToActiveDraft(ready));
+    if (draft) {
+      pane.openInTab('Orders', 'Order', { id: draft.id });
+    }
+  };
+
+  return (
+    <Screen title="Upload">
+      <List
+        list={{ items: rows }}
+        keyOf={({ row }) => String(row)}
+        renderItem={row => (
+          <UploadRow row={row} onFix={changes => fix(row, changes)} />
+        )}
+        header={
+          <Card>
+            <Text variant="heading">{fileName}</Text>
+            {titles.length > 0 && (
+              <Text variant="detail">{`Taken as the title: ${dotted(...titles)}`}</Text>
+            )}
+            <Notice
+              tone={unready > 0 ? 'warning' : 'good'}
+              title={dotted(
+                `${countOf(ready.length, 'row')} matched`,
+                unready > 0 && `${unready} needing attention`,
+              )}
+            />
+          </Card>
+        }
+      />
+      <Footer>
+        <DraftChooser />
+        <Button
+          label={`Add ${countOf(ready.length, 'row')} to the order`}
+          icon="cart-plus"
+          disabled={ready.length === 0}
+          onPress={unready > 0 ? () => setIsAsking(true) : add}
+          style={layout.fill}
+        />
+      </Footer>
+      {isAsking && (
+        <ConfirmSheet
+          title={`Leave out ${countOf(unready, 'row')}?`}
+          message="Rows that still need attention won't be ordered."
+          confirmLabel="Leave them out"
+          cancelLabel="Keep reviewing"
+          onConfirm={add}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default UploadReview;
