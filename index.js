@@ -4,6 +4,10 @@ import { name } from './app.json';
 import { createServices } from './src/services';
 
 const services = createServices();
+if (!services.apiUrl?.startsWith('https://')) {
+  throw new Error('API_URL in .env.production must be an https:// address.');
+}
+
 const Amberline = () => <App services={services} />;
 
 AppRegistry.registerComponent(name, () => Amberline);

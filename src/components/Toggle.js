@@ -1,12 +1,11 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '../styles/colors';
 import { layout } from '../styles/layout';
+import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const TRACK = { true: colors.orange, false: colors.fieldBorder };
-
-/** The whole row is the control. */
+/** The whole row is the control, and a tick says "on" without relying on colour. */
 const Toggle = ({ label, detail, value, onChange }) => (
   <Touchable
     role="switch"
@@ -19,8 +18,10 @@ const Toggle = ({ label, detail, value, onChange }) => (
       <Text>{label}</Text>
       {detail && <Text variant="detail">{detail}</Text>}
     </View>
-    <View aria-hidden style={styles.picture}>
-      <Switch value={value} trackColor={TRACK} thumbColor={colors.white} />
+    <View style={[styles.track, value && styles.on]}>
+      <View style={styles.thumb}>
+        {value && <Icon name="check" size={16} color={colors.orangeText} />}
+      </View>
     </View>
   </Touchable>
 );
@@ -28,5 +29,19 @@ const Toggle = ({ label, detail, value, onChange }) => (
 export default Toggle;
 
 const styles = StyleSheet.create({
-  picture: { pointerEvents: 'none' },
+  track: {
+    width: 52,
+    padding: 3,
+    borderRadius: 16,
+    backgroundColor: colors.fieldBorder,
+  },
+  on: { alignItems: 'flex-end', backgroundColor: colors.orange },
+  thumb: {
+    width: 25,
+    height: 25,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 13,
+    backgroundColor: colors.white,
+  },
 });

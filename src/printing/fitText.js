@@ -1,11 +1,13 @@
 // Fits text to a label. The printer's own wrapping overprints the last line, so it is not used.
 
+import { withWholeStrengths } from '../utils/text';
+
 // Widths in Zebra's font 0, as shares of its height. They err on the wide side.
 const CHARACTER_WIDTHS = [
   [/[ .,:;'!|()[\]/Iijlft]/, 0.32],
   [/[-%@+=<>MWmw~^]/, 0.92],
   [/[0-9a-z]/, 0.5],
-  [/./su, 0.6],
+  [/[\s\S]/, 0.6],
 ];
 
 const widthOf = (text, height) =>
@@ -47,10 +49,9 @@ const wrap = (words, height, width) => {
  * go from the middle, since a name ends in its strength and form.
  */
 export const fitName = (name, box) => {
-  // A number stays on the line of its unit.
-  const words = name
-    .trim()
-    .split(/(?<!\d)\s+|\s+(?!(?:MG|MCG|ML|GM?|MEQ|UNITS?)\b)/i);
+  const words = withWholeStrengths(name.trim())
+    .split(/ +/)
+    .map(word => word.replace(/\s/g, ' '));
   const inLines = (count, kept) => {
     const height = Math.floor(box.height / count);
     const lines = wrap(kept, height, box.width);

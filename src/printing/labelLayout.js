@@ -45,7 +45,7 @@ export const layOutLabel = (product, { labelSize, dpi, price }) => {
       text,
     })),
     line(
-      [product.size, product.manufacturer].filter(Boolean).join('  '),
+      [product.size, product.manufacturer].filter(Boolean).join(', '),
       40,
       small,
     ),

@@ -20,12 +20,12 @@ import { webView } from './webView';
 const bluetooth = createBluetooth();
 
 /** The device's real services. docs/architecture.md lists what each offers. */
-export const createServices = (apiUrl = Config.API_URL) => ({
-  apiUrl,
+export const createServices = () => ({
+  apiUrl: Config.API_URL,
   windowMetrics: initialWindowMetrics,
   storage: createAsyncStorage('amberline'),
   keychain,
-  network: createNetwork(apiUrl),
+  network: createNetwork(Config.API_URL),
   camera,
   sound: createSound(),
   datePicker,

@@ -5,6 +5,10 @@ export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 export const typedNumber = text =>
   /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
 
+/** Keeps "50 MG" on one line. */
+export const withWholeStrengths = name =>
+  name.replace(/(\d) (?=(MG|MCG|ML|GM?|MEQ|UNITS?)\b)/gi, '$1\u00a0');
+
 export const unbroken = text => text.replace(/ /g, '\u00a0');
 
 /** A scanned code as it can be shown: no control characters, and not too long. */

@@ -1,7 +1,7 @@
 import { printedCode } from '@amberline/rules/barcodes';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
-import { dotted, unbroken } from '../../utils/text';
+import { dotted, unbroken, withWholeStrengths } from '../../utils/text';
 import Text from '../Text';
 
 export const packageOf = ({ size, packQty }) =>
@@ -10,7 +10,7 @@ export const packageOf = ({ size, packQty }) =>
 /** Names a product in full, on every screen alike. Nothing is cut short, since the end may be the strength. */
 const ProductTitle = ({ product, variant = 'strong' }) => (
   <View style={layout.fill}>
-    <Text variant={variant}>{product.name}</Text>
+    <Text variant={variant}>{withWholeStrengths(product.name)}</Text>
     <Text variant="detail">
       {dotted(packageOf(product), product.manufacturer)}
     </Text>

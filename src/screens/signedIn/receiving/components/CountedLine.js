@@ -1,5 +1,6 @@
 import uniq from 'lodash/uniq';
 import { View } from 'react-native';
+import Badge from '../../../../components/Badge';
 import Card from '../../../../components/Card';
 import ProductTitle from '../../../../components/products/ProductTitle';
 import Text from '../../../../components/Text';
@@ -7,11 +8,17 @@ import { layout } from '../../../../styles/layout';
 import { describeLot } from '../../../../utils/stockNews';
 import LineBadges from './LineBadges';
 
+const COMPLETE = { tone: 'good', icon: 'check' };
+
 /** A tote's line with its count and lots. Its children are the controls that change it. */
 const CountedLine = ({ line, today, isFinal, style, children }) => (
   <Card testID={`line-${line.product.itemNumber}`} style={style}>
-    <View style={layout.row}>
+    <View style={layout.rowTop}>
       <ProductTitle product={line.product} />
+      <Badge
+        label={`${line.receivedQty} of ${line.expectedQty}`}
+        {...(line.receivedQty === line.expectedQty && COMPLETE)}
+      />
     </View>
     {uniq(line.units.map(describeLot))
       .filter(Boolean)
@@ -20,12 +27,8 @@ const CountedLine = ({ line, today, isFinal, style, children }) => (
           {lot}
         </Text>
       ))}
-    <View style={layout.row}>
-      <View style={layout.fill}>
-        <LineBadges line={line} today={today} isFinal={isFinal} />
-      </View>
-      {children}
-    </View>
+    <LineBadges line={line} today={today} isFinal={isFinal} />
+    {children && <View style={layout.spread}>{children}</View>}
   </Card>
 );
 

@@ -1,40 +1,42 @@
+import { recallOfPack } from '@amberline/rules/recalls';
 import { isOverage, shortQty } from '@amberline/rules/receiving';
-import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import Badge from '../../../../components/Badge';
+import { selectOpenRecalls } from '../../../../redux/actions/recalls';
 import { layout } from '../../../../styles/layout';
-import { expiryWarning } from '../../../../utils/stockNews';
+import { expiryWarning, recallWarning } from '../../../../utils/stockNews';
 
-/** How a counted line stands. While counting goes on, what is missing is not yet short. */
+/** What is wrong with a counted line. While counting goes on, what is missing is not yet short. */
 const LineBadges = ({ line, today, isFinal }) => {
-  const { receivedQty, expectedQty, damagedQty, units } = line;
-  const isComplete = receivedQty === expectedQty;
-  const expiries = uniq(
-    units.map(unit => expiryWarning(today, unit.expiry)),
-  ).filter(Boolean);
+  const recalls = useSelector(selectOpenRecalls);
+  const { product, receivedQty, expectedQty, damagedQty, units } = line;
+  const badges = [
+    isOverage(line) && {
+      tone: 'warning',
+      label: `Overage of ${receivedQty - expectedQty}`,
+    },
+    isFinal &&
+      shortQty(line) > 0 && {
+        tone: 'danger',
+        label: `${shortQty(line)} short`,
+      },
+    damagedQty > 0 && { tone: 'danger', label: `${damagedQty} damaged` },
+    ...units.map(unit =>
+      recallWarning(recallOfPack(recalls, product.id, unit.lot)),
+    ),
+    ...units.map(unit => expiryWarning(today, unit.expiry)),
+  ].filter(Boolean);
+
   return (
-    <View style={layout.wrap}>
-      <Badge
-        label={`${receivedQty} of ${expectedQty}`}
-        tone={isComplete ? 'good' : 'neutral'}
-        icon={isComplete ? 'check' : undefined}
-      />
-      {isOverage(line) && (
-        <Badge
-          tone="warning"
-          label={`Overage of ${receivedQty - expectedQty}`}
-        />
-      )}
-      {isFinal && shortQty(line) > 0 && (
-        <Badge tone="danger" label={`${shortQty(line)} short`} />
-      )}
-      {damagedQty > 0 && (
-        <Badge tone="danger" label={`${damagedQty} damaged`} />
-      )}
-      {expiries.map(warning => (
-        <Badge key={warning.label} {...warning} />
-      ))}
-    </View>
+    badges.length > 0 && (
+      <View style={layout.wrap}>
+        {uniqBy(badges, 'label').map(badge => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </View>
+    )
   );
 };
 

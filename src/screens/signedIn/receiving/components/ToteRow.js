@@ -6,12 +6,11 @@ import {
 } from '@amberline/rules/toteCount';
 import { memo, useState } from 'react';
 import { useSelector } from 'react-redux';
+import Button from '../../../../components/Button';
 import CountSheet from '../../../../components/CountSheet';
-import IconButton from '../../../../components/IconButton';
 import Stepper from '../../../../components/Stepper';
 import Text from '../../../../components/Text';
 import { selectCount } from '../../../../redux/slices/countsSlice';
-import { colors } from '../../../../styles/colors';
 import CountedLine from './CountedLine';
 
 /** Reads its own count, so that a scan redraws this row and no other. */
@@ -28,10 +27,11 @@ const ToteRow = ({ toteId, product, expectedQty, today, onChange }) => {
 
   return (
     <CountedLine line={{ ...counted, product, expectedQty }} today={today}>
-      <IconButton
-        icon="glass-fragile"
-        label={`Mark ${product.name} damaged`}
-        color={colors.secondary}
+      <Button
+        kind="outline"
+        isSmall
+        label="Mark damaged"
+        aria-label={`Mark damaged: ${product.name}`}
         onPress={() => setIsAsking(true)}
       />
       <Stepper

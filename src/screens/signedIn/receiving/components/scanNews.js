@@ -3,6 +3,7 @@ import {
   expiryWarning,
   recallWarning,
 } from '../../../../utils/stockNews';
+import { withWholeStrengths } from '../../../../utils/text';
 
 /** What to tell the clerk about a pack that was just counted. */
 export const countedNews = ({
@@ -39,7 +40,7 @@ export const countedNews = ({
         warnings.some(warning => warning.tone === tone),
       ) ?? 'good',
     figure: `${receivedQty} of ${expectedQty}`,
-    title: product.name,
+    title: withWholeStrengths(product.name),
     detail: describeLot(scan),
     warnings: warnings.map(warning => warning.label),
   };
