@@ -7,6 +7,7 @@ const ES_MODULES = [
   'react-redux',
   'uuid',
   'p-retry',
+  'get-port',
   'p-timeout',
   'is-network-error',
 ];
@@ -18,10 +19,7 @@ const shared = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
 };
 
-const NEEDS_REACT_NATIVE = [
-  '<rootDir>/test/screens/',
-  '<rootDir>/src/services/',
-];
+const SCREEN_TESTS = '<rootDir>/test/screens/';
 
 module.exports = {
   testTimeout: 60_000,
@@ -29,15 +27,20 @@ module.exports = {
     {
       ...shared,
       displayName: 'node',
-      testPathIgnorePatterns: ['/node_modules/', ...NEEDS_REACT_NATIVE],
+      testPathIgnorePatterns: ['/node_modules/', SCREEN_TESTS],
     },
     {
       ...shared,
       displayName: 'app',
       preset: '@react-native/jest-preset',
+      // React Native's own conditions, and "node" for the server that runs in the same process.
+      testEnvironment: 'node',
+      testEnvironmentOptions: {
+        customExportConditions: ['require', 'react-native', 'node'],
+      },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      testMatch: NEEDS_REACT_NATIVE.map(folder => `${folder}**/*.test.js`),
+      testMatch: [`${SCREEN_TESTS}*.test.js`],
     },
   ],
 };

@@ -6,6 +6,13 @@ const COMMAND =
   /^! U1 (getvar|setvar) "([^"]+)"(?: "([^"]+)")?\r\n|^~(HS|JA|PS)|^\^XA.*?\^XZ/s;
 const FRAGMENT = /.{1,7}/gs;
 
+export const QUICK_TIMING = {
+  connectMs: 5000,
+  replyMs: 5000,
+  labelMs: 10_000,
+  pollMs: 1,
+};
+
 export const createFakeZebra = (overrides = {}) => {
   const zebra = {
     id: 'AC:3F:A4:00:00:01',

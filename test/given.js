@@ -42,6 +42,63 @@ export const givenPromotion = (server, product, promoPrice, fields) =>
     }),
   );
 
+/** `lines` are `[product, qtyShipped, toteBarcode]`. The invoice is for North, today, unless `fields` say otherwise. */
+export const givenInvoice = (
+  server,
+  lines,
+  { number = '9001', ...fields } = {},
+) =>
+  bodyOf(
+    server.wholesaler.put(`/invoices/${number}`, {
+      accountNumber: '100',
+      date: dateIn(0),
+      lines: lines.map(
+        ([{ itemNumber, unitPrice }, qtyShipped, toteBarcode = 'TOTE-A']) => ({
+          itemNumber,
+          qtyShipped,
+          unitPrice,
+          toteBarcode,
+        }),
+      ),
+      ...fields,
+    }),
+  );
+
+export const givenArticle = (server, fields) =>
+  bodyOf(
+    server.wholesaler.put(`/articles/${randomUUID()}`, {
+      kind: 'news',
+      title: 'Winter routes',
+      body: '<p>Totes wait at the depot.</p>',
+      publishedAt: addDays(Date.now(), -1),
+      ...fields,
+    }),
+  );
+
+export const givenRecall = (server, product, fields) =>
+  givenArticle(server, {
+    kind: 'recall',
+    title: `Recall of ${product.name}`,
+    itemNumbers: [product.itemNumber],
+    lotNumbers: ['AB17'],
+    ...fields,
+  });
+
+/** `items` are `[product, copies]`. */
+export const givenBatch = async (client, items = []) => {
+  const { id } = await bodyOf(
+    client.post('/label-batches', { name: 'Aisle 4' }),
+  );
+  return bodyOf(
+    client.put(`/label-batches/${id}/items`, {
+      items: items.map(([product, copies]) => ({
+        productId: product.id,
+        copies,
+      })),
+    }),
+  );
+};
+
 /** An order's quantities on the server, by product name. */
 export const quantitiesOn = async (client, { id }) =>
   Object.fromEntries(

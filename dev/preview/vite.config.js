@@ -46,14 +46,14 @@ const reactNativeSyntax = () => ({
 });
 
 /** The panel's "offline" switch sets a cookie, and calls that carry it are cut off as bad Wi-Fi would. */
-export const apiProxy = target => ({
+const proxy = {
   '/api': {
-    target,
+    target: ORIGIN,
     rewrite: path => path.slice('/api'.length),
     bypass: request =>
       request.headers.cookie?.includes('offline=true') ? false : undefined,
   },
-});
+};
 
 export default defineConfig({
   plugins: [reactNativeSyntax()],
@@ -72,6 +72,6 @@ export default defineConfig({
     host: '127.0.0.1',
     port: PREVIEW_PORT,
     strictPort: true,
-    proxy: apiProxy(ORIGIN),
+    proxy,
   },
 });

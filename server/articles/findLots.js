@@ -76,8 +76,9 @@ const tokensOf = marked =>
   ) ?? [];
 
 // A word, a year or a short number is a lot only where the text calls it one.
-const oddShapeOf = token =>
-  [/^[A-Z]{3,}$/, /^\d{1,2}$/, /^20[1-4]\d$/].find(shape => shape.test(token));
+const ODD_SHAPES = [/^[A-Z]{3,}$/, /^\d{1,2}$/, /^20[1-4]\d$/];
+
+const oddShapeOf = token => ODD_SHAPES.find(shape => shape.test(token));
 
 const isLabel = token =>
   [LOT_LABEL, DATE_LABEL, OTHER_CODE_LABEL].some(label => label.test(token));

@@ -1,5 +1,5 @@
 import { addDays, addMinutes } from 'date-fns';
-import { givenDraft, quantitiesOn } from '../../test/given';
+import { givenDraft, givenInvoice, quantitiesOn } from '../../test/given';
 import { startHeadless } from '../../test/headlessDevice';
 import { priced, products } from '../../test/products';
 import { setUpServer } from '../../test/server';
@@ -7,6 +7,7 @@ import { travelTo, until } from '../../test/time';
 import { draftsQuery, orderQuery } from '../api/orders';
 import { editLines } from '../redux/actions/drafts';
 import { signOut } from '../redux/actions/session';
+import { finishTote } from '../redux/slices/countsSlice';
 import {
   retryChange,
   selectEntries,
@@ -168,6 +169,24 @@ describe('a refused entry', () => {
 
     expect(await serverQuantity()).toBe(6);
   });
+});
+
+test('of a good edit, a refused edit and a receipt, the first and third land once and the second is kept', async () => {
+  const [tote] = (await givenInvoice(server, [[lisinopril, 1]])).totes;
+  await queueOffline({ add: 3 }, { add: 9990 });
+  await device.dispatch(finishTote({ ...tote, lines: [] }));
+  await server.colleague.patch(`/orders/${draft.id}`, {
+    lines: [{ productId: atorvastatin.id, add: 100 }],
+  });
+  device.goOnline();
+
+  await tryToSend();
+
+  expect(await serverQuantity()).toBe(103);
+  expect(await server.db('receipts')).toHaveLength(1);
+  expect(device.select(selectEntries)).toMatchObject([
+    { refusal: { message: 'A line holds up to 9,999.' } },
+  ]);
 });
 
 test('an entry older than the server remembers keys is set aside', async () => {

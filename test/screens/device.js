@@ -6,10 +6,14 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import App from '../../App';
 import { createCamera } from '../../dev/standIns/camera';
+import { createPdfFiles } from '../../dev/standIns/pdfFiles';
+import { createFakePush } from '../../dev/standIns/push';
 import { createWatched } from '../../dev/standIns/watched';
+import { createZebraPrinter } from '../../src/printing/zebraPrinter';
+import { createFakeZebra, QUICK_TIMING } from '../fakeZebra';
 import { openLink } from '../link';
 import { PASSWORD } from '../server';
 import {
@@ -25,6 +29,9 @@ export const TABLET = { width: 1180, height: 820 };
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const links = [];
+
+// A test reads these views' props and calls their handlers.
+const standIn = testID => props => <View testID={testID} {...props} />;
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -50,10 +57,12 @@ export const install = async (server, ownServices = {}) => {
   const link = await openLink(server.app);
   links.push(link);
   const sounds = [];
+  const zebra = createFakeZebra();
 
   const device = {
     link,
     sounds,
+    zebra,
     services: {
       apiUrl: link.url,
       windowMetrics: { frame: { x: 0, y: 0, ...PHONE }, insets: NO_INSETS },
@@ -62,6 +71,13 @@ export const install = async (server, ownServices = {}) => {
       network: createWatched(true),
       camera: createCamera(),
       sound: { play: name => sounds.push(name) },
+      push: createFakePush(),
+      bluetooth: zebra.bluetooth,
+      printer: createZebraPrinter(zebra.bluetooth, QUICK_TIMING),
+      deviceIdentity: async () => 'first tablet',
+      datePicker: { isDialog: true, Calendar: standIn('calendar') },
+      pdf: { ...createPdfFiles(), Viewer: standIn('pdf') },
+      webView: { Document: standIn('document'), Site: standIn('site') },
       ...ownServices,
     },
     goOffline: () => {

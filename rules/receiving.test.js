@@ -1,0 +1,42 @@
+import { execFileSync } from 'node:child_process';
+import { claimAmount, expiryFlag, totesWithLabel } from './receiving.js';
+
+test.each([
+  ['2027-01-06', 'expired'],
+  ['2027-01-07', 'short_dated'],
+  ['2027-07-07', 'short_dated'],
+  ['2027-07-08', null],
+])('on January 7, 2027, an expiry of %s is %s', (expiry, flag) => {
+  expect(expiryFlag('2027-01-07', expiry)).toBe(flag);
+});
+
+test.each(['America/Chicago', 'Pacific/Guam'])(
+  'a scanned expiry of May 31 shows as May 31 on a tablet in %s',
+  TZ => {
+    const script = `
+    import { formatDate } from '@amberline/rules/calendar';
+    import { readGs1 } from '@amberline/rules/gs1';
+    console.log(formatDate(readGs1('010031014705701117270531').expiry));`;
+
+    expect(
+      execFileSync(process.execPath, ['--input-type=module', '-e', script], {
+        env: { TZ },
+        encoding: 'utf8',
+      }),
+    ).toBe('May 31, 2027\n');
+  },
+);
+
+test('damage to an overage is not claimed', () => {
+  expect(
+    claimAmount([
+      { expectedQty: 2, receivedQty: 3, damagedQty: 1, billed: '9.00' },
+    ]),
+  ).toBe('0.00');
+});
+
+test('a GS1 shipping label finds the tote with its 18 digits', () => {
+  const tote = { barcode: '123456789012345675' };
+
+  expect(totesWithLabel([tote], ']C100123456789012345675')).toEqual([tote]);
+});

@@ -1,0 +1,99 @@
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { subDays } from 'date-fns';
+import { apiClient } from '../test/client';
+import { givenDraft } from '../test/given';
+import { PASSWORD, setUpServer } from '../test/server';
+import { until } from '../test/time';
+import { cleanUp } from './jobs.js';
+
+const server = setUpServer();
+
+test('the server names a missing setting and exits', () => {
+  const { status, stderr } = spawnSync(process.execPath, ['server/main.js'], {
+    env: { ...server.settings, PORT: 0, TOKEN_SECRET: '' },
+    encoding: 'utf8',
+  });
+
+  expect({ status, stderr }).toEqual({
+    status: 1,
+    stderr: 'TOKEN_SECRET is not set.\n',
+  });
+});
+
+test('on SIGTERM the server finishes the request under way, then exits', async () => {
+  const child = spawn(process.execPath, ['server/main.js'], {
+    env: { ...server.settings, PORT: 0 },
+  });
+  const exit = once(child, 'exit');
+  const { port } = JSON.parse((await once(child.stdout, 'data'))[0]);
+  const buyer = apiClient(
+    `http://127.0.0.1:${port}`,
+    (await server.signIn('north')).token,
+  );
+  const { id } = await givenDraft(buyer);
+  const lock = await server.db.transaction();
+  await lock('orders').where({ id }).forUpdate();
+  const edit = buyer.patch(`/orders/${id}`, { note: 'Just in time' });
+  await until(async () =>
+    (await server.db.raw('SHOW FULL PROCESSLIST'))[0].some(({ Info }) =>
+      Info?.includes(id),
+    ),
+  );
+
+  child.kill('SIGTERM');
+  await lock.commit();
+
+  expect((await edit).status).toBe(200);
+  expect(await exit).toEqual([0, null]);
+});
+
+test('a request is logged under the id that its reply carries', async () => {
+  const { headers } = await server.north.get('/orders');
+  await until(() => server.logs.length > 0);
+
+  expect(JSON.parse(server.logs.at(-1))).toMatchObject({
+    req: { id: headers.get('X-Request-Id'), path: '/orders' },
+    res: { status: 200 },
+  });
+});
+
+test('no password or token reaches the log', async () => {
+  const { token, refreshToken, get } = await server.signIn('north');
+  await get('/orders');
+
+  expect(
+    [PASSWORD, token, refreshToken].filter(secret =>
+      server.logs.join().includes(secret),
+    ),
+  ).toEqual([]);
+});
+
+test('clean-up removes expired sessions only', async () => {
+  await server
+    .db('sessions')
+    .limit(1)
+    .update({ expiresAt: subDays(Date.now(), 1) });
+
+  await cleanUp(server.db);
+
+  expect(await server.db('sessions')).toHaveLength(3);
+});
+
+test('clean-up keeps an idempotency key for 90 days', async () => {
+  await server
+    .db('idempotency_keys')
+    .insert(
+      [89, 91].map(age => ({
+        callerId: 'c',
+        requestKey: `${age} days`,
+        createdAt: subDays(Date.now(), age),
+      })),
+    );
+
+  await cleanUp(server.db);
+
+  expect(await server.db('idempotency_keys').pluck('requestKey')).toEqual([
+    '89 days',
+  ]);
+});

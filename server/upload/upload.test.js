@@ -1,0 +1,138 @@
+import writeWorkbook from 'write-excel-file/universal';
+import { makeProduct, products } from '../../test/products';
+import { setUpServer } from '../../test/server';
+
+const server = setUpServer();
+const { atorvastatin, brandStatin, discontinued, scheduleTwo } = products;
+
+const upload = (content, fields = {}) => {
+  const form = new FormData();
+  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
+  form.append('file', new Blob([content]), 'order');
+  return server.north.post('/orders/upload', form);
+};
+
+const rowsOf = async (...request) => (await upload(...request)).body.rows;
+const orderIn = async (...request) =>
+  (await rowsOf(...request))?.map(
+    ({ product, qty, problem }) => problem ?? [product.itemNumber, qty],
+  );
+
+const CLEAN =
+  'NDC,Description,Quantity\n90117032601,Atorvastatin,3\n00982200802,"Statora, 20 mg",12\n';
+const CLEAN_ORDER = [
+  [atorvastatin.itemNumber, 3],
+  [brandStatin.itemNumber, 12],
+];
+
+test.each([
+  ['as it is', CLEAN],
+  ['with tabs', 'NDC\tQty\n90117-326-01\t3\n0982-2008-02\t12'],
+  [
+    'with semicolons under a title',
+    'Reorder list, January\n\nNDC #;Order Qty\n90117032601;3,0\n00982200802;12,0',
+  ],
+  ['with no header', '90117032601,3\n00982200802,12'],
+  [
+    'with headings in other words',
+    'Artikel,Menge\n90117032601,3\n00982200802,12',
+  ],
+  [
+    'with empty rows and a byte-order mark',
+    `\ufeff${CLEAN.replace(/\n/g, '\r\n,,\r\n')}`,
+  ],
+  ['as UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le')],
+  [
+    'with "3.0" and leading zeros lost',
+    'NDC,Quantity\n90117032601.0,3.0\n982200802.0,12.0',
+  ],
+  ['with UPCs', `Qty,UPC\n3,${atorvastatin.upc}\n12,${brandStatin.upc}`],
+  [
+    'with item numbers and stock on hand',
+    'Item #,On hand,Qty\n5000001,40,3\n5000002,0,12',
+  ],
+])('a list saved %s gives the same order', async (_how, content) => {
+  expect(await orderIn(content)).toEqual(CLEAN_ORDER);
+});
+
+test('a workbook with numeric cells gives the same order', async () => {
+  const workbook = await writeWorkbook([
+    ['NDC', 'Quantity'],
+    [90117032601, 3],
+    [982200802, 12],
+  ]).toBlob();
+
+  expect(await orderIn(workbook)).toEqual(CLEAN_ORDER);
+});
+
+describe('when an NDC without its zeros is also an item number', () => {
+  beforeEach(() =>
+    server.addProducts([
+      makeProduct('8000001', 'TIRZEPATIDE PEN', '0002-1506-61'),
+      makeProduct('2150661', 'ANOTHER DRUG', '93000-111-01'),
+    ]),
+  );
+
+  test("an NDC column gives the NDC's product", async () => {
+    expect(await orderIn('NDC,Qty\n2150661,1')).toEqual([['8000001', 1]]);
+  });
+
+  test("an item number column gives the item number's product", async () => {
+    expect(await orderIn('Item,Qty\n2150661,1')).toEqual([['2150661', 1]]);
+  });
+
+  test('a column with no heading offers both and names the cause', async () => {
+    expect(await rowsOf('2150661,1')).toMatchObject([
+      {
+        product: null,
+        candidates: [{}, {}],
+        problem: expect.stringMatching(/leading zeros/),
+      },
+    ]);
+  });
+});
+
+test.each([
+  ['5.01E+10,,1', /A spreadsheet shortened this code/],
+  [`,${atorvastatin.name},1`, /has no NDC/],
+  [`99999999999,${atorvastatin.name},1`, /No product has this code/],
+  ['90117-272-11,,1', /inner pack/],
+  ['90117032601,,1.200', /The quantity is “1.200”/],
+  ['90117032601,,0', /The quantity is “0”/],
+  [`${discontinued.ndc},,1`, /is discontinued/],
+  [`${scheduleTwo.ndc},,1`, /Schedule II/],
+])('the row %s is kept, with its problem', async (row, problem) => {
+  expect((await rowsOf(CLEAN + row))[2]).toMatchObject({
+    row: 4,
+    problem: expect.stringMatching(problem),
+  });
+});
+
+test.each(['90117032601,40,3', 'NDC,On hand\n90117032601,40'])(
+  'the quantity column of "%s" is asked for',
+  async content => {
+    expect((await upload(content)).body.code).toBe('columns_unclear');
+  },
+);
+
+test("the buyer's choice of columns is used", async () => {
+  expect(
+    await orderIn('90117032601,40,3', { codeColumn: 0, qtyColumn: 2 }),
+  ).toEqual([[atorvastatin.itemNumber, 3]]);
+});
+
+test.each([
+  ['5,001 rows', '90117032601,1\n'.repeat(5001), /more than 5,000 rows/],
+  ['6 MB', Buffer.alloc(6 * 2 ** 20, 'a'), /larger than 5 MB/],
+  ['nothing', '\n\n', /is empty/],
+  [
+    'a picture',
+    Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'),
+    /not a CSV, TSV or xlsx/,
+  ],
+])(
+  'a file of %s is refused with the reason',
+  async (_what, content, message) => {
+    expect((await upload(content)).body.message).toMatch(message);
+  },
+);

@@ -1,0 +1,105 @@
+// Whole journeys in Chromium, through the browser preview and a real server.
+import { spawn } from 'node:child_process';
+import getPort from 'get-port';
+import { chromium } from 'playwright-core';
+import which from 'which';
+import { bodyOf } from './client';
+import { givenInvoice } from './given';
+import { products } from './products';
+import { PASSWORD, setUpServer } from './server';
+import { until } from './time';
+
+const server = setUpServer();
+const { atorvastatin, lisinopril } = products;
+
+// The first page load waits for Vite to prepare every dependency.
+const PATIENCE_MS = 180_000;
+jest.setTimeout(PATIENCE_MS);
+
+let preview;
+let previewUrl;
+let browser;
+
+beforeAll(async () => {
+  const env = {
+    ...process.env,
+    NODE_ENV: 'development',
+    PORT: new URL(server.url).port,
+    PREVIEW_PORT: await getPort(),
+  };
+  preview = spawn('node_modules/.bin/vite', ['dev/preview'], {
+    env,
+    stdio: 'ignore',
+  });
+  previewUrl = `http://127.0.0.1:${env.PREVIEW_PORT}/app.html`;
+  await until(() => fetch(previewUrl).catch(() => false));
+  browser = await chromium.launch({
+    executablePath: process.env.CHROMIUM ?? which.sync('chromium'),
+  });
+});
+
+afterAll(async () => {
+  await browser?.close();
+  preview?.kill();
+});
+
+const signIn = async viewport => {
+  const page = await browser.newPage({ viewport });
+  await page.goto(previewUrl, { timeout: PATIENCE_MS });
+  await page.getByLabel('Username', { exact: true }).fill('north');
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  return page;
+};
+
+const tap = (page, name) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+const scan = async (page, code) => {
+  await page
+    .locator('[data-testid=scan-catcher]:focus')
+    .waitFor({ state: 'attached' });
+  await Promise.all([
+    page.keyboard.insertText(code),
+    page.keyboard.press('Enter'),
+  ]);
+};
+
+test('on a tablet, a buyer goes from sign-in to a submitted order', async () => {
+  const page = await signIn({ width: 1180, height: 820 });
+
+  await page.getByLabel('Name, NDC or item number').fill('atorv 20');
+  await page.getByRole('button', { name: atorvastatin.name }).click();
+  await tap(page, 'Add to order');
+  await page.getByRole('button', { name: /^Active order/ }).click();
+  await page.getByLabel('Subtotal, 1 line: $4.50').waitFor();
+  await scan(page, lisinopril.upc);
+  await page.getByLabel('Subtotal, 2 lines: $8.85').waitFor();
+  await tap(page, 'Submit');
+  await tap(page, 'Submit order');
+  await page.getByText('Order submitted').waitFor();
+
+  expect((await bodyOf(server.wholesaler.get('/orders'))).items).toMatchObject([
+    { status: 'submitted', total: '8.85' },
+  ]);
+});
+
+test('on a phone, a clerk receives a tote that is one short', async () => {
+  await givenInvoice(server, [[atorvastatin, 2]]);
+  const page = await signIn({ width: 390, height: 844 });
+
+  await page.getByLabel('Receiving tab').click();
+  await page.getByRole('button', { name: 'TOTE-A' }).click();
+  await tap(page, 'Count item by item');
+  await scan(page, atorvastatin.upc);
+  await page.getByLabel('Items counted: 1 of 2').waitFor();
+  await tap(page, 'Finish');
+  await Promise.all([
+    page.waitForResponse(/receipt$/),
+    tap(page, 'Save receipt'),
+  ]);
+
+  expect(
+    (await bodyOf(server.wholesaler.get('/receipts'))).items,
+  ).toMatchObject([{ claim: { amount: '4.50' } }]);
+});
