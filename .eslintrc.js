@@ -55,6 +55,7 @@ module.exports = {
       files: ['server/**', 'dev/**', 'test/**', 'bench/**', '*.config.js'],
       env: { node: true },
     },
+    { files: ['bench/screens.js'], env: { jest: true } },
     { files: ['dev/preview/**'], env: { browser: true } },
     {
       files: ['dev/**', 'bench/**', 'server/admin.js'],

@@ -29,7 +29,11 @@ export const startOwnMysql = async () => {
   let child;
 
   const start = () => {
-    child = spawn(program, [...options, ...network], { stdio: 'ignore' });
+    child = spawn(
+      program,
+      [...options, ...network, '--innodb-buffer-pool-size=4G'],
+      { stdio: 'ignore' },
+    );
     return pRetry(() => createDatabase(url), {
       retries: 240,
       factor: 1,
