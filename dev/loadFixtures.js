@@ -22,13 +22,16 @@ const loadAccounts = async wholesaler => {
 };
 
 const loadProducts = async db => {
-  for (const { prices, picture, ...product } of fixture('products')) {
+  for (const { prices, qtyAvailable, picture, ...product } of fixture(
+    'products',
+  )) {
     const id = uuid();
     await db('products').insert({
       id,
       ...product,
       imageUrl: picture && `${ORIGIN}/pictures/${picture}.png`,
     });
+    await db('stock').insert({ productId: id, qtyAvailable });
     await db('prices').insert(
       Object.entries(prices).map(([tier, unitPrice]) => ({
         productId: id,

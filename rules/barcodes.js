@@ -84,7 +84,7 @@ const productsFor = (
  */
 export const matchCode = (code, productsWithCode) => {
   const text = cleanCode(code);
-  const { lot, serial, expiry, count, ...fields } = readGs1(text);
+  const { lot, serial, expiry, count, isPartlyRead, ...fields } = readGs1(text);
   const gtin = fields.gtin ?? toGtin(text);
   const scan = { lot, serial, expiry };
 
@@ -101,8 +101,15 @@ export const matchCode = (code, productsWithCode) => {
       };
     }
   }
-  return { products: [], field: null, pack: 'unit', scan, count };
+  return { products: [] };
 };
 
 /** Matches against a few products, with no index. */
 export const matchAmong = (code, products) => matchCode(code, () => products);
+
+/**
+ * A match is no match if the store is offered none of it. But one that it isn't offered stays
+ * among several, or the other would pass for the only product with that code.
+ */
+export const ifAnyOffered = products =>
+  products.some(product => product.price) ? products : [];

@@ -11,6 +11,7 @@ const MORE_NAMES = [
   'AMOXICILLIN 250 MG/5 ML SUSP',
   'LEVOTHYROXINE 50 MCG TABLET',
   'HYDROXYZINE 25 MG TABLET',
+  'ESTRADIOL 0.1 MG PATCH (1/WK)',
   'PREDNISONE 1 MG TABLET',
   'PREDNISOLONE 5 MG TABLET',
 ];
@@ -55,6 +56,10 @@ test('5 is not 0.5, 2.5 or 50', () => {
 
 test('5 is not the 5 mL that a strength is given in', () => {
   expect(namesFor('amoxicillin 5')).toEqual([]);
+});
+
+test('1 is not how often a patch is changed', () => {
+  expect(namesFor('estradiol 1')).toEqual([]);
 });
 
 test('mg is not mcg', () => {

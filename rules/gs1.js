@@ -9,7 +9,7 @@ const SHORTEST = 16;
 
 const FIXED_LENGTH_FIELDS = /^(?:00\d{18}|01\d{14}|1[1357]\d{6})*/;
 const LONE_LAST_FIELD = /^(?:(?:10|21)[\w./-]{1,20}|3[07]\d{1,8})$/;
-const EXPIRY_FIELD = /17\d\d(?:0[1-9]|1[0-2])[0-3]\d/;
+const DATE_OR_COUNT_FIELD = /1[1357]\d\d(?:0[1-9]|1[0-2])[0-3]\d|3[07]\d{1,8}$/;
 
 const fromDigitalLink = url => {
   const fields = url
@@ -34,15 +34,20 @@ const withoutDoubtfulTail = code => {
   const isCertain =
     LONE_LAST_FIELD.test(tail) &&
     !otherField.test(inside) &&
-    !EXPIRY_FIELD.test(inside);
+    !DATE_OR_COUNT_FIELD.test(inside);
   return isCertain ? code : head;
 };
 
+const isLink = code => /^https?:/i.test(code);
+
+const marksItsFields = code =>
+  isLink(code) || code.startsWith('(') || code.includes(SEPARATOR);
+
 const toElementString = code => {
-  if (/^https?:/i.test(code)) {
+  if (isLink(code)) {
     return fromDigitalLink(code);
   }
-  if (code.startsWith('(') || code.includes(SEPARATOR)) {
+  if (marksItsFields(code)) {
     return code.split(SEPARATOR).filter(Boolean).join(SEPARATOR);
   }
   return withoutDoubtfulTail(code);
@@ -70,13 +75,17 @@ const checkedDate = field =>
     ? field.isoDate
     : null;
 
-/** `{ gtin, shippingUnit, lot, serial, expiry, count }`, each null unless the code surely holds it. */
+/** Each field is null unless the code surely holds it. `isPartlyRead` says that some were left unread. */
 export const readGs1 = code => {
   const fields = code.length >= SHORTEST ? parseFields(code) : [];
   const field = id => fields.find(({ ai }) => ai === id);
   const text = id => field(id)?.raw || null;
   return {
     gtin: text('01') ? toGtin(text('01')) : survivingGtin(code),
+    isPartlyRead:
+      code.length >= SHORTEST &&
+      !marksItsFields(code) &&
+      withoutDoubtfulTail(code) !== code,
     shippingUnit: text('00'),
     lot: text('10'),
     serial: text('21'),

@@ -24,6 +24,7 @@ test.each([
 test.each([
   ['dropped', `01${gtin}21123451728053110AB17`],
   ['dropped between lot and serial', `01${gtin}1728053110AB1721X9`],
+  ['dropped before a count', `01${gtin}1728053110AB4563024`],
   ['dropped after a leading lot', `10AB171728053101${gtin}21X9`],
   ['typed as another character', `~01${gtin}21X9~1728053110AB17`],
 ])('with the separator %s, the product is read and no lot is', (_how, code) => {

@@ -34,6 +34,8 @@ const UNITS = byAlias({
 // A number, and ahead of it the word that may be its unit: both halves of "5-325 MG" are mg.
 const AMOUNT =
   /(\d{1,3}(?:,\d{3})+(?:\.\d+)?|\d*\.\d+|\d+)(?=(?:[-/][\d.,]+)*\s*([a-z]+|%)?)/g;
+// The 2 of a patch's "(2/WK)" is no strength.
+const FREQUENCY = /\(\d+\/(wk|week|day)\b/g;
 const AFTER_PER = /[a-z]\s*\/\s*$/;
 
 export const fullWord = word => FULL_WORDS.get(word) ?? word;
@@ -45,7 +47,10 @@ export const wordsOf = text =>
 
 /** "250 MG/5 ML" holds 250 mg, and 5 ml marked `isPer`, since that one is no strength. */
 export const amountsOf = text => {
-  const lowered = text.toLowerCase().replace(/[µμ]g/g, 'mcg');
+  const lowered = text
+    .toLowerCase()
+    .replace(/[µμ]g/g, 'mcg')
+    .replace(FREQUENCY, '');
   return [...lowered.matchAll(AMOUNT)].map(match => ({
     value: Number(match[1].replace(/,/g, '')),
     unit: UNITS.get(match[2]) ?? null,

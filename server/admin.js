@@ -40,11 +40,15 @@ program
   .option('--tier <name>', 'the price tier', 'standard')
   .action(
     withDatabase(async (db, file, { tier }) => {
-      const { rows, added, changed, priced } = await importCatalog(db, file, {
-        tier,
-        report,
-      });
-      return `Read ${rows} rows: ${added} products added, ${changed} changed, ${priced} ${tier} prices set.`;
+      const { rows, added, changed, priced, restocked } = await importCatalog(
+        db,
+        file,
+        {
+          tier,
+          report,
+        },
+      );
+      return `Read ${rows} rows: ${added} products added, ${changed} changed, ${restocked} stock figures and ${priced} ${tier} prices set.`;
     }),
   );
 

@@ -1,6 +1,8 @@
+import querystring from 'node:querystring';
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
+import pickBy from 'lodash/pickBy.js';
 import { accountWholesalerRoutes } from './accounts/wholesalerRoutes.js';
 import { articleRoutes } from './articles/routes.js';
 import { articleWholesalerRoutes } from './articles/wholesalerRoutes.js';
@@ -62,6 +64,8 @@ export const createApp = context => {
   const app = express();
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
+  // "?status=" means the same as no status.
+  app.set('query parser', search => pickBy(querystring.parse(search)));
   app.use(logRequests(logger), helmet(), compression(), noStore);
 
   app.get('/health', async (_req, res) => {

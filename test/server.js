@@ -97,10 +97,13 @@ export const setUpServer = () => {
 
   server.addProducts = async list => {
     await db('products').insert(
-      list.map(({ unitPrice, innerNdcs, ...product }) => ({
+      list.map(({ unitPrice, qtyAvailable, innerNdcs, ...product }) => ({
         ...product,
         innerNdcs: innerNdcs.join(' '),
       })),
+    );
+    await db('stock').insert(
+      list.map(({ id, qtyAvailable }) => ({ productId: id, qtyAvailable })),
     );
     for (const { id, unitPrice } of list.filter(product => product.unitPrice)) {
       await db('prices').insert({ productId: id, tier: 'standard', unitPrice });

@@ -69,7 +69,7 @@ const save = (trx, table, key, fields) =>
     .onConflict()
     .merge(Object.keys(fields));
 
-export const accountWholesalerRoutes = ({ db, throttle }) => {
+export const accountWholesalerRoutes = ({ db, sessions, throttle }) => {
   const router = Router();
 
   router.put('/stores/:accountNumber', async (req, res) => {
@@ -99,6 +99,9 @@ export const accountWholesalerRoutes = ({ db, throttle }) => {
     );
 
     const user = await db('users').where({ username }).first();
+    if (user.locked) {
+      await sessions.endAll(user.id);
+    }
     if (newPassword.passwordHash || fields.locked === false) {
       await throttle.forgive(user.id);
     }

@@ -23,11 +23,9 @@ const list = async (search = 'kind=recall') =>
 
 test('HTML that the portal wrote straight to the table is made safe', async () => {
   await givenArticle(server);
-  await server
-    .db('articles')
-    .update({
-      body: '<p onclick="x()">Hi<script>x()</script><a href="javascript:x()">there</a></p>',
-    });
+  await server.db('articles').update({
+    body: '<p onclick="x()">Hi<script>x()</script><a href="javascript:x()">there</a></p>',
+  });
 
   expect((await list('kind=news'))[0].body).toBe('<p>Hi<a>there</a></p>');
 });
@@ -80,6 +78,12 @@ describe('with an old recall that affects the store and a new one that does not'
       (await bodyOf(server.north.get('/notifications'))).items,
     ).toMatchObject([{ title: `Recall: Recall of ${atorvastatin.name}` }]);
   });
+});
+
+test('"All lots" given as a lot number means checking all lots', async () => {
+  await givenRecall(server, atorvastatin, { lotNumbers: ['All lots'] });
+
+  expect((await list())[0].checkAllLots).toBe(true);
 });
 
 test('only running promotions are listed', async () => {

@@ -78,28 +78,31 @@ const tokensOf = marked =>
 // A word, a year or a short number is a lot only where the text calls it one.
 const ODD_SHAPES = [/^[A-Z]{3,}$/, /^\d{1,2}$/, /^20[1-4]\d$/];
 
-const oddShapeOf = token => ODD_SHAPES.find(shape => shape.test(token));
+const follows = (label, tokens, at) => at > 0 && label.test(tokens[at - 1]);
 
 const isLabel = token =>
   [LOT_LABEL, DATE_LABEL, OTHER_CODE_LABEL].some(label => label.test(token));
 
 const lotsAmong = tokens => {
-  const oddShapes = tokens
-    .filter((token, at) => LOT_LABEL.test(tokens[at - 1]) && !isLabel(token))
-    .map(oddShapeOf);
+  const calledLots = tokens.filter(
+    (token, at) => follows(LOT_LABEL, tokens, at) && !isLabel(token),
+  );
+  const rejectedShapes = ODD_SHAPES.filter(
+    shape => !calledLots.some(lot => shape.test(lot)),
+  );
   return tokens.filter((token, at) => {
-    const before = tokens[at - 1];
     // Under the heading "Lot, expiry:" the first thing is a lot.
     const isDate =
-      DATE_LABEL.test(before) &&
-      !LOT_LABEL.test(tokens[at - 2]) &&
+      follows(DATE_LABEL, tokens, at) &&
+      !follows(LOT_LABEL, tokens, at - 1) &&
       BARE_DATE.test(token);
-    if (isLabel(token) || isDate || OTHER_CODE_LABEL.test(before)) {
+    if (isLabel(token) || isDate || follows(OTHER_CODE_LABEL, tokens, at)) {
       return false;
     }
-    return oddShapeOf(token)
-      ? oddShapes.includes(oddShapeOf(token))
-      : /\d/.test(token);
+    return (
+      /\d|^[A-Z]{3,}$/.test(token) &&
+      !rejectedShapes.some(shape => shape.test(token))
+    );
   });
 };
 
@@ -122,7 +125,7 @@ export const findLots = text => {
     lotNumbers.some(mayBeRange),
     // A lot that looks like a date or an NDC can't be told from one.
     tokens.some(
-      (token, at) => token.startsWith('<') && LOT_LABEL.test(tokens[at - 1]),
+      (token, at) => token.startsWith('<') && follows(LOT_LABEL, tokens, at),
     ),
     hasLabel(OTHER_CODE_LABEL) && !hasLabel(LOT_LABEL),
   ];

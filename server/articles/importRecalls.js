@@ -6,12 +6,12 @@ import chunk from 'lodash/chunk.js';
 import escape from 'lodash/escape.js';
 import truncate from 'lodash/truncate.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { filetypeextension } from 'magic-bytes.js';
 import { v5 as uuidFromName } from 'uuid';
 import { z } from 'zod';
 import { createLiveIndex } from '../catalog/liveIndex.js';
 import { insertAll, inTransaction } from '../database.js';
-import { badFile } from '../files/readTable.js';
+import { badFile } from '../files/errors.js';
+import { isOfType } from '../files/readTable.js';
 import { parse } from '../http/input.js';
 import { findLots } from './findLots.js';
 import { findNdcs } from './findNdcs.js';
@@ -48,8 +48,7 @@ const downloadSchema = z.object({
 
 const readJson = bytes => {
   try {
-    const isZip = filetypeextension(bytes.subarray(0, 100)).includes('zip');
-    const [json] = isZip
+    const [json] = isOfType(bytes, 'zip')
       ? Object.values(
           unzipSync(bytes, {
             filter: ({ name }) => /^[^_].*\.json$/.test(name),

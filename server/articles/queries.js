@@ -40,15 +40,21 @@ const withRecallFacts = async (db, store, rows, purchases) => {
   const bought = new Set(purchases.map(purchase => purchase.articleId));
 
   return rows.map(row => {
-    const lotNumbers = row.lotNumbers?.split(/\s*\n\s*/).filter(Boolean) ?? [];
+    const lotNumbers =
+      row.lotNumbers
+        ?.split(/[\n,;]/)
+        .map(lot => lot.trim())
+        .filter(Boolean) ?? [];
+    // Someone may have written "All lots" or "4400 to 4419" where a lot belongs.
+    const areLotsUnclear =
+      lotNumbers.length === 0 || lotNumbers.some(lot => /\s|^all$/i.test(lot));
     const isRecall = row.kind === 'recall';
     return {
       ...row,
       lotNumbers,
       productIds: (products[row.id] ?? []).map(({ productId }) => productId),
       isTerminated: Boolean(row.isTerminated),
-      checkAllLots:
-        isRecall && (Boolean(row.checkAllLots) || lotNumbers.length === 0),
+      checkAllLots: isRecall && (Boolean(row.checkAllLots) || areLotsUnclear),
       affected: isRecall && bought.has(row.id),
       acknowledgement: acknowledgements[row.id] ?? null,
     };

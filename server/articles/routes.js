@@ -3,7 +3,7 @@ import { MAX_SEARCH_LENGTH } from '@amberline/rules/limits';
 import { Router } from 'express';
 import { z } from 'zod';
 import { found } from '../http/errors.js';
-import { idInput, idOf, optionalParam, parse } from '../http/input.js';
+import { idInput, idOf, parse } from '../http/input.js';
 import { offsetPage } from '../http/paging.js';
 import { writeOnce } from '../http/writeOnce.js';
 import {
@@ -16,11 +16,11 @@ import {
 export const kindInput = z.enum(['news', 'recall', 'newsletter']);
 
 const listQuery = offsetPage.extend({
-  kind: optionalParam(kindInput),
-  q: optionalParam(textUpTo(MAX_SEARCH_LENGTH)),
-  affected: optionalParam(z.stringbool()),
+  kind: kindInput.optional(),
+  q: textUpTo(MAX_SEARCH_LENGTH).optional(),
+  affected: z.stringbool().optional(),
 });
-const openRecallsQuery = z.object({ productId: optionalParam(idInput) });
+const openRecallsQuery = z.object({ productId: idInput.optional() });
 const acknowledgementBody = z.object({ qtyFound: countInput });
 
 export const articleRoutes = ({ db }) => {

@@ -151,6 +151,19 @@ test('sending the same password again signs nobody out', async () => {
   expect(await statusOfARead()).toBe(200);
 });
 
+test('unlocking an account does not bring its old sign-ins back', async () => {
+  await putUser({ locked: true });
+  await putUser({ locked: false });
+
+  expect(await statusOfARead()).toBe(401);
+});
+
+test('many right passwords at once all sign in', async () => {
+  const replies = await Promise.all(Array.from({ length: 14 }, () => login()));
+
+  expect(replies.filter(reply => reply.status !== 200)).toEqual([]);
+});
+
 test('a token lasts 15 minutes', async () => {
   travelTo(addMinutes(Date.now(), 16));
 

@@ -37,12 +37,19 @@ export const createSessions = (db, { TOKEN_SECRET }) => {
   });
   const verify = createVerifier({ key: TOKEN_SECRET, algorithms: ['HS256'] });
 
+  // Expired and not deleted, so that a device can still be told that its account is locked.
+  const endAll = userId =>
+    db('sessions')
+      .where({ userId })
+      .update({ expiresAt: new Date(0) });
+
   const load = async (condition, values) => {
     const [[row]] = await db.raw(
       `${SELECT_SESSION} WHERE ${condition}`,
       values,
     );
     if (row?.locked) {
+      await endAll(row.id);
       throw accountLocked();
     }
     if (
@@ -119,5 +126,5 @@ export const createSessions = (db, { TOKEN_SECRET }) => {
       .orWhere({ previousTokenHash: sha256(refreshToken) })
       .delete();
 
-  return { open, refresh, forToken, close };
+  return { open, refresh, forToken, close, endAll };
 };

@@ -1,4 +1,5 @@
 // Slows down password guessing. The counts are in MySQL, so every server shares them.
+import AsyncLock from 'async-lock';
 import rateLimiter from 'rate-limiter-flexible';
 import { databaseName } from '../database.js';
 import { Refusal } from '../http/errors.js';
@@ -28,8 +29,7 @@ export const createThrottle = (db, settings) => {
   const byAccount = counter('account', FAILURES_PER_ACCOUNT);
   const byAddress = counter('address', FAILURES_PER_ADDRESS);
 
-  /** Answers what `check` does, unless the account or the address has failed too often. */
-  const attempt = async ({ account, address }, check) => {
+  const attemptNow = async ({ account, address }, check) => {
     if ((await byAddress.get(address))?.remainingPoints === 0) {
       throw new Refusal(429, 'too_many_attempts', WAIT);
     }
@@ -43,6 +43,13 @@ export const createThrottle = (db, settings) => {
     await (passed ? byAccount.delete(account) : byAddress.penalty(address));
     return passed;
   };
+
+  // One at a time for an account, or many right passwords at once would count as failures.
+  const turns = new AsyncLock({ maxPending: Infinity });
+
+  /** Answers what `check` does, unless the account or the address has failed too often. */
+  const attempt = (who, check) =>
+    turns.acquire(who.account, () => attemptNow(who, check));
 
   return { attempt, forgive: account => byAccount.delete(account) };
 };

@@ -141,6 +141,15 @@ test('a code that the portal has just moved finds its new product', async () => 
   expect((await byCode(atorvastatin.upc)).body.id).toBe(lisinopril.id);
 });
 
+test("a code that may be an unpriced product's is a choice, not the other product", async () => {
+  await server.addProducts([
+    makeProduct('H', 'HYDROXYZINE', '90702001001', { unitPrice: null }),
+    makeProduct('M', 'METHYLPHENIDATE', '90702010001'),
+  ]);
+
+  expect((await byCode('9070201001')).status).toBe(409);
+});
+
 test('substitutes leave out what is out of stock', async () => {
   expect(
     (await bodyOf(server.north.get(`/products/${lisinopril.id}/substitutes`)))

@@ -53,6 +53,10 @@ const wholeNumber = min => cell => {
 };
 
 const measure = cell => {
+  check(
+    !/^[1-9]\d{0,2}\.\d\d0$/.test(cell),
+    'This could be thousands or a fraction. Write it without the point or the last zero.',
+  );
   const number = numberOf(cell) ?? Number(cell.replace(/^0,/, '0.'));
   check(number > 0 && Number.isFinite(number), 'Write a number above 0.');
   return number;
@@ -107,7 +111,7 @@ export const COLUMNS = {
   manufacturer: blankAs(null, text(255)),
   size: text(60),
   units: blankAs(null, measure),
-  unit: blankAs(null, text(10)),
+  unit: blankAs(null, cell => text(10)(cell.toUpperCase())),
   packQty: blankAs(1, wholeNumber(1)),
   description: blankAs(null, text(1000)),
   imageUrl: blankAs(null, webAddress),

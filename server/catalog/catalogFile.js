@@ -1,8 +1,13 @@
 import { headingOf } from '../files/cells.js';
-import { badFile, checkRowCount, readTable } from '../files/readTable.js';
+import { badFile } from '../files/errors.js';
+import { checkRowCount, readTable } from '../files/readTable.js';
 import { BadCell, COLUMNS } from './catalogColumns.js';
 
-export const CATALOG_LIMITS = { maxUnpackedMb: 250, maxRows: 1_000_000 };
+export const CATALOG_LIMITS = {
+  maxUnpackedMb: 250,
+  maxRows: 1_000_000,
+  maxCells: 50_000_000,
+};
 const PROBLEMS_SHOWN = 50;
 
 const FIELD_BY_HEADING = new Map(
@@ -66,7 +71,7 @@ export const readCatalogFile = async bytes => {
   }
   const header = table[headerAt];
   const rows = table.slice(headerAt + 1);
-  checkRowCount(rows.length, CATALOG_LIMITS);
+  checkRowCount(rows, CATALOG_LIMITS);
 
   const columns = columnsOf(header);
   const known = columns.filter(column => column.field);
@@ -76,6 +81,12 @@ export const readCatalogFile = async bytes => {
     if (cells.slice(header.cells.length).some(Boolean)) {
       problems.push(
         `Row ${row} has more cells than the header. Put quotes around text with a separator in it.`,
+      );
+      return null;
+    }
+    if (cells.length <= known.at(-1).index) {
+      problems.push(
+        `Row ${row} has fewer cells than the header. The file may be cut short.`,
       );
       return null;
     }

@@ -1,6 +1,6 @@
-import { matchAmong } from '@amberline/rules/barcodes';
+import { ifAnyOffered, matchAmong } from '@amberline/rules/barcodes';
 import { toOffsetPage } from '../http/paging.js';
-import { loadOffered } from './products.js';
+import { loadOffered, loadProducts } from './products.js';
 
 const idsOf = products => products.map(product => product.id);
 
@@ -28,11 +28,14 @@ export const searchProducts = async (
 
 /** The index nominates products and the live rows decide. A miss first brings the index up to date. */
 export const findByCode = async ({ db, catalog }, store, code) => {
-  const attempt = async () =>
-    matchAmong(
-      code,
-      await loadOffered(db, store, idsOf(catalog.match(code).products)),
+  const attempt = async () => {
+    const live = await loadProducts(
+      db,
+      store,
+      idsOf(catalog.match(code).products),
     );
+    return matchAmong(code, ifAnyOffered([...live.values()]));
+  };
 
   const match = await attempt();
   if (match.products.length > 0) {

@@ -4,7 +4,7 @@ import { readFile, stat } from 'node:fs/promises';
 import chunk from 'lodash/chunk.js';
 import { v7 as uuid } from 'uuid';
 import { insertAll, inTransaction, upsertAll } from '../database.js';
-import { badFile } from '../files/readTable.js';
+import { badFile } from '../files/errors.js';
 import { parse, tierInput } from '../http/input.js';
 import { badRows, CATALOG_LIMITS, readCatalogFile } from './catalogFile.js';
 
@@ -15,8 +15,9 @@ const withoutZeros = itemNumber => itemNumber.replace(/^0+/, '');
 const loadExisting = async (trx, fields, tier) => {
   const rows = await trx('products')
     .select([...new Set(['id', 'rowNo', 'name', 'unitPrice', ...fields])])
+    .leftJoin('stock', 'stock.productId', 'id')
     .leftJoin('prices', join =>
-      join.on('productId', 'id').andOnVal('tier', tier),
+      join.on('prices.productId', 'id').andOnVal('tier', tier),
     );
   return new Map(rows.map(row => [row.itemNumber.toUpperCase(), row]));
 };
@@ -42,9 +43,9 @@ const checkNewProducts = (records, existing) => {
 };
 
 const planWrites = (records, existing, tier) => {
-  const plan = { added: [], changed: [], prices: [] };
+  const plan = { added: [], changed: [], prices: [], stock: [] };
   for (const { values } of records) {
-    const { unitPrice, ...product } = values;
+    const { unitPrice, qtyAvailable, ...product } = values;
     const before = existing.get(product.itemNumber.toUpperCase());
     const id = before?.id ?? uuid();
     if (!before) {
@@ -58,6 +59,9 @@ const planWrites = (records, existing, tier) => {
         name: before.name,
         ...product,
       });
+    }
+    if (qtyAvailable !== before?.qtyAvailable) {
+      plan.stock.push({ productId: id, qtyAvailable });
     }
     if (unitPrice && unitPrice !== before?.unitPrice) {
       plan.prices.push({ productId: id, tier, unitPrice });
@@ -93,13 +97,22 @@ export const importCatalog = async (db, path, { tier: tierName, report }) => {
   return inTransaction(db, async trx => {
     const existing = await loadExisting(trx, fields, tier);
     checkNewProducts(records, existing);
-    const { added, changed, prices } = planWrites(records, existing, tier);
-    const productFields = fields.filter(field => field !== 'unitPrice');
+    const { added, changed, prices, stock } = planWrites(
+      records,
+      existing,
+      tier,
+    );
+    const productFields = fields.filter(
+      field => !['unitPrice', 'qtyAvailable'].includes(field),
+    );
     await inSteps('New products', added, rows =>
       insertAll(trx, 'products', rows),
     );
     await inSteps('Prices', prices, rows =>
       upsertAll(trx, 'prices', rows, ['unitPrice']),
+    );
+    await inSteps('Stock', stock, rows =>
+      upsertAll(trx, 'stock', rows, ['qtyAvailable']),
     );
     // Last, since adding a changed product to an order waits for the commit.
     await inSteps('Changed products', changed, rows =>
@@ -110,6 +123,7 @@ export const importCatalog = async (db, path, { tier: tierName, report }) => {
       added: added.length,
       changed: changed.length,
       priced: prices.length,
+      restocked: stock.length,
     };
   });
 };

@@ -84,6 +84,7 @@ test('importing a file again writes nothing', async () => {
     added: 0,
     changed: 0,
     priced: 0,
+    restocked: 0,
   });
 });
 
@@ -106,6 +107,7 @@ test.each([
   ['701,B,,1,-4,', /Row 3, qty_available "-4"/],
   ['700,B,,1,1,', /Row 3: item 700 is also on row 2/],
   ['701,A, B,,1,1,x', /Row 3 has more cells than the header/],
+  ['701,B,,97', /Row 3 has fewer cells than the header/],
   ['701,"B,,1,1,', /Row 3 has a quotation mark/],
 ])('the row %s is refused with its cause', async (row, message) => {
   await expect(importFile(CLEAN + row)).rejects.toThrow(message);
@@ -117,4 +119,10 @@ test('an item number that lost its zeros does not become a second product', asyn
   await expect(importFile('item_number,name\n700,ZINC')).rejects.toThrow(
     'looks like 00700 without its leading zeros',
   );
+});
+
+test('in a file with semicolons, 12,345 is not taken for twelve thousand', async () => {
+  await expect(
+    importFile('item_number;name;unit_price\n700;ZINC;12,345'),
+  ).rejects.toThrow('up to two decimals');
 });

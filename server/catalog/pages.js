@@ -4,6 +4,7 @@ import { packRows, PAGE_SIZE, rowRangeOf } from '@amberline/rules/catalogPages';
 import {
   PRICE_JOINS,
   PRODUCT_FIELDS,
+  STOCK,
   STORE_PRICE,
   toProduct,
 } from './products.js';
@@ -19,8 +20,8 @@ const KINDS = {
   },
   prices: {
     from: `products ${PRICE_JOINS} WHERE ${STORE_PRICE} IS NOT NULL`,
-    columns: `rowNo, ${STORE_PRICE} AS unitPrice, qtyAvailable`,
-    rowChecksum: `CRC32(CONCAT(${STORE_PRICE}, ' ', qtyAvailable))`,
+    columns: `rowNo, ${STORE_PRICE} AS unitPrice, ${STOCK} AS qtyAvailable`,
+    rowChecksum: `CRC32(CONCAT(${STORE_PRICE}, ' ', ${STOCK}))`,
     fields: ['rowNo', 'unitPrice', 'qtyAvailable'],
     toRecord: row => row,
   },

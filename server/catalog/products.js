@@ -1,6 +1,6 @@
 // Reads products with a store's price and stock, always from the database.
 import { bestOffer, stockStatus } from '@amberline/rules/prices';
-import { badInput } from '../http/errors.js';
+import { badInput, Refusal } from '../http/errors.js';
 
 export const PRODUCT_FIELDS = [
   'id',
@@ -30,14 +30,17 @@ export const PRODUCT_FIELDS = [
 export const STORE_PRICE =
   'COALESCE(tierPrice.unitPrice, standardPrice.unitPrice)';
 
+export const STOCK = 'COALESCE(stock.qtyAvailable, 0)';
+
 export const PRICE_JOINS = `
+  LEFT JOIN stock ON stock.productId = products.id
   LEFT JOIN prices tierPrice
     ON tierPrice.productId = products.id AND tierPrice.tier = :priceTier
   LEFT JOIN prices standardPrice
     ON standardPrice.productId = products.id AND standardPrice.tier = 'standard'`;
 
 export const PRICED_COLUMNS = `
-  ${PRODUCT_FIELDS.map(field => `products.${field}`).join(', ')}, products.qtyAvailable,
+  ${PRODUCT_FIELDS.map(field => `products.${field}`).join(', ')}, ${STOCK} AS qtyAvailable,
   ${STORE_PRICE} AS storePrice,
   (SELECT GROUP_CONCAT(promoPrice, ' ', endsAt)
     FROM promotion_items offer JOIN promotions ON promotions.id = offer.promotionId
@@ -126,6 +129,13 @@ export const loadOffered = async (db, store, ids) => {
   const products = await loadProducts(db, store, ids);
   return ids.map(id => products.get(id)).filter(product => product?.price);
 };
+
+export const unknownProduct = () =>
+  new Refusal(
+    400,
+    'unknown_product',
+    'That product is no longer in the catalog.',
+  );
 
 /** Gives each row that has a `productId` its `product`. */
 export const withProducts = async (db, store, rows) => {

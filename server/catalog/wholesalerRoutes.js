@@ -29,13 +29,11 @@ const productsBody = z.object({
 const updateProducts = async (trx, given) => {
   // Two updates that lock rows in the same order can't deadlock.
   const items = sortBy(await withProductIds(trx, given), 'productId');
-  for (const { productId, qtyAvailable, discontinued } of items) {
-    if (qtyAvailable !== undefined || discontinued !== undefined) {
-      await trx('products')
-        .where({ id: productId })
-        .update({ qtyAvailable, discontinued });
-    }
-  }
+  const stock = items
+    .filter(item => item.qtyAvailable !== undefined)
+    .map(({ productId, qtyAvailable }) => ({ productId, qtyAvailable }));
+  await upsertAll(trx, 'stock', stock, ['qtyAvailable']);
+
   const prices = items.flatMap(({ productId, prices: byTier }) =>
     Object.entries(byTier).map(([tier, unitPrice]) => ({
       productId,
@@ -44,6 +42,16 @@ const updateProducts = async (trx, given) => {
     })),
   );
   await upsertAll(trx, 'prices', prices, ['unitPrice']);
+
+  for (const discontinued of [true, false]) {
+    const ids = items
+      .filter(item => item.discontinued === discontinued)
+      .map(item => item.productId);
+    await trx('products')
+      .whereIn('id', ids)
+      .whereNot({ discontinued })
+      .update({ discontinued });
+  }
 };
 
 export const catalogWholesalerRoutes = ({ db }) => {

@@ -7,9 +7,14 @@ export const headingOf = cell =>
     .replace(/#|\b(no|num|nbr)\b/g, 'number')
     .replace(/[^a-z0-9]/g, '');
 
-/** Drops the marks that keep a code as text in a spreadsheet: ="0123" and '0123. */
+/** Drops what a spreadsheet adds to a code: ="0123", '0123, 123.0 and 8,135,182. */
 export const codeOf = cell =>
-  cell.replace(/^="?|"$|^'/g, '').replace(/^(\d+)[.,]0{1,2}$/, '$1');
+  cell
+    .replace(/^="?|"$|^'/g, '')
+    .replace(/^(\d+)[.,]0{1,2}$/, '$1')
+    .replace(/^\d{1,3}([,. ]\d{3}){2,}$/, grouped =>
+      grouped.replace(/\D/g, ''),
+    );
 
 export const isRuinedCode = cell => /^\d([.,]\d+)?E\+?\d+$/i.test(cell);
 

@@ -39,10 +39,6 @@ export const commaList = values =>
     .transform(list => list.split(','))
     .pipe(z.array(z.enum(values)));
 
-/** A query parameter that may be left out or left empty. */
-export const optionalParam = input =>
-  z.preprocess(value => value || undefined, input.optional());
-
 export const eachOnce = (list, key) =>
   list.refine(
     items => new Set(items.map(item => item[key])).size === items.length,

@@ -3,6 +3,7 @@ import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { withProducts } from '../catalog/products.js';
 import { found } from '../http/errors.js';
+import { TOTE_IS_IN_USE } from '../receiving/queries.js';
 
 export const withItemCounts = async (db, invoices) => {
   const counts = keyBy(
@@ -42,7 +43,10 @@ export const loadInvoice = async (db, store, id) => {
       ...line,
       extendedPrice: multiply(line.unitPrice, line.qtyShipped),
     })),
-    totes: await db('totes').where({ invoiceId: id }).orderBy('barcode'),
+    totes: await db('totes')
+      .where({ invoiceId: id })
+      .whereRaw(TOTE_IS_IN_USE)
+      .orderBy('barcode'),
     claims: await db('claims')
       .select('claims.*', 'toteId')
       .join('receipts', 'receipts.id', 'receiptId')

@@ -1,15 +1,15 @@
 import { textUpTo } from '@amberline/rules/inputs';
 import { Router } from 'express';
 import { containing } from '../database.js';
-import { dateInput, idOf, optionalParam, parse } from '../http/input.js';
+import { dateInput, idOf, parse } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
 import { drawInvoice } from './pdf.js';
 import { loadInvoice, withItemCounts } from './queries.js';
 
 const listQuery = datedPage.extend({
-  from: optionalParam(dateInput),
-  to: optionalParam(dateInput),
-  number: optionalParam(textUpTo(40)),
+  from: dateInput.optional(),
+  to: dateInput.optional(),
+  number: textUpTo(40).optional(),
 });
 
 export const invoiceRoutes = ({ db, settings }) => {

@@ -40,7 +40,10 @@ const saveHeader = async (
   return invoice.id;
 };
 
-/** Answers with tote ids by barcode. A tote keeps its id, and so its receipt, when an invoice is sent again. */
+/**
+ * Answers with tote ids by barcode. No tote is ever deleted: even one that the invoice no
+ * longer names may have a receipt, or one on its way from a tablet that is offline.
+ */
 const saveTotes = async (trx, invoiceId, lines) => {
   const ids = new Map();
   for (const barcode of new Set(
@@ -55,10 +58,7 @@ const saveTotes = async (trx, invoiceId, lines) => {
       (await trx('totes').where({ invoiceId, barcode }).first()).id,
     );
   }
-  await trx('totes')
-    .where({ invoiceId, status: 'expected' })
-    .whereNotIn('id', [...ids.values()])
-    .delete();
+
   return ids;
 };
 

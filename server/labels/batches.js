@@ -5,9 +5,9 @@ import {
   passedLabelLimit,
 } from '@amberline/rules/labels';
 import groupBy from 'lodash/groupBy.js';
-import { withProducts } from '../catalog/products.js';
+import { unknownProduct, withProducts } from '../catalog/products.js';
 import { upsertAll } from '../database.js';
-import { found, notFound, Refusal } from '../http/errors.js';
+import { found, Refusal } from '../http/errors.js';
 
 export const storeBatches = (db, store) =>
   db('label_batches').where({ storeId: store.id });
@@ -81,7 +81,7 @@ export const editItems = async (trx, store, id, edit) => {
     )
     .pluck('id');
   if (known.length < edit.items.length) {
-    throw notFound('product');
+    throw unknownProduct();
   }
   await upsertAll(
     trx,

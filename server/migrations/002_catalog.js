@@ -26,7 +26,6 @@ export const up = async db => {
     serialized BOOLEAN NOT NULL DEFAULT FALSE,
     discontinued BOOLEAN NOT NULL DEFAULT FALSE,
     equivalenceGroup VARCHAR(40),
-    qtyAvailable INT NOT NULL DEFAULT 0,
     checksum INT UNSIGNED AS (CRC32(CONCAT_WS('|',
       itemNumber, IFNULL(ndc, ''), IFNULL(innerNdcs, ''), IFNULL(upc, ''), IFNULL(gtin, ''),
       name, IFNULL(genericName, ''), IFNULL(brandName, ''), IFNULL(manufacturer, ''),
@@ -36,6 +35,13 @@ export const up = async db => {
     ))) STORED,
     INDEX pages (rowNo, checksum),
     INDEX (equivalenceGroup)
+  ) ${OPTIONS}`);
+
+  // Apart from products, because adding an order line waits for any uncommitted write to its product's row.
+  await db.raw(`CREATE TABLE stock (
+    productId CHAR(36) CHARACTER SET ascii PRIMARY KEY,
+    qtyAvailable INT NOT NULL,
+    FOREIGN KEY (productId) REFERENCES products (id) ON DELETE CASCADE
   ) ${OPTIONS}`);
 
   await db.raw(`CREATE TABLE prices (

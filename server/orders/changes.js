@@ -1,37 +1,39 @@
 // What a buyer must see before an order goes in.
+import keyBy from 'lodash/keyBy.js';
 
-const factsOf = line =>
-  line && { qty: line.qty, unitPrice: line.unitPrice, status: line.status };
+const factsOf = ({ qty, unitPrice, status }) => ({ qty, unitPrice, status });
 
-const isShort = line => line.product.price.qtyAvailable < line.qty;
-
-const differences = (before, line) =>
+const differences = (was, now) =>
   [
-    before.unitPrice !== line.unitPrice && 'price',
-    before.status !== line.status && 'status',
-    before.qty !== line.qty && 'qty',
+    was.unitPrice !== now.unitPrice && 'price',
+    was.status !== now.status && 'status',
+    was.qty !== now.qty && 'qty',
   ].filter(Boolean);
 
-const changeIn = ({ line, added, seen, confirm }) => {
+// Where the screen already showed today's price or status, the news is that it was added at another.
+const beforeReview = (seen, added, now) => ({
+  qty: seen.qty,
+  unitPrice:
+    seen.unitPrice === now.unitPrice ? added.unitPrice : seen.unitPrice,
+  status: seen.status === now.status ? added.status : seen.status,
+});
+
+const changeIn = ({ now, added, seen, confirm }) => {
+  const shortage = now.qtyAvailable < now.qty ? ['short'] : [];
   if (!seen) {
-    return {
-      was: null,
-      reasons: isShort(line) ? ['added', 'short'] : ['added'],
-    };
+    return { was: null, reasons: ['added', ...shortage] };
+  }
+  if (!confirm) {
+    const was = beforeReview(seen, added, now);
+    return { was, reasons: [...differences(was, now), ...shortage] };
   }
   // Confirming accepts all that the buyer was shown, and nothing else.
-  const references = confirm ? [seen] : [seen, added];
-  const earlier = field =>
-    references.find(before => before[field] !== line[field])?.[field] ??
-    line[field];
-  const was = {
-    qty: seen.qty,
-    unitPrice: earlier('unitPrice'),
-    status: earlier('status'),
+  const hasStockFallen =
+    seen.qtyAvailable !== undefined && now.qtyAvailable < seen.qtyAvailable;
+  return {
+    was: factsOf(seen),
+    reasons: [...differences(seen, now), ...(hasStockFallen ? shortage : [])],
   };
-  const acceptedShort = confirm && !(seen.qtyAvailable >= seen.qty);
-  const shortage = isShort(line) && !acceptedShort ? ['short'] : [];
-  return { was, reasons: [...differences(was, line), ...shortage] };
 };
 
 /**
@@ -39,21 +41,25 @@ const changeIn = ({ line, added, seen, confirm }) => {
  * and with those `shown` to the buyer. A caller that sends no `shown` has seen today's lines.
  */
 export const findChanges = ({ lines, stored, shown = lines, confirm }) => {
-  const seenById = new Map(shown.map(line => [line.productId, line]));
-  const present = new Set(lines.map(line => line.productId));
+  const [current, added, seen] = [lines, stored, shown].map(list =>
+    keyBy(list, 'productId'),
+  );
 
-  const changed = lines.map((line, index) => ({
-    productId: line.productId,
-    now: { ...factsOf(line), qtyAvailable: line.product.price.qtyAvailable },
-    ...changeIn({
-      line,
-      added: stored[index],
-      seen: seenById.get(line.productId),
-      confirm,
-    }),
-  }));
+  const changed = lines.map(({ productId, product, ...line }) => {
+    const now = { ...factsOf(line), qtyAvailable: product.price.qtyAvailable };
+    return {
+      productId,
+      now,
+      ...changeIn({
+        now,
+        added: added[productId],
+        seen: seen[productId],
+        confirm,
+      }),
+    };
+  });
   const removed = shown
-    .filter(line => !present.has(line.productId))
+    .filter(line => !current[line.productId])
     .map(line => ({
       productId: line.productId,
       now: null,

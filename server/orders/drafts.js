@@ -5,9 +5,9 @@ import {
 } from '@amberline/rules/orders';
 import { priceOn } from '@amberline/rules/prices';
 import { v7 as uuid } from 'uuid';
-import { loadProducts } from '../catalog/products.js';
+import { loadProducts, unknownProduct } from '../catalog/products.js';
 import { insertAll, upsertAll } from '../database.js';
-import { notFound, Refusal } from '../http/errors.js';
+import { Refusal } from '../http/errors.js';
 import { lockOrder } from './queries.js';
 
 export const notDraft = order =>
@@ -33,7 +33,7 @@ const addLines = async (trx, store, orderId, quantities) => {
   const lines = quantities.map(([productId, qty]) => {
     const product = products.get(productId);
     if (!product) {
-      throw notFound('product');
+      throw unknownProduct();
     }
     const bar = orderingBar(product);
     if (bar) {

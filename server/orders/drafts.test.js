@@ -172,3 +172,19 @@ test('an order made between two pages shifts nothing', async () => {
     second.nextCursor,
   ]).toEqual(['Second', 'Restock', null]);
 });
+
+test("adding a product doesn't wait for an unfinished update of its stock", async () => {
+  const portal = await server.db.transaction();
+  await portal('stock').update({ qtyAvailable: 5 });
+
+  const { status } = await edit([{ productId: lisinopril.id, add: 1 }]);
+  await portal.rollback();
+
+  expect(status).toBe(200);
+});
+
+test('an empty filter is no filter', async () => {
+  expect(
+    (await bodyOf(server.north.get('/orders?status=&cursor='))).items,
+  ).toHaveLength(1);
+});

@@ -55,6 +55,10 @@ export const completeReceipts = async (db, rows, describe) => {
   }));
 };
 
+/** A condition that leaves out the totes that an invoice was emptied of before they were received. */
+export const TOTE_IS_IN_USE = `(totes.status = 'received'
+  OR EXISTS (SELECT 1 FROM invoice_lines WHERE toteId = totes.id AND qtyShipped > 0))`;
+
 export const storeTotes = (db, store) =>
   db('totes')
     .select('totes.*', { invoiceNumber: 'invoices.number' })

@@ -154,3 +154,15 @@ test("an invoice number can't be moved to another store", async () => {
     givenInvoice(server, [], { accountNumber: '200' }),
   ).rejects.toThrow('409');
 });
+
+describe('a tote that the invoice no longer names', () => {
+  beforeEach(() => givenInvoice(server, [[atorvastatin, 10, 'TOTE-B']]));
+
+  test('is no longer expected', async () => {
+    expect((await shipments())[0].totes).toMatchObject([{ barcode: 'TOTE-B' }]);
+  });
+
+  test('still takes a receipt that was counted offline', async () => {
+    expect((await receive([{ productId, receivedQty: 10 }])).status).toBe(200);
+  });
+});

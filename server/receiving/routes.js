@@ -16,7 +16,13 @@ import {
 } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
 import { answerWrite, newIdFor, writeOnce } from '../http/writeOnce.js';
-import { completeTotes, findTote, loadTote, storeTotes } from './queries.js';
+import {
+  completeTotes,
+  findTote,
+  loadTote,
+  storeTotes,
+  TOTE_IS_IN_USE,
+} from './queries.js';
 import { saveReceipt } from './saveReceipt.js';
 
 const unit = z.object({
@@ -59,17 +65,20 @@ export const receivingRoutes = ({ db }) => {
       .whereExists(
         db('totes')
           .where('invoiceId', db.ref('invoices.id'))
-          .whereNot({ status: 'received' }),
+          .whereNot({ status: 'received' })
+          .whereRaw(TOTE_IS_IN_USE),
       );
     const { items, nextCursor } = await pageByDate(
       unfinished,
       parse(datedPage, req.query),
       { table: 'invoices', column: 'date' },
     );
-    const rows = await storeTotes(db, req.store).whereIn(
-      'invoiceId',
-      items.map(invoice => invoice.id),
-    );
+    const rows = await storeTotes(db, req.store)
+      .whereRaw(TOTE_IS_IN_USE)
+      .whereIn(
+        'invoiceId',
+        items.map(invoice => invoice.id),
+      );
     const totes = groupBy(
       await completeTotes(db, req.store, rows),
       'invoiceId',

@@ -1,5 +1,6 @@
 // Matches every row of an order file to a product, or says why it can't. No row is dropped,
 // and no product is guessed from its name.
+import { ifAnyOffered } from '@amberline/rules/barcodes';
 import { problemWith, qtyInput } from '@amberline/rules/inputs';
 import { MAX_LINES } from '@amberline/rules/limits';
 import { orderingBar } from '@amberline/rules/orders';
@@ -9,25 +10,32 @@ import { checkRowCount, readTable } from '../files/readTable.js';
 import { findColumns, splitTable } from './columns.js';
 import { matchCell } from './matchCell.js';
 
-const LIMITS = { maxUnpackedMb: 10, maxRows: MAX_LINES };
+const LIMITS = { maxUnpackedMb: 10, maxRows: MAX_LINES, maxCells: 4_000_000 };
 
 const readRow = (catalog, { row, cells }, columns) => {
   const { index, kind } =
     columns.codes.find(column => cells[column.index]) ?? columns.codes[0];
   const code = codeOf(cells[index] ?? '');
   const qtyText = cells[columns.quantity] ?? '';
-  const qty = numberOf(qtyText);
+  const isTangled =
+    cells.slice(columns.count).some(Boolean) ||
+    cells.some(cell => /\n.{0,2}\d{4}/.test(cell));
+  const qty = isTangled ? null : numberOf(qtyText);
   return {
     row,
     code,
     qtyText,
+    isTangled,
     qty: problemWith(qtyInput, qty) ? null : qty,
     description: cells[columns.description] ?? '',
     matches: matchCell(catalog, code, kind),
   };
 };
 
-const doubtAbout = ({ code, matches }, isMostlyBarcodes) => {
+const doubtAbout = ({ code, matches, isTangled }, isMostlyBarcodes) => {
+  if (isTangled) {
+    return 'A stray separator or quotation mark has shifted this row or joined it to the next. Mend the file, or fix the row here.';
+  }
   if (code === '') {
     return 'This row has no NDC, UPC or item number.';
   }
@@ -68,7 +76,7 @@ export const readOrderFile = async (
     header,
     rows: table,
   } = splitTable(await readTable(bytes, LIMITS));
-  checkRowCount(table.length, LIMITS);
+  checkRowCount(table, LIMITS);
   const columns = findColumns(header, table, chosenColumns);
 
   await catalog.refresh();
@@ -82,10 +90,15 @@ export const readOrderFile = async (
     allMatches.filter(match => match.isItemNumber).length <
       allMatches.length / 5;
 
-  const toResult = ({ matches: nominated, qtyText, ...row }) => {
-    const matches = nominated.filter(match => products.get(match.id)?.price);
-    const candidates = matches.map(match => products.get(match.id));
-    const doubt = doubtAbout({ code: row.code, matches }, isMostlyBarcodes);
+  const toResult = ({ matches: nominated, qtyText, isTangled, ...row }) => {
+    const candidates = ifAnyOffered(
+      nominated.map(match => products.get(match.id)).filter(Boolean),
+    );
+    const matches = candidates.length > 0 ? nominated : [];
+    const doubt = doubtAbout(
+      { code: row.code, matches, isTangled },
+      isMostlyBarcodes,
+    );
     return doubt
       ? { ...row, product: null, candidates, problem: doubt }
       : {

@@ -1,3 +1,4 @@
+import { strToU8, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/universal';
 import { makeProduct, products } from '../../test/products';
 import { setUpServer } from '../../test/server';
@@ -35,7 +36,7 @@ test.each([
   ['with no header', '90117032601,3\n00982200802,12'],
   [
     'with headings in other words',
-    'Artikel,Menge\n90117032601,3\n00982200802,12',
+    'Drug Code,To Order\n90117032601,3\n00982200802,12',
   ],
   [
     'with empty rows and a byte-order mark',
@@ -49,7 +50,7 @@ test.each([
   ['with UPCs', `Qty,UPC\n3,${atorvastatin.upc}\n12,${brandStatin.upc}`],
   [
     'with item numbers and stock on hand',
-    'Item #,On hand,Qty\n5000001,40,3\n5000002,0,12',
+    'Item #,On Hand Count,Qty\n5000001,40,3\n5000002,0,12',
   ],
 ])('a list saved %s gives the same order', async (_how, content) => {
   expect(await orderIn(content)).toEqual(CLEAN_ORDER);
@@ -98,6 +99,8 @@ test.each([
   [`99999999999,${atorvastatin.name},1`, /No product has this code/],
   ['90117-272-11,,1', /inner pack/],
   ['90117032601,,1.200', /The quantity is “1.200”/],
+  ['90117032601,Atorvastatin,1,200', /stray separator/],
+  ['90117032601,",4\n00982200802,",12', /joined it to the next/],
   ['90117032601,,0', /The quantity is “0”/],
   [`${discontinued.ndc},,1`, /is discontinued/],
   [`${scheduleTwo.ndc},,1`, /Schedule II/],
@@ -108,12 +111,13 @@ test.each([
   });
 });
 
-test.each(['90117032601,40,3', 'NDC,On hand\n90117032601,40'])(
-  'the quantity column of "%s" is asked for',
-  async content => {
-    expect((await upload(content)).body.code).toBe('columns_unclear');
-  },
-);
+test.each([
+  '90117032601,40,3',
+  'NDC,Inventory\n90117032601,40',
+  'NDC,Pack,Order Qty\n90117032601,500,',
+])('the quantity column of "%s" is asked for', async content => {
+  expect((await upload(content)).body.code).toBe('columns_unclear');
+});
 
 test("the buyer's choice of columns is used", async () => {
   expect(
@@ -136,3 +140,17 @@ test.each([
     expect((await upload(content)).body.message).toMatch(message);
   },
 );
+
+test('a garbled first row of a file with no header is kept', async () => {
+  expect(await rowsOf('90117032601x,4 ea\n00982200802,12')).toHaveLength(2);
+});
+
+test('a workbook with a stray cell far from its list is refused', async () => {
+  const sheet = strToU8(
+    '<worksheet><sheetData><row r="4000"><c r="XFD4000"><v>1</v></c></row></sheetData></worksheet>',
+  );
+
+  expect(
+    (await upload(zipSync({ 'xl/worksheets/sheet1.xml': sheet }))).body.message,
+  ).toMatch(/far outside its list/);
+});

@@ -1,4 +1,5 @@
 // The catalog in the device's memory: the server's own search and matching, over downloaded pages.
+import { ifAnyOffered } from '@amberline/rules/barcodes';
 import { todayIn } from '@amberline/rules/calendar';
 import { createCatalogIndex } from '@amberline/rules/catalogIndex';
 import { pageNoOf, unpackRows } from '@amberline/rules/catalogPages';
@@ -29,7 +30,7 @@ export const createDeviceCatalog = timeZone => {
   const withPrice = (product, today) => {
     const [stock] = rowsFor('prices', product);
     if (!stock) {
-      return [];
+      return { ...product, price: null };
     }
     const { unitPrice, qtyAvailable } = stock;
     const { promoPrice, promoEnds } = bestOffer(
@@ -54,10 +55,13 @@ export const createDeviceCatalog = timeZone => {
     };
   };
 
-  const offered = products => {
+  const withPrices = products => {
     const today = todayIn(timeZone);
-    return products.flatMap(product => withPrice(product, today));
+    return products.map(product => withPrice(product, today));
   };
+
+  const offered = products =>
+    withPrices(products).filter(product => product.price);
 
   const productsWith = (field, values) => {
     const wanted = new Set(values);
@@ -94,7 +98,7 @@ export const createDeviceCatalog = timeZone => {
     },
     search,
     equivalents,
-    withCode: code => offered(index.match(code).products),
+    withCode: code => ifAnyOffered(withPrices(index.match(code).products)),
     withIds: ids => productsWith('id', ids),
   };
 };

@@ -7,7 +7,11 @@ import StockBadge from './StockBadge';
 
 const ProductBadges = ({ product: { price, deaSchedule }, today }) => (
   <View style={layout.wrap}>
-    <StockBadge status={price?.status ?? 'discontinued'} />
+    {price ? (
+      <StockBadge status={price.status} />
+    ) : (
+      <Badge label="Not offered" />
+    )}
     {price && hasPromoOn(today, price) && (
       <Badge
         tone="accent"

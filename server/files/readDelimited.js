@@ -1,0 +1,50 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import countBy from 'lodash/countBy.js';
+import maxBy from 'lodash/maxBy.js';
+import Papa from 'papaparse';
+import { badFile } from './errors.js';
+
+const notText = () =>
+  badFile('This is not a CSV, TSV or xlsx file. Save it as one of those.');
+
+const decode = bytes => {
+  const encoding = chardet.detect(bytes);
+  if (!iconv.encodingExists(encoding)) {
+    throw notText();
+  }
+  return iconv.decode(bytes, encoding);
+};
+
+// Asked line by line, since Papa gives up on a file that opens with a title.
+const separatorOf = text => {
+  const guesses = text
+    .split('\n', 30)
+    .map(line => Papa.parse(line, { delimitersToGuess: ['\t', ';', '|', ','] }))
+    .filter(guess => guess.errors.length === 0);
+  const votes = countBy(guesses, 'meta.delimiter');
+  return maxBy(Object.keys(votes), separator => votes[separator]) ?? ',';
+};
+
+// Semicolons are used where the comma is the decimal mark, so there "2,500" is not 2500.
+const withDecimalPoint = cell =>
+  cell.replace(/^(\s*\d{1,3}),(\d{3}\s*)$/, '$1.$2');
+
+/** The cells of a CSV or TSV file. */
+export const readDelimited = bytes => {
+  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  if (text.includes('\0')) {
+    throw notText();
+  }
+  const delimiter = separatorOf(text);
+  const { data, errors } = Papa.parse(text, { delimiter });
+  const quoting = errors.find(error => error.type === 'Quotes');
+  if (quoting) {
+    throw badFile(
+      `Row ${quoting.row + 1} has a quotation mark that is not closed properly.`,
+    );
+  }
+  return delimiter === ';'
+    ? data.map(cells => cells.map(withDecimalPoint))
+    : data;
+};
