@@ -98,6 +98,7 @@ export const matchCode = (code, productsWithCode) => {
         pack: step.pack ?? 'unit',
         scan,
         count,
+        isPartlyRead,
       };
     }
   }

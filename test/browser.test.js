@@ -7,7 +7,7 @@ import { bodyOf } from './client';
 import { givenInvoice } from './given';
 import { products } from './products';
 import { PASSWORD, setUpServer } from './server';
-import { until } from './time';
+import { pause, until } from './time';
 
 const server = setUpServer();
 const { atorvastatin, lisinopril } = products;
@@ -59,6 +59,8 @@ const scan = async (page, code) => {
   await page
     .locator('[data-testid=scan-catcher]:focus')
     .waitFor({ state: 'attached' });
+  // Keys that come right after the focus does are not trusted.
+  await pause(200);
   await Promise.all([
     page.keyboard.insertText(code),
     page.keyboard.press('Enter'),

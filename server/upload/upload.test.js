@@ -142,7 +142,9 @@ test.each([
 );
 
 test('a garbled first row of a file with no header is kept', async () => {
-  expect(await rowsOf('90117032601x,4 ea\n00982200802,12')).toHaveLength(2);
+  expect(
+    await rowsOf('90117032601x,4 ea\n00982200802,12\n00982200802,1'),
+  ).toHaveLength(3);
 });
 
 test('a workbook with a stray cell far from its list is refused', async () => {

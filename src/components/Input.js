@@ -12,6 +12,7 @@ const Input = ({
   onChangeText,
   onSubmit = () => Keyboard.dismiss(),
   keepsScans,
+  onBeforeScan,
   onFocus,
   onBlur,
   style,
@@ -24,11 +25,16 @@ const Input = ({
 
   const submit = () => {
     const scan = keys.enter();
-    if (scan) {
-      onChangeText(scan.original);
-      scans.deliver(scan.code);
-    } else {
+    if (!scan) {
       onSubmit();
+      return;
+    }
+    onChangeText(scan.original);
+    if (scan.isBroken) {
+      scans.reject();
+    } else {
+      onBeforeScan?.();
+      scans.deliver(scan.code);
     }
   };
 

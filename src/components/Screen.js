@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useContext, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import useBackPress from '../hooks/useBackPress';
 import useLookupScanner from '../hooks/useLookupScanner';
 import usePane from '../hooks/usePane';
 import { colors } from '../styles/colors';
@@ -23,6 +24,7 @@ const Screen = ({ title, actions, scanner: ownScanner, children }) => {
   const lookup = useLookupScanner();
   const scanner = ownScanner ?? lookup;
   const onCode = useLatestCallback(scanner.onCode);
+  const onLateCode = useLatestCallback(code => scanner.onLateCode?.(code));
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
   useFocusEffect(
@@ -33,8 +35,10 @@ const Screen = ({ title, actions, scanner: ownScanner, children }) => {
   );
   useFocusEffect(useCallback(() => () => setIsCameraOpen(false), []));
 
+  useBackPress(isCameraOpen, () => setIsCameraOpen(false));
+
   const toggleCamera = () => {
-    Keyboard.dismiss();
+    keyboardScans.leaveFields();
     setIsCameraOpen(!isCameraOpen);
   };
 
@@ -55,7 +59,13 @@ const Screen = ({ title, actions, scanner: ownScanner, children }) => {
           </>
         )}
       </Header>
-      {isCameraOpen && <CameraPanel isFull={isCameraFull} onCode={onCode} />}
+      {isCameraOpen && (
+        <CameraPanel
+          isFull={isCameraFull}
+          onCode={onCode}
+          onLateCode={onLateCode}
+        />
+      )}
       <ScanOutcome
         scanner={scanner}
         onAction={() => setIsCameraOpen(isCameraOpen && !isCameraFull)}

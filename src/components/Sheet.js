@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -9,10 +9,12 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useIsTopSheet from '../hooks/useIsTopSheet';
 import useIsWide from '../hooks/useIsWide';
 import { colors } from '../styles/colors';
 import { layout, radius, space } from '../styles/layout';
 import IconButton from './IconButton';
+import { KeyboardScans } from './scanning/KeyboardScans';
 import ScanCatcher from './scanning/ScanCatcher';
 import Text from './Text';
 
@@ -24,13 +26,24 @@ const Sheet = ({ title, onClose, actions, isTall, children }) => {
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(RISE));
 
+  const isTop = useIsTopSheet();
+  const scans = useContext(KeyboardScans);
+
+  // On Android a field behind the sheet would keep its focus, and the sheet would hear no scans.
   useEffect(() => {
+    scans.leaveFields();
+  }, [scans]);
+
+  const rise = () =>
     Animated.timing(translateY, {
       toValue: 0,
       duration: 160,
       useNativeDriver: true,
     }).start();
-  }, [translateY]);
+
+  if (!isTop) {
+    return null;
+  }
 
   const bottom = space.lg + (isWide ? 0 : insets.bottom);
   return (
@@ -41,6 +54,7 @@ const Sheet = ({ title, onClose, actions, isTall, children }) => {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={rise}
       onRequestClose={onClose}
     >
       <Pressable

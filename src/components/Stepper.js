@@ -1,6 +1,7 @@
 import { problemWith } from '@amberline/rules/inputs';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { colors } from '../styles/colors';
 import { radius } from '../styles/layout';
 import { fonts, MAX_FONT_SCALE } from '../styles/type';
@@ -21,7 +22,7 @@ const Stepper = ({
   value,
   input,
   onChange,
-  onPlus = () => onChange(value + 1),
+  onPlus = count => onChange(count + 1),
   onType,
   onRemove,
 }) => {
@@ -30,43 +31,60 @@ const Stepper = ({
   const width =
     NUMBER_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
+  const pending = useRef(null);
+
   const type = text => {
+    pending.current = text;
     setTyped(text);
     setProblem(null);
     onType?.(text);
   };
 
-  const finishTyping = () => {
-    const found = typed ? problemWith(input, typedNumber(typed)) : null;
-    if (typed && !found) {
-      onChange(typedNumber(typed));
-    }
-    type(null);
+  /** Hands on the typed number, and answers with the count as it now stands. */
+  const commit = useLatestCallback(() => {
+    const text = pending.current;
+    const found = text ? problemWith(input, typedNumber(text)) : null;
+    type(text === null ? null : '');
     setProblem(found);
+    if (!text || found) {
+      return value;
+    }
+    onChange(typedNumber(text));
+    return typedNumber(text);
+  });
+
+  // A field that goes away with its screen is never told that it lost the focus.
+  useEffect(() => () => pending.current && commit(), [commit]);
+
+  const allows = count => problemWith(input, count) === null;
+  const shown =
+    typed && allows(typedNumber(typed)) ? typedNumber(typed) : value;
+  const look = { color: colors.orangeText, fill: colors.tint };
+
+  const remove = () => {
+    type(null);
+    onRemove();
   };
 
-  const step = (icon, label, disabled, onPress) => (
-    <IconButton
-      icon={icon}
-      label={`${label} ${name}`}
-      color={colors.orangeText}
-      fill={colors.tint}
-      disabled={disabled}
-      onPress={() => {
-        type(null);
-        onPress();
-      }}
-    />
-  );
-
-  const isLowest = problemWith(input, value - 1) !== null;
-  const isHighest = problemWith(input, value + 1) !== null;
   return (
     <View style={styles.column}>
       <View style={[styles.stepper, typed !== null && styles.typing]}>
-        {isLowest && onRemove
-          ? step('trash-can-outline', 'Remove', false, onRemove)
-          : step('minus', 'One fewer', isLowest, () => onChange(value - 1))}
+        {onRemove && !allows(shown - 1) ? (
+          <IconButton
+            {...look}
+            icon="trash-can-outline"
+            label={`Remove ${name}`}
+            onPress={remove}
+          />
+        ) : (
+          <IconButton
+            {...look}
+            icon="minus"
+            label={`One fewer ${name}`}
+            disabled={!allows(shown - 1)}
+            onPress={() => onChange(commit() - 1)}
+          />
+        )}
         <Input
           aria-label={`Quantity of ${name}`}
           inputMode="numeric"
@@ -75,11 +93,21 @@ const Stepper = ({
           placeholder={String(value)}
           onFocus={() => type('')}
           onChangeText={type}
-
-          onBlur={finishTyping}
+          onBeforeScan={commit}
+          onBlur={() => {
+            commit();
+            pending.current = null;
+            setTyped(null);
+          }}
           style={[styles.number, { width }]}
         />
-        {step('plus', 'One more', isHighest, onPlus)}
+        <IconButton
+          {...look}
+          icon="plus"
+          label={`One more ${name}`}
+          disabled={!allows(shown + 1)}
+          onPress={() => onPlus(commit())}
+        />
       </View>
       {problem && (
         <Text role="alert" variant="detail" color={colors.danger}>

@@ -17,7 +17,13 @@ const TabStack = ({ first }) => {
     <Stack.Navigator
       initialRouteName={first}
       layout={withSideList}
-      screenOptions={{ headerShown: false, animation, cardStyle: layout.fill }}
+      screenOptions={{
+        headerShown: false,
+        // It would take the focus from the keyboard scanner on every change of screen.
+        keyboardHandlingEnabled: false,
+        animation,
+        cardStyle: layout.fill,
+      }}
     >
       {Object.keys(SCREENS).map(name => (
         <Stack.Screen key={name} name={name} component={StackCard} />

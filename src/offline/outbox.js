@@ -28,7 +28,7 @@ const removalsOf = entries =>
   Object.fromEntries(entries.map(entry => [keyOf(entry), undefined]));
 
 /** The waiting entries that no refused one holds up. */
-export const sendable = entries => {
+const sendable = entries => {
   const heldUp = new Set(
     entries
       .filter(entry => entry.state === 'refused')
@@ -111,26 +111,45 @@ export const openOutbox = async ({
     }
   };
 
-  /** Sends what it can. Answers with the failure that stopped it, or null. */
+  /** Sends what it can. Answers with the last failure, or null. */
   const replay = coalesce(async () => {
-    try {
-      for (
-        let [next] = sendable(entries);
-        next && !isClosed;
-        [next] = sendable(entries)
-      ) {
-        await shelf.flush();
-        await send(next);
+    // A subject that the server fails on waits for the next round, and the others go ahead.
+    const failing = new Set();
+    const nextEntry = () =>
+      sendable(entries).find(entry => !failing.has(entry.subject));
+    let failure = null;
+
+    for (
+      let entry = nextEntry();
+      entry && !isClosed && failure?.code !== 'unreachable';
+      entry = nextEntry()
+    ) {
+      // If storage is failing, the server is the safest place for the change, so it still goes.
+      await shelf.flush();
+      try {
+        await send(entry);
+      } catch (error) {
+        failure = error;
+        failing.add(entry.subject);
       }
-      backoff.reset();
-      return null;
-    } catch (failure) {
-      if (!isClosed) {
-        backoff.schedule();
-      }
-      return failure;
     }
+
+    if (failure && !isClosed) {
+      backoff.schedule();
+    } else {
+      backoff.reset();
+    }
+    return failure;
   });
+
+  /** Sends the subject's waiting entries, or throws the reason that they could not go. */
+  const deliver = async subject => {
+    const isWaiting = () => sendable(entriesFor(subject)).length > 0;
+    const failure = isWaiting() && (await replay());
+    if (failure && isWaiting()) {
+      throw failure;
+    }
+  };
 
   const wake = subject => {
     activity.set(subject, (activity.get(subject) ?? 0) + 1);
@@ -187,5 +206,15 @@ export const openOutbox = async ({
     [...new Set(entries.map(entry => entry.subject))].map(cache.restore),
   );
   onChange(entries);
-  return { add, retry, discard, replay, watch, settle, entriesFor, close };
+  return {
+    add,
+    retry,
+    discard,
+    replay,
+    deliver,
+    watch,
+    settle,
+    entriesFor,
+    close,
+  };
 };

@@ -5,8 +5,13 @@ import { priced, products } from '../../test/products';
 import { setUpServer } from '../../test/server';
 import { travelTo, until } from '../../test/time';
 import { draftsQuery, orderQuery } from '../api/orders';
-import { editLines } from '../redux/actions/drafts';
+import {
+  chooseDraft,
+  editLines,
+  selectActiveDraft,
+} from '../redux/actions/drafts';
 import { signOut } from '../redux/actions/session';
+import { syncEverything } from '../redux/actions/sync';
 import { finishTote } from '../redux/slices/countsSlice';
 import {
   retryChange,
@@ -36,7 +41,7 @@ const edit = (change, order = draft) =>
   device.dispatch(
     editLines(order.id, [{ product: priced(atorvastatin), ...change }]),
   );
-const tryToSend = () => Promise.allSettled([device.dispatch(sendChanges())]);
+const tryToSend = () => device.dispatch(sendChanges());
 const states = () => device.select(selectEntries).map(entry => entry.state);
 const shownQuantities = () =>
   device.select(selectData, orderQuery(draft.id)).lines.map(line => line.qty);
@@ -133,6 +138,27 @@ test.each([401, 408, 429, 500, 503])('a %i is not a refusal', async status => {
   await tryToSend();
 
   expect(states()).toEqual(['waiting']);
+});
+
+test('an order that the server keeps failing on holds up no other', async () => {
+  const other = await givenDraft(server.north);
+  await device.dispatch(fetchQuery(orderQuery(other.id)));
+  device.link.fate = request => request.includes(draft.id) && 500;
+
+  edit({ add: 1 });
+  edit({ add: 2 }, other);
+  await tryToSend();
+
+  expect(await serverQuantity(other)).toBe(2);
+});
+
+test('after a sync, a draft that a colleague deleted is no longer the active one', async () => {
+  device.dispatch(chooseDraft(draft.id));
+  await server.colleague.delete(`/orders/${draft.id}`);
+
+  await device.dispatch(syncEverything());
+
+  expect(device.select(selectActiveDraft)).toBeNull();
 });
 
 describe('a refused entry', () => {

@@ -65,15 +65,17 @@ export const openShelf = async (storage, name, onHealth) => {
   const flush = coalesce(async () => {
     const changes = unsaved;
     if (Object.keys(changes).length === 0) {
-      return;
+      return true;
     }
     unsaved = {};
     try {
       await store(changes);
       onHealth(name, true);
+      return true;
     } catch {
       unsaved = { ...changes, ...unsaved };
       onHealth(name, false);
+      return false;
     }
   });
 
@@ -100,7 +102,7 @@ export const openShelf = async (storage, name, onHealth) => {
   return {
     read: async key => (await readMany([key]))[key],
     readAll: (start = '') => readMany(keysUnder(start)),
-    /** `changes` is values by key. Undefined removes the key. */
+    /** `changes` is values by key. Undefined removes the key. Answers whether it was saved. */
     write: changes => {
       if (!isClosed) {
         Object.assign(unsaved, changes);

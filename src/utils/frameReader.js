@@ -18,47 +18,54 @@ const withoutWebLinks = sightings => {
   return others.length > 0 ? others : sightings;
 };
 
-/** `onCrowded(true)` means that different products are in view, and none is counted. */
-export const createFrameReader = ({ onCode, onCrowded }) => {
-  // Each is `{ item, code, isPlain, seenAt, timer }`, where `timer` is set until it is counted.
-  let packs = [];
+const isSamePack = (pack, { item, code, isPlain }) =>
+  pack.item === item && (pack.code === code || pack.isPlain || isPlain);
+
+/**
+ * `onLateCode` gets the DataMatrix of a pack that `onCode` has already had by its UPC.
+ * `onCrowded(true)` means that different products are in view, and none is counted.
+ */
+export const createFrameReader = ({ onCode, onLateCode, onCrowded }) => {
+  const inView = new Set();
 
   const count = pack => {
-    clearTimeout(pack.timer);
-    pack.timer = null;
-    onCode(pack.code);
+    if (!pack.isCounted) {
+      pack.isCounted = true;
+      onCode(pack.code);
+    }
+  };
+
+  const enter = sighting => {
+    const pack = { ...sighting, isCounted: false };
+    inView.add(pack);
+    setTimeout(() => count(pack), WAIT_FOR_2D_MS);
+    return pack;
   };
 
   const see = sighting => {
-    const known = packs.find(
-      ({ item, code, isPlain }) =>
-        item === sighting.item &&
-        (code === sighting.code || isPlain || sighting.isPlain),
-    );
-    const pack = known ?? {
-      ...sighting,
-      timer: setTimeout(() => count(pack), WAIT_FOR_2D_MS),
-    };
-    if (!known) {
-      packs.push(pack);
-    }
-    pack.seenAt = Date.now();
+    const pack =
+      [...inView].find(known => isSamePack(known, sighting)) ?? enter(sighting);
+    // A timer and not the clock: frames that queue up behind a busy screen still come before it.
+    clearTimeout(pack.goneTimer);
+    pack.goneTimer = setTimeout(() => inView.delete(pack), GONE_AFTER_MS);
+
     if (!sighting.isPlain) {
-      Object.assign(pack, sighting);
-      if (pack.timer) {
-        count(pack);
+      if (pack.isCounted && pack.isPlain) {
+        onLateCode(sighting.code);
       }
+      Object.assign(pack, sighting);
+      count(pack);
     }
   };
 
   return codes => {
-    packs = packs.filter(pack => Date.now() - pack.seenAt < GONE_AFTER_MS);
     const sightings = withoutWebLinks(codes.map(describe));
     const isCrowded = sightings.some(({ item }) => item !== sightings[0].item);
     onCrowded(isCrowded);
     sightings
       .filter(
-        ({ item }) => !isCrowded || packs.some(pack => pack.item === item),
+        sighting =>
+          !isCrowded || [...inView].some(pack => isSamePack(pack, sighting)),
       )
       .forEach(see);
   };

@@ -12,6 +12,7 @@ beforeEach(() => {
   counted = [];
   readFrame = createFrameReader({
     onCode: code => counted.push(code),
+    onLateCode: () => {},
     onCrowded: () => {},
   });
 });

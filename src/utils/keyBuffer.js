@@ -5,6 +5,9 @@ export const SCAN_GAP_MS = 100;
 export const SLOW_SCAN_GAP_MS = 250;
 const SHORTEST_SCAN = 6;
 
+// Nobody types and then scans within this time, so keys that close belong to one scan.
+const LONGEST_HICCUP_MS = 400;
+
 // The cursor may be anywhere, and what was selected is replaced.
 const insertedText = (before, after) => {
   let start = 0;
@@ -20,37 +23,65 @@ const insertedText = (before, after) => {
 };
 
 export const createKeyBuffer = () => {
+  // A burst is keys in quick succession: `{ code, original, isBroken, isOver }`.
   let burst = null;
-  let lastScan = null;
+  let lastText = '';
+  // What the field was told to go back to. A device ignores that if more keys have come meanwhile.
+  let resetTo = null;
   let timer;
 
-  // The next scan can begin before the field has been put back after the last.
-  const startBurst = (value, text) =>
-    lastScan && text.startsWith(lastScan.text) && text !== lastScan.text
-      ? { code: '', text: lastScan.text, original: lastScan.original }
-      : { code: '', text: value, original: value };
-
-  const endBurst = () => {
+  const forget = () => {
     clearTimeout(timer);
     burst = null;
+  };
+
+  // Timers and not the clock: keys that queue up behind a busy screen still come before them.
+  const endBurstAfter = gapMs => {
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      burst.isOver = true;
+      timer = setTimeout(forget, LONGEST_HICCUP_MS);
+    }, gapMs);
   };
 
   return {
     /** The field, which should have held `value`, now holds `text`. */
     change: ({ value, text, gapMs }) => {
-      const { code, text: before, original } = burst ?? startBurst(value, text);
-      burst = { code: code + insertedText(before, text), text, original };
-      lastScan = null;
-      // A timer and not the clock: keys that queue up behind a busy screen still come before it.
-      clearTimeout(timer);
-      timer = setTimeout(endBurst, gapMs);
+      const wasNotReset =
+        resetTo !== null && text.startsWith(lastText) && text !== lastText;
+      const before = burst || wasNotReset ? lastText : value;
+      if (!burst) {
+        burst = {
+          code: '',
+          original: wasNotReset ? resetTo : value,
+          isBroken: false,
+        };
+      } else if (burst.isOver) {
+        burst = { code: '', original: burst.original, isBroken: true };
+      }
+      burst.code += insertedText(before, text);
+      lastText = text;
+      resetTo = null;
+      endBurstAfter(gapMs);
     },
 
-    /** For a scan, its `code` and the `original` text of the field. Null for typing. */
+    /**
+     * Null for typing. For a scan, its `code` and the `original` text to put back in the field.
+     * `isBroken` marks the tail of a scan that was interrupted, which could be another product's code.
+     */
     enter: () => {
-      lastScan = burst?.code.length >= SHORTEST_SCAN ? burst : null;
-      endBurst();
-      return lastScan && { code: lastScan.code, original: lastScan.original };
+      const scan =
+        burst && !burst.isOver && burst.code.length >= SHORTEST_SCAN
+          ? burst
+          : null;
+      resetTo = scan ? scan.original : resetTo;
+      forget();
+      return scan;
+    },
+
+    /** The field is being emptied, whatever it held. */
+    clear: () => {
+      resetTo = '';
     },
   };
 };

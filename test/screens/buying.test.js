@@ -86,6 +86,16 @@ describe('uploading', () => {
     expect(await text('Leave out 1 row?')).toBeOnTheScreen();
   });
 
+  test('leaving after fixing a row asks first', async () => {
+    await upload(`NDC,Name,Qty\n9.16E+10,Lisinopril 10 mg,4`);
+    await tap('Find a product');
+    await tap(lisinopril.name);
+
+    await tap('Back');
+
+    expect(await text('Leave this screen?')).toBeOnTheScreen();
+  });
+
   test('a product on two rows gets their sum', async () => {
     await upload(`NDC,Qty\n${atorvastatin.ndc},1\n${atorvastatin.ndc},4`);
 

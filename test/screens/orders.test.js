@@ -83,6 +83,15 @@ test.each(['0', '10000', '2.5'])(
   },
 );
 
+test('plus adds to a quantity that is still being typed', async () => {
+  await openDraftOf([[atorvastatin, 3]]);
+  await fill(`Quantity of ${atorvastatin.name}`, '19');
+
+  await tap(`One more ${atorvastatin.name}`);
+
+  expect(screen.getByLabelText('Subtotal, 1 line: $90.00')).toBeOnTheScreen();
+});
+
 test('a line can be deleted', async () => {
   const { draft } = await openDraftOf([
     [atorvastatin, 3],
@@ -145,9 +154,7 @@ test('submitting asks for confirmation with the total', async () => {
   await tap('Submit');
 
   expect(await text('Submit this order?')).toBeOnTheScreen();
-  expect((await text('Total, 1 line')).parent.parent.parent).toHaveTextContent(
-    /\$9\.00/,
-  );
+  expect(screen.getByLabelText('Total, 1 line: $9.00')).toBeOnTheScreen();
 });
 
 test('a submitted order is read-only and shows its status', async () => {

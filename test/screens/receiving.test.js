@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { bodyOf } from '../client';
 import { givenInvoice } from '../given';
 import { caseCode, dataMatrix, products, UNKNOWN_UPC } from '../products';
 import { setUpServer } from '../server';
-import { travelTo } from '../time';
+import { pause, travelTo } from '../time';
 import { openApp, signInAs } from './device';
 import {
   fill,
@@ -165,6 +165,43 @@ test.each([
     expect(await lastScan()).toHaveTextContent(flag);
   },
 );
+
+test("a DataMatrix that the camera reads after the pack's UPC adds the lot and no second count", async () => {
+  const { device } = await openTote();
+  await tap('Scan');
+  await device.showToCamera(atorvastatin.upc);
+  await act(() => pause(250));
+
+  act(() =>
+    device.services.camera.showFrame([
+      dataMatrix(atorvastatin, { serial: 'S1' }),
+    ]),
+  );
+
+  expect(await lastScan()).toHaveTextContent(/Lot AB17.*1 of 10/);
+});
+
+test('a DataMatrix that lost its separators says to check the pack', async () => {
+  await openTote();
+
+  await scanWithKeyboard(
+    dataMatrix(atorvastatin, { serial: 'S1' }).replaceAll('\x1d', ''),
+  );
+
+  expect(await lastScan()).toHaveTextContent(/check the lot and expiry/);
+});
+
+test("another tote's label does not drop a scan that waits for an answer", async () => {
+  await openTote([
+    [atorvastatin, 10],
+    [lisinopril, 3, 'TOTE-B'],
+  ]);
+  await scanWithKeyboard(caseCode(atorvastatin));
+
+  await scanWithKeyboard('TOTE-B');
+
+  expect(await text('How many?')).toBeOnTheScreen();
+});
 
 test('a count can be undone', async () => {
   await openTote();

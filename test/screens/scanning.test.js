@@ -146,7 +146,7 @@ describe('with a keyboard scanner, in a draft', () => {
   test('a scan into the PO field adds 1 and leaves the field as it was', async () => {
     await tap('PO and note');
     await fill('PO number', 'PO-3');
-    await pause(150);
+    await pause(1000);
 
     await scanWithKeyboard(atorvastatin.upc, {
       into: await field('PO number'),
@@ -166,6 +166,42 @@ describe('with a keyboard scanner, in a draft', () => {
 
     expect(await text(/did not come through/)).toBeOnTheScreen();
     expect(screen.queryByText(lisinopril.name)).toBeNull();
+  });
+
+  test('in a field that is never cleared, the scan after a broken one is read by itself', async () => {
+    const first = dataMatrix(atorvastatin);
+    await scanWithKeyboard(first);
+    fireEvent.changeText(scanCatcher(), `${first}39156`);
+    await pause(150);
+    fireEvent(scanCatcher(), 'submitEditing');
+
+    await scanWithKeyboard(lisinopril.upc, { before: `${first}39156` });
+
+    expect(await quantity(lisinopril, 1)).toBeOnTheScreen();
+  });
+
+  test('the head of an interrupted scan does not become a quantity', async () => {
+    const into = await field(`Quantity of ${atorvastatin.name}`);
+    fireEvent(into, 'focus');
+    fireEvent.changeText(into, '390');
+    await pause(120);
+
+    await scanWithKeyboard(lisinopril.itemNumber, { into, before: '390' });
+    fireEvent(into, 'blur');
+
+    expect(screen.getByLabelText('Subtotal, 1 line: $13.50')).toBeOnTheScreen();
+  });
+
+  test('a scan adds to a quantity that was typed just before it', async () => {
+    const into = await field(`Quantity of ${atorvastatin.name}`);
+    fireEvent(into, 'focus');
+    fireEvent.changeText(into, '12');
+    await pause(1000);
+
+    await scanWithKeyboard(atorvastatin.upc, { into, before: '12' });
+    fireEvent(into, 'blur');
+
+    expect(into).toHaveDisplayValue('13');
   });
 
   test('a code that lost two digits matches nothing', async () => {

@@ -23,7 +23,7 @@ const DENIED = {
     'Amberline uses the camera only to read barcodes. Allow it in Settings to scan.',
 };
 
-const CameraPanel = ({ isFull, onCode }) => {
+const CameraPanel = ({ isFull, onCode, onLateCode }) => {
   const { camera } = useServices();
   const { status, request } = camera.usePermission();
   const height = useWindowDimensions().height * SHARE_OF_WINDOW;
@@ -77,6 +77,7 @@ const CameraPanel = ({ isFull, onCode }) => {
       {!problem && status === 'granted' && (
         <Viewfinder
           onCode={onCode}
+          onLateCode={onLateCode}
           onType={() => setIsTyping(true)}
           onError={error =>
             setFailure({

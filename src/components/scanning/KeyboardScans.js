@@ -1,15 +1,19 @@
 // A keyboard scanner types into whatever has the focus. So while no visible field has it, the
 // topmost ScanCatcher does, and a scan from either goes to the screen in front.
 import { createContext, useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
+import useSignal from '../../hooks/useSignal';
 import { selectSettings } from '../../redux/slices/settingsSlice';
+import { showToast } from '../Toasts';
 
 // Long enough for the focus to pass from one field to the next, or for a sheet to appear.
 const SETTLE_MS = 80;
 
 export const KeyboardScans = createContext(null);
 
-const createKeyboardScans = store => {
+const createKeyboardScans = (store, reject) => {
   const fields = new Set();
   let catchers = [];
   let listeners = [];
@@ -24,12 +28,18 @@ const createKeyboardScans = store => {
     }, SETTLE_MS);
   };
 
+  // Dismissing the keyboard while the catcher has the focus would leave the scanner unheard for a moment.
+  const leaveFields = () => fields.size > 0 && Keyboard.dismiss();
+
   return {
+    leaveFields,
+    reject,
     gapMs: () => selectSettings(store.getState()).scanGapMs,
     refocus,
     deliver: code => listeners.at(-1)?.(code),
     listen: listener => {
       listeners.push(listener);
+      leaveFields();
       refocus();
       return () => {
         listeners = listeners.filter(other => other !== listener);
@@ -54,7 +64,19 @@ const createKeyboardScans = store => {
 
 const KeyboardScansProvider = ({ children }) => {
   const store = useStore();
-  const scans = useMemo(() => createKeyboardScans(store), [store]);
+  const signal = useSignal();
+  const reject = useLatestCallback(() => {
+    signal('unknown');
+    showToast({
+      tone: 'danger',
+      title: 'That scan did not come through. Scan it again.',
+      detail: 'If it keeps happening, make a test scan under More, Scanner.',
+    });
+  });
+  const scans = useMemo(
+    () => createKeyboardScans(store, reject),
+    [store, reject],
+  );
   return <KeyboardScans value={scans}>{children}</KeyboardScans>;
 };
 

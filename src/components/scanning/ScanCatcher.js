@@ -1,40 +1,39 @@
 import { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import useSignal from '../../hooks/useSignal';
 import { createKeyBuffer } from '../../utils/keyBuffer';
-import { showToast } from '../Toasts';
+import { nextFrame } from '../../utils/time';
 import { KeyboardScans } from './KeyboardScans';
 
 /** An unseen field for a keyboard scanner to type into. Android reports hardware keys in no other way. */
 const ScanCatcher = () => {
   const scans = useContext(KeyboardScans);
-  const signal = useSignal();
   const input = useRef(null);
   const typed = useRef('');
+  const focusedAt = useRef(0);
+  const isSuspect = useRef(false);
   const [keys] = useState(createKeyBuffer);
 
   useEffect(() => scans.addCatcher(input), [scans]);
 
   const change = text => {
+    // Keys that come right after the focus does may be the rest of a scan that began before it.
+    isSuspect.current ||= Date.now() - focusedAt.current < scans.gapMs();
     keys.change({ value: typed.current, text, gapMs: scans.gapMs() });
     typed.current = text;
   };
 
   const submit = () => {
     const scan = keys.enter();
-    // The tail of a scan that was interrupted could be some other product's code.
-    if (scan?.original === '') {
+    if (scan?.original === '' && !scan.isBroken && !isSuspect.current) {
       scans.deliver(scan.code);
     } else if (typed.current !== '') {
-      signal('unknown');
-      showToast({
-        tone: 'danger',
-        title: 'That scan did not come through. Scan it again.',
-        detail: 'If it keeps happening, make a test scan under More, Scanner.',
-      });
+      scans.reject();
     }
     typed.current = '';
-    input.current.clear();
+    isSuspect.current = false;
+    keys.clear();
+    // The device ignores a clear that comes before React has caught up with the last key.
+    nextFrame().then(() => typed.current === '' && input.current?.clear());
   };
 
   return (
@@ -53,6 +52,9 @@ const ScanCatcher = () => {
       disableKeyboardShortcuts
       onChangeText={change}
       onSubmitEditing={submit}
+      onFocus={() => {
+        focusedAt.current = Date.now();
+      }}
       onBlur={scans.refocus}
       style={styles.unseen}
     />

@@ -8,15 +8,15 @@ import { createFrameReader } from '../../utils/frameReader';
 import IconButton from '../IconButton';
 import Text from '../Text';
 
-/** `onCode` must stay the same function. */
-const Viewfinder = ({ onCode, onType, onError }) => {
+/** `onCode` and `onLateCode` must stay the same functions. */
+const Viewfinder = ({ onCode, onLateCode, onType, onError }) => {
   const { camera } = useServices();
   const isForeground = useIsForeground();
   const hasTorch = camera.useHasTorch();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isCrowded, setIsCrowded] = useState(false);
   const [readFrame] = useState(() =>
-    createFrameReader({ onCode, onCrowded: setIsCrowded }),
+    createFrameReader({ onCode, onLateCode, onCrowded: setIsCrowded }),
   );
 
   return (

@@ -1,6 +1,5 @@
 import { isRefusal } from '../../api/errors';
 import { orderQuery, reviewSchema, submitOrder } from '../../api/orders';
-import { sendChanges } from '../slices/outboxSlice';
 
 /**
  * Submits the order as the buyer sees it. Answers null once it is in, or with a review,
@@ -8,10 +7,10 @@ import { sendChanges } from '../slices/outboxSlice';
  */
 export const submitDraft =
   (order, { confirm }) =>
-  async (dispatch, _getState, { workspace: { http, outbox, refresh } }) => {
+  async (_dispatch, _getState, { workspace: { http, outbox, refresh } }) => {
     const query = orderQuery(order.id);
 
-    await dispatch(sendChanges());
+    await outbox.deliver(query.path);
     if (
       outbox.entriesFor(query.path).some(entry => entry.state !== 'delivered')
     ) {

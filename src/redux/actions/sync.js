@@ -7,18 +7,21 @@ import { notificationsQuery } from '../../api/notifications';
 import { draftsQuery, orderQuery } from '../../api/orders';
 import { promotionQuery, promotionsQuery } from '../../api/promotions';
 import { SHIPMENT_PAGES, shipmentsQuery } from '../../api/receiving';
+import { sendChanges } from '../slices/outboxSlice';
 import { fetchQuery, restoreQuery, selectPages } from '../slices/readsSlice';
 
-/** Brings into memory what a scan or an "Add" needs, from any screen. */
-export const restoreEssentials = () => (dispatch, getState) => {
-  const { activeDraftId, activeBatchId } = getState().personal;
-  const queries = [
-    orderQuery(activeDraftId),
-    batchQuery(activeBatchId),
+/** What a scan or an "Add" needs, from any screen. */
+const essentialQueries = ({ personal: { activeDraftId, activeBatchId } }) =>
+  [
+    activeDraftId && orderQuery(activeDraftId),
+    activeBatchId && batchQuery(activeBatchId),
     openRecallsQuery(),
-  ];
-  return Promise.all(queries.map(query => dispatch(restoreQuery(query))));
-};
+  ].filter(Boolean);
+
+export const restoreEssentials = () => (dispatch, getState) =>
+  Promise.all(
+    essentialQueries(getState()).map(query => dispatch(restoreQuery(query))),
+  );
 
 const fetchWithItems = (listQuery, itemQuery) => async (dispatch, getState) => {
   await dispatch(fetchQuery(listQuery));
@@ -35,18 +38,18 @@ const fetchWithItems = (listQuery, itemQuery) => async (dispatch, getState) => {
 /** A part that fails is tried again next time, and the banner says when the server is away. */
 export const syncEverything =
   () =>
-  async (dispatch, _getState, { workspace }) => {
+  async (dispatch, getState, { workspace }) => {
     await Promise.all(
       Object.values(workspace.shelves).map(shelf => shelf.flush()),
     );
-    await workspace.outbox.replay();
+    await dispatch(sendChanges());
     await Promise.allSettled([
       dispatch(fetchWithItems(draftsQuery(), orderQuery)),
       dispatch(fetchQuery(shipmentsQuery(), SHIPMENT_PAGES)),
       dispatch(fetchQuery(invoicesQuery())),
       dispatch(fetchWithItems(batchesQuery(), batchQuery)),
       dispatch(fetchWithItems(promotionsQuery(), promotionQuery)),
-      dispatch(fetchQuery(openRecallsQuery())),
+      ...essentialQueries(getState()).map(query => dispatch(fetchQuery(query))),
       ...['recall', 'news', 'newsletter'].map(kind =>
         dispatch(fetchQuery(articlesQuery(kind))),
       ),

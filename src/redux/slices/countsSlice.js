@@ -38,15 +38,19 @@ export const finishTote = tote => async (dispatch, getState) => {
     receivedBy: selectUser(getState()).displayName,
     receivedAt: new Date().toISOString(),
   };
-  // The count goes only once the receipt is safely in the outbox.
-  await dispatch(
+  const isSaved = await dispatch(
     queueChange('receiveTote', {
       id: tote.id,
       name: `Tote ${tote.barcode}`,
       received,
     }),
   );
-  await dispatch(discardCount(tote.id));
+  // The stored count goes only if the receipt is safely stored in its place.
+  await dispatch(
+    isSaved
+      ? discardCount(tote.id)
+      : slice.actions.changed({ [tote.id]: undefined }),
+  );
 };
 
 export default slice;

@@ -31,15 +31,10 @@ export const queueChange =
   (_dispatch, _getState, { workspace }) =>
     workspace.outbox.add(kind, payload);
 
-/** Throws if the server could not be reached. */
 export const sendChanges =
   () =>
-  async (_dispatch, _getState, { workspace }) => {
-    const failure = await workspace.outbox.replay();
-    if (failure) {
-      throw failure;
-    }
-  };
+  (_dispatch, _getState, { workspace }) =>
+    workspace.outbox.replay();
 
 export const retryChange =
   entry =>

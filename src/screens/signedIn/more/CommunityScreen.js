@@ -1,12 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
-import { ActivityIndicator, BackHandler, View } from 'react-native';
+import { useCallback, useContext, useRef, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { fetchCommunityUrl } from '../../../api/community';
 import Footer from '../../../components/Footer';
 import IconButton from '../../../components/IconButton';
 import PendingScreen from '../../../components/PendingScreen';
+import { KeyboardScans } from '../../../components/scanning/KeyboardScans';
 import Screen from '../../../components/Screen';
+import useBackPress from '../../../hooks/useBackPress';
 import useLoaded from '../../../hooks/useLoaded';
 import useServices from '../../../hooks/useServices';
 import { signedInHttp } from '../../../redux/actions/session';
@@ -22,19 +24,16 @@ const Browser = ({ url, onError }) => {
     isLoading: true,
   });
 
+  const scans = useContext(KeyboardScans);
+
+  useBackPress(canGoBack, () => site.current.goBack());
+
+  // The site has fields of its own, so the keyboard scanner must leave the focus to it.
   useFocusEffect(
     useCallback(() => {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          if (canGoBack) {
-            site.current.goBack();
-          }
-          return canGoBack;
-        },
-      );
-      return () => subscription.remove();
-    }, [canGoBack]),
+      scans.enterField(site);
+      return () => scans.leaveField(site);
+    }, [scans]),
   );
 
   const mayLoad = next => {

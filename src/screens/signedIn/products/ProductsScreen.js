@@ -1,4 +1,3 @@
-import { Keyboard } from 'react-native';
 import SearchResults from '../../../components/products/SearchResults';
 import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
@@ -14,10 +13,7 @@ const ProductsScreen = () => {
   const search = useProductSearch(typed);
   const selectedId = pane.openRoute?.params?.id;
 
-  const open = product => {
-    Keyboard.dismiss();
-    pane.open('Product', { id: product.id });
-  };
+  const open = product => pane.open('Product', { id: product.id });
 
   return (
     <Screen title="Products">

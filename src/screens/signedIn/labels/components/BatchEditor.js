@@ -2,7 +2,6 @@ import { labelCount } from '@amberline/rules/labels';
 import { countOf } from '@amberline/rules/words';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import Button from '../../../../components/Button';
@@ -99,10 +98,7 @@ const BatchEditor = ({ batch, onRefresh }) => {
           label={batch.status === 'printed' ? 'Reprint' : 'Print'}
           icon="printer"
           disabled={batch.items.length === 0 || Boolean(missingRole)}
-          onPress={() => {
-            Keyboard.dismiss();
-            setSheet('print');
-          }}
+          onPress={() => setSheet('print')}
         />
       </Footer>
       {sheet === 'search' && (

@@ -27,7 +27,7 @@ const TestScanSheet = ({ onPass, onClose }) => {
   };
 
   const finish = () => {
-    const [passed] = timers.filter(({ keys }) => keys.enter()?.original === '');
+    const [passed] = timers.filter(({ keys }) => keys.enter()?.code === text);
     setText('');
     setHasFailed(!passed);
     if (passed) {

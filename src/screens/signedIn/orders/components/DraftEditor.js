@@ -4,7 +4,6 @@ import { countOf } from '@amberline/rules/words';
 import { useFocusEffect } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import Button from '../../../../components/Button';
@@ -54,7 +53,6 @@ const DraftEditor = ({ order, query, today }) => {
   const [blocked, others] = partition([...order.lines].reverse(), blocksSubmit);
 
   const submit = () => {
-    Keyboard.dismiss();
     if (blocked.length === 0) {
       setSheet('submit');
     } else {

@@ -23,6 +23,8 @@ const SubmitSheet = ({ order: draft, onClose }) => {
   const [review, setReview] = useState(null);
   const order = review?.order ?? draft;
 
+  const caption = `Total, ${countOf(order.lineCount, 'line')}`;
+
   const submit = useTask(async () => {
     const next = await dispatch(
       submitDraft(order, { confirm: review !== null }),
@@ -42,8 +44,12 @@ const SubmitSheet = ({ order: draft, onClose }) => {
       onClose={onClose}
       actions={
         <>
-          <View accessible style={layout.spread}>
-            <Text variant="strong">{`Total, ${countOf(order.lineCount, 'line')}`}</Text>
+          <View
+            accessible
+            aria-label={`${caption}: ${dollars(order.total)}`}
+            style={layout.spread}
+          >
+            <Text variant="strong">{caption}</Text>
             <Text variant="display">{dollars(order.total)}</Text>
           </View>
           <Button

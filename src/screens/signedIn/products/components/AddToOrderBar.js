@@ -36,7 +36,9 @@ const AddToOrderBar = ({ product }) => {
   // The button may be tapped while a number is still being typed.
   const add = () => {
     const wanted = typed ? typedNumber(typed) : qty;
-    Keyboard.dismiss();
+    if (typed) {
+      Keyboard.dismiss();
+    }
     if (!problemWith(qtyInput, wanted)) {
       addToOrder(product, wanted);
     }

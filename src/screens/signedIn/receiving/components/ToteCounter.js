@@ -1,7 +1,7 @@
 import { receiveWholeTote } from '@amberline/rules/toteCount';
 import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import Button from '../../../../components/Button';
@@ -123,10 +123,7 @@ const ToteCounter = ({ tote, allTotes, hasCount }) => {
             label="Finish"
             icon="check"
             disabled={Boolean(missingRole)}
-            onPress={() => {
-              Keyboard.dismiss();
-              setSheet('finish');
-            }}
+            onPress={() => setSheet('finish')}
           />
         </View>
       </Footer>

@@ -13,6 +13,7 @@ export const countedNews = ({
   expectedQty,
   today,
   recallHit,
+  isPartlyRead,
   elsewhere,
 }) => {
   const isOver = receivedQty > expectedQty;
@@ -28,6 +29,10 @@ export const countedNews = ({
         expectedQty === 0
           ? 'Overage: not in this tote'
           : 'Overage: more than expected',
+    },
+    isPartlyRead && {
+      tone: 'warning',
+      label: 'Not all of the code was read: check the lot and expiry',
     },
     elsewhere && { tone: 'info', label: `Counted in ${elsewhere.barcode}` },
   ].filter(Boolean);

@@ -1,3 +1,4 @@
+import { matchAmong } from '@amberline/rules/barcodes';
 import { recallOfPack } from '@amberline/rules/recalls';
 import { totesWithLabel } from '@amberline/rules/receiving';
 import {
@@ -5,7 +6,9 @@ import {
   countedLine,
   expectedIn,
   hasSerial,
+  setReceived,
 } from '@amberline/rules/toteCount';
+import sumBy from 'lodash/sumBy';
 import uniqueId from 'lodash/uniqueId';
 import { useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
@@ -107,10 +110,30 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
   });
 
   const onCode = code => {
-    if (totesWithLabel([tote], code).length > 0) {
+    const isOwnLabel = totesWithLabel([tote], code).length > 0;
+    if (isOwnLabel) {
       onOwnLabel();
-    } else if (!openTote(code)) {
+    } else if (totesWithLabel(allTotes, code).length === 0) {
       scanner.onCode(code);
+    } else if (questions.length > 0 || scanner.candidates) {
+      scanner.report({
+        signal: 'unknown',
+        tone: 'warning',
+        title: 'Answer the question before you move to another tote',
+      });
+    } else {
+      openTote(code);
+    }
+  };
+
+  // The pack was counted by its UPC. Take that back, and count it with its lot instead.
+  const onLateCode = code => {
+    const { products, ...match } = matchAmong(code, known);
+    const [product] = products;
+    const { receivedQty, units } = countedLine(countIn(tote), product?.id);
+    if (questions.length === 0 && receivedQty > sumBy(units, 'qty')) {
+      change(tote, count => setReceived(count, product.id, receivedQty - 1));
+      scanner.report(countInto(tote, { ...match, product, qty: 1 }));
     }
   };
 
@@ -138,7 +161,7 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
     })),
   };
 
-  return { ...scanner, onCode, question, answer };
+  return { ...scanner, onCode, onLateCode, question, answer };
 };
 
 export default useToteScanner;

@@ -5,6 +5,7 @@ import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
 import ConfirmSheet from '../../../../components/ConfirmSheet';
 import Footer from '../../../../components/Footer';
+import LeaveGuard from '../../../../components/LeaveGuard';
 import List from '../../../../components/List';
 import Notice from '../../../../components/Notice';
 import DraftChooser from '../../../../components/orders/DraftChooser';
@@ -15,6 +16,7 @@ import usePane from '../../../../hooks/usePane';
 import { addToActiveDraft } from '../../../../redux/actions/drafts';
 import { layout } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
+import { nextFrame } from '../../../../utils/time';
 import UploadRow, { remedyFor } from './UploadRow';
 
 const UploadReview = ({ fileName, titles, rows: uploaded }) => {
@@ -25,17 +27,22 @@ const UploadReview = ({ fileName, titles, rows: uploaded }) => {
     sortBy(uploaded, row => !remedyFor(row)),
   );
   const [isAsking, setIsAsking] = useState(false);
+  const [hasFixes, setHasFixes] = useState(false);
   const ready = rows.filter(row => !remedyFor(row));
   const unready = rows.length - ready.length;
 
-  const fix = (fixed, changes) =>
+  const fix = (fixed, changes) => {
+    setHasFixes(true);
     setRows(all =>
       all.map(row => (row === fixed ? { ...row, ...changes } : row)),
     );
+  };
 
-  const add = () => {
+  const add = async () => {
     const draft = attempt(addToActiveDraft(ready));
     if (draft) {
+      setHasFixes(false);
+      await nextFrame();
       pane.openInTab('Orders', 'Order', { id: draft.id });
     }
   };
@@ -74,6 +81,9 @@ const UploadReview = ({ fileName, titles, rows: uploaded }) => {
           style={layout.fill}
         />
       </Footer>
+      {hasFixes && (
+        <LeaveGuard message="The rows you fixed have not been added to an order." />
+      )}
       {isAsking && (
         <ConfirmSheet
           title={`Leave out ${countOf(unready, 'row')}?`}
