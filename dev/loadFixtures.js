@@ -78,6 +78,7 @@ const loadOrders = async db => {
       createdAt,
       submittedAt,
       updatedAt: createdAt,
+      listedAt: createdAt,
     });
     for (const { itemNumber, ...line } of lines) {
       const product = await db('products').where({ itemNumber }).first();

@@ -46,7 +46,7 @@ export const up = async db => {
   await db.raw(`CREATE TABLE idempotency_keys (
     callerId CHAR(36) CHARACTER SET ascii NOT NULL,
     requestKey VARCHAR(128) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
-    createdAt DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3),
+    createdAt DATETIME(3) NOT NULL DEFAULT (UTC_TIMESTAMP(3)),
     PRIMARY KEY (callerId, requestKey),
     INDEX (createdAt)
   ) ${OPTIONS}`);

@@ -57,7 +57,7 @@ export const up = async db => {
     title VARCHAR(200) NOT NULL,
     startsAt DATE NOT NULL,
     endsAt DATE NOT NULL,
-    createdAt DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3),
+    createdAt DATETIME(3) NOT NULL DEFAULT (UTC_TIMESTAMP(3)),
     INDEX (endsAt)
   ) ${OPTIONS}`);
 

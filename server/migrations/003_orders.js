@@ -2,6 +2,7 @@ const OPTIONS =
   'ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci';
 
 export const up = async db => {
+  // Lists are in order of `listedAt`: when a draft was made, and later when it was submitted.
   await db.raw(`CREATE TABLE orders (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     storeId CHAR(36) CHARACTER SET ascii NOT NULL,
@@ -10,10 +11,10 @@ export const up = async db => {
     note VARCHAR(1000),
     status ENUM('draft', 'submitted', 'processing', 'shipped', 'invoiced', 'cancelled') NOT NULL DEFAULT 'draft',
     createdBy CHAR(36) CHARACTER SET ascii NOT NULL,
-    createdAt DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3),
+    createdAt DATETIME(3) NOT NULL DEFAULT (UTC_TIMESTAMP(3)),
     submittedAt DATETIME(3),
     updatedAt DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3) ON UPDATE CURRENT_TIMESTAMP(3),
-    listedAt DATETIME(3) AS (COALESCE(submittedAt, createdAt)) STORED,
+    listedAt DATETIME(3) NOT NULL DEFAULT (UTC_TIMESTAMP(3)),
     INDEX byStore (storeId, listedAt),
     INDEX byStoreAndStatus (storeId, status, listedAt),
     INDEX byStatus (status, listedAt),

@@ -46,7 +46,7 @@ export const up = async db => {
     note VARCHAR(1000),
     unknownItems MEDIUMTEXT NOT NULL,
     receivedAt DATETIME(3) NOT NULL,
-    createdAt DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3),
+    createdAt DATETIME(3) NOT NULL DEFAULT (UTC_TIMESTAMP(3)),
     INDEX (createdAt),
     FOREIGN KEY (toteId) REFERENCES totes (id),
     FOREIGN KEY (userId) REFERENCES users (id)

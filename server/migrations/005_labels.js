@@ -9,7 +9,7 @@ export const up = async db => {
     status ENUM('open', 'printed') NOT NULL DEFAULT 'open',
     showPrice BOOLEAN NOT NULL DEFAULT FALSE,
     createdBy CHAR(36) CHARACTER SET ascii NOT NULL,
-    createdAt DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3),
+    createdAt DATETIME(3) NOT NULL DEFAULT (UTC_TIMESTAMP(3)),
     updatedAt DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3) ON UPDATE CURRENT_TIMESTAMP(3),
     INDEX byStore (storeId, createdAt),
     FOREIGN KEY (storeId) REFERENCES stores (id),

@@ -8,7 +8,7 @@ export const up = async db => {
     title VARCHAR(300) NOT NULL,
     body MEDIUMTEXT NOT NULL,
     publishedAt DATETIME(3) NOT NULL,
-    createdAt DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3),
+    createdAt DATETIME(3) NOT NULL DEFAULT (UTC_TIMESTAMP(3)),
     recallNumber VARCHAR(40),
     classification VARCHAR(40),
     isTerminated BOOLEAN NOT NULL DEFAULT FALSE,

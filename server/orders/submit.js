@@ -83,7 +83,8 @@ export const submitOrder = async (trx, store, id, { confirm, shown }) => {
   }
 
   await freezePrices(trx, order.lines, stored);
+  const now = new Date();
   await trx('orders')
     .where({ id })
-    .update({ status: 'submitted', submittedAt: new Date() });
+    .update({ status: 'submitted', submittedAt: now, listedAt: now });
 };
