@@ -1,4 +1,5 @@
-// What a store bought that recalls name.
+// What a store bought that recalls name. STRAIGHT_JOIN starts each query from the store's own
+// invoices, so its cost doesn't grow with the number of stores.
 import { namesLot } from '@amberline/rules/recalls';
 import { format, parseISO, subMonths } from 'date-fns';
 import groupBy from 'lodash/groupBy.js';
@@ -40,9 +41,11 @@ export const loadPurchases = (db, store) =>
 export const loadReceivedLots = async (db, store, productIds) => {
   const lines = await db('invoices')
     .select('productId', 'units', 'receivedAt', 'invoiceId', 'number', 'toteId')
-    .join('totes', 'totes.invoiceId', 'invoices.id')
-    .join('receipts', 'receipts.toteId', 'totes.id')
-    .join('receipt_lines', 'receipt_lines.receiptId', 'receipts.id')
+    .joinRaw('STRAIGHT_JOIN totes ON totes.invoiceId = invoices.id')
+    .joinRaw('STRAIGHT_JOIN receipts ON receipts.toteId = totes.id')
+    .joinRaw(
+      'STRAIGHT_JOIN receipt_lines ON receipt_lines.receiptId = receipts.id',
+    )
     .where({ storeId: store.id })
     .whereIn('productId', productIds)
     .orderBy('isRecount');

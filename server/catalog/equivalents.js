@@ -1,19 +1,47 @@
-import { cheapestFirst } from '@amberline/rules/equivalents';
+import { cheapestFirst, swapFor } from '@amberline/rules/equivalents';
+import groupBy from 'lodash/groupBy.js';
 import { selectProducts } from './products.js';
 
-/** What can be bought today in these equivalence groups, cheapest per unit first. */
-export const loadEquivalents = async (db, store, groups) => {
-  if (groups.length === 0) {
-    return [];
-  }
-  const products = await selectProducts(
-    db,
-    store,
-    'equivalenceGroup IN (:groups) AND qtyAvailable > 0 AND NOT discontinued',
-    { groups },
-  );
-  return cheapestFirst(
+const selectBuyable = async (db, store, condition, values) =>
+  (
+    await selectProducts(
+      db,
+      store,
+      `${condition} AND qtyAvailable > 0 AND NOT discontinued`,
+      values,
+    )
+  ).filter(product => product.price);
+
+/** What else can be bought today in the product's equivalence group, cheapest per unit first. */
+export const loadEquivalents = async (db, store, { id, equivalenceGroup }) =>
+  cheapestFirst(
     store.today,
-    products.filter(product => product.price),
+    await selectBuyable(
+      db,
+      store,
+      "equivalenceGroup = NULLIF(:equivalenceGroup, '') AND products.id <> :id",
+      { id, equivalenceGroup },
+    ),
   );
+
+// The rule is swapFor's. This only spares it the many products that could never pass.
+const MAY_REPLACE_A_LINE = `products.id IN (
+  SELECT other.id FROM order_lines
+  JOIN products own ON own.id = order_lines.productId
+  JOIN products other USING (equivalenceGroup, size, packQty)
+  WHERE orderId = :orderId)`;
+
+export const loadSwaps = async (db, store, { id, lines }) => {
+  const byGroup = groupBy(
+    await selectBuyable(db, store, MAY_REPLACE_A_LINE, { orderId: id }),
+    'equivalenceGroup',
+  );
+  return lines.flatMap(line => {
+    const swap = swapFor(
+      store.today,
+      line,
+      byGroup[line.product.equivalenceGroup] ?? [],
+    );
+    return swap ? { productId: line.productId, ...swap } : [];
+  });
 };

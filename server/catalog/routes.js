@@ -74,18 +74,12 @@ export const catalogRoutes = ({ db, catalog }) => {
 
   router.get('/products/:id/substitutes', async (req, res) => {
     const page = parse(offsetPage, req.query);
-    const { id, equivalenceGroup } = await productIn(req);
     const equivalents = await loadEquivalents(
       db,
       req.store,
-      equivalenceGroup ? [equivalenceGroup] : [],
+      await productIn(req),
     );
-    res.json(
-      toOffsetPage(
-        equivalents.filter(other => other.id !== id).slice(page.cursor),
-        page,
-      ),
-    );
+    res.json(toOffsetPage(equivalents.slice(page.cursor), page));
   });
 
   router.get('/catalog', async (req, res) => {

@@ -35,7 +35,7 @@ const COLUMNS = [
   },
   {
     title: 'Product',
-    width: 212,
+    width: 204,
     of: ({ product }) =>
       [product.name, product.size].filter(Boolean).join(', '),
   },
@@ -53,7 +53,7 @@ const COLUMNS = [
   },
   {
     title: 'Amount',
-    width: 76,
+    width: 84,
     align: 'right',
     of: line => dollars(line.extendedPrice),
   },

@@ -34,7 +34,7 @@ export const up = async db => {
       IFNULL(equivalenceGroup, '')
     ))) STORED,
     INDEX pages (rowNo, checksum),
-    INDEX (equivalenceGroup)
+    INDEX equivalents (equivalenceGroup, size, packQty)
   ) ${OPTIONS}`);
 
   // Apart from products, because adding an order line waits for any uncommitted write to its product's row.
@@ -72,4 +72,4 @@ export const up = async db => {
 };
 
 export const down = db =>
-  db.raw('DROP TABLE promotion_items, promotions, prices, products');
+  db.raw('DROP TABLE promotion_items, promotions, prices, stock, products');

@@ -4,7 +4,7 @@ import { withWholeStrengths } from '../utils/text';
 
 // Widths in Zebra's font 0, as shares of its height. They err on the wide side.
 const CHARACTER_WIDTHS = [
-  [/[ .,:;'!|()[\]/Iijlft]/, 0.32],
+  [/[\s.,:;'!|()[\]/Iijlft]/, 0.32],
   [/[-%@+=<>MWmw~^]/, 0.92],
   [/[0-9a-z]/, 0.5],
   [/[\s\S]/, 0.6],
@@ -31,17 +31,25 @@ export const fitLine = (text, { height, width }) =>
     ? text
     : `${longestStart(text, height, width - widthOf('...', height))}...`;
 
-const wrap = (words, height, width) => {
-  const lines = [];
-  for (const word of words) {
-    const joined = `${lines.at(-1)} ${word}`;
-    if (lines.length > 0 && widthOf(joined, height) <= width) {
-      lines[lines.length - 1] = joined;
-    } else {
-      lines.push(word);
-    }
+// Even in wide letters, this many fit on a line of the smallest type.
+const LONGEST_PIECE = /[^ ]{1,22} ?/g;
+
+// A line may end after a space, or after the hyphen or slash between two ingredients.
+const piecesOf = name =>
+  withWholeStrengths(name.trim().replace(/\s+/g, ' '))
+    .replace(/ |[A-Z]{3}[-/](?=[A-Z]{3})/gi, '$&\n')
+    .split('\n')
+    .flatMap(piece => piece.match(LONGEST_PIECE) ?? []);
+
+const wrap = (pieces, height, width) => {
+  const lines = [''];
+  for (const piece of pieces) {
+    const line = lines.pop();
+    const hasRoom =
+      line === '' || widthOf((line + piece).trim(), height) <= width;
+    lines.push(...(hasRoom ? [line + piece] : [line, piece]));
   }
-  return lines;
+  return lines.map(line => line.trim().replace(/\s/g, ' '));
 };
 
 /**
@@ -49,44 +57,27 @@ const wrap = (words, height, width) => {
  * go from the middle, since a name ends in its strength and form.
  */
 export const fitName = (name, box) => {
-  const words = withWholeStrengths(name.trim())
-    .split(/ +/)
-    .map(word => word.replace(/\s/g, ' '));
-  const inLines = (count, kept) => {
+  const inLines = (count, pieces) => {
     const height = Math.floor(box.height / count);
-    const lines = wrap(kept, height, box.width);
-    return {
-      lines,
-      height,
-      fits:
-        lines.length <= count &&
-        lines.every(line => widthOf(line, height) <= box.width),
-    };
+    const lines = wrap(pieces, height, box.width);
+    const fits =
+      lines.length <= count &&
+      lines.every(line => widthOf(line, height) <= box.width);
+    return fits ? { lines, height } : null;
   };
 
-  const shortened = words.map((_word, dropped) => {
-    const tail = Math.ceil((words.length - dropped) / 2);
-    return [
-      ...words.slice(0, words.length - dropped - tail),
-      '...',
-      ...words.slice(-tail),
-    ];
-  });
-  const attempts = [
-    [2, words],
-    [3, words],
-    [4, words],
-    ...shortened.slice(1).map(kept => [4, kept]),
-  ];
-  const [count, kept] = attempts.find(attempt => inLines(...attempt).fits) ?? [
-    4,
-    words,
-  ];
-  const { lines, height } = inLines(count, kept);
-  return {
-    height,
-    lines: lines
-      .slice(0, count)
-      .map(line => fitLine(line, { height, width: box.width })),
-  };
+  const pieces = piecesOf(name);
+  let fitted =
+    inLines(2, pieces) ??
+    inLines(3, pieces) ??
+    inLines(4, pieces) ??
+    inLines(5, pieces);
+  for (let kept = Math.floor((pieces.length - 1) / 2); !fitted; kept--) {
+    fitted = inLines(5, [
+      ...pieces.slice(0, kept),
+      '... ',
+      ...pieces.slice(pieces.length - kept),
+    ]);
+  }
+  return fitted;
 };

@@ -81,3 +81,11 @@ test('a name too long for any type size keeps its start and its strength', () =>
     /^ACETAMINOPHEN .* \.\.\. .*325 MG TABLET/,
   );
 });
+
+test('a long hyphenated name is printed whole', () => {
+  const name = 'BUTALBITAL-ACETAMINOPHEN-CAFFEINE-CODEINE 50-325-40-30 MG CP';
+
+  expect(textsFor({ name }).join('').replace(/ /g, '')).toContain(
+    name.replace(/ /g, ''),
+  );
+});
