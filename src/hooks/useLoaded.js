@@ -1,4 +1,7 @@
 import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
+import { selectIsOnline } from '../redux/slices/connectionSlice';
 import useTask from './useTask';
 
 /** As useQuery, for something that is fetched anew on each visit and never cached. */
@@ -11,9 +14,11 @@ const useLoaded = load => {
     setData(await load());
   });
 
+  const isOnline = useSelector(selectIsOnline);
+  const loadIfMissing = useLatestCallback(() => data ?? run());
   useEffect(() => {
-    run();
-  }, [run]);
+    loadIfMissing();
+  }, [loadIfMissing, isOnline]);
 
   /** For when what was loaded turns out not to work. */
   const fail = message => {

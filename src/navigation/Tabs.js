@@ -69,6 +69,7 @@ const Tabs = ({ navigation }) => {
             backgroundColor: colors.danger,
             color: colors.white,
           },
+          tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: type.caption,
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },

@@ -12,7 +12,12 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  rowTop: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  rowTop: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: space.md,
+  },
   wrap: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,6 @@
 import { printedCode } from '@amberline/rules/barcodes';
-import { View } from 'react-native';
-import { layout } from '../../styles/layout';
 import { dotted, unbroken, withWholeStrengths } from '../../utils/text';
+import NameColumn from '../NameColumn';
 import Text from '../Text';
 
 export const packageOf = ({ size, packQty }) =>
@@ -9,7 +8,7 @@ export const packageOf = ({ size, packQty }) =>
 
 /** Names a product in full, on every screen alike. Nothing is cut short, since the end may be the strength. */
 const ProductTitle = ({ product, variant = 'strong' }) => (
-  <View style={layout.fill}>
+  <NameColumn>
     <Text variant={variant}>{withWholeStrengths(product.name)}</Text>
     <Text variant="detail">
       {dotted(packageOf(product), product.manufacturer)}
@@ -17,7 +16,7 @@ const ProductTitle = ({ product, variant = 'strong' }) => (
     <Text variant="detail">
       {dotted(printedCode(product), unbroken(`Item ${product.itemNumber}`))}
     </Text>
-  </View>
+  </NameColumn>
 );
 
 export default ProductTitle;

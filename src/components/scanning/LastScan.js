@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { tones } from '../../styles/colors';
 import { layout, radius, space } from '../../styles/layout';
 import Icon from '../Icon';
+import NameColumn from '../NameColumn';
 import Text from '../Text';
 
 /** A scan's result, large enough to read at arm's length. */
@@ -13,15 +14,15 @@ const LastScan = ({ tone, figure, title, detail, warnings }) => {
       testID="last-scan"
       style={[styles.card, { backgroundColor: fill }]}
     >
-      <View style={layout.row}>
-        <View style={layout.fill}>
+      <View style={layout.spread}>
+        <NameColumn>
           <Text variant="heading">{title}</Text>
           {Boolean(detail) && (
             <Text variant="detail" color={color}>
               {detail}
             </Text>
           )}
-        </View>
+        </NameColumn>
         <Text variant="display" color={color} maxFontSizeMultiplier={1.3}>
           {figure}
         </Text>
