@@ -75,7 +75,7 @@ const draftLine = (today, line) => {
   };
 };
 
-export const totalOf = lines => sum(lines.map(line => line.extendedPrice));
+const totalOf = lines => sum(lines.map(line => line.extendedPrice));
 
 /** The order with its totals. A draft follows today's prices, and any other keeps its own. */
 export const pricedOn = (today, order) => {

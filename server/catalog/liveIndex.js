@@ -4,22 +4,7 @@ import { createCatalogIndex } from '@amberline/rules/catalogIndex';
 import { rowRangeOf } from '@amberline/rules/catalogPages';
 import { coalesce } from '@amberline/rules/coalesce';
 import { listPages } from './pages.js';
-import { splitNdcs } from './products.js';
-
-const INDEXED_FIELDS = [
-  'id',
-  'itemNumber',
-  'ndc',
-  'innerNdcs',
-  'upc',
-  'gtin',
-  'name',
-  'genericName',
-  'brandName',
-  'manufacturer',
-  'units',
-  'discontinued',
-];
+import { INDEXED_FIELDS, splitNdcs } from './products.js';
 
 export const createLiveIndex = db => {
   const index = createCatalogIndex();

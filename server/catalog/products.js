@@ -2,7 +2,7 @@
 import { bestOffer, stockStatus } from '@amberline/rules/prices';
 import { badInput, Refusal } from '../http/errors.js';
 
-export const PRODUCT_FIELDS = [
+export const INDEXED_FIELDS = [
   'id',
   'itemNumber',
   'ndc',
@@ -13,8 +13,13 @@ export const PRODUCT_FIELDS = [
   'genericName',
   'brandName',
   'manufacturer',
-  'size',
   'units',
+  'discontinued',
+];
+
+export const PRODUCT_FIELDS = [
+  ...INDEXED_FIELDS,
+  'size',
   'unit',
   'packQty',
   'description',
@@ -22,7 +27,6 @@ export const PRODUCT_FIELDS = [
   'rx',
   'deaSchedule',
   'serialized',
-  'discontinued',
   'equivalenceGroup',
 ];
 

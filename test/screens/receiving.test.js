@@ -1,9 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { bodyOf } from '../client';
 import { givenInvoice } from '../given';
-import { caseCode, dataMatrix, products, UNKNOWN_UPC } from '../products';
+import { dataMatrix, products, UNKNOWN_UPC } from '../products';
 import { setUpServer } from '../server';
-import { pause, travelTo } from '../time';
+import { FIVE_LINES, openTote, scanToteLabel } from './clerk';
 import { openApp, signInAs } from './device';
 import {
   fill,
@@ -18,30 +18,7 @@ import {
 } from './user';
 
 const server = setUpServer();
-const { atorvastatin, brandStatin, lisinopril, ibuprofen, blisters, bigVial } =
-  products;
-
-const FIVE_LINES = [
-  [atorvastatin, 10],
-  [brandStatin, 2],
-  [lisinopril, 3],
-  [ibuprofen, 4],
-  [blisters, 1],
-];
-
-const scanToteLabel = async () => {
-  await openTab('Receiving');
-  await text('TOTE-A');
-  await scanWithKeyboard('TOTE-A');
-};
-
-const openTote = async (lines = FIVE_LINES) => {
-  const invoice = await givenInvoice(server, lines);
-  const device = await openApp(server);
-  await scanToteLabel();
-  await tap('Count item by item');
-  return { device, tote: invoice.totes[0] };
-};
+const { atorvastatin, lisinopril, bigVial } = products;
 
 const openToteInMode = async mode => {
   await givenInvoice(server, FIVE_LINES);
@@ -55,8 +32,6 @@ const finish = async () => {
   await tap('Finish');
   await tap('Save receipt');
 };
-
-const lastScan = () => screen.findByTestId('last-scan');
 
 const receipts = () =>
   waitFor(async () => {
@@ -85,169 +60,8 @@ test('in item mode, counting starts with no question', async () => {
   expect(screen.queryByText('Count item by item')).toBeNull();
 });
 
-test('acceptance 8: a DataMatrix on non-serialized stock counts on the right line', async () => {
-  await openTote();
-
-  await scanWithKeyboard(dataMatrix(ibuprofen, { serial: 'X9' }));
-
-  expect(await quantity(ibuprofen, 1)).toBeOnTheScreen();
-});
-
-test('acceptance 9: an item that is not on the shipment becomes an overage line', async () => {
-  await openTote();
-
-  await scanWithKeyboard(bigVial.upc);
-
-  expect(
-    await (await lineOf(bigVial)).findByText('Overage of 1'),
-  ).toBeOnTheScreen();
-});
-
-test('one scan of ten expected is one line, 1 of 10', async () => {
-  await openTote();
-
-  await scanWithKeyboard(atorvastatin.upc);
-
-  expect(
-    await (await lineOf(atorvastatin)).findByText('1 of 10'),
-  ).toBeOnTheScreen();
-});
-
-test('counted, over and unknown each have their own sound', async () => {
-  const { device } = await openTote();
-
-  await scanWithKeyboard(blisters.upc);
-  await scanWithKeyboard(blisters.upc);
-  await scanWithKeyboard(UNKNOWN_UPC);
-  await text('No product for this barcode');
-
-  expect(device.sounds.slice(-3)).toEqual(['counted', 'over', 'unknown']);
-});
-
-test('the camera stays open between items', async () => {
-  const { device } = await openTote();
-  await tap('Scan');
-
-  await device.showToCamera(dataMatrix(atorvastatin, { serial: 'S1' }));
-  await device.showToCamera(dataMatrix(atorvastatin, { serial: 'S2' }));
-
-  expect(await quantity(atorvastatin, 2)).toBeOnTheScreen();
-});
-
-test.each([
-  ['serialized', atorvastatin, 1],
-  ['non-serialized', ibuprofen, 2],
-])(
-  'the same serial scanned twice on %s stock',
-  async (_kind, product, counted) => {
-    await openTote();
-
-    await scanWithKeyboard(dataMatrix(product, { serial: 'X9' }));
-    await scanWithKeyboard(dataMatrix(product, { serial: 'X9' }));
-
-    expect(
-      screen.getByLabelText(`Quantity of ${product.name}`),
-    ).toHaveDisplayValue(String(counted));
-  },
-);
-
-test.each([
-  ['261200', /Exp\. Dec 31, 2026.*Expired/],
-  ['270531', /Exp\. May 31, 2027.*Expires within 6 months/],
-])(
-  'on January 7, 2027, the expiry %s is flagged at the scan',
-  async (expiry, flag) => {
-    travelTo('2027-01-07T17:00Z');
-    await openTote();
-
-    await scanWithKeyboard(dataMatrix(ibuprofen, { expiry }));
-
-    expect(await lastScan()).toHaveTextContent(flag);
-  },
-);
-
-test("a DataMatrix that the camera reads after the pack's UPC adds the lot and no second count", async () => {
-  const { device } = await openTote();
-  await tap('Scan');
-  await device.showToCamera(atorvastatin.upc);
-  await act(() => pause(250));
-
-  act(() =>
-    device.services.camera.showFrame([
-      dataMatrix(atorvastatin, { serial: 'S1' }),
-    ]),
-  );
-
-  expect(await lastScan()).toHaveTextContent(/Lot AB17.*1 of 10/);
-});
-
-test('a DataMatrix that lost its separators says to check the pack', async () => {
-  await openTote();
-
-  await scanWithKeyboard(
-    dataMatrix(atorvastatin, { serial: 'S1' }).replaceAll('\x1d', ''),
-  );
-
-  expect(await lastScan()).toHaveTextContent(/check the lot and expiry/);
-});
-
-test("another tote's label does not drop a scan that waits for an answer", async () => {
-  await openTote([
-    [atorvastatin, 10],
-    [lisinopril, 3, 'TOTE-B'],
-  ]);
-  await scanWithKeyboard(caseCode(atorvastatin));
-
-  await scanWithKeyboard('TOTE-B');
-
-  expect(await text('How many?')).toBeOnTheScreen();
-});
-
-test('a count can be undone', async () => {
-  await openTote();
-  await typeQuantity(atorvastatin, '6');
-  await scanWithKeyboard(atorvastatin.upc);
-
-  await tap('Undo');
-
-  expect(await quantity(atorvastatin, 6)).toBeOnTheScreen();
-});
-
-test('a count cannot go below zero', async () => {
-  await openTote();
-
-  expect(
-    await screen.findByRole('button', {
-      name: `One fewer ${atorvastatin.name}`,
-    }),
-  ).toBeDisabled();
-});
-
-test('a case code asks how many', async () => {
-  await openTote();
-
-  await scanWithKeyboard(caseCode(atorvastatin));
-  await fill('Packages', '8');
-  await tap('Count them');
-
-  expect(await quantity(atorvastatin, 8)).toBeOnTheScreen();
-});
-
-test('an item from another tote of the delivery can be counted there', async () => {
-  await openTote([
-    [atorvastatin, 1],
-    [lisinopril, 3, 'TOTE-B'],
-  ]);
-
-  await scanWithKeyboard(lisinopril.upc);
-  await tap('Count it in TOTE-B');
-  await scanWithKeyboard('TOTE-B');
-
-  expect(await quantity(lisinopril, 1)).toBeOnTheScreen();
-});
-
 test('an unknown code goes to the wholesaler with its note', async () => {
-  await openTote();
+  await openTote(server);
   await scanWithKeyboard(UNKNOWN_UPC);
 
   await tap('Keep with a note');
@@ -261,7 +75,7 @@ test('an unknown code goes to the wholesaler with its note', async () => {
 });
 
 test('once counting has begun, receiving the whole container asks first and keeps unexpected items', async () => {
-  await openTote();
+  await openTote(server);
   await scanWithKeyboard(bigVial.upc);
 
   await tap('Receive entire container');
@@ -273,7 +87,7 @@ test('once counting has begun, receiving the whole container asks first and keep
 });
 
 test('finishing shows the discrepancies and what will be claimed', async () => {
-  await openTote([[atorvastatin, 10]]);
+  await openTote(server, [[atorvastatin, 10]]);
   await typeQuantity(atorvastatin, '8');
   await tap(`Mark damaged: ${atorvastatin.name}`);
   await fill('How many are damaged?', '1');
@@ -286,7 +100,7 @@ test('finishing shows the discrepancies and what will be claimed', async () => {
 });
 
 test('the receipt carries the note, and the lot, expiry and serial of a scan', async () => {
-  await openTote([[atorvastatin, 1]]);
+  await openTote(server, [[atorvastatin, 1]]);
   await scanWithKeyboard(dataMatrix(atorvastatin, { serial: 'X9' }));
 
   await tap('Finish');
@@ -302,7 +116,7 @@ test('the receipt carries the note, and the lot, expiry and serial of a scan', a
 });
 
 test('a received tote says who received it', async () => {
-  await openTote();
+  await openTote(server);
 
   await finish();
 
@@ -331,7 +145,7 @@ test('half a tote counted offline, a restart, the rest, and a reconnect make exa
 });
 
 test('the next clerk on the tablet carries on a half-counted tote', async () => {
-  await openTote();
+  await openTote(server);
   await typeQuantity(atorvastatin, '4');
   await waitFor(async () =>
     expect((await server.db('totes').first()).status).toBe('in_progress'),
@@ -348,7 +162,7 @@ test('the next clerk on the tablet carries on a half-counted tote', async () => 
 });
 
 test('the second tablet to finish a tote is told that its counts are a recount', async () => {
-  const { device, tote } = await openTote();
+  const { device, tote } = await openTote(server);
   device.goOffline();
   await finish();
   await server.colleague.post(`/totes/${tote.id}/receipt`, { lines: [] });

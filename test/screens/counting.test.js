@@ -1,0 +1,180 @@
+import { act, screen } from '@testing-library/react-native';
+import { caseCode, dataMatrix, products, UNKNOWN_UPC } from '../products';
+import { setUpServer } from '../server';
+import { pause, travelTo } from '../time';
+import { openTote } from './clerk';
+import {
+  fill,
+  lineOf,
+  quantity,
+  scanWithKeyboard,
+  tap,
+  text,
+  typeQuantity,
+} from './user';
+
+const server = setUpServer();
+const { atorvastatin, lisinopril, ibuprofen, blisters, bigVial } = products;
+
+const lastScan = () => screen.findByTestId('last-scan');
+
+test('acceptance 8: a DataMatrix on non-serialized stock counts on the right line', async () => {
+  await openTote(server);
+
+  await scanWithKeyboard(dataMatrix(ibuprofen, { serial: 'X9' }));
+
+  expect(await quantity(ibuprofen, 1)).toBeOnTheScreen();
+});
+
+test('acceptance 9: an item that is not on the shipment becomes an overage line', async () => {
+  await openTote(server);
+
+  await scanWithKeyboard(bigVial.upc);
+
+  expect(
+    await (await lineOf(bigVial)).findByText('Overage of 1'),
+  ).toBeOnTheScreen();
+});
+
+test('one scan of ten expected is one line, 1 of 10', async () => {
+  await openTote(server);
+
+  await scanWithKeyboard(atorvastatin.upc);
+
+  expect(
+    await (await lineOf(atorvastatin)).findByText('1 of 10'),
+  ).toBeOnTheScreen();
+});
+
+test('counted, over and unknown each have their own sound', async () => {
+  const { device } = await openTote(server);
+
+  await scanWithKeyboard(blisters.upc);
+  await scanWithKeyboard(blisters.upc);
+  await scanWithKeyboard(UNKNOWN_UPC);
+  await text('No product for this barcode');
+
+  expect(device.sounds.slice(-3)).toEqual(['counted', 'over', 'unknown']);
+});
+
+test('the camera stays open between items', async () => {
+  const { device } = await openTote(server);
+  await tap('Scan');
+
+  await device.showToCamera(dataMatrix(atorvastatin, { serial: 'S1' }));
+  await device.showToCamera(dataMatrix(atorvastatin, { serial: 'S2' }));
+
+  expect(await quantity(atorvastatin, 2)).toBeOnTheScreen();
+});
+
+test.each([
+  ['serialized', atorvastatin, 1],
+  ['non-serialized', ibuprofen, 2],
+])(
+  'the same serial scanned twice on %s stock',
+  async (_kind, product, counted) => {
+    await openTote(server);
+
+    await scanWithKeyboard(dataMatrix(product, { serial: 'X9' }));
+    await scanWithKeyboard(dataMatrix(product, { serial: 'X9' }));
+
+    expect(
+      screen.getByLabelText(`Quantity of ${product.name}`),
+    ).toHaveDisplayValue(String(counted));
+  },
+);
+
+test.each([
+  ['261200', /Exp\. Dec 31, 2026.*Expired/],
+  ['270531', /Exp\. May 31, 2027.*Expires within 6 months/],
+])(
+  'on January 7, 2027, the expiry %s is flagged at the scan',
+  async (expiry, flag) => {
+    travelTo('2027-01-07T17:00Z');
+    await openTote(server);
+
+    await scanWithKeyboard(dataMatrix(ibuprofen, { expiry }));
+
+    expect(await lastScan()).toHaveTextContent(flag);
+  },
+);
+
+test("a DataMatrix that the camera reads after the pack's UPC adds the lot and no second count", async () => {
+  const { device } = await openTote(server);
+  await tap('Scan');
+  await device.showToCamera(atorvastatin.upc);
+  await act(() => pause(250));
+
+  act(() =>
+    device.services.camera.showFrame([
+      dataMatrix(atorvastatin, { serial: 'S1' }),
+    ]),
+  );
+
+  expect(await lastScan()).toHaveTextContent(/Lot AB17.*1 of 10/);
+});
+
+test('a DataMatrix that lost its separators says to check the pack', async () => {
+  await openTote(server);
+
+  await scanWithKeyboard(
+    dataMatrix(atorvastatin, { serial: 'S1' }).replaceAll('\x1d', ''),
+  );
+
+  expect(await lastScan()).toHaveTextContent(/check the lot and expiry/);
+});
+
+test("another tote's label does not drop a scan that waits for an answer", async () => {
+  await openTote(server, [
+    [atorvastatin, 10],
+    [lisinopril, 3, 'TOTE-B'],
+  ]);
+  await scanWithKeyboard(caseCode(atorvastatin));
+
+  await scanWithKeyboard('TOTE-B');
+
+  expect(await text('How many?')).toBeOnTheScreen();
+});
+
+test('a count can be undone', async () => {
+  await openTote(server);
+  await typeQuantity(atorvastatin, '6');
+  await scanWithKeyboard(atorvastatin.upc);
+
+  await tap('Undo');
+
+  expect(await quantity(atorvastatin, 6)).toBeOnTheScreen();
+});
+
+test('a count cannot go below zero', async () => {
+  await openTote(server);
+
+  expect(
+    await screen.findByRole('button', {
+      name: `One fewer ${atorvastatin.name}`,
+    }),
+  ).toBeDisabled();
+});
+
+test('a case code asks how many', async () => {
+  await openTote(server);
+
+  await scanWithKeyboard(caseCode(atorvastatin));
+  await fill('Packages', '8');
+  await tap('Count them');
+
+  expect(await quantity(atorvastatin, 8)).toBeOnTheScreen();
+});
+
+test('an item from another tote of the delivery can be counted there', async () => {
+  await openTote(server, [
+    [atorvastatin, 1],
+    [lisinopril, 3, 'TOTE-B'],
+  ]);
+
+  await scanWithKeyboard(lisinopril.upc);
+  await tap('Count it in TOTE-B');
+  await scanWithKeyboard('TOTE-B');
+
+  expect(await quantity(lisinopril, 1)).toBeOnTheScreen();
+});
