@@ -21,10 +21,13 @@ export const printedCode = ({ ndc, upc }) =>
   ndc ? `NDC ${ndc}` : upc && `UPC ${upc}`;
 
 /** Every code under which a product can be found. */
-export const codesOf = product =>
-  [product.upc, product.ndc, product.gtin, product.itemNumber].concat(
-    product.innerNdcs,
-  );
+export const codesOf = product => [
+  product.upc,
+  product.ndc,
+  product.gtin,
+  product.itemNumber,
+  ...product.innerNdcs,
+];
 
 const ownNdcDigits = product => {
   const gtin = toGtin(product.upc ?? product.gtin ?? '');

@@ -17,11 +17,12 @@ export const createCatalogIndex = () => {
   const add = product => {
     names.add(product);
     ndcs.add(product);
-    codesOf(product).forEach(code => {
+    const alone = [product];
+    for (const code of codesOf(product)) {
       if (code) {
-        byCode.set(code, byCode.get(code)?.concat(product) ?? [product]);
+        byCode.set(code, byCode.get(code)?.concat(product) ?? alone);
       }
-    });
+    }
   };
 
   const remove = product => {

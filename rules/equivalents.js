@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy.js';
 import { multiply, toCents, toMoney } from './money.js';
 import { orderingBar } from './orders.js';
 import { isAvailable, priceOn } from './prices.js';
@@ -8,12 +9,11 @@ export const pricePerUnit = (today, product) =>
     ? Number(priceOn(today, product.price)) / product.units
     : null;
 
-export const cheapestFirst = (today, products) => {
-  const cost = product => pricePerUnit(today, product) ?? Number.MAX_VALUE;
-  return [...products].sort(
-    (a, b) => cost(a) - cost(b) || (a.itemNumber < b.itemNumber ? -1 : 1),
-  );
-};
+export const cheapestFirst = (today, products) =>
+  sortBy(products, [
+    product => pricePerUnit(today, product) ?? Infinity,
+    'itemNumber',
+  ]);
 
 // The size alone won't do: twenty-five 2 mL vials and one 50 mL vial are both "50 ML".
 const isSamePackage = (a, b) =>

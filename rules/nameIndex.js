@@ -2,6 +2,7 @@
 //
 // A catalog repeats those texts many times, so each distinct one, a phrase, is indexed
 // once: word → phrases → families. A family is the products that share a name.
+import memoize from 'lodash/memoize.js';
 import SearchableMap from 'minisearch/SearchableMap';
 import {
   compareKeys,
@@ -20,30 +21,27 @@ export const createNameIndex = () => {
   const phrases = new Map();
   const families = new Map();
 
-  const phraseFor = text => {
-    if (!phrases.has(text)) {
-      const phrase = {
-        words: wordsOf(text).map(fullWord),
-        families: new Set(),
-      };
-      phrase.words.forEach(word =>
-        vocabulary.fetch(word, () => []).push(phrase),
-      );
-      phrases.set(text, phrase);
-    }
-    return phrases.get(text);
+  // The vocabulary is a tree, which is slow to walk for each of a catalog's many repeated words.
+  const phrasesWith = memoize(word => vocabulary.fetch(word, () => []));
+
+  const addPhrase = text => {
+    const phrase = { words: wordsOf(text).map(fullWord), families: new Set() };
+    phrase.words.forEach(word => phrasesWith(word).push(phrase));
+    phrases.set(text, phrase);
+    return phrase;
   };
 
-  const familyFor = text => {
-    if (!families.has(text)) {
-      families.set(text, {
-        text,
-        words: phraseFor(text).words,
-        amounts: null,
-        products: [],
-      });
-    }
-    return families.get(text);
+  const phraseFor = text => phrases.get(text) ?? addPhrase(text);
+
+  const addFamily = text => {
+    const family = {
+      text,
+      words: phraseFor(text).words,
+      amounts: null,
+      products: [],
+    };
+    families.set(text, family);
+    return family;
   };
 
   const textsOf = product =>
@@ -55,9 +53,11 @@ export const createNameIndex = () => {
     ].filter(Boolean);
 
   const add = product => {
-    const family = familyFor(product.name);
+    const family = families.get(product.name) ?? addFamily(product.name);
     family.products.push(product);
-    textsOf(product).forEach(text => phraseFor(text).families.add(family));
+    for (const text of textsOf(product)) {
+      phraseFor(text).families.add(family);
+    }
   };
 
   // Its phrases stay. They only nominate families, and each product is checked again.

@@ -2,27 +2,27 @@ import { cheapestFirst, swapFor } from '@amberline/rules/equivalents';
 import groupBy from 'lodash/groupBy.js';
 import { selectProducts } from './products.js';
 
-const selectBuyable = async (db, store, condition, values) =>
-  (
-    await selectProducts(
-      db,
-      store,
-      `${condition} AND qtyAvailable > 0 AND NOT discontinued`,
-      values,
-    )
-  ).filter(product => product.price);
-
-/** What else can be bought today in the product's equivalence group, cheapest per unit first. */
-export const loadEquivalents = async (db, store, { id, equivalenceGroup }) =>
-  cheapestFirst(
-    store.today,
-    await selectBuyable(
-      db,
-      store,
-      "equivalenceGroup = NULLIF(:equivalenceGroup, '') AND products.id <> :id",
-      { id, equivalenceGroup },
-    ),
+const selectBuyable = async (db, store, condition, values, fields) => {
+  const inStock = `${condition} AND qtyAvailable > 0 AND NOT discontinued`;
+  return (await selectProducts(db, store, inStock, values, fields)).filter(
+    product => product.price,
   );
+};
+
+/** The ids of what else can be bought today in the product's equivalence group, cheapest per unit first. */
+export const rankEquivalents = async (db, store, { id, equivalenceGroup }) => {
+  if (!equivalenceGroup) {
+    return [];
+  }
+  const others = await selectBuyable(
+    db,
+    store,
+    'equivalenceGroup = :equivalenceGroup AND products.id <> :id',
+    { id, equivalenceGroup },
+    ['id', 'itemNumber', 'units'],
+  );
+  return cheapestFirst(store.today, others).map(product => product.id);
+};
 
 // The rule is swapFor's. This only spares it the many products that could never pass.
 const MAY_REPLACE_A_LINE = `products.id IN (

@@ -1,6 +1,8 @@
 // The catalog in fixed pages, each with a checksum of its rows. Whoever keeps a copy
 // fetches the pages whose checksum differs, and so notices changes made by anyone.
 import { packRows, PAGE_SIZE, rowRangeOf } from '@amberline/rules/catalogPages';
+import { coalesce } from '@amberline/rules/coalesce';
+import memoize from 'lodash/memoize.js';
 import {
   PRICE_JOINS,
   PRODUCT_FIELDS,
@@ -52,8 +54,8 @@ export const listPages = async (db, kind, store = {}) => {
   }));
 };
 
-/** A page of products comes after its offers and prices, so a half-made copy has no wrong price. */
-export const loadManifest = async (db, store) => {
+// Products come after their offers and prices, so a half-made copy has no wrong price.
+const loadManifest = async (db, store) => {
   const asOf = new Date();
   const pages = [];
   for (const kind of ['offers', 'prices', 'products']) {
@@ -68,8 +70,18 @@ export const loadManifest = async (db, store) => {
   return { asOf, items: pages, nextCursor: null };
 };
 
+/** A manifest reads every price, so devices that ask for the same one at once share a single reading. */
+export const manifestLoader = db => {
+  const loaderFor = memoize(
+    (priceTier, today) =>
+      coalesce(() => loadManifest(db, { priceTier, today })),
+    (priceTier, today) => `${priceTier} ${today}`,
+  );
+  return store => loaderFor(store.priceTier, store.today)();
+};
+
 /** Answers null for an id that names no kind of page. */
-export const loadPage = async (db, store, id) => {
+export const loadPage = async (db, id, store = {}) => {
   const [, kind, pageNo] =
     /^(products|prices|offers)-(\d{1,7})$/.exec(id) ?? [];
   if (!kind) {

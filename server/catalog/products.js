@@ -2,7 +2,7 @@
 import { bestOffer, stockStatus } from '@amberline/rules/prices';
 import { badInput, Refusal } from '../http/errors.js';
 
-export const INDEXED_FIELDS = [
+export const PRODUCT_FIELDS = [
   'id',
   'itemNumber',
   'ndc',
@@ -15,10 +15,7 @@ export const INDEXED_FIELDS = [
   'manufacturer',
   'units',
   'discontinued',
-];
 
-export const PRODUCT_FIELDS = [
-  ...INDEXED_FIELDS,
   'size',
   'unit',
   'packQty',
@@ -43,14 +40,14 @@ export const PRICE_JOINS = `
   LEFT JOIN prices standardPrice
     ON standardPrice.productId = products.id AND standardPrice.tier = 'standard'`;
 
-export const PRICED_COLUMNS = `
-  ${PRODUCT_FIELDS.map(field => `products.${field}`).join(', ')}, ${STOCK} AS qtyAvailable,
+export const pricedColumns = (fields = PRODUCT_FIELDS) => `
+  ${fields.map(field => `products.${field}`).join(', ')}, ${STOCK} AS qtyAvailable,
   ${STORE_PRICE} AS storePrice,
   (SELECT GROUP_CONCAT(promoPrice, ' ', endsAt)
     FROM promotion_items offer JOIN promotions ON promotions.id = offer.promotionId
     WHERE offer.productId = products.id AND :today BETWEEN startsAt AND endsAt) AS offers`;
 
-export const splitNdcs = innerNdcs => (innerNdcs ? innerNdcs.split(' ') : []);
+const splitNdcs = innerNdcs => (innerNdcs ? innerNdcs.split(' ') : []);
 
 export const toProduct = row => ({
   id: row.id,
@@ -100,7 +97,7 @@ const toPrice = (row, store, fetchedAt) => {
   };
 };
 
-/** For rows with the PRICED_COLUMNS. `price` is null where the store isn't offered the product. */
+/** For rows with the pricedColumns. `price` is null where the store isn't offered the product. */
 export const toPricedProducts = (rows, store) => {
   const fetchedAt = new Date().toISOString();
   return rows.map(row => {
@@ -111,9 +108,10 @@ export const toPricedProducts = (rows, store) => {
   });
 };
 
-export const selectProducts = async (db, store, condition, values) => {
+/** With `fields`, the products have only those and their price. */
+export const selectProducts = async (db, store, condition, values, fields) => {
   const [rows] = await db.raw(
-    `SELECT ${PRICED_COLUMNS} FROM products ${PRICE_JOINS} WHERE ${condition}`,
+    `SELECT ${pricedColumns(fields)} FROM products ${PRICE_JOINS} WHERE ${condition}`,
     { priceTier: store.priceTier, today: store.today, ...values },
   );
   return toPricedProducts(rows, store);

@@ -9,9 +9,9 @@ import { z } from 'zod';
 import { found, Refusal } from '../http/errors.js';
 import { idOf, parse, requiredText } from '../http/input.js';
 import { offsetPage, toOffsetPage } from '../http/paging.js';
-import { loadEquivalents } from './equivalents.js';
+import { rankEquivalents } from './equivalents.js';
 import { findByCode, searchProducts } from './finding.js';
-import { loadManifest, loadPage } from './pages.js';
+import { loadPage, manifestLoader } from './pages.js';
 import { loadOffered } from './products.js';
 
 const searchQuery = offsetPage.extend({
@@ -24,6 +24,7 @@ const codeQuery = z.object({ code: requiredText(MAX_CODE_LENGTH) });
 
 export const catalogRoutes = ({ db, catalog }) => {
   const router = Router();
+  const loadManifest = manifestLoader(db);
 
   const productIn = async req => {
     const [product] = await loadOffered(db, req.store, [idOf(req, 'product')]);
@@ -74,20 +75,17 @@ export const catalogRoutes = ({ db, catalog }) => {
 
   router.get('/products/:id/substitutes', async (req, res) => {
     const page = parse(offsetPage, req.query);
-    const equivalents = await loadEquivalents(
-      db,
-      req.store,
-      await productIn(req),
-    );
-    res.json(toOffsetPage(equivalents.slice(page.cursor), page));
+    const ids = await rankEquivalents(db, req.store, await productIn(req));
+    const { items, nextCursor } = toOffsetPage(ids.slice(page.cursor), page);
+    res.json({ items: await loadOffered(db, req.store, items), nextCursor });
   });
 
   router.get('/catalog', async (req, res) => {
-    res.json(await loadManifest(db, req.store));
+    res.json(await loadManifest(req.store));
   });
 
   router.get('/catalog/:page', async (req, res) => {
-    res.json(found(await loadPage(db, req.store, req.params.page), 'page'));
+    res.json(found(await loadPage(db, req.params.page, req.store), 'page'));
   });
 
   return router;

@@ -3,7 +3,7 @@ import { pricedOn } from '@amberline/rules/orders';
 import groupBy from 'lodash/groupBy.js';
 import {
   PRICE_JOINS,
-  PRICED_COLUMNS,
+  pricedColumns,
   toPricedProducts,
 } from '../catalog/products.js';
 import { found } from '../http/errors.js';
@@ -14,7 +14,7 @@ export const loadStoredLines = async (db, store, orderIds) => {
     return [];
   }
   const [rows] = await db.raw(
-    `SELECT line.id AS lineId, orderId, qty, line.unitPrice, status, ${PRICED_COLUMNS}
+    `SELECT line.id AS lineId, orderId, qty, line.unitPrice, status, ${pricedColumns()}
      FROM order_lines line STRAIGHT_JOIN products ON products.id = line.productId ${PRICE_JOINS}
      WHERE orderId IN (:orderIds)`,
     { priceTier: store.priceTier, today: store.today, orderIds },
