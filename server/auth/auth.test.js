@@ -165,6 +165,7 @@ test('many right passwords at once all sign in', async () => {
 });
 
 test('a token lasts 15 minutes', async () => {
+  await statusOfARead();
   travelTo(addMinutes(Date.now(), 16));
 
   expect(await statusOfARead()).toBe(401);

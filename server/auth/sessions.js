@@ -35,7 +35,11 @@ export const createSessions = (db, { TOKEN_SECRET }) => {
     key: TOKEN_SECRET,
     expiresIn: TOKEN_MINUTES * 60_000,
   });
-  const verify = createVerifier({ key: TOKEN_SECRET, algorithms: ['HS256'] });
+  const verify = createVerifier({
+    key: TOKEN_SECRET,
+    algorithms: ['HS256'],
+    cache: true,
+  });
 
   // Expired and not deleted, so that a device can still be told that its account is locked.
   const endAll = userId =>
