@@ -66,7 +66,9 @@ export const createApp = context => {
   app.set('etag', false);
   // "?status=" means the same as no status.
   app.set('query parser', search => pickBy(querystring.parse(search)));
-  app.use(logRequests(logger), helmet(), compression(), noStore);
+  // Helmet's other headers are for web pages, and this server has none.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
+  app.use(logRequests(logger), compression(), noStore);
 
   app.get('/health', async (_req, res) => {
     await db.raw('SELECT 1').catch(() => {
@@ -75,8 +77,7 @@ export const createApp = context => {
     res.json({ status: 'ok' });
   });
 
-  app.use('/auth', express.json({ limit: '1mb' }));
-  app.use(authRoutes(context));
+  app.use('/auth', express.json({ limit: '1mb' }), authRoutes(context));
 
   // Every route below is guarded, and a body is read only once its sender is known.
   app.use(

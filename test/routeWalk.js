@@ -11,6 +11,8 @@ import { products } from './products';
 
 const { id: productId, itemNumber } = products.atorvastatin;
 
+const MOUNTS = ['', '/auth', '/wholesaler'];
+
 // A router's layer doesn't keep the path that it is mounted on, but can be asked what it matches.
 const routesOf = (stack, mount = '') =>
   stack.flatMap(layer => {
@@ -22,7 +24,7 @@ const routesOf = (stack, mount = '') =>
     return layer.handle.stack
       ? routesOf(
           layer.handle.stack,
-          layer.match('/elsewhere') ? '' : '/wholesaler',
+          MOUNTS.find(path => layer.match(`${path}/any`)),
         )
       : [];
   });

@@ -15,7 +15,7 @@ const refreshBody = z.object({ refreshToken: z.string().min(1).max(200) });
 export const authRoutes = ({ db, sessions, throttle }) => {
   const router = Router();
 
-  router.post('/auth/login', async (req, res) => {
+  router.post('/login', async (req, res) => {
     const { username, password } = parse(loginBody, req.body);
     const user = await db('users').where({ username }).first();
     const isRight = await throttle.attempt(
@@ -35,11 +35,11 @@ export const authRoutes = ({ db, sessions, throttle }) => {
     res.json(await sessions.open(user));
   });
 
-  router.post('/auth/refresh', async (req, res) => {
+  router.post('/refresh', async (req, res) => {
     res.json(await sessions.refresh(parse(refreshBody, req.body).refreshToken));
   });
 
-  router.post('/auth/logout', async (req, res) => {
+  router.post('/logout', async (req, res) => {
     await sessions.close(parse(refreshBody, req.body).refreshToken);
     res.status(204).end();
   });

@@ -8,8 +8,10 @@ const describeError = error =>
     ? { code: error.code, message: error.sqlMessage }
     : { code: error.code, message: error.message, stack: error.stack };
 
-export const createLogger = (level, destination) =>
-  pino({ level, serializers: { err: describeError } }, destination);
+export const createLogger = (
+  level,
+  destination = pino.destination({ sync: false }),
+) => pino({ level, serializers: { err: describeError } }, destination);
 
 const requestId = (req, res) => {
   const given = req.headers['x-request-id'];
