@@ -1,4 +1,5 @@
 // The controls beside the app, which stand in for the world around a device.
+import { pause } from '../../src/utils/time';
 import samples from '../fixtures/codes.json';
 
 const element = id => document.getElementById(id);
@@ -20,13 +21,15 @@ for (const field of document.querySelectorAll('select, #code')) {
   );
 }
 
-const typeLikeAScanner = () => {
+const typeLikeAScanner = async () => {
   const page = device.contentDocument;
   const isInField = page.activeElement.matches('input, textarea');
   const field = isInField
     ? page.activeElement
     : [...page.querySelectorAll('[data-testid=scan-catcher]')].at(-1);
   field?.focus();
+  // The app doesn't trust keys that come right after the focus does.
+  await pause(300);
   [...code()].forEach(key => page.execCommand('insertText', false, key));
   field?.dispatchEvent(
     new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }),

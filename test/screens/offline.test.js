@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { bodyOf } from '../client';
 import { givenDraft, quantitiesOn } from '../given';
 import { products } from '../products';
@@ -112,6 +113,18 @@ test("a colleague's change appears when the draft is looked at again", async () 
   });
 
   await openTab('Orders');
+
+  expect(await quantity(lisinopril, 2)).toBeOnTheScreen();
+});
+
+test("a colleague's change appears on pull to refresh", async () => {
+  await openDraft(draft);
+  await text('Current prices and stock');
+  await server.colleague.patch(`/orders/${draft.id}`, {
+    lines: [{ productId: lisinopril.id, add: 2 }],
+  });
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
 
   expect(await quantity(lisinopril, 2)).toBeOnTheScreen();
 });
