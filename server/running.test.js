@@ -81,15 +81,13 @@ test('clean-up removes expired sessions only', async () => {
 });
 
 test('clean-up keeps an idempotency key for 90 days', async () => {
-  await server
-    .db('idempotency_keys')
-    .insert(
-      [89, 91].map(age => ({
-        callerId: 'c',
-        requestKey: `${age} days`,
-        createdAt: subDays(Date.now(), age),
-      })),
-    );
+  await server.db('idempotency_keys').insert(
+    [89, 91].map(age => ({
+      callerId: 'c',
+      requestKey: `${age} days`,
+      createdAt: subDays(Date.now(), age),
+    })),
+  );
 
   await cleanUp(server.db);
 
