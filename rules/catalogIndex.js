@@ -17,10 +17,12 @@ export const createCatalogIndex = () => {
   const add = product => {
     names.add(product);
     ndcs.add(product);
+    // Nearly every code has one product, so its codes share one list.
     const alone = [product];
     for (const code of codesOf(product)) {
       if (code) {
-        byCode.set(code, byCode.get(code)?.concat(product) ?? alone);
+        const others = byCode.get(code);
+        byCode.set(code, others?.length ? [...others, product] : alone);
       }
     }
   };
