@@ -27,9 +27,9 @@ beforeAll(async () => {
     PORT: new URL(server.url).port,
     PREVIEW_PORT: await getPort(),
   };
-  preview = spawn('node_modules/.bin/vite', ['dev/preview'], {
+  preview = spawn('node_modules/.bin/vite', ['dev/preview', '--mode', 'test'], {
     env,
-    stdio: 'ignore',
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
   previewUrl = `http://127.0.0.1:${env.PREVIEW_PORT}/app.html`;
   await until(() => fetch(previewUrl).catch(() => false));

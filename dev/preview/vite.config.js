@@ -55,9 +55,10 @@ const proxy = {
   },
 };
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   plugins: [reactNativeSyntax()],
-  cacheDir: '../../node_modules/.vite',
+  // A cache serves one Vite at a time, and the tests may run beside `npm run dev`.
+  cacheDir: `../../node_modules/.vite/${mode}`,
   clearScreen: false,
   define,
   resolve: { alias, extensions },
@@ -74,4 +75,4 @@ export default defineConfig({
     strictPort: true,
     proxy,
   },
-});
+}));
