@@ -1,4 +1,4 @@
-import { nameInput, textUpTo } from '@amberline/rules/inputs';
+import { textUpTo } from '@amberline/rules/inputs';
 import { toCents, toMoney } from '@amberline/rules/money';
 import { z } from 'zod';
 import { badInput, found } from './errors.js';
@@ -48,12 +48,6 @@ export const eachOnce = (list, key) =>
 export const itemNumberInput = requiredText(20);
 export const accountNumberInput = requiredText(40);
 export const tierInput = requiredText(40);
-
-/** For a new draft or batch. The app makes the id, so that it can start one offline. */
-export const createBody = z.object({
-  id: idInput.optional(),
-  name: nameInput.optional(),
-});
 
 /** Answers the checked value, or refuses with 400 and the field at fault. */
 export const parse = (schema, value) => {

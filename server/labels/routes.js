@@ -1,13 +1,12 @@
-import { datedName } from '@amberline/rules/calendar';
 import { copiesInput, nameInput } from '@amberline/rules/inputs';
 import { MAX_LABELS } from '@amberline/rules/limits';
 import { Router } from 'express';
 import { z } from 'zod';
 import { requireRole } from '../auth/guards.js';
-import { insertIfNew } from '../database.js';
-import { createBody, eachOnce, idInput, idOf, parse } from '../http/input.js';
+import { createNamed } from '../http/createNamed.js';
+import { eachOnce, idInput, idOf, parse } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
-import { answerWrite, newIdFor, writeOnce } from '../http/writeOnce.js';
+import { answerWrite, writeOnce } from '../http/writeOnce.js';
 import {
   deleteBatch,
   editBatch,
@@ -51,16 +50,10 @@ export const labelRoutes = ({ db }) => {
   });
 
   router.post('/label-batches', shelfManager, async (req, res) => {
-    const { id = newIdFor(req), name = datedName('Labels', req.store.today) } =
-      parse(createBody, req.body);
-    await writeOnce(db, req, trx =>
-      insertIfNew(trx, 'label_batches', {
-        id,
-        name,
-        storeId: req.store.id,
-        createdBy: req.user.id,
-      }),
-    );
+    const id = await createNamed(db, req, {
+      table: 'label_batches',
+      namePrefix: 'Labels',
+    });
     res.status(201).json(await loadBatch(db, req.store, id));
   });
 

@@ -1,4 +1,3 @@
-import { datedName } from '@amberline/rules/calendar';
 import {
   nameInput,
   noteInput,
@@ -11,18 +10,17 @@ import { STOCK_STATUSES } from '@amberline/rules/prices';
 import { Router } from 'express';
 import { z } from 'zod';
 import { requireRole } from '../auth/guards.js';
-import { insertIfNew } from '../database.js';
+import { createNamed } from '../http/createNamed.js';
 import {
   clearable,
   commaList,
-  createBody,
   idInput,
   idOf,
   moneyInput,
   parse,
 } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
-import { answerWrite, newIdFor, writeOnce } from '../http/writeOnce.js';
+import { answerWrite, writeOnce } from '../http/writeOnce.js';
 import { deleteDraft, editDraft } from './drafts.js';
 import { loadOrder, storeOrders, summarize, withLines } from './queries.js';
 import { submitOrder } from './submit.js';
@@ -83,16 +81,10 @@ export const orderRoutes = ({ db }) => {
   });
 
   router.post('/orders', buyer, async (req, res) => {
-    const { id = newIdFor(req), name = datedName('Order', req.store.today) } =
-      parse(createBody, req.body);
-    await writeOnce(db, req, trx =>
-      insertIfNew(trx, 'orders', {
-        id,
-        name,
-        storeId: req.store.id,
-        createdBy: req.user.id,
-      }),
-    );
+    const id = await createNamed(db, req, {
+      table: 'orders',
+      namePrefix: 'Order',
+    });
     res.status(201).json(await loadOrder(db, req.store, id));
   });
 

@@ -3,9 +3,9 @@ import { labelPrice } from '@amberline/rules/labels';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { batchQuery } from '../../../../api/labels';
-import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
 import DetailsSheet from '../../../../components/DetailsSheet';
+import EditButtons from '../../../../components/EditButtons';
 import LabelPreview from '../../../../components/LabelPreview';
 import Notice from '../../../../components/Notice';
 import SetAsideNotice from '../../../../components/SetAsideNotice';
@@ -53,22 +53,11 @@ const BatchHeading = ({ batch, missingRole, onSearch }) => {
               value={batch.showPrice}
               onChange={isOn => attempt(showPriceOnLabels(batch.id, isOn))}
             />
-            <View style={layout.wrap}>
-              <Button
-                kind="outline"
-                isSmall
-                icon="plus"
-                label="Add product"
-                onPress={onSearch}
-              />
-              <Button
-                kind="outline"
-                isSmall
-                icon="pencil-outline"
-                label="Rename or delete"
-                onPress={() => setIsEditing(true)}
-              />
-            </View>
+            <EditButtons
+              editLabel="Rename or delete"
+              onAddProduct={onSearch}
+              onEdit={() => setIsEditing(true)}
+            />
           </>
         )}
       </Card>

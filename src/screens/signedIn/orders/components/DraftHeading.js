@@ -1,15 +1,13 @@
 import { nameInput, noteInput, poNumberInput } from '@amberline/rules/inputs';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { orderQuery } from '../../../../api/orders';
-import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
 import DetailsSheet from '../../../../components/DetailsSheet';
+import EditButtons from '../../../../components/EditButtons';
 import Notice from '../../../../components/Notice';
 import SetAsideNotice from '../../../../components/SetAsideNotice';
 import Text from '../../../../components/Text';
 import { deleteDraft, editDetails } from '../../../../redux/actions/drafts';
-import { layout } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
 import Cutoff from './Cutoff';
 
@@ -32,22 +30,11 @@ const DraftHeading = ({ order, missingRole, onSearch }) => {
         {details !== '' && <Text variant="detail">{details}</Text>}
         <Cutoff />
         {!missingRole && (
-          <View style={layout.wrap}>
-            <Button
-              kind="outline"
-              isSmall
-              icon="plus"
-              label="Add product"
-              onPress={onSearch}
-            />
-            <Button
-              kind="outline"
-              isSmall
-              icon="pencil-outline"
-              label="PO and note"
-              onPress={() => setIsEditing(true)}
-            />
-          </View>
+          <EditButtons
+            editLabel="PO and note"
+            onAddProduct={onSearch}
+            onEdit={() => setIsEditing(true)}
+          />
         )}
       </Card>
       {isEditing && (
