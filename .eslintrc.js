@@ -1,25 +1,28 @@
-const SHIPPED = ['App.js', 'index.js', 'src', 'server', 'rules'];
+const within = folders => folders.map(folder => `./${folder}/**`);
+
+const SHIPPED = ['./{App,index}.js', ...within(['src', 'server', 'rules'])];
 
 // A layer may import only from the layers after it.
 const APP_LAYERS = [
-  ['src/navigation'],
-  ['src/screens'],
-  ['src/components', 'src/hooks'],
-  ['src/redux'],
-  ['src/offline', 'src/printing'],
-  ['src/api'],
-  ['src/styles', 'src/utils'],
+  './src/navigation/**',
+  './src/screens/**',
+  './src/{components,scanning/components,printing/components}/**',
+  './src/{hooks,scanning/hooks}/**',
+  './src/redux/**',
+  './src/{offline/**,scanning/*,printing/*}',
+  './src/api/**',
+  './src/{styles,utils}/**',
 ];
 
 const zones = [
   ...APP_LAYERS.slice(1).map((target, index) => ({
     target,
-    from: APP_LAYERS.slice(0, index + 1).flat(),
+    from: APP_LAYERS.slice(0, index + 1),
   })),
-  { target: ['App.js', ...APP_LAYERS.flat()], from: 'src/services' },
-  { target: SHIPPED, from: ['dev', 'test', 'bench'] },
-  { target: ['server', 'rules'], from: 'src' },
-  { target: ['src', 'rules'], from: 'server' },
+  { target: ['./App.js', ...APP_LAYERS], from: within(['src/services']) },
+  { target: SHIPPED, from: within(['dev', 'test', 'bench']) },
+  { target: within(['server', 'rules']), from: within(['src']) },
+  { target: within(['src', 'rules']), from: within(['server']) },
 ];
 
 module.exports = {

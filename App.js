@@ -3,11 +3,11 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import Toasts from './src/components/Toasts';
-import { ServicesContext } from './src/hooks/useServices';
+import Toasts from './src/components/feedback/Toasts';
+import { ServicesContext } from './src/hooks/device/useServices';
 import RootNavigator from './src/navigation/RootNavigator';
-import { startApp, stopApp } from './src/redux/actions/session';
 import { createStore } from './src/redux/store';
+import { startApp, stopApp } from './src/redux/thunks/session';
 
 const App = ({ services }) => {
   const [store] = useState(() => createStore(services));

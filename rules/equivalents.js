@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 import { multiply, toCents, toMoney } from './money.js';
-import { orderingBar } from './orders.js';
+import { whyNotOrderable } from './orders.js';
 import { isAvailable, priceOn } from './prices.js';
 
 /** Dollars per tablet, mL or gram, or null where the package's contents are unknown. */
@@ -34,7 +34,7 @@ export const swapFor = (today, line, candidates) => {
       other =>
         other.id !== line.product.id && isSamePackage(line.product, other),
     )
-    .filter(other => !orderingBar(other) && isAvailable(other.price.status))
+    .filter(other => !whyNotOrderable(other) && isAvailable(other.price.status))
     .filter(other => other.price.qtyAvailable >= line.qty)
     .sort((a, b) => cents(a) - cents(b));
   if (!product) {

@@ -18,7 +18,7 @@ export const itemsAfter = (current, { items, removed = [] }) => {
 };
 
 /** The limit that these items would pass, in words, or null. */
-export const passedLabelLimit = items => {
+export const labelLimitProblem = items => {
   if (items.some(item => item.copies > MAX_COPIES)) {
     return `A product can have up to ${MAX_COPIES} copies.`;
   }

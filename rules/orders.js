@@ -23,7 +23,7 @@ export const canMove = (from, to) => {
 };
 
 /** Why the product can't be put on an order, as `{ code, message }`, or null if it can. */
-export const orderingBar = product => {
+export const whyNotOrderable = product => {
   if (product.deaSchedule === 'CII') {
     return {
       code: 'schedule_ii',
@@ -53,7 +53,7 @@ export const quantitiesAfter = (lines, edits) => {
 };
 
 /** The limit that these quantities would pass, in words, or null. */
-export const passedLimit = quantities => {
+export const orderLimitProblem = quantities => {
   if (quantities.size > MAX_LINES) {
     return `An order holds up to ${withCommas(MAX_LINES)} lines. Start another for the rest.`;
   }
@@ -87,4 +87,4 @@ export const pricedOn = (today, order) => {
 };
 
 export const blocksSubmit = line =>
-  line.status === 'discontinued' || orderingBar(line.product) !== null;
+  line.status === 'discontinued' || whyNotOrderable(line.product) !== null;

@@ -1,6 +1,6 @@
 // The app without its screens: the real store, outbox and caches, on a link that can fail.
-import { signIn, startApp, stopApp } from '../src/redux/actions/session';
 import { createStore } from '../src/redux/store';
+import { signIn, startApp, stopApp } from '../src/redux/thunks/session';
 import { openLink } from './link';
 import { PASSWORD } from './server';
 import {

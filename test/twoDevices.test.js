@@ -3,13 +3,13 @@ import { addMinutes } from 'date-fns';
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import { orderQuery } from '../src/api/orders';
-import { editLines } from '../src/redux/actions/drafts';
 import { selectEntries, sendChanges } from '../src/redux/slices/outboxSlice';
 import {
   fetchQuery,
   restoreQuery,
   selectData,
 } from '../src/redux/slices/readsSlice';
+import { editLines } from '../src/redux/thunks/drafts';
 import { givenDraft, quantitiesOn } from './given';
 import { startHeadless } from './headlessDevice';
 import { priced, products } from './products';

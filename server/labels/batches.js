@@ -2,7 +2,7 @@ import {
   itemsAfter,
   labelCount,
   labelsLeft,
-  passedLabelLimit,
+  labelLimitProblem,
 } from '@amberline/rules/labels';
 import groupBy from 'lodash/groupBy.js';
 import { unknownProduct, withProducts } from '../catalog/products.js';
@@ -70,9 +70,9 @@ export const editBatch = async (trx, store, id, edit) => {
 
 export const editItems = async (trx, store, id, edit) => {
   await lockBatch(trx, store, id);
-  const limit = passedLabelLimit(itemsAfter(await itemsOf(trx, [id]), edit));
-  if (limit) {
-    throw new Refusal(400, 'past_limit', limit);
+  const problem = labelLimitProblem(itemsAfter(await itemsOf(trx, [id]), edit));
+  if (problem) {
+    throw new Refusal(400, 'past_limit', problem);
   }
   const known = await trx('products')
     .whereIn(

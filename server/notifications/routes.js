@@ -14,7 +14,7 @@ import { activePromotions } from '../promotions/routes.js';
 
 const DAYS_KEPT = 30;
 
-const ORDER_NEWS = {
+const STATUS_WORDS = {
   processing: 'is being prepared',
   shipped: 'has shipped',
   invoiced: 'was invoiced',
@@ -23,13 +23,13 @@ const ORDER_NEWS = {
 
 const aboutOrders = async (db, store, since) => {
   const orders = await storeOrders(db, store)
-    .whereIn('status', Object.keys(ORDER_NEWS))
+    .whereIn('status', Object.keys(STATUS_WORDS))
     .where('updatedAt', '>', since);
   return orders.map(({ id, name, status, updatedAt }) => ({
     id: `${id}:${status}`,
     topic: 'orderStatus',
     subjectId: id,
-    title: `${name} ${ORDER_NEWS[status]}`,
+    title: `${name} ${STATUS_WORDS[status]}`,
     createdAt: updatedAt,
   }));
 };

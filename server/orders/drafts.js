@@ -1,6 +1,6 @@
 import {
-  orderingBar,
-  passedLimit,
+  whyNotOrderable,
+  orderLimitProblem,
   quantitiesAfter,
 } from '@amberline/rules/orders';
 import { priceOn } from '@amberline/rules/prices';
@@ -35,9 +35,9 @@ const addLines = async (trx, store, orderId, quantities) => {
     if (!product) {
       throw unknownProduct();
     }
-    const bar = orderingBar(product);
-    if (bar) {
-      throw new Refusal(422, bar.code, bar.message, {
+    const reason = whyNotOrderable(product);
+    if (reason) {
+      throw new Refusal(422, reason.code, reason.message, {
         productIds: [productId],
       });
     }
@@ -57,9 +57,9 @@ const addLines = async (trx, store, orderId, quantities) => {
 const editLines = async (trx, store, orderId, edits) => {
   const lines = await trx('order_lines').where({ orderId });
   const quantities = quantitiesAfter(lines, edits);
-  const limit = passedLimit(quantities);
-  if (limit) {
-    throw new Refusal(400, 'past_limit', limit);
+  const problem = orderLimitProblem(quantities);
+  if (problem) {
+    throw new Refusal(400, 'past_limit', problem);
   }
 
   const removed = lines.filter(line => !quantities.has(line.productId));

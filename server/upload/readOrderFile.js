@@ -3,7 +3,7 @@
 import { ifAnyOffered } from '@amberline/rules/barcodes';
 import { problemWith, qtyInput } from '@amberline/rules/inputs';
 import { MAX_LINES } from '@amberline/rules/limits';
-import { orderingBar } from '@amberline/rules/orders';
+import { whyNotOrderable } from '@amberline/rules/orders';
 import { loadProducts } from '../catalog/products.js';
 import { codeOf, isRuinedCode, numberOf, RUINED_CODE } from '../files/cells.js';
 import { checkRowCount, readTable } from '../files/readTable.js';
@@ -60,7 +60,7 @@ const problemOf = (product, { qty, qtyText }) => {
     return `${product.name} is discontinued.`;
   }
   return (
-    orderingBar(product)?.message ??
+    whyNotOrderable(product)?.message ??
     (qty ? null : `The quantity is “${qtyText}”. ${problemWith(qtyInput, qty)}`)
   );
 };

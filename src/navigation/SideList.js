@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { v4 as uuid } from 'uuid';
-import useIsWide from '../hooks/useIsWide';
-import { PaneContext } from '../hooks/usePane';
+import useIsWide from '../hooks/device/useIsWide';
+import { PaneContext } from '../hooks/screen/usePane';
 import { colors } from '../styles/colors';
 import { layout } from '../styles/layout';
 import { openInTab } from './openInTab';

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import EmptyState from '../components/EmptyState';
-import Screen from '../components/Screen';
-import useIsWide from '../hooks/useIsWide';
-import useLookupScanner from '../hooks/useLookupScanner';
-import { PaneContext } from '../hooks/usePane';
+import EmptyState from '../components/feedback/EmptyState';
+import Screen from '../components/frame/Screen';
+import useIsWide from '../hooks/device/useIsWide';
+import { PaneContext } from '../hooks/screen/usePane';
 import { selectStore } from '../redux/slices/sessionSlice';
+import useLookupScanner from '../scanning/hooks/useLookupScanner';
 import { openInTab } from './openInTab';
 import { SCREENS } from './screens';
 

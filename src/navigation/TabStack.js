@@ -1,7 +1,7 @@
 // One stack per tab, and every screen can open in each. On a tablet, the stack's topmost list
 // is drawn in a pane beside it. The stack is the same either way, so turning the device loses nothing.
 import { createStackNavigator } from '@react-navigation/stack';
-import useIsWide from '../hooks/useIsWide';
+import useIsWide from '../hooks/device/useIsWide';
 import { layout } from '../styles/layout';
 import { SCREENS } from './screens';
 import SideList from './SideList';

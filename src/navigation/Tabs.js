@@ -4,13 +4,13 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Icon from '../components/Icon';
-import KeyboardScansProvider from '../components/scanning/KeyboardScans';
-import ScanCatcher from '../components/scanning/ScanCatcher';
-import SyncBanner from '../components/SyncBanner';
-import useBackgroundSync from '../hooks/useBackgroundSync';
-import usePushMessages from '../hooks/usePushMessages';
-import useWaitingRecalls from '../hooks/useWaitingRecalls';
+import Icon from '../components/display/Icon';
+import SyncBanner from '../components/sync/SyncBanner';
+import useBackgroundSync from '../hooks/data/useBackgroundSync';
+import usePushMessages from '../hooks/data/usePushMessages';
+import useWaitingRecalls from '../hooks/data/useWaitingRecalls';
+import KeyboardScansProvider from '../scanning/components/KeyboardScans';
+import ScanCatcher from '../scanning/components/ScanCatcher';
 import { colors } from '../styles/colors';
 import { type } from '../styles/type';
 import { openInTab } from './openInTab';

@@ -5,13 +5,6 @@ import { priced, products } from '../../test/products';
 import { setUpServer } from '../../test/server';
 import { travelTo, until } from '../../test/time';
 import { draftsQuery, orderQuery } from '../api/orders';
-import {
-  chooseDraft,
-  editLines,
-  selectActiveDraft,
-} from '../redux/actions/drafts';
-import { signOut } from '../redux/actions/session';
-import { syncEverything } from '../redux/actions/sync';
 import { finishTote } from '../redux/slices/countsSlice';
 import {
   retryChange,
@@ -24,6 +17,13 @@ import {
   selectData,
 } from '../redux/slices/readsSlice';
 import { selectSession } from '../redux/slices/sessionSlice';
+import {
+  chooseDraft,
+  editLines,
+  selectActiveDraft,
+} from '../redux/thunks/drafts';
+import { signOut } from '../redux/thunks/session';
+import { syncEverything } from '../redux/thunks/sync';
 
 const server = setUpServer();
 const { atorvastatin, lisinopril } = products;

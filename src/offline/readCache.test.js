@@ -1,6 +1,6 @@
 import { createMemoryStorage } from '../../test/storage';
 import { openReadCache } from './readCache';
-import { openShelf } from './shelf';
+import { openShelf } from './storage';
 
 let cache;
 

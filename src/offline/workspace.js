@@ -5,7 +5,7 @@ import { CHANGES } from './changes';
 import { openOutbox } from './outbox';
 import { openReadCache } from './readCache';
 import { refreshQuery } from './reads';
-import { openShelf } from './shelf';
+import { openShelf } from './storage';
 
 /** `listeners` are `onReads`, `onOutbox`, `onCatalog` and `onStorage`. None is called after `close`. */
 export const openWorkspace = async ({

@@ -98,7 +98,7 @@ export const createZebraPrinter = (bluetooth, timing = TIMING) => {
     }
   };
 
-  // Closing a link that has already dropped fails, and that is no news.
+  // Closing a link that has already dropped fails, which does no harm.
   const disconnect = async () => {
     await Promise.allSettled([channel?.close()]);
     channel = null;

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 
-const NAMES = ['counted', 'over', 'unknown', 'alert'];
+const NAMES = ['counted', 'caution', 'unknown', 'alert'];
 
 const load = name =>
   Platform.OS === 'android'

@@ -15,7 +15,7 @@ export const colors = {
   scrim: 'rgba(43, 43, 43, 0.5)',
 };
 
-/** The text colour, fill and icon of each kind of news. */
+/** The text colour, fill and icon of each kind of message. */
 export const tones = {
   neutral: { text: '#555555', fill: '#ECECEC', icon: 'information-outline' },
   accent: {

@@ -54,7 +54,7 @@ test('counted, over and unknown each have their own sound', async () => {
   await scanWithKeyboard(UNKNOWN_UPC);
   await text('No product for this barcode');
 
-  expect(device.sounds.slice(-3)).toEqual(['counted', 'over', 'unknown']);
+  expect(device.sounds.slice(-3)).toEqual(['counted', 'caution', 'unknown']);
 });
 
 test('the camera stays open between items', async () => {

@@ -1,10 +1,10 @@
-import { orderingBar } from '@amberline/rules/orders';
+import { whyNotOrderable } from '@amberline/rules/orders';
 import partition from 'lodash/partition';
-import useAttempt from '../../hooks/useAttempt';
-import usePane from '../../hooks/usePane';
-import { addToNewDraft } from '../../redux/actions/drafts';
-import Button from '../Button';
-import { showToast } from '../Toasts';
+import usePane from '../../hooks/screen/usePane';
+import useAttempt from '../../hooks/tasks/useAttempt';
+import { addToNewDraft } from '../../redux/thunks/drafts';
+import { showToast } from '../../utils/toast';
+import Button from '../controls/Button';
 
 /** Copies `items`, each `{ product, qty }`, into a new draft at today's prices. */
 const BuyAgainButton = ({ items, ...look }) => {
@@ -14,7 +14,7 @@ const BuyAgainButton = ({ items, ...look }) => {
   const copy = () => {
     const [barred, orderable] = partition(
       items.filter(item => item.qty > 0),
-      item => orderingBar(item.product),
+      item => whyNotOrderable(item.product),
     );
     const draft = orderable.length > 0 && attempt(addToNewDraft(orderable));
     if (draft) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectActiveDraft } from '../../redux/actions/drafts';
+import { selectActiveDraft } from '../../redux/thunks/drafts';
 import { colors } from '../../styles/colors';
 import { layout, space } from '../../styles/layout';
 import { dotted } from '../../utils/text';
-import Text from '../Text';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
+import Text from '../display/Text';
 import DraftSheet from './DraftSheet';
 
 /** Says which draft an "Add" goes to and how many of the product it has, and switches drafts. */

@@ -1,11 +1,11 @@
 import { countOf } from '@amberline/rules/words';
 import { useDispatch } from 'react-redux';
-import useDrafts from '../../hooks/useDrafts';
-import useTask from '../../hooks/useTask';
-import { chooseDraft, switchDraft } from '../../redux/actions/drafts';
-import ErrorNotice from '../ErrorNotice';
-import Option from '../Option';
-import Sheet from '../Sheet';
+import useDrafts from '../../hooks/data/useDrafts';
+import useTask from '../../hooks/tasks/useTask';
+import { chooseDraft, switchDraft } from '../../redux/thunks/drafts';
+import Option from '../controls/Option';
+import ErrorNotice from '../feedback/ErrorNotice';
+import Sheet from '../sheets/Sheet';
 
 const DraftSheet = ({ activeId, onClose }) => {
   const dispatch = useDispatch();

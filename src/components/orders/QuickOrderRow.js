@@ -1,19 +1,19 @@
 import { qtyInput } from '@amberline/rules/inputs';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import useAttempt from '../../hooks/useAttempt';
+import useAttempt from '../../hooks/tasks/useAttempt';
 import {
   addToActiveDraft,
   editLines,
   selectActiveDraft,
-} from '../../redux/actions/drafts';
+} from '../../redux/thunks/drafts';
 import { layout } from '../../styles/layout';
-import Button from '../Button';
-import Card from '../Card';
+import Button from '../controls/Button';
+import Stepper from '../controls/Stepper';
+import Card from '../display/Card';
 import Price from '../products/Price';
 import ProductBadges from '../products/ProductBadges';
 import ProductLink from '../products/ProductLink';
-import Stepper from '../Stepper';
 
 /** A product with an "Add to order" button, which turns into its quantity on the active draft. */
 const QuickOrderRow = ({ product, today }) => {

@@ -1,6 +1,6 @@
 import { dollars } from '@amberline/rules/money';
-import Card from '../Card';
-import Text from '../Text';
+import Card from '../display/Card';
+import Text from '../display/Text';
 import ProductLink from './ProductLink';
 
 /** A line of a submitted order or an invoice. */

@@ -2,7 +2,7 @@ import { dollars } from '@amberline/rules/money';
 import { hasPromoOn, priceOn } from '@amberline/rules/prices';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
-import Text from '../Text';
+import Text from '../display/Text';
 
 const Price = ({ price, today, variant = 'strong', style = styles.column }) => {
   const isPromo = hasPromoOn(today, price);

@@ -1,5 +1,5 @@
 import { formatMoment } from '../../utils/time';
-import Text from '../Text';
+import Text from '../display/Text';
 
 /** Says how old the prices on a screen are. It is always there, so that nothing jumps when they refresh. */
 const PricesAsOf = ({ product, isFresh }) =>

@@ -2,7 +2,7 @@ import { formatDate } from '@amberline/rules/calendar';
 import { hasPromoOn } from '@amberline/rules/prices';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
-import Badge from '../Badge';
+import Badge from '../display/Badge';
 import StockBadge from './StockBadge';
 
 const ProductBadges = ({ product: { price, deaSchedule }, today }) => (

@@ -1,6 +1,6 @@
-import usePane from '../../hooks/usePane';
+import usePane from '../../hooks/screen/usePane';
 import { layout } from '../../styles/layout';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
 import ProductTitle from './ProductTitle';
 
 /** The top of a line's card: the product, which opens on a tap, and beside it the children. */

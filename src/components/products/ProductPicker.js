@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import useProductSearch from '../../hooks/useProductSearch';
+import useProductSearch from '../../hooks/data/useProductSearch';
 import { colors } from '../../styles/colors';
-import EmptyState from '../EmptyState';
-import SearchField from '../SearchField';
-import Sheet from '../Sheet';
-import Toolbar from '../Toolbar';
+import EmptyState from '../feedback/EmptyState';
+import SearchField from '../fields/SearchField';
+import Toolbar from '../frame/Toolbar';
+import Sheet from '../sheets/Sheet';
 import SearchResults from './SearchResults';
 
 export const SEARCH_HINT = {

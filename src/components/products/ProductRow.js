@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
-import Card from '../Card';
-import Text from '../Text';
+import Card from '../display/Card';
+import Text from '../display/Text';
 import Price from './Price';
 import ProductBadges from './ProductBadges';
 import ProductTitle from './ProductTitle';

@@ -1,7 +1,7 @@
 import { printedCode } from '@amberline/rules/barcodes';
 import { dotted, unbroken, withWholeStrengths } from '../../utils/text';
-import NameColumn from '../NameColumn';
-import Text from '../Text';
+import NameColumn from '../display/NameColumn';
+import Text from '../display/Text';
 
 export const packageOf = ({ size, packQty }) =>
   dotted(size, packQty > 1 && `pack of ${packQty}`);

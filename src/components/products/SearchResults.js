@@ -1,6 +1,6 @@
-import useToday from '../../hooks/useToday';
-import List from '../List';
-import Notice from '../Notice';
+import useToday from '../../hooks/device/useToday';
+import Notice from '../feedback/Notice';
+import List from '../frame/List';
 import PricesAsOf from './PricesAsOf';
 import ProductRow from './ProductRow';
 

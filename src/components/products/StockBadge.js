@@ -1,4 +1,4 @@
-import Badge from '../Badge';
+import Badge from '../display/Badge';
 
 export const STOCK_BADGES = {
   in_stock: { label: 'In stock', tone: 'good' },

@@ -1,5 +1,5 @@
 import { dollars } from '@amberline/rules/money';
-import Notice from '../Notice';
+import Notice from '../feedback/Notice';
 
 const OUTCOMES = {
   open: {

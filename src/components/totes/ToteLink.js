@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import usePane from '../../hooks/usePane';
+import usePane from '../../hooks/screen/usePane';
 import { selectCount } from '../../redux/slices/countsSlice';
 import { colors } from '../../styles/colors';
 import { layout, radius, space } from '../../styles/layout';
-import Badge from '../Badge';
-import Icon from '../Icon';
-import Text from '../Text';
-import Touchable from '../Touchable';
+import Touchable from '../controls/Touchable';
+import Badge from '../display/Badge';
+import Icon from '../display/Icon';
+import Text from '../display/Text';
 
 const BADGES = {
   expected: { label: 'Expected', tone: 'info' },

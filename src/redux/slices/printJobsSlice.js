@@ -4,8 +4,8 @@
 import { labelPrice, labelsLeft } from '@amberline/rules/labels';
 import { layOutLabel } from '../../printing/labelLayout';
 import { toZpl } from '../../printing/zpl';
-import { markPrinted, selectBatch } from '../actions/batches';
 import { createSavedSlice } from '../savedSlice';
+import { markPrinted, selectBatch } from '../thunks/batches';
 import { checkRole, selectToday } from './sessionSlice';
 import { selectSettings } from './settingsSlice';
 

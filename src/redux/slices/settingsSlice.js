@@ -1,5 +1,5 @@
 // What belongs to the device, whoever is signed in.
-import { SCAN_GAP_MS } from '../../utils/keyBuffer';
+import { SCAN_GAP_MS } from '../../scanning/keyBuffer';
 import { createSavedSlice } from '../savedSlice';
 
 const { slice, load, save } = createSavedSlice({

@@ -1,15 +1,15 @@
 import { useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../components/Button';
-import ErrorNotice from '../../components/ErrorNotice';
-import Field from '../../components/Field';
-import IconButton from '../../components/IconButton';
-import Notice from '../../components/Notice';
-import Toggle from '../../components/Toggle';
-import useTask from '../../hooks/useTask';
-import { signIn } from '../../redux/actions/session';
+import Button from '../../components/controls/Button';
+import IconButton from '../../components/controls/IconButton';
+import Toggle from '../../components/controls/Toggle';
+import ErrorNotice from '../../components/feedback/ErrorNotice';
+import Notice from '../../components/feedback/Notice';
+import Field from '../../components/fields/Field';
+import useTask from '../../hooks/tasks/useTask';
 import { selectSession } from '../../redux/slices/sessionSlice';
 import { selectSettings } from '../../redux/slices/settingsSlice';
+import { signIn } from '../../redux/thunks/session';
 
 const SignInForm = () => {
   const dispatch = useDispatch();

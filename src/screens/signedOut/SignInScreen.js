@@ -5,8 +5,8 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Logo from '../../components/Logo';
-import Text from '../../components/Text';
+import Logo from '../../components/display/Logo';
+import Text from '../../components/display/Text';
 import { colors } from '../../styles/colors';
 import { layout, radius, space } from '../../styles/layout';
 import ShelfDrawing from './ShelfDrawing';

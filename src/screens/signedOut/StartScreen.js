@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import EmptyState from '../../components/EmptyState';
-import Logo from '../../components/Logo';
-import { startApp } from '../../redux/actions/session';
+import Logo from '../../components/display/Logo';
+import EmptyState from '../../components/feedback/EmptyState';
 import { selectSession } from '../../redux/slices/sessionSlice';
+import { startApp } from '../../redux/thunks/session';
 import { colors } from '../../styles/colors';
 
 /** Carries on from the launch screen while storage opens. */

@@ -1,13 +1,13 @@
 import { useDispatch } from 'react-redux';
-import Button from '../../../components/Button';
-import ErrorNotice from '../../../components/ErrorNotice';
-import Footer from '../../../components/Footer';
-import PendingScreen from '../../../components/PendingScreen';
-import Screen from '../../../components/Screen';
-import useLoaded from '../../../hooks/useLoaded';
-import useServices from '../../../hooks/useServices';
-import useTask from '../../../hooks/useTask';
-import { fetchInvoicePdf } from '../../../redux/actions/invoices';
+import Button from '../../../components/controls/Button';
+import ErrorNotice from '../../../components/feedback/ErrorNotice';
+import Footer from '../../../components/frame/Footer';
+import PendingScreen from '../../../components/frame/PendingScreen';
+import Screen from '../../../components/frame/Screen';
+import useLoaded from '../../../hooks/data/useLoaded';
+import useServices from '../../../hooks/device/useServices';
+import useTask from '../../../hooks/tasks/useTask';
+import { fetchInvoicePdf } from '../../../redux/thunks/invoices';
 import { layout } from '../../../styles/layout';
 
 const InvoicePdfScreen = ({ id, number }) => {

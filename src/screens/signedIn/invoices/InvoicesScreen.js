@@ -2,19 +2,17 @@ import { formatDate } from '@amberline/rules/calendar';
 import { dollars } from '@amberline/rules/money';
 import { countOf } from '@amberline/rules/words';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { invoicesQuery } from '../../../api/invoices';
-import DateField from '../../../components/DateField';
-import IconButton from '../../../components/IconButton';
-import List from '../../../components/List';
-import Screen from '../../../components/Screen';
-import SearchField, {
-  SEARCH_DEBOUNCE_MS,
-} from '../../../components/SearchField';
-import SummaryCard from '../../../components/SummaryCard';
-import Toolbar from '../../../components/Toolbar';
-import useBrowsing from '../../../hooks/useBrowsing';
-import useList from '../../../hooks/useList';
+import IconButton from '../../../components/controls/IconButton';
+import SummaryCard from '../../../components/display/SummaryCard';
+import DateField from '../../../components/fields/DateField';
+import SearchField from '../../../components/fields/SearchField';
+import List from '../../../components/frame/List';
+import Screen from '../../../components/frame/Screen';
+import Toolbar from '../../../components/frame/Toolbar';
+import useList from '../../../hooks/data/useList';
+import useBrowsing from '../../../hooks/screen/useBrowsing';
+import useSearchText from '../../../hooks/screen/useSearchText';
 import { layout } from '../../../styles/layout';
 import { dotted } from '../../../utils/text';
 
@@ -31,7 +29,7 @@ const renderInvoice = ({ id, number, total, date, itemCount }) => (
 const InvoicesScreen = () => {
   const [typed, setTyped] = useBrowsing('invoiceNumber');
   const [{ from, to }, setRange] = useBrowsing('invoiceRange');
-  const [number] = useDebounce(typed.trim(), SEARCH_DEBOUNCE_MS);
+  const number = useSearchText(typed);
 
   return (
     <Screen title="Invoices">

@@ -1,6 +1,6 @@
 import { batchQuery } from '../../../api/labels';
-import PendingScreen from '../../../components/PendingScreen';
-import useQuery from '../../../hooks/useQuery';
+import PendingScreen from '../../../components/frame/PendingScreen';
+import useQuery from '../../../hooks/data/useQuery';
 import BatchEditor from './components/BatchEditor';
 
 const BatchScreen = ({ id }) => {

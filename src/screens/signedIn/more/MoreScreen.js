@@ -1,12 +1,12 @@
 import { roleName } from '@amberline/rules/roles';
 import upperFirst from 'lodash/upperFirst';
 import { useSelector } from 'react-redux';
-import Card from '../../../components/Card';
-import Menu from '../../../components/Menu';
-import Page from '../../../components/Page';
-import Screen from '../../../components/Screen';
-import Text from '../../../components/Text';
-import useWaitingRecalls from '../../../hooks/useWaitingRecalls';
+import Menu from '../../../components/controls/Menu';
+import Card from '../../../components/display/Card';
+import Text from '../../../components/display/Text';
+import Page from '../../../components/frame/Page';
+import Screen from '../../../components/frame/Screen';
+import useWaitingRecalls from '../../../hooks/data/useWaitingRecalls';
 import { selectRefusedCount } from '../../../redux/slices/outboxSlice';
 import { selectSession } from '../../../redux/slices/sessionSlice';
 import { dotted } from '../../../utils/text';

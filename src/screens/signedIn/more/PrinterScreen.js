@@ -1,23 +1,23 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import BluetoothProblem from '../../../components/BluetoothProblem';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Heading from '../../../components/Heading';
-import LabelPreview from '../../../components/LabelPreview';
-import Option from '../../../components/Option';
-import Page from '../../../components/Page';
-import Screen from '../../../components/Screen';
-import Text from '../../../components/Text';
-import useTask from '../../../hooks/useTask';
+import Button from '../../../components/controls/Button';
+import Option from '../../../components/controls/Option';
+import Card from '../../../components/display/Card';
+import Heading from '../../../components/display/Heading';
+import Text from '../../../components/display/Text';
+import Page from '../../../components/frame/Page';
+import Screen from '../../../components/frame/Screen';
+import useTask from '../../../hooks/tasks/useTask';
+import BluetoothProblem from '../../../printing/components/BluetoothProblem';
+import LabelPreview from '../../../printing/components/LabelPreview';
 import { LABEL_SIZES } from '../../../printing/labelLayout';
-import { forgetPrinter, pairPrinter } from '../../../redux/actions/pairing';
 import { withPrinter } from '../../../redux/slices/printJobsSlice';
 import {
   saveSettings,
   selectSettings,
 } from '../../../redux/slices/settingsSlice';
+import { forgetPrinter, pairPrinter } from '../../../redux/thunks/pairing';
 import { layout } from '../../../styles/layout';
 import PrinterSearch from './components/PrinterSearch';
 import useBluetoothCheck from './components/useBluetoothCheck';

@@ -1,23 +1,23 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import BluetoothProblem from '../../../components/BluetoothProblem';
-import Button from '../../../components/Button';
-import Card from '../../../components/Card';
-import Field from '../../../components/Field';
-import Heading from '../../../components/Heading';
-import Notice from '../../../components/Notice';
-import Page from '../../../components/Page';
-import Screen from '../../../components/Screen';
-import Text from '../../../components/Text';
-import { forgetScanner, pairScanner } from '../../../redux/actions/pairing';
+import Button from '../../../components/controls/Button';
+import Card from '../../../components/display/Card';
+import Heading from '../../../components/display/Heading';
+import Text from '../../../components/display/Text';
+import Notice from '../../../components/feedback/Notice';
+import Field from '../../../components/fields/Field';
+import Page from '../../../components/frame/Page';
+import Screen from '../../../components/frame/Screen';
+import BluetoothProblem from '../../../printing/components/BluetoothProblem';
 import {
   saveSettings,
   selectSettings,
 } from '../../../redux/slices/settingsSlice';
+import { forgetScanner, pairScanner } from '../../../redux/thunks/pairing';
+import { SCAN_GAP_MS } from '../../../scanning/keyBuffer';
 import { colors } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
-import { SCAN_GAP_MS } from '../../../utils/keyBuffer';
 import TestScanSheet from './components/TestScanSheet';
 import useBluetoothCheck from './components/useBluetoothCheck';
 

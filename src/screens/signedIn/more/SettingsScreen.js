@@ -1,12 +1,12 @@
 import xor from 'lodash/xor';
 import { useDispatch, useSelector } from 'react-redux';
-import Card from '../../../components/Card';
-import Heading from '../../../components/Heading';
-import Option from '../../../components/Option';
-import Page from '../../../components/Page';
-import Screen from '../../../components/Screen';
-import Text from '../../../components/Text';
-import Toggle from '../../../components/Toggle';
+import Option from '../../../components/controls/Option';
+import Toggle from '../../../components/controls/Toggle';
+import Card from '../../../components/display/Card';
+import Heading from '../../../components/display/Heading';
+import Text from '../../../components/display/Text';
+import Page from '../../../components/frame/Page';
+import Screen from '../../../components/frame/Screen';
 import { savePersonal } from '../../../redux/slices/personalSlice';
 import {
   saveSettings,

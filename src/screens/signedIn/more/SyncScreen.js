@@ -1,13 +1,13 @@
 import groupBy from 'lodash/groupBy';
 import { useDispatch, useSelector } from 'react-redux';
-import List from '../../../components/List';
-import Notice from '../../../components/Notice';
-import Screen from '../../../components/Screen';
-import useTask from '../../../hooks/useTask';
-import { syncEverything } from '../../../redux/actions/sync';
+import Notice from '../../../components/feedback/Notice';
+import List from '../../../components/frame/List';
+import Screen from '../../../components/frame/Screen';
+import useTask from '../../../hooks/tasks/useTask';
 import { selectCatalog } from '../../../redux/slices/catalogSlice';
 import { selectIsOnline } from '../../../redux/slices/connectionSlice';
 import { selectEntries } from '../../../redux/slices/outboxSlice';
+import { syncEverything } from '../../../redux/thunks/sync';
 import { formatMoment } from '../../../utils/time';
 import WaitingChanges from './components/WaitingChanges';
 

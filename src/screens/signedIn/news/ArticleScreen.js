@@ -1,9 +1,9 @@
 import upperFirst from 'lodash/upperFirst';
 import { useSelector } from 'react-redux';
 import { articleQuery } from '../../../api/articles';
-import PendingScreen from '../../../components/PendingScreen';
-import Screen from '../../../components/Screen';
-import useQuery from '../../../hooks/useQuery';
+import PendingScreen from '../../../components/frame/PendingScreen';
+import Screen from '../../../components/frame/Screen';
+import useQuery from '../../../hooks/data/useQuery';
 import { selectListed } from '../../../redux/slices/readsSlice';
 import ArticleBody from './components/ArticleBody';
 import Recall from './components/Recall';

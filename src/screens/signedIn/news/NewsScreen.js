@@ -1,18 +1,15 @@
-import { MAX_SEARCH_LENGTH } from '@amberline/rules/limits';
-import { useDebounce } from 'use-debounce';
 import { articleQuery, articlesQuery } from '../../../api/articles';
-import List from '../../../components/List';
-import Screen from '../../../components/Screen';
-import SearchField, {
-  SEARCH_DEBOUNCE_MS,
-} from '../../../components/SearchField';
-import Segments from '../../../components/Segments';
-import SummaryCard from '../../../components/SummaryCard';
-import Toolbar from '../../../components/Toolbar';
-import useBrowsing from '../../../hooks/useBrowsing';
-import useList from '../../../hooks/useList';
-import useNewer from '../../../hooks/useNewer';
-import { describeLots } from '../../../utils/stockNews';
+import Segments from '../../../components/controls/Segments';
+import SummaryCard from '../../../components/display/SummaryCard';
+import SearchField from '../../../components/fields/SearchField';
+import List from '../../../components/frame/List';
+import Screen from '../../../components/frame/Screen';
+import Toolbar from '../../../components/frame/Toolbar';
+import useList from '../../../hooks/data/useList';
+import useNewer from '../../../hooks/data/useNewer';
+import useBrowsing from '../../../hooks/screen/useBrowsing';
+import useSearchText from '../../../hooks/screen/useSearchText';
+import { describeLots } from '../../../scanning/packWarnings';
 import { dotted } from '../../../utils/text';
 import { formatDay } from '../../../utils/time';
 import RecallBadges from './components/RecallBadges';
@@ -38,10 +35,7 @@ const ArticleRow = ({ article }) => (
 const NewsScreen = () => {
   const [kind, setKind] = useBrowsing('articleKind');
   const [typed, setTyped] = useBrowsing('recallSearch');
-  const [search] = useDebounce(
-    typed.trim().slice(0, MAX_SEARCH_LENGTH),
-    SEARCH_DEBOUNCE_MS,
-  );
+  const search = useSearchText(typed);
   const q = kind === 'recall' ? search : '';
   const list = useList(articlesQuery(kind, q));
   const newer = useNewer(articlesQuery(kind, q), articleQuery);

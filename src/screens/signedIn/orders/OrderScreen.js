@@ -1,9 +1,9 @@
 import { pricedOn } from '@amberline/rules/orders';
 import { useMemo } from 'react';
 import { orderQuery } from '../../../api/orders';
-import PendingScreen from '../../../components/PendingScreen';
-import useQuery from '../../../hooks/useQuery';
-import useToday from '../../../hooks/useToday';
+import PendingScreen from '../../../components/frame/PendingScreen';
+import useQuery from '../../../hooks/data/useQuery';
+import useToday from '../../../hooks/device/useToday';
 import DraftEditor from './components/DraftEditor';
 import SubmittedOrder from './components/SubmittedOrder';
 

@@ -1,16 +1,16 @@
 import { View } from 'react-native';
 import { orderHistoryQuery, orderQuery } from '../../../api/orders';
-import Button from '../../../components/Button';
-import List from '../../../components/List';
-import Screen from '../../../components/Screen';
-import Segments from '../../../components/Segments';
-import useAttempt from '../../../hooks/useAttempt';
-import useBrowsing from '../../../hooks/useBrowsing';
-import useDrafts from '../../../hooks/useDrafts';
-import useEditedList from '../../../hooks/useEditedList';
-import usePane from '../../../hooks/usePane';
-import useToday from '../../../hooks/useToday';
-import { startDraft } from '../../../redux/actions/drafts';
+import Button from '../../../components/controls/Button';
+import Segments from '../../../components/controls/Segments';
+import List from '../../../components/frame/List';
+import Screen from '../../../components/frame/Screen';
+import useDrafts from '../../../hooks/data/useDrafts';
+import useEditedList from '../../../hooks/data/useEditedList';
+import useToday from '../../../hooks/device/useToday';
+import useBrowsing from '../../../hooks/screen/useBrowsing';
+import usePane from '../../../hooks/screen/usePane';
+import useAttempt from '../../../hooks/tasks/useAttempt';
+import { startDraft } from '../../../redux/thunks/drafts';
 import { layout } from '../../../styles/layout';
 import OrderRow from './components/OrderRow';
 

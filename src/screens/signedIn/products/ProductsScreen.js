@@ -1,10 +1,10 @@
+import SearchField from '../../../components/fields/SearchField';
+import Screen from '../../../components/frame/Screen';
+import Toolbar from '../../../components/frame/Toolbar';
 import SearchResults from '../../../components/products/SearchResults';
-import Screen from '../../../components/Screen';
-import SearchField from '../../../components/SearchField';
-import Toolbar from '../../../components/Toolbar';
-import useBrowsing from '../../../hooks/useBrowsing';
-import usePane from '../../../hooks/usePane';
-import useProductSearch from '../../../hooks/useProductSearch';
+import useProductSearch from '../../../hooks/data/useProductSearch';
+import useBrowsing from '../../../hooks/screen/useBrowsing';
+import usePane from '../../../hooks/screen/usePane';
 import MostOrdered from './components/MostOrdered';
 
 const ProductsScreen = () => {

@@ -1,15 +1,15 @@
 import { promotionQuery } from '../../../api/promotions';
-import Card from '../../../components/Card';
-import List from '../../../components/List';
+import Card from '../../../components/display/Card';
+import Text from '../../../components/display/Text';
+import List from '../../../components/frame/List';
+import PendingScreen from '../../../components/frame/PendingScreen';
+import Screen from '../../../components/frame/Screen';
 import DraftChooser from '../../../components/orders/DraftChooser';
 import QuickOrderRow from '../../../components/orders/QuickOrderRow';
-import PendingScreen from '../../../components/PendingScreen';
 import PricesAsOf from '../../../components/products/PricesAsOf';
-import Screen from '../../../components/Screen';
-import Text from '../../../components/Text';
-import useLatestPrices from '../../../hooks/useLatestPrices';
-import useQuery from '../../../hooks/useQuery';
-import useToday from '../../../hooks/useToday';
+import useLatestPrices from '../../../hooks/data/useLatestPrices';
+import useQuery from '../../../hooks/data/useQuery';
+import useToday from '../../../hooks/device/useToday';
 import { datesOf } from './components/datesOf';
 
 const PromotionScreen = ({ id }) => {

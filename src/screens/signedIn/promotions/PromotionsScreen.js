@@ -1,11 +1,11 @@
 import { countOf } from '@amberline/rules/words';
 import { promotionsQuery } from '../../../api/promotions';
-import Badge from '../../../components/Badge';
-import List from '../../../components/List';
-import Screen from '../../../components/Screen';
-import SummaryCard from '../../../components/SummaryCard';
-import useList from '../../../hooks/useList';
-import useToday from '../../../hooks/useToday';
+import Badge from '../../../components/display/Badge';
+import SummaryCard from '../../../components/display/SummaryCard';
+import List from '../../../components/frame/List';
+import Screen from '../../../components/frame/Screen';
+import useList from '../../../hooks/data/useList';
+import useToday from '../../../hooks/device/useToday';
 import { datesOf } from './components/datesOf';
 
 const renderPromotion = promotion => (

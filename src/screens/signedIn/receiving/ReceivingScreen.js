@@ -1,6 +1,6 @@
-import List from '../../../components/List';
-import Screen from '../../../components/Screen';
-import Text from '../../../components/Text';
+import Text from '../../../components/display/Text';
+import List from '../../../components/frame/List';
+import Screen from '../../../components/frame/Screen';
 import ShipmentCard from './components/ShipmentCard';
 import useToteFinder from './components/useToteFinder';
 

@@ -1,7 +1,7 @@
 import { totesWithLabel } from '@amberline/rules/receiving';
-import List from '../../../components/List';
-import Notice from '../../../components/Notice';
-import Screen from '../../../components/Screen';
+import Notice from '../../../components/feedback/Notice';
+import List from '../../../components/frame/List';
+import Screen from '../../../components/frame/Screen';
 import ShipmentCard from './components/ShipmentCard';
 import useToteFinder from './components/useToteFinder';
 

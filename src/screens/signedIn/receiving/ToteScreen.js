@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 import { openRecallsQuery } from '../../../api/articles';
 import { toteQuery } from '../../../api/receiving';
-import PendingScreen from '../../../components/PendingScreen';
-import useQuery from '../../../hooks/useQuery';
+import PendingScreen from '../../../components/frame/PendingScreen';
+import useQuery from '../../../hooks/data/useQuery';
 import { selectCount } from '../../../redux/slices/countsSlice';
 import ReceivedTote from './components/ReceivedTote';
 import ToteCounter from './components/ToteCounter';

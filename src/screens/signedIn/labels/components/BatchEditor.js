@@ -4,20 +4,20 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
-import Button from '../../../../components/Button';
-import Footer from '../../../../components/Footer';
-import List from '../../../../components/List';
+import Button from '../../../../components/controls/Button';
+import Footer from '../../../../components/frame/Footer';
+import List from '../../../../components/frame/List';
+import Screen from '../../../../components/frame/Screen';
 import ProductPicker from '../../../../components/products/ProductPicker';
-import Screen from '../../../../components/Screen';
-import useAttempt from '../../../../hooks/useAttempt';
-import useMissingRole from '../../../../hooks/useMissingRole';
-import useProductScanner from '../../../../hooks/useProductScanner';
+import useAttempt from '../../../../hooks/tasks/useAttempt';
+import useMissingRole from '../../../../hooks/tasks/useMissingRole';
 import {
   addLabels,
   chooseBatch,
   removeFromBatch,
   setCopies,
-} from '../../../../redux/actions/batches';
+} from '../../../../redux/thunks/batches';
+import useProductScanner from '../../../../scanning/hooks/useProductScanner';
 import BatchHeading from './BatchHeading';
 import BatchItem from './BatchItem';
 import PrintSheet from './PrintSheet';

@@ -3,21 +3,21 @@ import { labelPrice } from '@amberline/rules/labels';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { batchQuery } from '../../../../api/labels';
-import Card from '../../../../components/Card';
-import DetailsSheet from '../../../../components/DetailsSheet';
-import EditButtons from '../../../../components/EditButtons';
-import LabelPreview from '../../../../components/LabelPreview';
-import Notice from '../../../../components/Notice';
-import SetAsideNotice from '../../../../components/SetAsideNotice';
-import Text from '../../../../components/Text';
-import Toggle from '../../../../components/Toggle';
-import useAttempt from '../../../../hooks/useAttempt';
-import useToday from '../../../../hooks/useToday';
+import EditButtons from '../../../../components/controls/EditButtons';
+import Toggle from '../../../../components/controls/Toggle';
+import Card from '../../../../components/display/Card';
+import Text from '../../../../components/display/Text';
+import Notice from '../../../../components/feedback/Notice';
+import DetailsSheet from '../../../../components/sheets/DetailsSheet';
+import SetAsideNotice from '../../../../components/sync/SetAsideNotice';
+import useToday from '../../../../hooks/device/useToday';
+import useAttempt from '../../../../hooks/tasks/useAttempt';
+import LabelPreview from '../../../../printing/components/LabelPreview';
 import {
   deleteBatch,
   renameBatch,
   showPriceOnLabels,
-} from '../../../../redux/actions/batches';
+} from '../../../../redux/thunks/batches';
 import { layout } from '../../../../styles/layout';
 import BatchStatusBadge from './BatchStatusBadge';
 

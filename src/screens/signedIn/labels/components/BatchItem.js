@@ -1,13 +1,13 @@
 import { copiesInput } from '@amberline/rules/inputs';
 import { memo } from 'react';
 import { View } from 'react-native';
-import Card from '../../../../components/Card';
-import ProductLink from '../../../../components/products/ProductLink';
-import Stepper from '../../../../components/Stepper';
+import Stepper from '../../../../components/controls/Stepper';
 import SwipeToDelete, {
   deleteAction,
-} from '../../../../components/SwipeToDelete';
-import Text from '../../../../components/Text';
+} from '../../../../components/controls/SwipeToDelete';
+import Card from '../../../../components/display/Card';
+import Text from '../../../../components/display/Text';
+import ProductLink from '../../../../components/products/ProductLink';
 import { layout } from '../../../../styles/layout';
 
 const BatchItem = ({ product, copies, onChange, onRemove }) => {

@@ -4,16 +4,15 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
-import BluetoothProblem from '../../../../components/BluetoothProblem';
-import Button from '../../../../components/Button';
-import LabelPreview from '../../../../components/LabelPreview';
-import Notice from '../../../../components/Notice';
-import Sheet from '../../../../components/Sheet';
-import Text from '../../../../components/Text';
-import { showToast } from '../../../../components/Toasts';
-import usePane from '../../../../hooks/usePane';
-import useTask from '../../../../hooks/useTask';
-import useToday from '../../../../hooks/useToday';
+import Button from '../../../../components/controls/Button';
+import Text from '../../../../components/display/Text';
+import Notice from '../../../../components/feedback/Notice';
+import Sheet from '../../../../components/sheets/Sheet';
+import useToday from '../../../../hooks/device/useToday';
+import usePane from '../../../../hooks/screen/usePane';
+import useTask from '../../../../hooks/tasks/useTask';
+import BluetoothProblem from '../../../../printing/components/BluetoothProblem';
+import LabelPreview from '../../../../printing/components/LabelPreview';
 import {
   printBatch,
   recordLabel,
@@ -21,6 +20,7 @@ import {
 } from '../../../../redux/slices/printJobsSlice';
 import { selectSettings } from '../../../../redux/slices/settingsSlice';
 import { colors } from '../../../../styles/colors';
+import { showToast } from '../../../../utils/toast';
 
 const NoPrinter = ({ onClose }) => {
   const pane = usePane();

@@ -1,12 +1,12 @@
 import sortBy from 'lodash/sortBy';
 import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import BluetoothProblem from '../../../../components/BluetoothProblem';
-import Button from '../../../../components/Button';
-import Option from '../../../../components/Option';
-import Sheet from '../../../../components/Sheet';
-import Text from '../../../../components/Text';
-import useServices from '../../../../hooks/useServices';
+import Button from '../../../../components/controls/Button';
+import Option from '../../../../components/controls/Option';
+import Text from '../../../../components/display/Text';
+import Sheet from '../../../../components/sheets/Sheet';
+import useServices from '../../../../hooks/device/useServices';
+import BluetoothProblem from '../../../../printing/components/BluetoothProblem';
 import { colors } from '../../../../styles/colors';
 
 const SEARCH_MS = 20_000;

@@ -1,13 +1,13 @@
 import { countOf } from '@amberline/rules/words';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../../../components/Button';
-import ConfirmSheet from '../../../../components/ConfirmSheet';
-import { signOut } from '../../../../redux/actions/session';
+import Button from '../../../../components/controls/Button';
+import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
 import {
   selectRefusedCount,
   selectWaitingCount,
 } from '../../../../redux/slices/outboxSlice';
+import { signOut } from '../../../../redux/thunks/session';
 
 const SignOutButton = () => {
   const dispatch = useDispatch();

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import Field from '../../../../components/Field';
-import Sheet from '../../../../components/Sheet';
-import Text from '../../../../components/Text';
+import Text from '../../../../components/display/Text';
+import Field from '../../../../components/fields/Field';
+import Sheet from '../../../../components/sheets/Sheet';
 import {
   createKeyBuffer,
   SCAN_GAP_MS,
   SLOW_SCAN_GAP_MS,
-} from '../../../../utils/keyBuffer';
+} from '../../../../scanning/keyBuffer';
 
 /** Times a scan, and gives `onPass` the shortest gap between keys that the scanner keeps to. */
 const TestScanSheet = ({ onPass, onClose }) => {

@@ -2,20 +2,20 @@ import { countOf } from '@amberline/rules/words';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import Badge from '../../../../components/Badge';
-import Button from '../../../../components/Button';
-import Card from '../../../../components/Card';
-import ConfirmSheet from '../../../../components/ConfirmSheet';
-import Notice from '../../../../components/Notice';
-import Text from '../../../../components/Text';
-import useAttempt from '../../../../hooks/useAttempt';
-import usePane from '../../../../hooks/usePane';
+import Button from '../../../../components/controls/Button';
+import Badge from '../../../../components/display/Badge';
+import Card from '../../../../components/display/Card';
+import Text from '../../../../components/display/Text';
+import Notice from '../../../../components/feedback/Notice';
+import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
+import usePane from '../../../../hooks/screen/usePane';
+import useAttempt from '../../../../hooks/tasks/useAttempt';
 import { CHANGES } from '../../../../offline/changes';
-import { moveToNewDraft } from '../../../../redux/actions/drafts';
 import {
   discardChanges,
   retryChange,
 } from '../../../../redux/slices/outboxSlice';
+import { moveToNewDraft } from '../../../../redux/thunks/drafts';
 import { layout } from '../../../../styles/layout';
 
 const LISTED = 10;

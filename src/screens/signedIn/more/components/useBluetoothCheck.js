@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import useServices from '../../../../hooks/useServices';
-import useTask from '../../../../hooks/useTask';
+import useServices from '../../../../hooks/device/useServices';
+import useTask from '../../../../hooks/tasks/useTask';
 
 /** Asks for Bluetooth as the screen opens. `error` says if it is denied or off, and `run` checks again. */
 const useBluetoothCheck = () => {

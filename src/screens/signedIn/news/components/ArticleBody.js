@@ -1,5 +1,5 @@
 import escape from 'lodash/escape';
-import useServices from '../../../../hooks/useServices';
+import useServices from '../../../../hooks/device/useServices';
 import { colors } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import { openOutside } from '../../../../utils/links';

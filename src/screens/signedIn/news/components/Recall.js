@@ -1,12 +1,12 @@
 import { countInput } from '@amberline/rules/inputs';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import Button from '../../../../components/Button';
-import CountSheet from '../../../../components/CountSheet';
-import Footer from '../../../../components/Footer';
-import Segments from '../../../../components/Segments';
-import Text from '../../../../components/Text';
-import { acknowledgeRecall } from '../../../../redux/actions/recalls';
+import Button from '../../../../components/controls/Button';
+import Segments from '../../../../components/controls/Segments';
+import Text from '../../../../components/display/Text';
+import Footer from '../../../../components/frame/Footer';
+import CountSheet from '../../../../components/sheets/CountSheet';
+import { acknowledgeRecall } from '../../../../redux/thunks/recalls';
 import { layout } from '../../../../styles/layout';
 import ArticleBody from './ArticleBody';
 import RecallDetails from './RecallDetails';

@@ -1,4 +1,4 @@
-import Badge from '../../../../components/Badge';
+import Badge from '../../../../components/display/Badge';
 
 const RecallBadges = ({
   recall: { affected, isTerminated, acknowledgement },

@@ -2,8 +2,8 @@ import { formatDate } from '@amberline/rules/calendar';
 import { nextDelivery } from '@amberline/rules/cutoff';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
-import Text from '../../../../components/Text';
-import useNow from '../../../../hooks/useNow';
+import Text from '../../../../components/display/Text';
+import useNow from '../../../../hooks/device/useNow';
 import { selectStore } from '../../../../redux/slices/sessionSlice';
 import { colors } from '../../../../styles/colors';
 

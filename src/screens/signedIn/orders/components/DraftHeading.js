@@ -1,13 +1,13 @@
 import { nameInput, noteInput, poNumberInput } from '@amberline/rules/inputs';
 import { useState } from 'react';
 import { orderQuery } from '../../../../api/orders';
-import Card from '../../../../components/Card';
-import DetailsSheet from '../../../../components/DetailsSheet';
-import EditButtons from '../../../../components/EditButtons';
-import Notice from '../../../../components/Notice';
-import SetAsideNotice from '../../../../components/SetAsideNotice';
-import Text from '../../../../components/Text';
-import { deleteDraft, editDetails } from '../../../../redux/actions/drafts';
+import EditButtons from '../../../../components/controls/EditButtons';
+import Card from '../../../../components/display/Card';
+import Text from '../../../../components/display/Text';
+import Notice from '../../../../components/feedback/Notice';
+import DetailsSheet from '../../../../components/sheets/DetailsSheet';
+import SetAsideNotice from '../../../../components/sync/SetAsideNotice';
+import { deleteDraft, editDetails } from '../../../../redux/thunks/drafts';
 import { dotted } from '../../../../utils/text';
 import Cutoff from './Cutoff';
 

@@ -1,18 +1,18 @@
 import { swapFor } from '@amberline/rules/equivalents';
 import { qtyInput } from '@amberline/rules/inputs';
 import { dollars } from '@amberline/rules/money';
-import { blocksSubmit, orderingBar } from '@amberline/rules/orders';
+import { blocksSubmit, whyNotOrderable } from '@amberline/rules/orders';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Card from '../../../../components/Card';
-import Notice from '../../../../components/Notice';
-import ProductBadges from '../../../../components/products/ProductBadges';
-import ProductLink from '../../../../components/products/ProductLink';
-import Stepper from '../../../../components/Stepper';
+import Stepper from '../../../../components/controls/Stepper';
 import SwipeToDelete, {
   deleteAction,
-} from '../../../../components/SwipeToDelete';
-import Text from '../../../../components/Text';
+} from '../../../../components/controls/SwipeToDelete';
+import Card from '../../../../components/display/Card';
+import Text from '../../../../components/display/Text';
+import Notice from '../../../../components/feedback/Notice';
+import ProductBadges from '../../../../components/products/ProductBadges';
+import ProductLink from '../../../../components/products/ProductLink';
 import { colors } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import SwapOffer from './SwapOffer';
@@ -63,7 +63,7 @@ const DraftLine = ({
           <Notice
             tone="danger"
             title={
-              orderingBar(product)?.message ??
+              whyNotOrderable(product)?.message ??
               "Discontinued, so it can't be ordered."
             }
             action={{ label: 'Remove', onPress: remove }}

@@ -1,8 +1,8 @@
 import { ORDER_STEPS } from '@amberline/rules/orders';
 import upperFirst from 'lodash/upperFirst';
 import { StyleSheet, View } from 'react-native';
-import Icon from '../../../../components/Icon';
-import Text from '../../../../components/Text';
+import Icon from '../../../../components/display/Icon';
+import Text from '../../../../components/display/Text';
 import { colors } from '../../../../styles/colors';
 import { space } from '../../../../styles/layout';
 

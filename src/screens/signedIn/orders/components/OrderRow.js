@@ -1,7 +1,7 @@
 import { dollars } from '@amberline/rules/money';
 import { pricedOn } from '@amberline/rules/orders';
 import { countOf } from '@amberline/rules/words';
-import SummaryCard from '../../../../components/SummaryCard';
+import SummaryCard from '../../../../components/display/SummaryCard';
 import { dotted } from '../../../../utils/text';
 import { formatMoment } from '../../../../utils/time';
 import OrderStatusBadge from './OrderStatusBadge';

@@ -1,5 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
-import Badge from '../../../../components/Badge';
+import Badge from '../../../../components/display/Badge';
 
 const TONES = {
   draft: 'accent',

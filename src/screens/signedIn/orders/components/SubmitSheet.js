@@ -3,17 +3,17 @@ import { countOf } from '@amberline/rules/words';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../../../components/Button';
-import ErrorNotice from '../../../../components/ErrorNotice';
-import Facts from '../../../../components/Facts';
-import Notice from '../../../../components/Notice';
-import Sheet from '../../../../components/Sheet';
-import Text from '../../../../components/Text';
-import { showToast } from '../../../../components/Toasts';
-import useTask from '../../../../hooks/useTask';
-import { submitDraft } from '../../../../redux/actions/submit';
+import Button from '../../../../components/controls/Button';
+import Facts from '../../../../components/display/Facts';
+import Text from '../../../../components/display/Text';
+import ErrorNotice from '../../../../components/feedback/ErrorNotice';
+import Notice from '../../../../components/feedback/Notice';
+import Sheet from '../../../../components/sheets/Sheet';
+import useTask from '../../../../hooks/tasks/useTask';
 import { selectIsOnline } from '../../../../redux/slices/connectionSlice';
+import { submitDraft } from '../../../../redux/thunks/submit';
 import { layout } from '../../../../styles/layout';
+import { showToast } from '../../../../utils/toast';
 import { describeChange } from './describeChange';
 
 /** Confirms the total, and then any lines that the server found changed. */

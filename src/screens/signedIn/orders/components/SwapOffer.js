@@ -1,6 +1,6 @@
 import { printedCode } from '@amberline/rules/barcodes';
 import { dollars, toCents, toMoney } from '@amberline/rules/money';
-import Notice from '../../../../components/Notice';
+import Notice from '../../../../components/feedback/Notice';
 import { dotted } from '../../../../utils/text';
 
 const describeSaving = cents => {

@@ -1,8 +1,8 @@
 import { isAvailable } from '@amberline/rules/prices';
 import { useDispatch } from 'react-redux';
 import { STOCK_BADGES } from '../../../../components/products/StockBadge';
-import useProductScanner from '../../../../hooks/useProductScanner';
-import { editLines } from '../../../../redux/actions/drafts';
+import { editLines } from '../../../../redux/thunks/drafts';
+import useProductScanner from '../../../../scanning/hooks/useProductScanner';
 import { dotted } from '../../../../utils/text';
 
 const PACK_NOTES = {
@@ -24,7 +24,7 @@ const useDraftScanner = (orderId, onSearch) => {
         PACK_NOTES[pack],
       );
       return {
-        signal: caution ? 'over' : 'counted',
+        signal: caution ? 'caution' : 'counted',
         tone: caution ? 'warning' : 'good',
         title: `Added ${product.name}`,
         detail: dotted(`${qty} on this order`, caution),

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { swapsQuery } from '../../../../api/buying';
-import useQuery from '../../../../hooks/useQuery';
+import useQuery from '../../../../hooks/data/useQuery';
 
 // So that a run of scans asks once, at its end.
 const SETTLE_MS = 1000;

@@ -1,14 +1,14 @@
 import { problemWith, qtyInput } from '@amberline/rules/inputs';
-import { orderingBar } from '@amberline/rules/orders';
+import { whyNotOrderable } from '@amberline/rules/orders';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import Button from '../../../../components/Button';
-import Footer from '../../../../components/Footer';
-import Notice from '../../../../components/Notice';
+import Button from '../../../../components/controls/Button';
+import Stepper from '../../../../components/controls/Stepper';
+import Notice from '../../../../components/feedback/Notice';
+import Footer from '../../../../components/frame/Footer';
 import DraftChooser from '../../../../components/orders/DraftChooser';
-import Stepper from '../../../../components/Stepper';
-import useAddToOrder from '../../../../hooks/useAddToOrder';
-import useMissingRole from '../../../../hooks/useMissingRole';
+import useAddToOrder from '../../../../hooks/tasks/useAddToOrder';
+import useMissingRole from '../../../../hooks/tasks/useMissingRole';
 import { layout } from '../../../../styles/layout';
 import { typedNumber } from '../../../../utils/text';
 
@@ -19,7 +19,7 @@ const AddToOrderBar = ({ product }) => {
   const [typed, setTyped] = useState(null);
 
   const reason =
-    orderingBar(product)?.message ??
+    whyNotOrderable(product)?.message ??
     (product.discontinued
       ? "This product is discontinued, so it can't be ordered."
       : missingRole);

@@ -1,13 +1,13 @@
 import { isAvailable } from '@amberline/rules/prices';
 import { useState } from 'react';
 import { substitutesQuery } from '../../../../api/products';
-import Button from '../../../../components/Button';
-import Heading from '../../../../components/Heading';
+import Button from '../../../../components/controls/Button';
+import Heading from '../../../../components/display/Heading';
+import Text from '../../../../components/display/Text';
 import ProductRow from '../../../../components/products/ProductRow';
-import Text from '../../../../components/Text';
-import useDeviceCatalog from '../../../../hooks/useDeviceCatalog';
-import useList from '../../../../hooks/useList';
-import usePane from '../../../../hooks/usePane';
+import useDeviceCatalog from '../../../../hooks/data/useDeviceCatalog';
+import useList from '../../../../hooks/data/useList';
+import usePane from '../../../../hooks/screen/usePane';
 import { perUnit } from './perUnit';
 
 const SHOWN_AT_FIRST = 5;

@@ -1,13 +1,13 @@
 import { mostOrderedQuery } from '../../../../api/buying';
-import Heading from '../../../../components/Heading';
-import List from '../../../../components/List';
-import Menu from '../../../../components/Menu';
+import Menu from '../../../../components/controls/Menu';
+import Heading from '../../../../components/display/Heading';
+import List from '../../../../components/frame/List';
 import QuickOrderRow from '../../../../components/orders/QuickOrderRow';
 import PricesAsOf from '../../../../components/products/PricesAsOf';
 import { SEARCH_HINT } from '../../../../components/products/ProductPicker';
-import useLatestPrices from '../../../../hooks/useLatestPrices';
-import useList from '../../../../hooks/useList';
-import useToday from '../../../../hooks/useToday';
+import useLatestPrices from '../../../../hooks/data/useLatestPrices';
+import useList from '../../../../hooks/data/useList';
+import useToday from '../../../../hooks/device/useToday';
 
 /** What Products shows while nothing is typed. */
 const MostOrdered = () => {

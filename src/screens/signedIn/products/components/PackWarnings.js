@@ -1,16 +1,16 @@
 import { recallOfPack } from '@amberline/rules/recalls';
 import { useSelector } from 'react-redux';
 import { productRecallsQuery } from '../../../../api/articles';
-import Notice from '../../../../components/Notice';
-import useList from '../../../../hooks/useList';
-import usePane from '../../../../hooks/usePane';
-import { selectOpenRecalls } from '../../../../redux/actions/recalls';
+import Notice from '../../../../components/feedback/Notice';
+import useList from '../../../../hooks/data/useList';
+import usePane from '../../../../hooks/screen/usePane';
+import { selectOpenRecalls } from '../../../../redux/thunks/recalls';
 import {
   describeLot,
   describeLots,
   expiryWarning,
   recallWarning,
-} from '../../../../utils/stockNews';
+} from '../../../../scanning/packWarnings';
 import { dotted } from '../../../../utils/text';
 
 const LOTS_NAMED = 12;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import Icon from '../../../../components/Icon';
+import Icon from '../../../../components/display/Icon';
 import { colors } from '../../../../styles/colors';
 import { radius } from '../../../../styles/layout';
 

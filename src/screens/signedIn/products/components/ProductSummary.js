@@ -1,11 +1,11 @@
 import { withCommas } from '@amberline/rules/words';
 import { View } from 'react-native';
-import Card from '../../../../components/Card';
+import Card from '../../../../components/display/Card';
+import Text from '../../../../components/display/Text';
 import Price from '../../../../components/products/Price';
 import PricesAsOf from '../../../../components/products/PricesAsOf';
 import ProductBadges from '../../../../components/products/ProductBadges';
 import ProductTitle from '../../../../components/products/ProductTitle';
-import Text from '../../../../components/Text';
 import { layout } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
 import { perUnit } from './perUnit';

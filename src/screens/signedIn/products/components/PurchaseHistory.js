@@ -1,8 +1,8 @@
 import { formatDate } from '@amberline/rules/calendar';
 import { dollars } from '@amberline/rules/money';
 import { productHistoryQuery } from '../../../../api/buying';
-import Notice from '../../../../components/Notice';
-import useQuery from '../../../../hooks/useQuery';
+import Notice from '../../../../components/feedback/Notice';
+import useQuery from '../../../../hooks/data/useQuery';
 
 const PurchaseHistory = ({ productId }) => {
   const { lastBought, onOrderQty } =

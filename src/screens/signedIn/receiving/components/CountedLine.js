@@ -1,11 +1,11 @@
 import uniq from 'lodash/uniq';
 import { View } from 'react-native';
-import Badge from '../../../../components/Badge';
-import Card from '../../../../components/Card';
+import Badge from '../../../../components/display/Badge';
+import Card from '../../../../components/display/Card';
+import Text from '../../../../components/display/Text';
 import ProductTitle from '../../../../components/products/ProductTitle';
-import Text from '../../../../components/Text';
+import { describeLot } from '../../../../scanning/packWarnings';
 import { layout } from '../../../../styles/layout';
-import { describeLot } from '../../../../utils/stockNews';
 import LineBadges from './LineBadges';
 
 const COMPLETE = { tone: 'good', icon: 'check' };

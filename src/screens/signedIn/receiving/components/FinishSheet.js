@@ -5,14 +5,14 @@ import { asReceived, EMPTY_COUNT } from '@amberline/rules/toteCount';
 import { countOf } from '@amberline/rules/words';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../../../components/Button';
-import ErrorNotice from '../../../../components/ErrorNotice';
-import Field from '../../../../components/Field';
-import Notice from '../../../../components/Notice';
-import Sheet from '../../../../components/Sheet';
-import Text from '../../../../components/Text';
-import useTask from '../../../../hooks/useTask';
-import useToday from '../../../../hooks/useToday';
+import Button from '../../../../components/controls/Button';
+import Text from '../../../../components/display/Text';
+import ErrorNotice from '../../../../components/feedback/ErrorNotice';
+import Notice from '../../../../components/feedback/Notice';
+import Field from '../../../../components/fields/Field';
+import Sheet from '../../../../components/sheets/Sheet';
+import useToday from '../../../../hooks/device/useToday';
+import useTask from '../../../../hooks/tasks/useTask';
 import {
   changeCount,
   finishTote,

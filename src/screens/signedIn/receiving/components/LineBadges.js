@@ -3,10 +3,13 @@ import { isOverage, shortQty } from '@amberline/rules/receiving';
 import uniqBy from 'lodash/uniqBy';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import Badge from '../../../../components/Badge';
-import { selectOpenRecalls } from '../../../../redux/actions/recalls';
+import Badge from '../../../../components/display/Badge';
+import { selectOpenRecalls } from '../../../../redux/thunks/recalls';
+import {
+  expiryWarning,
+  recallWarning,
+} from '../../../../scanning/packWarnings';
 import { layout } from '../../../../styles/layout';
-import { expiryWarning, recallWarning } from '../../../../utils/stockNews';
 
 /** What is wrong with a counted line. While counting goes on, what is missing is not yet short. */
 const LineBadges = ({ line, today, isFinal }) => {

@@ -1,12 +1,12 @@
 import { noteInput, problemWith, qtyInput } from '@amberline/rules/inputs';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Button from '../../../../components/Button';
-import CountSheet from '../../../../components/CountSheet';
-import Field from '../../../../components/Field';
+import Button from '../../../../components/controls/Button';
+import Text from '../../../../components/display/Text';
+import Field from '../../../../components/fields/Field';
 import ProductTitle from '../../../../components/products/ProductTitle';
-import Sheet from '../../../../components/Sheet';
-import Text from '../../../../components/Text';
+import CountSheet from '../../../../components/sheets/CountSheet';
+import Sheet from '../../../../components/sheets/Sheet';
 import { layout } from '../../../../styles/layout';
 
 const PACKS = {

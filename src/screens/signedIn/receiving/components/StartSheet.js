@@ -1,7 +1,7 @@
 import { countOf } from '@amberline/rules/words';
-import Button from '../../../../components/Button';
-import Sheet from '../../../../components/Sheet';
-import Text from '../../../../components/Text';
+import Button from '../../../../components/controls/Button';
+import Text from '../../../../components/display/Text';
+import Sheet from '../../../../components/sheets/Sheet';
 
 /** In 'container' mode the whole container is the main choice. In 'ask' mode the two are even. */
 const StartSheet = ({ tote, mode, onReceiveAll, onClose }) => (

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
-import Button from '../../../../components/Button';
-import ConfirmSheet from '../../../../components/ConfirmSheet';
-import Footer from '../../../../components/Footer';
-import IconButton from '../../../../components/IconButton';
-import Screen from '../../../../components/Screen';
-import useMissingRole from '../../../../hooks/useMissingRole';
+import Button from '../../../../components/controls/Button';
+import IconButton from '../../../../components/controls/IconButton';
+import Footer from '../../../../components/frame/Footer';
+import Screen from '../../../../components/frame/Screen';
+import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
+import useMissingRole from '../../../../hooks/tasks/useMissingRole';
 import {
   discardCount,
   selectCount,

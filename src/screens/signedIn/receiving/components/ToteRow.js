@@ -6,10 +6,10 @@ import {
 } from '@amberline/rules/toteCount';
 import { memo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import Button from '../../../../components/Button';
-import CountSheet from '../../../../components/CountSheet';
-import Stepper from '../../../../components/Stepper';
-import Text from '../../../../components/Text';
+import Button from '../../../../components/controls/Button';
+import Stepper from '../../../../components/controls/Stepper';
+import Text from '../../../../components/display/Text';
+import CountSheet from '../../../../components/sheets/CountSheet';
 import { selectCount } from '../../../../redux/slices/countsSlice';
 import CountedLine from './CountedLine';
 

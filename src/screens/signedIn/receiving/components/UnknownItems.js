@@ -1,4 +1,4 @@
-import Notice from '../../../../components/Notice';
+import Notice from '../../../../components/feedback/Notice';
 
 const UnknownItems = ({ items }) =>
   items.map(({ code, note }, index) => (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
-import useAttempt from '../../../../hooks/useAttempt';
+import useAttempt from '../../../../hooks/tasks/useAttempt';
 import { changeCount } from '../../../../redux/slices/countsSlice';
 
 const UNDO_DEPTH = 50;

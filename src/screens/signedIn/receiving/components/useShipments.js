@@ -4,8 +4,8 @@ import {
   shipmentsQuery,
   toteQuery,
 } from '../../../../api/receiving';
-import useList from '../../../../hooks/useList';
-import useNewer from '../../../../hooks/useNewer';
+import useList from '../../../../hooks/data/useList';
+import useNewer from '../../../../hooks/data/useNewer';
 
 /** The expected shipments and all their `totes`, with what this device has since received. */
 const useShipments = () => {

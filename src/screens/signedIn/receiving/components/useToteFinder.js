@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
-import useSignal from '../../../../hooks/useSignal';
 import { selectIsOnline } from '../../../../redux/slices/connectionSlice';
+import useSignal from '../../../../scanning/hooks/useSignal';
 import { readableCode } from '../../../../utils/text';
 import { nextFrame } from '../../../../utils/time';
 import useShipments from './useShipments';

@@ -1,5 +1,5 @@
 import { totesWithLabel } from '@amberline/rules/receiving';
-import usePane from '../../../../hooks/usePane';
+import usePane from '../../../../hooks/screen/usePane';
 
 /** Answers with a function that opens the tote whose label a code is, and says whether there was one. */
 const useToteLabels = totes => {

@@ -12,12 +12,12 @@ import sumBy from 'lodash/sumBy';
 import uniqueId from 'lodash/uniqueId';
 import { useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
-import useProductScanner from '../../../../hooks/useProductScanner';
-import useToday from '../../../../hooks/useToday';
-import { selectOpenRecalls } from '../../../../redux/actions/recalls';
+import useToday from '../../../../hooks/device/useToday';
 import { selectCount } from '../../../../redux/slices/countsSlice';
+import { selectOpenRecalls } from '../../../../redux/thunks/recalls';
+import useProductScanner from '../../../../scanning/hooks/useProductScanner';
 import { readableCode } from '../../../../utils/text';
-import { countedNews, repeatedSerialNews } from './scanNews';
+import { countedOutcome, repeatedSerialOutcome } from './scanOutcomes';
 import useToteLabels from './useToteLabels';
 
 /**
@@ -52,7 +52,7 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
   const ask = question => {
     const id = uniqueId();
     setQuestions(waiting => [...waiting, { ...question, id }]);
-    return { signal: 'over' };
+    return { signal: 'caution' };
   };
 
   const isRepeat = ({ product, scan }) =>
@@ -62,13 +62,13 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
 
   const countInto = (where, item) => {
     if (isRepeat(item)) {
-      return repeatedSerialNews(item);
+      return repeatedSerialOutcome(item);
     }
     const count = change(where, before => addScan(before, where, item));
     if (!count) {
       return { signal: 'unknown' };
     }
-    return countedNews({
+    return countedOutcome({
       ...item,
       today,
       recallHit: recallOfPack(
@@ -95,7 +95,7 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
     known,
     onProduct: found => {
       if (isRepeat(found)) {
-        return repeatedSerialNews(found);
+        return repeatedSerialOutcome(found);
       }
       return found.pack === 'unit'
         ? place({ ...found, qty: 1 })

@@ -1,8 +1,8 @@
 import { Fragment, useState } from 'react';
-import Button from '../../../../components/Button';
-import Card from '../../../../components/Card';
-import Heading from '../../../../components/Heading';
-import Option from '../../../../components/Option';
+import Button from '../../../../components/controls/Button';
+import Option from '../../../../components/controls/Option';
+import Card from '../../../../components/display/Card';
+import Heading from '../../../../components/display/Heading';
 
 const QUESTIONS = {
   codeColumn: 'Which column has the product code?',

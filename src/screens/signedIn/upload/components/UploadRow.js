@@ -1,15 +1,15 @@
 import { qtyInput } from '@amberline/rules/inputs';
-import { orderingBar } from '@amberline/rules/orders';
+import { whyNotOrderable } from '@amberline/rules/orders';
 import { useState } from 'react';
 import { View } from 'react-native';
-import Badge from '../../../../components/Badge';
-import Card from '../../../../components/Card';
-import CountSheet from '../../../../components/CountSheet';
-import Notice from '../../../../components/Notice';
-import CandidatesSheet from '../../../../components/products/CandidatesSheet';
+import Badge from '../../../../components/display/Badge';
+import Card from '../../../../components/display/Card';
+import Text from '../../../../components/display/Text';
+import Notice from '../../../../components/feedback/Notice';
 import ProductPicker from '../../../../components/products/ProductPicker';
 import ProductTitle from '../../../../components/products/ProductTitle';
-import Text from '../../../../components/Text';
+import CountSheet from '../../../../components/sheets/CountSheet';
+import CandidatesSheet from '../../../../scanning/components/CandidatesSheet';
 import { layout } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
 
@@ -21,7 +21,7 @@ const REMEDIES = {
 
 /** What the buyer must do before the row can be ordered, or null. */
 export const remedyFor = ({ product, candidates, qty }) => {
-  if (!product || product.discontinued || orderingBar(product)) {
+  if (!product || product.discontinued || whyNotOrderable(product)) {
     return !product && candidates.length > 0 ? 'choose' : 'find';
   }
   return qty ? null : 'count';

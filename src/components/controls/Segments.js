@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../styles/colors';
+import { space } from '../../styles/layout';
+import Text from '../display/Text';
+import Touchable from './Touchable';
+
+/** `options` is labels by value. */
+const Segments = ({ options, value, onChange }) => (
+  <View role="tablist" style={styles.segments}>
+    {Object.entries(options).map(([option, label]) => (
+      <Touchable
+        key={option}
+        role="tab"
+        aria-selected={option === value}
+        onPress={() => onChange(option)}
+        style={[styles.segment, option === value && styles.chosen]}
+      >
+        <Text
+          variant="strong"
+          align="center"
+          color={option === value ? colors.orangeText : colors.secondary}
+        >
+          {label}
+        </Text>
+      </Touchable>
+    ))}
+  </View>
+);
+
+export default Segments;
+
+const styles = StyleSheet.create({
+  segments: { flexDirection: 'row', backgroundColor: colors.white },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    padding: space.md,
+    borderBottomWidth: 3,
+    borderBottomColor: colors.white,
+  },
+  chosen: { borderBottomColor: colors.orange },
+});

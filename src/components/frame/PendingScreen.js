@@ -1,0 +1,14 @@
+import Pending from '../feedback/Pending';
+import Page from './Page';
+import Screen from './Screen';
+
+/** A detail screen whose query has no data. */
+const PendingScreen = ({ title, query }) => (
+  <Screen title={title}>
+    <Page>
+      <Pending query={query} />
+    </Page>
+  </Screen>
+);
+
+export default PendingScreen;

@@ -1,0 +1,83 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useContext, useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import useBackPress from '../../hooks/device/useBackPress';
+import usePane from '../../hooks/screen/usePane';
+import CameraPanel from '../../scanning/components/CameraPanel';
+import { KeyboardScans } from '../../scanning/components/KeyboardScans';
+import ScanOutcome from '../../scanning/components/ScanOutcome';
+import useLookupScanner from '../../scanning/hooks/useLookupScanner';
+import { colors } from '../../styles/colors';
+import { layout } from '../../styles/layout';
+import IconButton from '../controls/IconButton';
+import CartButton from '../orders/CartButton';
+import Header from './Header';
+
+/**
+ * The frame of every screen: its header, and the camera and keyboard scanner, which both feed
+ * `scanner.onCode`. On a tablet the detail pane does the scanning, and the list beside it none.
+ */
+const Screen = ({ title, actions, scanner: ownScanner, children }) => {
+  const { isSideList } = usePane();
+  const keyboardScans = useContext(KeyboardScans);
+  const lookup = useLookupScanner();
+  const scanner = ownScanner ?? lookup;
+  const onCode = useLatestCallback(scanner.onCode);
+  const onLateCode = useLatestCallback(code => scanner.onLateCode?.(code));
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+
+  useFocusEffect(
+    useCallback(
+      () => (isSideList ? undefined : keyboardScans.listen(onCode)),
+      [isSideList, keyboardScans, onCode],
+    ),
+  );
+  useFocusEffect(useCallback(() => () => setIsCameraOpen(false), []));
+
+  useBackPress(isCameraOpen, () => setIsCameraOpen(false));
+
+  const toggleCamera = () => {
+    keyboardScans.leaveFields();
+    setIsCameraOpen(!isCameraOpen);
+  };
+
+  const isCameraFull = isCameraOpen && !scanner.keepsCamera;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Header title={title}>
+        {actions}
+        {!isSideList && (
+          <>
+            <CartButton />
+            <IconButton
+              icon={isCameraOpen ? 'camera-off-outline' : 'barcode-scan'}
+              label={isCameraOpen ? 'Close camera' : 'Scan'}
+              fill={colors.orange}
+              onPress={toggleCamera}
+            />
+          </>
+        )}
+      </Header>
+      {isCameraOpen && (
+        <CameraPanel
+          isFull={isCameraFull}
+          onCode={onCode}
+          onLateCode={onLateCode}
+        />
+      )}
+      <ScanOutcome
+        scanner={scanner}
+        onAction={() => setIsCameraOpen(isCameraOpen && !isCameraFull)}
+      />
+      <View style={isCameraFull ? styles.hidden : layout.fill}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+};
+
+export default Screen;
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,103 @@
+import { countOf } from '@amberline/rules/words';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useDebounce } from 'use-debounce';
+import { selectCatalog } from '../../redux/slices/catalogSlice';
+import { selectIsOnline } from '../../redux/slices/connectionSlice';
+import {
+  selectIsStorageFailing,
+  selectRefusedCount,
+  selectWaitingCount,
+} from '../../redux/slices/outboxSlice';
+import { tones } from '../../styles/colors';
+import { layout, space } from '../../styles/layout';
+import { dotted } from '../../utils/text';
+import Touchable from '../controls/Touchable';
+import Icon from '../display/Icon';
+import Text from '../display/Text';
+
+// Work that finishes sooner than this isn't worth moving the screen for.
+const SLOW_MS = 2000;
+
+const useSyncStatus = () => {
+  const isOnline = useSelector(selectIsOnline);
+  const isStorageFailing = useSelector(selectIsStorageFailing);
+  const refused = useSelector(selectRefusedCount);
+  const waiting = useSelector(selectWaitingCount);
+  const { isComplete, progress } = useSelector(selectCatalog);
+  const [isSendingSlow] = useDebounce(waiting > 0, SLOW_MS);
+  const [isDownloadSlow] = useDebounce(
+    !isComplete && progress !== null,
+    SLOW_MS,
+  );
+  const waitingText = waiting > 0 && `${countOf(waiting, 'change')} waiting`;
+
+  if (isStorageFailing) {
+    return {
+      tone: 'danger',
+      icon: 'harddisk-remove',
+      text: "This device can't save. Free up space, and keep the app open.",
+    };
+  }
+  if (refused > 0) {
+    return {
+      tone: 'danger',
+      icon: 'alert-circle',
+      text: dotted(
+        !isOnline && 'Offline',
+        `${countOf(refused, 'change')} set aside`,
+      ),
+    };
+  }
+  if (!isOnline) {
+    return {
+      tone: 'neutral',
+      icon: 'cloud-off-outline',
+      text: dotted('Offline', waitingText),
+    };
+  }
+  if (waitingText && isSendingSlow) {
+    return { tone: 'neutral', icon: 'cloud-upload-outline', text: waitingText };
+  }
+  if (!isComplete && isDownloadSlow) {
+    return {
+      tone: 'neutral',
+      icon: 'cloud-download-outline',
+      text: `Saving the catalog for offline use: ${Math.floor(progress * 100)}%`,
+    };
+  }
+  return null;
+};
+
+const SyncBanner = ({ onPress }) => {
+  const status = useSyncStatus();
+  if (!status) {
+    return null;
+  }
+  const { text: color, fill: backgroundColor } = tones[status.tone];
+  return (
+    <Touchable
+      aria-live="polite"
+      onPress={onPress}
+      style={[styles.banner, { backgroundColor }]}
+    >
+      <Icon name={status.icon} size={18} color={color} />
+      <Text variant="label" color={color} style={layout.shrink}>
+        {status.text}
+      </Text>
+      <Icon name="chevron-right" size={18} color={color} />
+    </Touchable>
+  );
+};
+
+export default SyncBanner;
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+  },
+});

@@ -1,0 +1,28 @@
+import { MIN_SEARCH_LENGTH } from '@amberline/rules/limits';
+import { useSelector } from 'react-redux';
+import { searchQuery } from '../../api/products';
+import { selectCatalog } from '../../redux/slices/catalogSlice';
+import useSearchText from '../screen/useSearchText';
+import useDeviceCatalog from './useDeviceCatalog';
+import useList from './useList';
+
+const MAX_DEVICE_RESULTS = 200;
+
+const searchDevice = (catalog, text) =>
+  catalog.search(text, MAX_DEVICE_RESULTS);
+
+/** Results from the device at once, then the server's with live prices. `text` is null until there is enough. */
+const useProductSearch = typed => {
+  const settled = useSearchText(typed);
+  const text = settled.length >= MIN_SEARCH_LENGTH ? settled : null;
+  const live = useList(text && searchQuery(text));
+  const onDevice = useDeviceCatalog(searchDevice, text);
+  const { isComplete } = useSelector(selectCatalog);
+
+  if (!live.isFresh && onDevice && (isComplete || onDevice.items.length > 0)) {
+    return { ...live, ...onDevice, hasMore: false, text };
+  }
+  return { ...live, corrections: live.firstPage?.data.corrections ?? [], text };
+};
+
+export default useProductSearch;

@@ -1,0 +1,7 @@
+import { useSelector } from 'react-redux';
+import { selectMissingRole } from '../../redux/slices/sessionSlice';
+
+const useMissingRole = role =>
+  useSelector(state => selectMissingRole(state, role));
+
+export default useMissingRole;

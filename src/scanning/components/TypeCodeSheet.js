@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import Button from '../../components/controls/Button';
+import Text from '../../components/display/Text';
+import Field from '../../components/fields/Field';
+import Sheet from '../../components/sheets/Sheet';
+
+const TypeCodeSheet = ({ onCode, onClose }) => {
+  const [code, setCode] = useState('');
+
+  const finish = () => {
+    onClose();
+    if (code.trim()) {
+      onCode(code);
+    }
+  };
+
+  return (
+    <Sheet
+      title="Type the code"
+      onClose={onClose}
+      actions={
+        <Button
+          label="Use this code"
+          disabled={!code.trim()}
+          onPress={finish}
+        />
+      }
+    >
+      <Field
+        label="NDC, UPC or item number"
+        value={code}
+        onChangeText={setCode}
+        onSubmit={finish}
+        keyboardType="numbers-and-punctuation"
+        autoFocus
+      />
+      <Text variant="detail">
+        For a worn label, or the tiny barcode on a vial. Type an NDC with its
+        hyphens.
+      </Text>
+    </Sheet>
+  );
+};
+
+export default TypeCodeSheet;

@@ -1,0 +1,35 @@
+// The words for what a scan reveals about a pack.
+import { formatDate } from '@amberline/rules/calendar';
+import { expiryFlag } from '@amberline/rules/receiving';
+import { dotted } from '../utils/text';
+
+const EXPIRY_WARNINGS = {
+  expired: { tone: 'danger', label: 'Expired' },
+  short_dated: { tone: 'warning', label: 'Expires within 6 months' },
+};
+
+/** A Badge's props, or undefined for stock with time to spare. */
+export const expiryWarning = (today, expiry) =>
+  EXPIRY_WARNINGS[expiryFlag(today, expiry)];
+
+/** The same for what `recallOfPack` answers. */
+export const recallWarning = hit =>
+  hit &&
+  (hit.isCertain
+    ? { tone: 'danger', label: 'Recalled lot: set it aside' }
+    : { tone: 'warning', label: 'Under recall: check the lot' });
+
+export const describeLot = ({ lot, expiry }) =>
+  dotted(lot && `Lot ${lot}`, expiry && `Exp. ${formatDate(expiry)}`);
+
+/** Names up to `count` lots. */
+export const describeLots = ({ lotNumbers, checkAllLots }, count) => {
+  const more = lotNumbers.length - count;
+  const named =
+    lotNumbers.slice(0, count).join(', ') +
+    (more > 0 ? ` and ${more} more` : '');
+  if (checkAllLots) {
+    return named ? `Check all lots, including ${named}` : 'Check all lots';
+  }
+  return `${lotNumbers.length === 1 ? 'Lot' : 'Lots'} ${named}`;
+};
