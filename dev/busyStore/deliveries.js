@@ -1,0 +1,112 @@
+// The rows of one day's order, with its invoice, totes and receipts.
+import { multiply, sum } from '@amberline/rules/money';
+import { addHours, addYears, endOfQuarter, format } from 'date-fns';
+import random from 'lodash/random.js';
+import times from 'lodash/times.js';
+import { v7 as uuid } from 'uuid';
+import { LINES_PER_ORDER, orderRows } from './documents.js';
+import { pickProducts } from './usualProducts.js';
+
+const TOTES_A_DAY = 6;
+const NEVER_SCANNED = 1 / 6;
+const OF_A_RECALLED_LOT = 1 / 40;
+
+const dateOf = day => format(day, 'yyyy-MM-dd');
+
+// A maker's lot lasts a quarter.
+const unitsOf = (product, qty, day) => {
+  const isRecalled = product.recalledLot && Math.random() < OF_A_RECALLED_LOT;
+  const unit = {
+    lot: isRecalled
+      ? product.recalledLot
+      : `L${product.itemNumber.slice(-4)}${format(day, 'yyQ')}`,
+    expiry: dateOf(endOfQuarter(addYears(day, 2))),
+  };
+  return product.serialized
+    ? times(qty, () => ({
+        ...unit,
+        serial: String(random(1e11, 1e12 - 1)),
+        qty: 1,
+      }))
+    : [{ ...unit, serial: null, qty }];
+};
+
+const receiptRows = ({ userId }, totes, lines, day) => {
+  const receivedAt = addHours(day, 15);
+  const receipts = totes.map(tote => ({
+    id: uuid(),
+    toteId: tote.id,
+    userId,
+    isRecount: false,
+    unknownItems: '[]',
+    receivedAt,
+    createdAt: receivedAt,
+  }));
+  const linesOf = receipt =>
+    lines
+      .filter(line => line.toteId === receipt.toteId)
+      .map(({ product, qtyShipped }) => ({
+        id: uuid(),
+        receiptId: receipt.id,
+        productId: product.id,
+        expectedQty: qtyShipped,
+        receivedQty: qtyShipped,
+        damagedQty: 0,
+        overage: false,
+        units: JSON.stringify(unitsOf(product, qtyShipped, day)),
+      }));
+  return { receipts, receipt_lines: receipts.flatMap(linesOf) };
+};
+
+export const deliveryRows = (
+  owner,
+  usualProducts,
+  { day, dayNo, hasArrived },
+) => {
+  const products = pickProducts(usualProducts, LINES_PER_ORDER);
+  const order = orderRows(owner, products, {
+    status: 'invoiced',
+    when: addHours(day, -3),
+  });
+  const invoiceId = uuid();
+  const totes = times(TOTES_A_DAY, toteNo => ({
+    id: uuid(),
+    invoiceId,
+    barcode: `TOTE-${10_001 + dayNo * TOTES_A_DAY + toteNo}`,
+    status:
+      hasArrived && Math.random() > NEVER_SCANNED ? 'received' : 'expected',
+  }));
+  const lines = order.order_lines.map(({ productId, qty, unitPrice }, at) => ({
+    invoiceId,
+    lineNo: at + 1,
+    productId,
+    product: products[at],
+    qtyShipped: qty,
+    unitPrice,
+    toteId: totes[at % TOTES_A_DAY].id,
+  }));
+
+  return {
+    ...order,
+    invoices: [
+      {
+        id: invoiceId,
+        storeId: owner.storeId,
+        number: `${owner.accountNumber}-${1001 + dayNo}`,
+        date: dateOf(day),
+        total: sum(
+          lines.map(line => multiply(line.unitPrice, line.qtyShipped)),
+        ),
+        orderId: order.orders[0].id,
+      },
+    ],
+    totes,
+    invoice_lines: lines.map(({ product, ...line }) => line),
+    ...receiptRows(
+      owner,
+      totes.filter(tote => tote.status === 'received'),
+      lines,
+      day,
+    ),
+  };
+};
