@@ -1,6 +1,8 @@
 import { MAX_COPIES, MAX_LABELS } from './limits.js';
 import { priceOn } from './prices.js';
 
+export const BATCH_STATUSES = ['open', 'printed'];
+
 /** The price is the store's cost and shoppers read labels, so it is left off unless the batch turns it on. */
 export const labelPrice = (today, batch, product) =>
   batch.showPrice && product.price ? priceOn(today, product.price) : null;

@@ -18,6 +18,10 @@ export const UPLOAD_TOO_LARGE =
 export const MAX_NAME_LENGTH = 80;
 export const MAX_PO_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 1000;
+export const MAX_ERROR_TEXT_LENGTH = 4000;
+
+export const MAX_PAGE_SIZE = 200;
+export const MAX_IDS_IN_A_QUERY = 50;
 
 /** How long the server remembers that it has applied a write. */
 export const IDEMPOTENCY_DAYS = 90;

@@ -52,12 +52,17 @@ export const quantitiesAfter = (lines, edits) => {
   return quantities;
 };
 
+export const productsPastMaxQty = quantities =>
+  [...quantities.keys()].filter(
+    productId => quantities.get(productId) > MAX_QTY,
+  );
+
 /** The limit that these quantities would pass, in words, or null. */
 export const orderLimitProblem = quantities => {
   if (quantities.size > MAX_LINES) {
     return `An order holds up to ${withCommas(MAX_LINES)} lines. Start another for the rest.`;
   }
-  if ([...quantities.values()].some(qty => qty > MAX_QTY)) {
+  if (productsPastMaxQty(quantities).length > 0) {
     return `A line holds up to ${withCommas(MAX_QTY)}.`;
   }
   return null;

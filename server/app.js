@@ -4,14 +4,17 @@ import express from 'express';
 import helmet from 'helmet';
 import pickBy from 'lodash/pickBy.js';
 import { accountWholesalerRoutes } from './accounts/wholesalerRoutes.js';
+import { appErrorRoutes } from './appErrors/routes.js';
 import { articleRoutes } from './articles/routes.js';
 import { articleWholesalerRoutes } from './articles/wholesalerRoutes.js';
 import { requireUser, requireWholesaler } from './auth/guards.js';
 import { authRoutes } from './auth/routes.js';
 import { buyingRoutes } from './buying/routes.js';
+import { catalogCopyRoutes } from './catalog/copyRoutes.js';
 import { catalogRoutes } from './catalog/routes.js';
 import { catalogWholesalerRoutes } from './catalog/wholesalerRoutes.js';
 import { communityRoutes } from './community/routes.js';
+import { queueBackgroundRequests } from './http/background.js';
 import { answerError, notFound, Refusal } from './http/errors.js';
 import { logRequests } from './http/logging.js';
 import { invoiceRoutes } from './invoices/routes.js';
@@ -24,10 +27,13 @@ import { promotionRoutes } from './promotions/routes.js';
 import { promotionWholesalerRoutes } from './promotions/wholesalerRoutes.js';
 import { receivingRoutes } from './receiving/routes.js';
 import { receivingWholesalerRoutes } from './receiving/wholesalerRoutes.js';
+import { syncRoutes } from './sync/routes.js';
 import { uploadRoutes } from './upload/routes.js';
 
 const STORE_AREAS = [
+  syncRoutes,
   catalogRoutes,
+  catalogCopyRoutes,
   orderRoutes,
   buyingRoutes,
   uploadRoutes,
@@ -78,6 +84,7 @@ export const createApp = context => {
   });
 
   app.use('/auth', express.json({ limit: '1mb' }), authRoutes(context));
+  app.use(appErrorRoutes(context));
 
   // Every route below is guarded, and a body is read only once its sender is known.
   app.use(
@@ -91,7 +98,11 @@ export const createApp = context => {
     noSuchRoute,
   );
 
-  app.use(requireUser(sessions), express.json({ limit: '4mb' }));
+  app.use(
+    requireUser(sessions),
+    queueBackgroundRequests(),
+    express.json({ limit: '4mb' }),
+  );
   app.use(
     STORE_AREAS.map(area => area(context)),
     noSuchRoute,

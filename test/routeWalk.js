@@ -32,6 +32,7 @@ const routesOf = (stack, mount = '') =>
 export const GOOD_BODIES = {
   'POST /auth/login': { username: 'nobody', password: 'wrong' },
   'POST /auth/refresh': { refreshToken: 'none' },
+  'POST /app-errors': { message: 'A', stack: 'B', device: 'C' },
   'POST /orders': { id: randomUUID(), name: 'A' },
   'PATCH /orders/:id': {
     name: 'A',
@@ -122,6 +123,7 @@ export const walkRoutes = server => {
   const ROUTES = routesOf(server.app.router.stack);
   const PUBLIC = [
     'GET /health',
+    'POST /app-errors',
     'POST /auth/login',
     'POST /auth/refresh',
     'POST /auth/logout',

@@ -87,10 +87,10 @@ const emptyTables = db =>
  */
 export const setUpServer = () => {
   const logs = [];
-  const context = createContext(
-    makeSettings(),
-    createLogger('info', { write: line => logs.push(line) }),
-  );
+  const context = createContext(makeSettings(), {
+    logger: createLogger('info', { write: line => logs.push(line) }),
+    sharedMs: { versions: 1, prices: 1, stock: 1 },
+  });
   const { db, settings, catalog, sessions } = context;
   const server = { ...context, logs, app: createApp(context) };
   let listener;

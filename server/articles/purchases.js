@@ -8,14 +8,10 @@ import uniqBy from 'lodash/uniqBy.js';
 
 const MONTHS_BACK = 12;
 
-/** The store's invoice lines of the last 12 months, each with the `articleId` of an article that names its product. */
-export const boughtAndNamed = (db, store) =>
+const boughtLines = (db, store) =>
   db('invoices')
     .joinRaw(
       'STRAIGHT_JOIN invoice_lines ON invoice_lines.invoiceId = invoices.id',
-    )
-    .joinRaw(
-      'STRAIGHT_JOIN article_products ON article_products.productId = invoice_lines.productId',
     )
     .where({ storeId: store.id })
     .where(
@@ -25,16 +21,31 @@ export const boughtAndNamed = (db, store) =>
     )
     .where('qtyShipped', '>', 0);
 
-export const loadPurchases = (db, store) =>
-  boughtAndNamed(db, store)
-    .select(
-      'articleId',
-      'invoiceId',
-      'number',
-      'date',
-      'qtyShipped',
-      'invoice_lines.productId',
+/**
+ * A row for each article that names something bought in the last 12 months: its `articleId`,
+ * the `qty` bought, and when one of those invoices was last `changedAt`.
+ */
+export const loadBoughtByArticle = (db, store) =>
+  db
+    .select('articleId')
+    .sum({ qty: 'qty' })
+    .max({ changedAt: 'changedAt' })
+    .from(
+      boughtLines(db, store)
+        .select('productId')
+        .sum({ qty: 'qtyShipped' })
+        .max({ changedAt: 'updatedAt' })
+        .groupBy('productId')
+        .as('bought'),
     )
+    .join('article_products', 'article_products.productId', 'bought.productId')
+    .groupBy('articleId');
+
+/** The store's invoice lines of the last 12 months for these products. */
+export const loadPurchases = (db, store, productIds) =>
+  boughtLines(db, store)
+    .select('invoiceId', 'number', 'date', 'qtyShipped', 'productId')
+    .whereIn('productId', productIds)
     .orderBy('date', 'desc');
 
 /** The lots of these products that the store's clerks scanned in, recounts included. */

@@ -3,7 +3,12 @@ import keyBy from 'lodash/keyBy.js';
 import sanitizeHtml from 'sanitize-html';
 import { containing } from '../database.js';
 import { toOffsetPage } from '../http/paging.js';
-import { loadPurchases, loadReceivedLots, recalledAmong } from './purchases.js';
+import {
+  loadBoughtByArticle,
+  loadPurchases,
+  loadReceivedLots,
+  recalledAmong,
+} from './purchases.js';
 
 const SAFE_HTML = {
   allowedTags: [...sanitizeHtml.defaults.allowedTags, 'img'],
@@ -21,13 +26,28 @@ const SAFE_HTML = {
 export const published = db =>
   db('articles').where('publishedAt', '<=', new Date(Date.now()));
 
+/** The recalls that are not terminated and name a product in the catalog, or this one. */
+export const openRecalls = (db, productId) =>
+  published(db)
+    .where({ kind: 'recall', isTerminated: false })
+    .whereIn(
+      'id',
+      db('article_products')
+        .select('articleId')
+        .where(productId ? { productId } : {}),
+    );
+
 /** Gives each row its products and lots, and what the store has to do with it. */
-const withRecallFacts = async (db, store, rows, purchases) => {
+const withRecallFacts = async (db, store, rows) => {
   const ids = rows.map(row => row.id);
-  const products = groupBy(
-    await db('article_products').whereIn('articleId', ids),
-    'articleId',
+  const links = await db('article_products').whereIn('articleId', ids);
+  const products = groupBy(links, 'articleId');
+  const bought = await loadPurchases(
+    db,
+    store,
+    links.map(link => link.productId),
   );
+  const boughtIds = new Set(bought.map(line => line.productId));
   const acknowledgements = keyBy(
     await db('recall_acknowledgements')
       .select('articleId', 'qtyFound', 'acknowledgedAt', {
@@ -37,7 +57,6 @@ const withRecallFacts = async (db, store, rows, purchases) => {
       .where('recall_acknowledgements.storeId', store.id),
     'articleId',
   );
-  const bought = new Set(purchases.map(purchase => purchase.articleId));
 
   return rows.map(row => {
     const lotNumbers =
@@ -49,26 +68,30 @@ const withRecallFacts = async (db, store, rows, purchases) => {
     const areLotsUnclear =
       lotNumbers.length === 0 || lotNumbers.some(lot => /\s|^all$/i.test(lot));
     const isRecall = row.kind === 'recall';
+    const productIds = (products[row.id] ?? []).map(link => link.productId);
+    const affected = isRecall && productIds.some(id => boughtIds.has(id));
     return {
       ...row,
       lotNumbers,
-      productIds: (products[row.id] ?? []).map(({ productId }) => productId),
+      productIds,
       isTerminated: Boolean(row.isTerminated),
       checkAllLots: isRecall && (Boolean(row.checkAllLots) || areLotsUnclear),
-      affected: isRecall && bought.has(row.id),
+      affected,
+      purchases: affected
+        ? bought.filter(line => productIds.includes(line.productId))
+        : [],
       acknowledgement: acknowledgements[row.id] ?? null,
     };
   });
 };
 
 // The portal may write a body straight to the table, so it is made safe on the way out.
-const loadArticles = async (db, store, ids, purchases) => {
+const loadArticles = async (db, store, ids) => {
   const rows = keyBy(await published(db).whereIn('id', ids), 'id');
   const articles = await withRecallFacts(
     db,
     store,
     ids.map(id => rows[id]).filter(Boolean),
-    purchases,
   );
   const receivedLots = await loadReceivedLots(
     db,
@@ -78,15 +101,13 @@ const loadArticles = async (db, store, ids, purchases) => {
   return articles.map(article => ({
     ...article,
     body: sanitizeHtml(article.body, SAFE_HTML),
-    purchases: purchases.filter(
-      purchase => article.affected && purchase.articleId === article.id,
-    ),
+
     receivedLots: recalledAmong(receivedLots, article),
   }));
 };
 
 export const loadArticle = async (db, store, id) =>
-  (await loadArticles(db, store, [id], await loadPurchases(db, store)))[0];
+  (await loadArticles(db, store, [id]))[0];
 
 /** Recalls that affect the store come first, the open before the terminated. Then the rest, newest first. */
 export const listArticles = async (
@@ -94,8 +115,8 @@ export const listArticles = async (
   store,
   { kind, q, affected, ...page },
 ) => {
-  const purchases =
-    kind && kind !== 'recall' ? [] : await loadPurchases(db, store);
+  const bought =
+    kind && kind !== 'recall' ? [] : await loadBoughtByArticle(db, store);
   const matching = () => {
     const articles = published(db).where(kind ? { kind } : {});
     return q
@@ -113,7 +134,10 @@ export const listArticles = async (
 
   const first = await matching()
     .where({ kind: 'recall' })
-    .whereIn('id', [...new Set(purchases.map(purchase => purchase.articleId))])
+    .whereIn(
+      'id',
+      bought.map(row => row.articleId),
+    )
     .orderBy(['isTerminated', ...newestFirst])
     .pluck('id');
   const ids = affected === false ? [] : [...first];
@@ -129,30 +153,25 @@ export const listArticles = async (
   }
 
   const { items, nextCursor } = toOffsetPage(ids.slice(page.cursor), page);
-  return { items: await loadArticles(db, store, items, purchases), nextCursor };
+  return { items: await loadArticles(db, store, items), nextCursor };
 };
 
-/** The recalls that are not terminated and name a product in the catalog, without their bodies. */
-export const listOpenRecalls = async (db, store, productId) => {
-  const rows = await published(db)
+/** Open recalls with no more than a scan needs. */
+export const listOpenRecalls = async (db, store, { productId, ids }) => {
+  const rows = await openRecalls(db, productId)
     .select(
       'id',
       'kind',
       'title',
       'publishedAt',
       'recallNumber',
+      'classification',
       'isTerminated',
       'lotNumbers',
       'checkAllLots',
     )
-    .where({ kind: 'recall', isTerminated: false })
-    .whereIn(
-      'id',
-      db('article_products')
-        .select('articleId')
-        .where(productId ? { productId } : {}),
-    );
-  return rows.length > 0
-    ? withRecallFacts(db, store, rows, await loadPurchases(db, store))
-    : [];
+    .modify(recalls => ids && recalls.whereIn('id', ids));
+  return (await withRecallFacts(db, store, rows)).map(
+    ({ purchases, ...recall }) => recall,
+  );
 };

@@ -3,7 +3,7 @@ import { MAX_SEARCH_LENGTH } from '@amberline/rules/limits';
 import { Router } from 'express';
 import { z } from 'zod';
 import { found } from '../http/errors.js';
-import { idInput, idOf, parse } from '../http/input.js';
+import { commaList, idInput, idOf, parse } from '../http/input.js';
 import { offsetPage } from '../http/paging.js';
 import { writeOnce } from '../http/writeOnce.js';
 import {
@@ -20,7 +20,10 @@ const listQuery = offsetPage.extend({
   q: textUpTo(MAX_SEARCH_LENGTH).optional(),
   affected: z.stringbool().optional(),
 });
-const openRecallsQuery = z.object({ productId: idInput.optional() });
+const openRecallsQuery = z.object({
+  productId: idInput.optional(),
+  ids: commaList(idInput).optional(),
+});
 const acknowledgementBody = z.object({ qtyFound: countInput });
 
 export const articleRoutes = ({ db }) => {
@@ -60,9 +63,12 @@ export const articleRoutes = ({ db }) => {
   });
 
   router.get('/open-recalls', async (req, res) => {
-    const { productId } = parse(openRecallsQuery, req.query);
     res.json({
-      items: await listOpenRecalls(db, req.store, productId),
+      items: await listOpenRecalls(
+        db,
+        req.store,
+        parse(openRecallsQuery, req.query),
+      ),
       nextCursor: null,
     });
   });

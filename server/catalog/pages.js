@@ -1,9 +1,8 @@
 // The catalog in fixed pages, each with a checksum of its rows. Whoever keeps a copy
 // fetches the pages whose checksum differs, and so notices changes made by anyone.
 import { packRows, PAGE_SIZE, rowRangeOf } from '@amberline/rules/catalogPages';
-import { coalesce } from '@amberline/rules/coalesce';
-import memoize from 'lodash/memoize.js';
 import {
+  COST_JOINS,
   PRICE_JOINS,
   PRODUCT_FIELDS,
   STOCK,
@@ -11,7 +10,8 @@ import {
   toProduct,
 } from './products.js';
 
-// Prices and offers are paged apart from products, since they change daily.
+// Prices and offers are paged apart from products, since they change daily. Costs are prices
+// without the stock, which changes by the minute.
 const KINDS = {
   products: {
     from: 'products WHERE TRUE',
@@ -25,6 +25,13 @@ const KINDS = {
     columns: `rowNo, ${STORE_PRICE} AS unitPrice, ${STOCK} AS qtyAvailable`,
     rowChecksum: `CRC32(CONCAT(${STORE_PRICE}, ' ', ${STOCK}))`,
     fields: ['rowNo', 'unitPrice', 'qtyAvailable'],
+    toRecord: row => row,
+  },
+  costs: {
+    from: `products ${COST_JOINS} WHERE ${STORE_PRICE} IS NOT NULL`,
+    columns: `rowNo, ${STORE_PRICE} AS unitPrice`,
+    rowChecksum: `CRC32(${STORE_PRICE})`,
+    fields: ['rowNo', 'unitPrice'],
     toRecord: row => row,
   },
   offers: {
@@ -54,36 +61,10 @@ export const listPages = async (db, kind, store = {}) => {
   }));
 };
 
-// Products come after their offers and prices, so a half-made copy has no wrong price.
-const loadManifest = async (db, store) => {
-  const asOf = new Date();
-  const pages = [];
-  for (const kind of ['offers', 'prices', 'products']) {
-    const ofKind = await listPages(db, kind, store);
-    pages.push(
-      ...ofKind.map(({ pageNo, checksum }) => ({
-        id: `${kind}-${pageNo}`,
-        checksum,
-      })),
-    );
-  }
-  return { asOf, items: pages, nextCursor: null };
-};
-
-/** A manifest reads every price, so devices that ask for the same one at once share a single reading. */
-export const manifestLoader = db => {
-  const loaderFor = memoize(
-    (priceTier, today) =>
-      coalesce(() => loadManifest(db, { priceTier, today })),
-    (priceTier, today) => `${priceTier} ${today}`,
-  );
-  return store => loaderFor(store.priceTier, store.today)();
-};
-
 /** Answers null for an id that names no kind of page. */
 export const loadPage = async (db, id, store = {}) => {
   const [, kind, pageNo] =
-    /^(products|prices|offers)-(\d{1,7})$/.exec(id) ?? [];
+    /^(products|prices|costs|offers)-(\d{1,7})$/.exec(id) ?? [];
   if (!kind) {
     return null;
   }

@@ -33,12 +33,14 @@ export const STORE_PRICE =
 
 export const STOCK = 'COALESCE(stock.qtyAvailable, 0)';
 
-export const PRICE_JOINS = `
-  LEFT JOIN stock ON stock.productId = products.id
+export const COST_JOINS = `
   LEFT JOIN prices tierPrice
     ON tierPrice.productId = products.id AND tierPrice.tier = :priceTier
   LEFT JOIN prices standardPrice
     ON standardPrice.productId = products.id AND standardPrice.tier = 'standard'`;
+
+export const PRICE_JOINS = `
+  LEFT JOIN stock ON stock.productId = products.id ${COST_JOINS}`;
 
 export const pricedColumns = (fields = PRODUCT_FIELDS) => `
   ${fields.map(field => `products.${field}`).join(', ')}, ${STOCK} AS qtyAvailable,
@@ -132,11 +134,12 @@ export const loadOffered = async (db, store, ids) => {
   return ids.map(id => products.get(id)).filter(product => product?.price);
 };
 
-export const unknownProduct = () =>
+export const unknownProduct = productId =>
   new Refusal(
     400,
     'unknown_product',
     'That product is no longer in the catalog.',
+    { productIds: [productId] },
   );
 
 /** Gives each row that has a `productId` its `product`. */

@@ -11,7 +11,6 @@ import { idOf, parse, requiredText } from '../http/input.js';
 import { offsetPage, toOffsetPage } from '../http/paging.js';
 import { rankEquivalents } from './equivalents.js';
 import { findByCode, searchProducts } from './finding.js';
-import { loadPage, manifestLoader } from './pages.js';
 import { loadOffered } from './products.js';
 
 const searchQuery = offsetPage.extend({
@@ -24,7 +23,6 @@ const codeQuery = z.object({ code: requiredText(MAX_CODE_LENGTH) });
 
 export const catalogRoutes = ({ db, catalog }) => {
   const router = Router();
-  const loadManifest = manifestLoader(db);
 
   const productIn = async req => {
     const [product] = await loadOffered(db, req.store, [idOf(req, 'product')]);
@@ -78,14 +76,6 @@ export const catalogRoutes = ({ db, catalog }) => {
     const ids = await rankEquivalents(db, req.store, await productIn(req));
     const { items, nextCursor } = toOffsetPage(ids.slice(page.cursor), page);
     res.json({ items: await loadOffered(db, req.store, items), nextCursor });
-  });
-
-  router.get('/catalog', async (req, res) => {
-    res.json(await loadManifest(req.store));
-  });
-
-  router.get('/catalog/:page', async (req, res) => {
-    res.json(found(await loadPage(db, req.params.page, req.store), 'page'));
   });
 
   return router;

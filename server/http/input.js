@@ -1,4 +1,5 @@
 import { textUpTo } from '@amberline/rules/inputs';
+import { MAX_IDS_IN_A_QUERY } from '@amberline/rules/limits';
 import { toCents, toMoney } from '@amberline/rules/money';
 import { z } from 'zod';
 import { badInput, found } from './errors.js';
@@ -32,12 +33,12 @@ export const requiredText = max =>
 export const clearable = text =>
   text.transform(value => value || null).nullish();
 
-/** One or more of `values` in a query string, as in `status=submitted,shipped`. */
-export const commaList = values =>
+/** One or more of `item` in a query string, as in `status=submitted,shipped`. */
+export const commaList = item =>
   z
     .string()
     .transform(list => list.split(','))
-    .pipe(z.array(z.enum(values)));
+    .pipe(z.array(item).max(MAX_IDS_IN_A_QUERY));
 
 export const eachOnce = (list, key) =>
   list.refine(

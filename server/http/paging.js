@@ -1,9 +1,10 @@
+import { MAX_PAGE_SIZE } from '@amberline/rules/limits';
 import { z } from 'zod';
 import { idInput } from './input.js';
 
 const BAD_CURSOR = 'Use the nextCursor of the page before.';
 
-const limit = z.coerce.number().int().min(1).max(200).default(30);
+const limit = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(30);
 
 /** For a list that is ranked in memory: the cursor counts the items already given. */
 export const offsetPage = z.object({

@@ -26,9 +26,17 @@ const saveHeader = async (
   }
 
   await trx('invoices')
-    .insert({ id: uuid(), storeId: store.id, number, orderId, date, total })
+    .insert({
+      id: uuid(),
+      storeId: store.id,
+      number,
+      orderId,
+      date,
+      total,
+      updatedAt: trx.fn.now(3),
+    })
     .onConflict()
-    .merge(['orderId', 'date', 'total']);
+    .merge(['orderId', 'date', 'total', 'updatedAt']);
   const invoice = await trx('invoices').where({ number }).first();
   if (invoice.storeId !== store.id) {
     throw new Refusal(

@@ -4,6 +4,7 @@ import {
   labelsLeft,
   labelLimitProblem,
 } from '@amberline/rules/labels';
+import difference from 'lodash/difference.js';
 import groupBy from 'lodash/groupBy.js';
 import { unknownProduct, withProducts } from '../catalog/products.js';
 import { upsertAll } from '../database.js';
@@ -74,14 +75,13 @@ export const editItems = async (trx, store, id, edit) => {
   if (problem) {
     throw new Refusal(400, 'past_limit', problem);
   }
-  const known = await trx('products')
-    .whereIn(
-      'id',
-      edit.items.map(item => item.productId),
-    )
-    .pluck('id');
-  if (known.length < edit.items.length) {
-    throw unknownProduct();
+  const ids = edit.items.map(item => item.productId);
+  const [unknownId] = difference(
+    ids,
+    await trx('products').whereIn('id', ids).pluck('id'),
+  );
+  if (unknownId) {
+    throw unknownProduct(unknownId);
   }
   await upsertAll(
     trx,

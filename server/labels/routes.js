@@ -1,10 +1,11 @@
 import { copiesInput, nameInput } from '@amberline/rules/inputs';
+import { BATCH_STATUSES } from '@amberline/rules/labels';
 import { MAX_LABELS } from '@amberline/rules/limits';
 import { Router } from 'express';
 import { z } from 'zod';
 import { requireRole } from '../auth/guards.js';
 import { createNamed } from '../http/createNamed.js';
-import { eachOnce, idInput, idOf, parse } from '../http/input.js';
+import { commaList, eachOnce, idInput, idOf, parse } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
 import { answerWrite, writeOnce } from '../http/writeOnce.js';
 import {
@@ -16,10 +17,14 @@ import {
   summarize,
 } from './batches.js';
 
+const listQuery = datedPage.extend({
+  status: commaList(z.enum(BATCH_STATUSES)).default(BATCH_STATUSES),
+});
+
 const editBody = z.object({
   name: nameInput.optional(),
   showPrice: z.boolean().optional(),
-  status: z.enum(['open', 'printed']).optional(),
+  status: z.enum(BATCH_STATUSES).optional(),
   printed: z.record(idInput, z.int()).optional(),
 });
 
@@ -38,9 +43,10 @@ export const labelRoutes = ({ db }) => {
   const shelfManager = requireRole('shelf_manager');
 
   router.get('/label-batches', async (req, res) => {
+    const { status, ...page } = parse(listQuery, req.query);
     const { items, nextCursor } = await pageByDate(
-      storeBatches(db, req.store),
-      parse(datedPage, req.query),
+      storeBatches(db, req.store).whereIn('status', status),
+      page,
       {
         table: 'label_batches',
         column: 'createdAt',

@@ -5,6 +5,7 @@ import * as orders from './003_orders.js';
 import * as receiving from './004_receiving.js';
 import * as labels from './005_labels.js';
 import * as articles from './006_articles.js';
+import * as sync from './007_sync.js';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '004_receiving': receiving,
   '005_labels': labels,
   '006_articles': articles,
+  '007_sync': sync,
 };
 
 export const migrationSource = {

@@ -5,14 +5,14 @@ import { max, subDays } from 'date-fns';
 import { fromZonedTime } from 'date-fns-tz';
 import { Router } from 'express';
 import orderBy from 'lodash/orderBy.js';
-import { boughtAndNamed } from '../articles/purchases.js';
+import { loadBoughtByArticle } from '../articles/purchases.js';
 import { published } from '../articles/queries.js';
 import { parse } from '../http/input.js';
 import { offsetPage, toOffsetPage } from '../http/paging.js';
 import { storeOrders } from '../orders/queries.js';
 import { activePromotions } from '../promotions/routes.js';
 
-const DAYS_KEPT = 30;
+export const DAYS_KEPT = 30;
 
 const STATUS_WORDS = {
   processing: 'is being prepared',
@@ -35,12 +35,13 @@ const aboutOrders = async (db, store, since) => {
 };
 
 const aboutRecalls = async (db, store, since) => {
+  const bought = await loadBoughtByArticle(db, store);
   const recalls = await published(db)
     .select('id', 'title', 'createdAt', 'publishedAt')
     .where({ kind: 'recall', isTerminated: false })
     .whereIn(
       'id',
-      await boughtAndNamed(db, store).distinct().pluck('articleId'),
+      bought.map(row => row.articleId),
     );
   return recalls
     .map(({ id, title, createdAt, publishedAt }) => ({

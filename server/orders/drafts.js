@@ -1,4 +1,5 @@
 import {
+  productsPastMaxQty,
   whyNotOrderable,
   orderLimitProblem,
   quantitiesAfter,
@@ -33,7 +34,7 @@ const addLines = async (trx, store, orderId, quantities) => {
   const lines = quantities.map(([productId, qty]) => {
     const product = products.get(productId);
     if (!product) {
-      throw unknownProduct();
+      throw unknownProduct(productId);
     }
     const reason = whyNotOrderable(product);
     if (reason) {
@@ -59,7 +60,9 @@ const editLines = async (trx, store, orderId, edits) => {
   const quantities = quantitiesAfter(lines, edits);
   const problem = orderLimitProblem(quantities);
   if (problem) {
-    throw new Refusal(400, 'past_limit', problem);
+    throw new Refusal(400, 'past_limit', problem, {
+      productIds: productsPastMaxQty(quantities),
+    });
   }
 
   const removed = lines.filter(line => !quantities.has(line.productId));

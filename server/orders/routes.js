@@ -26,7 +26,7 @@ import { loadOrder, storeOrders, summarize, withLines } from './queries.js';
 import { submitOrder } from './submit.js';
 
 const listQuery = datedPage.extend({
-  status: commaList(ORDER_STATUSES).default(ORDER_STATUSES),
+  status: commaList(z.enum(ORDER_STATUSES)).default(ORDER_STATUSES),
   lines: z.stringbool().default(true),
 });
 

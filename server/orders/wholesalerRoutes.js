@@ -12,7 +12,7 @@ import { withLines } from './queries.js';
 const VISIBLE = ORDER_STATUSES.filter(status => status !== 'draft');
 
 const listQuery = datedPage.extend({
-  status: commaList(VISIBLE).default(VISIBLE),
+  status: commaList(z.enum(VISIBLE)).default(VISIBLE),
 });
 const statusBody = z.object({ status: z.enum(ORDER_STATUSES) });
 

@@ -1,5 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import { withProducts } from '../catalog/products.js';
 import { found } from '../http/errors.js';
 
@@ -108,6 +110,25 @@ export const completeTotes = async (db, store, totes) => {
   });
 };
 
+/** Totes with the `lineCount` and `itemCount` that their invoice gives them, in place of lines. */
+export const summarizeTotes = async (db, totes) => {
+  const counts = keyBy(
+    await db('invoice_lines')
+      .select('toteId')
+      .countDistinct({ lineCount: 'productId' })
+      .sum({ itemCount: 'qtyShipped' })
+      .whereIn('invoiceId', uniq(totes.map(tote => tote.invoiceId)))
+      .where('qtyShipped', '>', 0)
+      .groupBy('toteId'),
+    'toteId',
+  );
+  return sortBy(totes, 'barcode').map(tote => ({
+    ...tote,
+    lineCount: counts[tote.id]?.lineCount ?? 0,
+    itemCount: Number(counts[tote.id]?.itemCount ?? 0),
+  }));
+};
+
 export const findTote = async (db, store, id) =>
   found(await storeTotes(db, store).where('totes.id', id).first(), 'tote');
 
@@ -117,3 +138,9 @@ export const loadTote = async (db, store, id) => {
   ]);
   return tote;
 };
+
+/** Devices hear of a change to a tote, its receipts or its claim through its invoice's `updatedAt`. */
+export const touchInvoice = (trx, id) =>
+  trx('invoices')
+    .where({ id })
+    .update({ updatedAt: trx.fn.now(3) });

@@ -17,6 +17,8 @@ import {
 import { datedPage, pageByDate } from '../http/paging.js';
 import { answerWrite, newIdFor, writeOnce } from '../http/writeOnce.js';
 import {
+  touchInvoice,
+  summarizeTotes,
   completeTotes,
   findTote,
   loadTote,
@@ -55,11 +57,16 @@ const receiptBody = z.object({
     .default([]),
 });
 
+const shipmentsQuery = datedPage.extend({
+  lines: z.stringbool().default(true),
+});
+
 export const receivingRoutes = ({ db }) => {
   const router = Router();
   const receiver = requireRole('receiver');
 
   router.get('/shipments', async (req, res) => {
+    const { lines, ...page } = parse(shipmentsQuery, req.query);
     const unfinished = db('invoices')
       .where({ storeId: req.store.id })
       .whereExists(
@@ -68,11 +75,10 @@ export const receivingRoutes = ({ db }) => {
           .whereNot({ status: 'received' })
           .whereRaw(TOTE_IS_IN_USE),
       );
-    const { items, nextCursor } = await pageByDate(
-      unfinished,
-      parse(datedPage, req.query),
-      { table: 'invoices', column: 'date' },
-    );
+    const { items, nextCursor } = await pageByDate(unfinished, page, {
+      table: 'invoices',
+      column: 'date',
+    });
     const rows = await storeTotes(db, req.store)
       .whereRaw(TOTE_IS_IN_USE)
       .whereIn(
@@ -80,7 +86,9 @@ export const receivingRoutes = ({ db }) => {
         items.map(invoice => invoice.id),
       );
     const totes = groupBy(
-      await completeTotes(db, req.store, rows),
+      await (lines
+        ? completeTotes(db, req.store, rows)
+        : summarizeTotes(db, rows)),
       'invoiceId',
     );
     res.json({
@@ -97,12 +105,13 @@ export const receivingRoutes = ({ db }) => {
   });
 
   router.post('/totes/:id/start', receiver, async (req, res) => {
-    const { id } = await findTote(db, req.store, idOf(req, 'tote'));
-    await writeOnce(db, req, trx =>
-      trx('totes')
+    const { id, invoiceId } = await findTote(db, req.store, idOf(req, 'tote'));
+    await writeOnce(db, req, async trx => {
+      await touchInvoice(trx, invoiceId);
+      await trx('totes')
         .where({ id, status: 'expected' })
-        .update({ status: 'in_progress' }),
-    );
+        .update({ status: 'in_progress' });
+    });
     await answerWrite(req, res, () => loadTote(db, req.store, id));
   });
 

@@ -5,7 +5,7 @@ import keyBy from 'lodash/keyBy.js';
 import { v7 as uuid } from 'uuid';
 import { insertAll } from '../database.js';
 import { badInput } from '../http/errors.js';
-import { findTote, loadExpectedLines } from './queries.js';
+import { touchInvoice, findTote, loadExpectedLines } from './queries.js';
 
 const checkedUnits = (product, { units, receivedQty }) => {
   if (!product) {
@@ -51,7 +51,8 @@ export const saveReceipt = async (
   { store, user },
   { id, toteId, note, unknownItems, receivedAt, ...receipt },
 ) => {
-  await findTote(trx, store, toteId);
+  const { invoiceId } = await findTote(trx, store, toteId);
+  await touchInvoice(trx, invoiceId);
   const claimed = await trx('totes')
     .where({ id: toteId })
     .whereNot({ status: 'received' })

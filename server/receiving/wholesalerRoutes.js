@@ -5,7 +5,7 @@ import { found } from '../http/errors.js';
 import { idOf, parse } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
 import { writeOnce } from '../http/writeOnce.js';
-import { completeReceipts, selectReceipts } from './queries.js';
+import { touchInvoice, completeReceipts, selectReceipts } from './queries.js';
 
 const statusBody = z.object({ status: z.enum(['credited', 'declined']) });
 
@@ -23,6 +23,19 @@ const withItemNumbers = async (db, lines) => {
     ...line,
     itemNumber: products[line.productId].itemNumber,
   }));
+};
+
+const settleClaim = async (trx, id, status) => {
+  const { invoiceId } = found(
+    await trx('claims')
+      .join('receipts', 'receipts.id', 'receiptId')
+      .join('totes', 'totes.id', 'toteId')
+      .where('claims.id', id)
+      .first('invoiceId'),
+    'claim',
+  );
+  await touchInvoice(trx, invoiceId);
+  await trx('claims').where({ id }).update({ status });
 };
 
 export const receivingWholesalerRoutes = ({ db }) => {
@@ -61,9 +74,7 @@ export const receivingWholesalerRoutes = ({ db }) => {
   router.post('/claims/:id/status', async (req, res) => {
     const id = idOf(req, 'claim');
     const { status } = parse(statusBody, req.body);
-    await writeOnce(db, req, trx =>
-      trx('claims').where({ id }).update({ status }),
-    );
+    await writeOnce(db, req, trx => settleClaim(trx, id, status));
     res.json(found(await db('claims').where({ id }).first(), 'claim'));
   });
 

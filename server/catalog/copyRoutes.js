@@ -1,0 +1,75 @@
+// For those who keep a copy of the catalog.
+import { pageNoOf, PAGE_SIZE } from '@amberline/rules/catalogPages';
+import { Router } from 'express';
+import { z } from 'zod';
+import { found } from '../http/errors.js';
+import { parse } from '../http/input.js';
+import { sharedFor } from '../sharing.js';
+import {
+  manifestWithoutStockLoader,
+  manifestWithStockLoader,
+} from './manifests.js';
+import { loadPage } from './pages.js';
+
+// A new price list has every device ask for the same pages, by the same checksums.
+const PAGE_KEPT_MS = 60_000;
+
+const manifestQuery = z.object({ stock: z.stringbool().default(true) });
+const pageQuery = z.object({ checksum: z.string().max(30).optional() });
+
+const pricingOf = ({ priceTier, today }) => ({ priceTier, today });
+
+const readStock = async db => {
+  const asOf = new Date(Date.now());
+  const pages = {};
+  const rows = await db('stock')
+    .select('rowNo', 'qtyAvailable')
+    .join('products', 'id', 'productId');
+  for (const { rowNo, qtyAvailable } of rows) {
+    pages[pageNoOf(rowNo)] ??= Array(PAGE_SIZE).fill(0);
+    pages[pageNoOf(rowNo)][rowNo % PAGE_SIZE] = qtyAvailable;
+  }
+  return { asOf, pages };
+};
+
+export const catalogCopyRoutes = context => {
+  const { db, sharedMs } = context;
+  const router = Router();
+  const withStock = manifestWithStockLoader(context);
+  const withoutStock = manifestWithoutStockLoader(context);
+
+  const readPage = async (id, pricing) =>
+    JSON.stringify(found(await loadPage(db, id, pricing), 'page'));
+  const pageAt = sharedFor(PAGE_KEPT_MS, (_checksum, id, pricing) =>
+    readPage(id, pricing),
+  );
+
+  const sharedStock = sharedFor(sharedMs.stock, async () =>
+    JSON.stringify(await readStock(db)),
+  );
+
+  router.get('/catalog', async (req, res) => {
+    const load = parse(manifestQuery, req.query).stock
+      ? withStock
+      : withoutStock;
+    res.json({ ...(await load(pricingOf(req.store))), nextCursor: null });
+  });
+
+  router.get('/catalog/:page', async (req, res) => {
+    const { checksum } = parse(pageQuery, req.query);
+    const [id, pricing] = [req.params.page, pricingOf(req.store)];
+    res
+      .type('json')
+      .send(
+        await (checksum
+          ? pageAt(checksum, id, pricing)
+          : readPage(id, pricing)),
+      );
+  });
+
+  router.get('/stock', async (_req, res) => {
+    res.type('json').send(await sharedStock());
+  });
+
+  return router;
+};

@@ -1,0 +1,15 @@
+// SQL for the checksum of one row, and of the rows that belong to it.
+import { hash } from 'node:crypto';
+
+// The portal may edit a draft's lines and leave the order's own row alone.
+export const DRAFT = `CRC32(CONCAT_WS(' ', orders.id, updatedAt,
+  (SELECT SUM(CRC32(productId) * qty) FROM order_lines WHERE orderId = orders.id)))`;
+
+export const INVOICE_LINE =
+  "CRC32(CONCAT_WS(' ', productId, qtyShipped, unitPrice, toteId))";
+
+export const ARTICLE = 'CRC32(CONCAT(articles.id, publishedAt, checksum))';
+
+/** A short text that changes when any of the parts does. */
+export const versionOf = (...parts) =>
+  hash('sha1', JSON.stringify(parts), 'base64url').slice(0, 8);

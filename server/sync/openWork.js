@@ -1,0 +1,62 @@
+// The `{ id, version }` of everything that a store has not finished with. A device asks for
+// one of these when its area has changed, and then fetches only what it doesn't have.
+import keyBy from 'lodash/keyBy.js';
+import { loadBoughtByArticle } from '../articles/purchases.js';
+import { openRecalls } from '../articles/queries.js';
+import { storeBatches } from '../labels/batches.js';
+import { storeOrders } from '../orders/queries.js';
+import { storeTotes, TOTE_IS_IN_USE } from '../receiving/queries.js';
+import { versionOf, DRAFT, INVOICE_LINE, ARTICLE } from './checksums.js';
+
+const toVersions = rows =>
+  rows.map(({ id, ...parts }) => ({ id, version: versionOf(parts) }));
+
+const drafts = async (db, store) =>
+  toVersions(
+    await storeOrders(db, store)
+      .select('id', { checksum: db.raw(DRAFT) })
+      .where({ status: 'draft' })
+      .orderBy('listedAt', 'desc'),
+  );
+
+const batches = async (db, store) =>
+  toVersions(
+    await storeBatches(db, store)
+      .select('id', 'updatedAt')
+      .where({ status: 'open' })
+      .orderBy('createdAt', 'desc'),
+  );
+
+const totes = async (db, store) =>
+  toVersions(
+    await storeTotes(db, store)
+      .select({
+        checksum: db.raw(
+          `(SELECT SUM(${INVOICE_LINE}) FROM invoice_lines WHERE toteId = totes.id)`,
+        ),
+      })
+      .whereNot({ status: 'received' })
+      .whereRaw(TOTE_IS_IN_USE)
+      .orderBy('date', 'desc'),
+  );
+
+const recalls = async (db, store) => {
+  const rows = await openRecalls(db).select('id', {
+    checksum: db.raw(ARTICLE),
+    products: db.raw(
+      '(SELECT SUM(CRC32(productId)) FROM article_products WHERE articleId = articles.id)',
+    ),
+  });
+  const bought = keyBy(await loadBoughtByArticle(db, store), 'articleId');
+  const acknowledged = keyBy(
+    await db('recall_acknowledgements')
+      .select('articleId', 'acknowledgedAt')
+      .where({ storeId: store.id }),
+    'articleId',
+  );
+  return toVersions(
+    rows.map(row => ({ ...row, ...bought[row.id], ...acknowledged[row.id] })),
+  );
+};
+
+export const OPEN_WORK = { drafts, batches, totes, recalls };
