@@ -1,33 +1,39 @@
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider } from 'react-redux';
 import Toasts from './src/components/feedback/Toasts';
+import { SessionContext } from './src/hooks/data/useSession';
 import { ServicesContext } from './src/hooks/device/useServices';
 import RootNavigator from './src/navigation/RootNavigator';
-import { createStore } from './src/redux/store';
-import { startApp, stopApp } from './src/redux/thunks/session';
+import { createSession } from './src/redux/session';
+import CrashScreen from './src/screens/CrashScreen';
 
 const App = ({ services }) => {
-  const [store] = useState(() => createStore(services));
+  const [session] = useState(() => createSession(services));
 
   useEffect(() => {
-    store.dispatch(startApp());
-    return () => store.dispatch(stopApp());
-  }, [store]);
+    session.start();
+    return session.stop;
+  }, [session]);
 
   return (
     <ServicesContext value={services}>
-      <Provider store={store}>
+      <SessionContext value={session}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={services.windowMetrics}>
             <StatusBar barStyle="dark-content" />
-            <RootNavigator />
-            <Toasts />
+            <ErrorBoundary
+              FallbackComponent={CrashScreen}
+              onError={services.reportError}
+            >
+              <RootNavigator />
+              <Toasts />
+            </ErrorBoundary>
           </SafeAreaProvider>
         </GestureHandlerRootView>
-      </Provider>
+      </SessionContext>
     </ServicesContext>
   );
 };

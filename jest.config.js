@@ -4,6 +4,7 @@ const ES_MODULES = [
   '@react-navigation',
   'standard-navigation',
   'immer',
+  'react-error-boundary',
   'react-redux',
   'uuid',
   'p-retry',

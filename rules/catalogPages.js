@@ -40,3 +40,16 @@ export const unpackRows = ({ fields, values, rows }) => {
     return record;
   });
 };
+
+/** Stock travels as one array of quantities for each page, in the order of the page's rows. */
+export const packStock = rows => {
+  const pages = {};
+  for (const { rowNo, qtyAvailable } of rows) {
+    pages[pageNoOf(rowNo)] ??= Array(PAGE_SIZE).fill(0);
+    pages[pageNoOf(rowNo)][rowNo % PAGE_SIZE] = qtyAvailable;
+  }
+  return pages;
+};
+
+export const stockOf = (pages, rowNo) =>
+  pages[pageNoOf(rowNo)]?.[rowNo % PAGE_SIZE] ?? 0;

@@ -11,8 +11,12 @@ export const namesLot = ({ lotNumbers }, lot) =>
 /**
  * What the open recalls mean for a pack: `{ recall, isCertain }`, or null if it is clear. It is
  * certain if a recall names the pack's lot, and needs checking if either lot is unknown.
+ * Without `openRecalls` no pack is clear, and the answer has no `recall`.
  */
 export const recallOfPack = (openRecalls, productId, lot) => {
+  if (!openRecalls) {
+    return { recall: null, isCertain: false };
+  }
   const recalls = openRecalls.filter(recall =>
     recall.productIds.includes(productId),
   );

@@ -1,6 +1,9 @@
 // The app without its screens: the real store, outbox and caches, on a link that can fail.
-import { createStore } from '../src/redux/store';
-import { signIn, startApp, stopApp } from '../src/redux/thunks/session';
+import { restoreCandidates } from '../src/offline/newest';
+import { createSession } from '../src/redux/session';
+import { selectData } from '../src/redux/slices/copiesSlice';
+import { TIMINGS } from '../src/utils/timings';
+import { failOnBug } from './bugs';
 import { openLink } from './link';
 import { PASSWORD } from './server';
 import {
@@ -13,21 +16,36 @@ const running = new Set();
 
 afterEach(() => running.forEach(device => device.close()));
 
-export const startHeadless = async (server, username = 'north') => {
+/** Opens the app on what `ownServices` hold. It syncs only when told to. */
+export const openHeadless = async (server, ownServices) => {
   const link = await openLink(server.app);
-  let store;
 
   const device = {
     link,
     services: {
       apiUrl: link.url,
+      timings: TIMINGS,
+      reportError: failOnBug,
       storage: createMemoryStorage(),
       keychain: createMemoryKeychain(),
+      deviceIdentity: async () => 'first tablet',
+      ...ownServices,
     },
-    dispatch: action => store.dispatch(action),
-    select: (selector, ...args) => selector(store.getState(), ...args),
-    signIn: name =>
-      store.dispatch(signIn({ username: name, password: PASSWORD })),
+    get workspace() {
+      return device.session.getState().workspace;
+    },
+    dispatch: action => device.session.getState().store.dispatch(action),
+    select: (selector, ...args) =>
+      selector(device.session.getState().store.getState(), ...args),
+    fetch: query => device.workspace.reads.fetch(query),
+    send: () => device.workspace.outbox.replay(),
+    sync: () => device.workspace.sync.now(),
+    /** What a screen would show for the query without the network. */
+    read: async query => {
+      await restoreCandidates(device.workspace.cache, query);
+      return device.select(selectData, query);
+    },
+    signIn: username => device.session.signIn({ username, password: PASSWORD }),
     goOffline: () => {
       link.fate = () => 'lose request';
     },
@@ -36,19 +54,29 @@ export const startHeadless = async (server, username = 'north') => {
     },
     restart: async () => {
       device.services = { ...device.services, ...survivorsOf(device.services) };
-      store?.dispatch(stopApp());
-      store = createStore(device.services);
-      await store.dispatch(startApp());
+      device.session?.stop();
+      device.session = createSession(device.services);
+      await device.session.start();
     },
     close: () => {
       running.delete(device);
-      store.dispatch(stopApp());
+      device.session.stop();
       link.close();
     },
   };
 
   running.add(device);
   await device.restart();
+  return device;
+};
+
+/** A fresh install, signed in. */
+export const startHeadless = async (
+  server,
+  username = 'north',
+  ownServices,
+) => {
+  const device = await openHeadless(server, ownServices);
   await device.signIn(username);
   return device;
 };

@@ -1,10 +1,25 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
+const HTML = '<html><h1>A page from elsewhere</h1></html>';
+
+const sendPage = (res, status) => {
+  res.writeHead(status, { 'Content-Type': 'text/html' });
+  res.end(HTML);
+};
+
+// The server did its work, and the proxy gave up on it.
+const sendGatewayTimeout = ({ socket }) =>
+  socket?.end(
+    `HTTP/1.1 504 Gateway Timeout\r\nConnection: close\r\n\r\n${HTML}`,
+  );
+
+export const page = status => ({ page: status });
+
 /**
  * One device's way to the server. `link.fate(request)`, given a text such as "PATCH /orders/1",
- * decides what becomes of each request: 'lose request', 'lose reply', 'hang', a status to
- * answer with, or nothing to let it through.
+ * decides what becomes of each request: 'lose request', 'lose reply', 'lose reply to a page',
+ * 'hang', a status for our server to fail with, a proxy's `page(status)`, or nothing to let it through.
  */
 export const openLink = async app => {
   const link = { requests: [], fate: () => null };
@@ -20,9 +35,13 @@ export const openLink = async app => {
       res.end(
         JSON.stringify({ code: 'staged', message: `Staged failure ${fate}.` }),
       );
+    } else if (fate?.page) {
+      sendPage(res, fate.page);
     } else if (fate !== 'hang') {
       if (fate === 'lose reply') {
         res.write = res.end = () => res.destroy();
+      } else if (fate === 'lose reply to a page') {
+        res.write = res.end = () => sendGatewayTimeout(res);
       }
       app(req, res);
     }

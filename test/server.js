@@ -81,19 +81,53 @@ const emptyTables = db =>
     await trx.raw('SET FOREIGN_KEY_CHECKS = 1');
   });
 
-/**
- * The answer has the server's context, its `url` and `logs`, and an API client for the
- * `wholesaler`, a `stranger`, and each user by username.
- */
-export const setUpServer = () => {
+/** A server on an empty database. It has the context, its `url` and `logs`, and an API client for the `wholesaler` and a `stranger`. */
+export const setUpEmptyServer = () => {
   const logs = [];
   const context = createContext(makeSettings(), {
     logger: createLogger('info', { write: line => logs.push(line) }),
     sharedMs: { versions: 1, prices: 1, stock: 1 },
   });
-  const { db, settings, catalog, sessions } = context;
+  const { db, settings, sessions } = context;
   const server = { ...context, logs, app: createApp(context) };
   let listener;
+
+  /** Gives the server an API client for this row of `users`, under the username. */
+  server.addClient = async user => {
+    server[user.username] = apiClient(
+      server.url,
+      (await sessions.open(user)).token,
+    );
+  };
+
+  beforeAll(async () => {
+    await createDatabase(settings.DATABASE_URL);
+
+    listener = server.app.listen(0, '127.0.0.1');
+    listener.keepAliveTimeout = 0;
+    await once(listener, 'listening');
+    server.url = `http://127.0.0.1:${listener.address().port}`;
+    server.stranger = apiClient(server.url);
+    server.wholesaler = apiClient(
+      `${server.url}/wholesaler`,
+      settings.WHOLESALER_API_KEY,
+    );
+  });
+
+  afterAll(async () => {
+    listener?.closeAllConnections();
+    listener?.close();
+    await db.destroy();
+    await dropDatabase(settings.DATABASE_URL);
+  });
+
+  return server;
+};
+
+/** A server with two stores and the test products, and an API client for each user. */
+export const setUpServer = () => {
+  const server = setUpEmptyServer();
+  const { db, catalog, logs } = server;
 
   server.addProducts = async list => {
     await db('products').insert(
@@ -111,19 +145,7 @@ export const setUpServer = () => {
     await catalog.refresh();
   };
 
-  beforeAll(async () => {
-    await createDatabase(settings.DATABASE_URL);
-    await migrate(db);
-    listener = server.app.listen(0, '127.0.0.1');
-    listener.keepAliveTimeout = 0;
-    await once(listener, 'listening');
-    server.url = `http://127.0.0.1:${listener.address().port}`;
-    server.stranger = apiClient(server.url);
-    server.wholesaler = apiClient(
-      `${server.url}/wholesaler`,
-      settings.WHOLESALER_API_KEY,
-    );
-  });
+  beforeAll(() => migrate(db));
 
   beforeEach(async () => {
     logs.length = 0;
@@ -133,19 +155,9 @@ export const setUpServer = () => {
     for (const fields of USERS) {
       const user = { id: randomUUID(), passwordHash, ...fields };
       await db('users').insert(user);
-      server[user.username] = apiClient(
-        server.url,
-        (await sessions.open(user)).token,
-      );
+      await server.addClient(user);
     }
     await server.addProducts(Object.values(products));
-  });
-
-  afterAll(async () => {
-    listener?.closeAllConnections();
-    listener?.close();
-    await db.destroy();
-    await dropDatabase(settings.DATABASE_URL);
   });
 
   /** A new client for the user, such as after the clock has moved. */

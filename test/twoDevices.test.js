@@ -3,15 +3,12 @@ import { addMinutes } from 'date-fns';
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import { orderQuery } from '../src/api/orders';
-import { selectEntries, sendChanges } from '../src/redux/slices/outboxSlice';
-import {
-  fetchQuery,
-  restoreQuery,
-  selectData,
-} from '../src/redux/slices/readsSlice';
+import { selectData } from '../src/redux/slices/copiesSlice';
+import { selectEntries } from '../src/redux/slices/outboxSlice';
 import { editLines } from '../src/redux/thunks/drafts';
 import { givenDraft, quantitiesOn } from './given';
 import { startHeadless } from './headlessDevice';
+import { page } from './link';
 import { priced, products } from './products';
 import { setUpServer } from './server';
 import { pause, travelTo } from './time';
@@ -30,7 +27,16 @@ const OWN = [products.lisinopril, products.ibuprofen].map(priced);
 
 const story = fc.record({
   fates: fc.array(
-    fc.constantFrom(null, null, 'lose request', 'lose reply', 500),
+    fc.constantFrom(
+      null,
+      null,
+      'lose request',
+      'lose reply',
+      500,
+      null,
+      ...[200, 403, 413, 502].map(page),
+      'lose reply to a page',
+    ),
     { minLength: 30, maxLength: 30 },
   ),
   steps: fc.array(
@@ -89,12 +95,12 @@ const play = async (step, device, draft) => {
     device.dispatch(editLines(draft.id, [editOf(step)]));
   } else if (step.what === 'restart') {
     await device.restart();
-    await device.dispatch(restoreQuery(query));
+    await device.read(query);
   } else if (step.what === 'expire') {
     travelTo(addMinutes(Date.now(), 20));
   } else {
     Promise.allSettled([
-      device.dispatch(step.what === 'send' ? sendChanges() : fetchQuery(query)),
+      step.what === 'send' ? device.send() : device.fetch(query),
     ]);
   }
   await pause(step.thenWaitMs);
@@ -115,7 +121,7 @@ test.each(SEEDS)(
       await startHeadless(server, 'colleague'),
     ];
     for (const device of devices) {
-      await device.dispatch(fetchQuery(query));
+      await device.fetch(query);
       device.link.fate = () => fates.shift();
     }
 
@@ -132,10 +138,8 @@ test.each(SEEDS)(
 
     fates.length = 0;
     await pause(100);
-    await Promise.all(devices.map(device => device.dispatch(sendChanges())));
-    await Promise.all(
-      devices.map(device => device.dispatch(fetchQuery(query))),
-    );
+    await Promise.all(devices.map(device => device.send()));
+    await Promise.all(devices.map(device => device.fetch(query)));
 
     const expected = rightResult(steps);
     expect(await quantitiesOn(await server.signIn('north'), draft)).toEqual(

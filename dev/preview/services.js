@@ -1,13 +1,17 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { format, parseISO } from 'date-fns';
 import { createZebraPrinter } from '../../src/printing/zebraPrinter';
+import { createErrorReporter } from '../../src/services/errorReporter';
 import { createPush } from '../../src/services/push';
+import { TIMINGS } from '../../src/utils/timings';
 import { createFakeZebra } from '../../test/fakeZebra';
 import { createCamera } from '../standIns/camera';
 import { createPdfFiles } from '../standIns/pdfFiles';
 import { createFakePush } from '../standIns/push';
 import { createWatched } from '../standIns/watched';
 import { webView } from './webView';
+
+const server = { apiUrl: '/api', timings: TIMINGS };
 
 const keychain = {
   read: async () => sessionStorage.getItem('keychain'),
@@ -64,7 +68,7 @@ export const createBrowserServices = () => {
     onPrint: detail =>
       window.parent.dispatchEvent(new CustomEvent('printed', { detail })),
   });
-  const push = createFakePush(createPush(5000));
+  const push = createFakePush(createPush());
   const network = createWatched(true);
 
   const setOffline = isOffline => {
@@ -74,7 +78,8 @@ export const createBrowserServices = () => {
 
   return {
     services: {
-      apiUrl: '/api',
+      ...server,
+      reportError: createErrorReporter({ ...server, device: 'The preview' }),
       storage: createAsyncStorage('amberline'),
       keychain,
       network,

@@ -1,13 +1,15 @@
-/** The `download` and `find` of the pdf service, keeping files in memory. */
+/** The `fetch` and `find` of the pdf service, keeping files in memory. */
 export const createPdfFiles = () => {
   const addresses = new Map();
   return {
-    download: async ({ url, headers, file }) => {
+    fetch: async ({ url, headers }) => {
       const response = await fetch(url, { headers });
-      if (response.ok) {
-        addresses.set(file, URL.createObjectURL(await response.blob()));
-      }
-      return response.status;
+      const blob = await response.blob();
+      return {
+        status: response.status,
+        contentType: response.headers.get('Content-Type'),
+        saveAs: async file => addresses.set(file, URL.createObjectURL(blob)),
+      };
     },
     find: async file => addresses.get(file) ?? null,
   };

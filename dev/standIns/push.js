@@ -1,4 +1,3 @@
-import { fetchNotifications } from '../../src/api/notifications';
 import { createWatched } from './watched';
 
 /** A PushService that emits test messages. Given the `real` one, it passes that one's on as well. */
@@ -17,7 +16,12 @@ export const createFakePush = real => {
       push.token?.topics.includes(message.topic) && messages.set(message),
     /** Repeats the newest real notification that the user subscribes to, so that it has a subject to open. */
     emitTestMessage: async () => {
-      const { items } = await fetchNotifications(push.token.http);
+      const items = await new Promise(resolve => {
+        const stop = push.token.watch(list => {
+          stop();
+          resolve(list);
+        });
+      });
       const message = items.find(({ topic }) =>
         push.token.topics.includes(topic),
       );

@@ -1,5 +1,5 @@
 // For those who keep a copy of the catalog.
-import { pageNoOf, PAGE_SIZE } from '@amberline/rules/catalogPages';
+import { packStock } from '@amberline/rules/catalogPages';
 import { Router } from 'express';
 import { z } from 'zod';
 import { found } from '../http/errors.js';
@@ -21,15 +21,11 @@ const pricingOf = ({ priceTier, today }) => ({ priceTier, today });
 
 const readStock = async db => {
   const asOf = new Date(Date.now());
-  const pages = {};
+
   const rows = await db('stock')
     .select('rowNo', 'qtyAvailable')
     .join('products', 'id', 'productId');
-  for (const { rowNo, qtyAvailable } of rows) {
-    pages[pageNoOf(rowNo)] ??= Array(PAGE_SIZE).fill(0);
-    pages[pageNoOf(rowNo)][rowNo % PAGE_SIZE] = qtyAvailable;
-  }
-  return { asOf, pages };
+  return { asOf, pages: packStock(rows) };
 };
 
 export const catalogCopyRoutes = context => {

@@ -1,10 +1,13 @@
+import { awaitsAcknowledgement } from '@amberline/rules/recalls';
 import { z } from 'zod';
-import { listOf, query, textOrNull, unsavedQuery, withParams } from './query';
+import { keyword, listOf, textOrNull, withParams } from './query';
 
 const recallSchema = z.object({
   id: z.string(),
   title: z.string(),
+  publishedAt: z.string(),
   recallNumber: textOrNull,
+  classification: textOrNull,
   productIds: z.array(z.string()),
   lotNumbers: z.array(z.string()),
   checkAllLots: z.boolean(),
@@ -22,10 +25,9 @@ const recallSchema = z.object({
 const onInvoice = z.object({ invoiceId: z.string(), number: z.string() });
 
 const articleSchema = recallSchema.extend({
-  kind: z.enum(['news', 'recall', 'newsletter']),
+  kind: keyword,
   body: z.string(),
-  publishedAt: z.string(),
-  classification: textOrNull,
+
   purchases: z.array(
     onInvoice.extend({ date: z.string(), qtyShipped: z.number() }),
   ),
@@ -38,22 +40,48 @@ const articleSchema = recallSchema.extend({
   ),
 });
 
-export const articlesQuery = (kind, q) =>
-  (q ? unsavedQuery : query)(
-    withParams('/articles', { kind, q }),
-    listOf(articleSchema),
-  );
+const articlesSchema = listOf(articleSchema);
+const recallsSchema = listOf(recallSchema);
 
-export const articleQuery = id => query(`/articles/${id}`, articleSchema);
+// A recall says what the store bought and received, so it changes with deliveries too.
+const RECALL_AREAS = ['recalls', 'deliveries'];
 
-export const openRecallsQuery = () =>
-  query('/open-recalls', listOf(recallSchema));
+export const articlesQuery = (kind, q) => ({
+  path: withParams('/articles', { kind, q }),
+  schema: articlesSchema,
+  changesWith: kind === 'recall' ? RECALL_AREAS : ['articles'],
+  isUnsaved: Boolean(q),
+  kind: 'article',
+});
 
-export const productRecallsQuery = productId =>
-  unsavedQuery(
-    withParams('/open-recalls', { productId }),
-    listOf(recallSchema),
-  );
+export const LATEST_ARTICLES = ['recall', 'news', 'newsletter'].map(kind =>
+  articlesQuery(kind),
+);
+
+export const articleQuery = id => ({
+  path: `/articles/${id}`,
+  schema: articleSchema,
+  changesWith: ['articles', ...RECALL_AREAS],
+  kind: 'article',
+  id,
+  isOpenWork: awaitsAcknowledgement,
+  listedIn: LATEST_ARTICLES,
+});
+
+export const openRecallsQuery = () => ({
+  path: '/open-recalls',
+  schema: recallsSchema,
+  kind: 'article',
+});
+
+/** Those with these `ids`, or else all of them. */
+export const fetchOpenRecalls = async (http, ids) =>
+  (
+    await http.get(
+      withParams('/open-recalls', { ids: ids?.join() }),
+      recallsSchema,
+    )
+  ).items;
 
 export const putAcknowledgement = (http, id, qtyFound) =>
   http.put(`/articles/${id}/acknowledgement`, { qtyFound }, articleSchema);

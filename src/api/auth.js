@@ -28,5 +28,3 @@ export const refreshSignIn = (http, refreshToken) =>
 
 export const revokeSignIn = (http, refreshToken) =>
   http.post('/auth/logout', { refreshToken });
-
-export const checkHealth = http => http.get('/health', z.object({}));

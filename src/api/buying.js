@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { productSchema } from './products';
-import { listOf, money, query, textOrNull, unsavedQuery } from './query';
+import { productSchema, productsSchema } from './products';
+import { listOf, money, textOrNull } from './query';
 
 const historySchema = z.object({
   lastBought: z
@@ -24,17 +24,27 @@ const uploadSchema = z.object({
   ),
 });
 
-export const mostOrderedQuery = () =>
-  query('/most-ordered', listOf(productSchema));
+const swapsSchema = listOf(
+  z.object({ productId: z.string(), product: productSchema }),
+);
 
-export const productHistoryQuery = id =>
-  unsavedQuery(`/products/${id}/history`, historySchema);
+export const mostOrderedQuery = () => ({
+  path: '/most-ordered',
+  schema: productsSchema,
+  changesWith: ['orders'],
+});
 
-export const swapsQuery = orderId =>
-  query(
-    `/orders/${orderId}/swaps`,
-    listOf(z.object({ productId: z.string(), product: productSchema })),
-  );
+export const productHistoryQuery = id => ({
+  path: `/products/${id}/history`,
+  schema: historySchema,
+  changesWith: ['orders', 'deliveries'],
+  isUnsaved: true,
+});
+
+export const swapsQuery = orderId => ({
+  path: `/orders/${orderId}/swaps`,
+  schema: swapsSchema,
+});
 
 /** `columns` has the `codeColumn` and `qtyColumn`, if the buyer had to choose them. */
 export const uploadOrderFile = (http, file, columns = {}) => {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withParams } from './query';
 
 const manifestSchema = z.object({
   asOf: z.string(),
@@ -13,7 +14,16 @@ const pageSchema = z.object({
   rows: z.array(z.unknown()),
 });
 
-export const fetchManifest = http => http.get('/catalog', manifestSchema);
+// Each page is the quantities of its rows, in order.
+const stockSchema = z.object({
+  asOf: z.string(),
+  pages: z.record(z.string(), z.custom(Array.isArray)),
+});
 
-export const fetchCatalogPage = (http, id) =>
-  http.get(`/catalog/${id}`, pageSchema);
+export const fetchManifest = http =>
+  http.get('/catalog?stock=false', manifestSchema);
+
+export const fetchCatalogPage = (http, { id, checksum }) =>
+  http.get(withParams(`/catalog/${id}`, { checksum }), pageSchema);
+
+export const fetchStock = http => http.get('/stock', stockSchema);

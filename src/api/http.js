@@ -1,36 +1,42 @@
 import axios from 'axios';
 import { z } from 'zod';
-import { ApiError, unreachable } from './errors';
+import { ApiError, foreignReply, nullIfGone, unreachable } from './errors';
 
-export const TIMEOUT_MS = 15_000;
+// The lowest priority of RFC 9218. The server answers what users are waiting for first.
+const BACKGROUND = { Priority: 'u=7' };
 
 const errorSchema = z.looseObject({ code: z.string(), message: z.string() });
 
 /** The verbs that API calls use, over `send(request, schema)`. */
-export const httpOver = send => ({
-  send,
-  get: (url, schema) => send({ method: 'GET', url }, schema),
-  post: (url, data, schema) => send({ method: 'POST', url, data }, schema),
-  put: (url, data, schema) => send({ method: 'PUT', url, data }, schema),
-  patch: (url, data, schema) => send({ method: 'PATCH', url, data }, schema),
-  delete: url => send({ method: 'DELETE', url }),
-  withHeaders: headers =>
-    httpOver((request, schema) => send({ ...request, headers }, schema)),
-});
-
-// An error page in another shape is from a proxy or the Wi-Fi's own portal, not from our server.
-const toApiError = ({ response }) => {
-  const { data } = errorSchema.safeParse(response?.data);
-  return data && response.status !== 503
-    ? new ApiError({ ...data, status: response.status })
-    : unreachable();
+export const httpOver = send => {
+  const withHeaders = headers =>
+    httpOver((request, schema) =>
+      send({ ...request, headers: { ...request.headers, ...headers } }, schema),
+    );
+  return {
+    send,
+    get: (url, schema) => send({ method: 'GET', url }, schema),
+    post: (url, data, schema) => send({ method: 'POST', url, data }, schema),
+    put: (url, data, schema) => send({ method: 'PUT', url, data }, schema),
+    patch: (url, data, schema) => send({ method: 'PATCH', url, data }, schema),
+    delete: url => send({ method: 'DELETE', url }),
+    withHeaders,
+    inBackground: () => withHeaders(BACKGROUND),
+  };
 };
 
-const readReply = (response, schema) => {
-  if (response.status === 204) {
+const readReply = ({ status, data: body }, schema = z.never()) => {
+  if (status === 204) {
     return undefined;
   }
-  const { data, success } = (schema ?? z.never()).safeParse(response.data);
+  if (status >= 300) {
+    const { data: error } = errorSchema.safeParse(body);
+    throw error ? new ApiError({ ...error, status }) : foreignReply(status);
+  }
+  if (typeof body !== 'object') {
+    throw foreignReply(status);
+  }
+  const { data, success } = schema.safeParse(body);
   if (!success) {
     throw new ApiError({
       code: 'bad_reply',
@@ -41,17 +47,26 @@ const readReply = (response, schema) => {
   return data;
 };
 
-/** `onReachable` hears after each request whether the server answered. */
-export const createHttp = (baseURL, onReachable) => {
-  const client = axios.create({ baseURL, timeout: TIMEOUT_MS });
+/** `onReachable` hears whether anything answers. A background request that gets no answer may only be waiting its turn. */
+export const createHttp = ({ apiUrl, timings }, onReachable = () => {}) => {
+  const client = axios.create({
+    baseURL: apiUrl,
+    timeout: timings.requestMs,
+    validateStatus: null,
+  });
 
   return httpOver(async (request, schema) => {
-    const response = await client.request(request).catch(failure => {
-      const error = toApiError(failure);
-      onReachable(error.code !== 'unreachable');
-      throw error;
+    const response = await client.request(request).catch(() => {
+      if (!request.headers?.Priority) {
+        onReachable(false);
+      }
+      throw unreachable();
     });
     onReachable(true);
     return readReply(response, schema);
   });
 };
+
+/** Answers null once the thing is gone. That a colleague got there first is no failure. */
+export const deleteAt = async (http, url) =>
+  (await nullIfGone(http.delete(url))) ?? null;

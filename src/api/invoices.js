@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { ApiError, unreachable } from './errors';
-import { TIMEOUT_MS } from './http';
+import { ApiError, foreignReply, unreachable } from './errors';
 import { productSchema } from './products';
-import { listOf, money, query, textOrNull, withParams } from './query';
-import { claimSchema, toteStatusSchema } from './receiving';
+import { keyword, listOf, money, textOrNull, withParams } from './query';
+import { claimSchema } from './receiving';
 
 const summarySchema = z.object({
   id: z.string(),
@@ -25,33 +24,46 @@ const invoiceSchema = summarySchema.extend({
     }),
   ),
   totes: z.array(
-    z.object({ id: z.string(), barcode: z.string(), status: toteStatusSchema }),
+    z.object({ id: z.string(), barcode: z.string(), status: keyword }),
   ),
   claims: z.array(claimSchema.extend({ id: z.string() })),
 });
 
-export const invoicesQuery = ({ from, to, number } = {}) =>
-  query(withParams('/invoices', { from, to, number }), listOf(summarySchema));
+const invoicesSchema = listOf(summarySchema);
 
-export const invoiceQuery = id => query(`/invoices/${id}`, invoiceSchema);
+export const invoicesQuery = ({ from, to, number } = {}) => ({
+  path: withParams('/invoices', { from, to, number }),
+  schema: invoicesSchema,
+  changesWith: ['deliveries'],
+});
 
-/** Saves the invoice's PDF as `file`, through the device's `pdf` service. */
-export const downloadInvoicePdf = (http, { apiUrl, pdf }, id, file) =>
+export const invoiceQuery = id => ({
+  path: `/invoices/${id}`,
+  schema: invoiceSchema,
+  changesWith: ['deliveries'],
+});
+
+/** Saves the invoice's PDF as `file`, through the device's `pdf` service. Nothing but a PDF replaces that file. */
+export const downloadInvoicePdf = (http, { apiUrl, pdf, timings }, id, file) =>
   http.authorize(async headers => {
     const request = {
       url: `${apiUrl}/invoices/${id}/pdf`,
       headers,
-      file,
-      timeout: TIMEOUT_MS,
+      timeout: timings.requestMs,
     };
-    const status = await pdf.download(request).catch(() => {
-      throw unreachable();
-    });
-    if (status !== 200) {
-      throw new ApiError({
-        status,
-        code: 'no_pdf',
-        message: 'The PDF could not be fetched. Try again.',
+    const { status, contentType, saveAs } = await pdf
+      .fetch(request)
+      .catch(() => {
+        throw unreachable();
       });
+    if (status === 200 && contentType?.startsWith('application/pdf')) {
+      return saveAs(file);
     }
+    throw contentType?.startsWith('application/json')
+      ? new ApiError({
+          status,
+          code: 'no_pdf',
+          message: 'The PDF could not be fetched. Try again.',
+        })
+      : foreignReply(status);
   });

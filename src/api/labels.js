@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { deleteAt } from './http';
 import { productSchema } from './products';
-import { listOf, query } from './query';
+import { EVERY_PAGE, keyword, listOf } from './query';
 
 const summarySchema = z.object({
   id: z.string(),
   name: z.string(),
-  status: z.enum(['open', 'printed']),
+  status: keyword,
   showPrice: z.boolean(),
   labelCount: z.number(),
   createdAt: z.string(),
@@ -22,10 +23,34 @@ const batchSchema = summarySchema.extend({
   ),
 });
 
-export const batchesQuery = () =>
-  query('/label-batches', listOf(summarySchema));
+const batchesSchema = listOf(summarySchema);
 
-export const batchQuery = id => query(`/label-batches/${id}`, batchSchema);
+const isOpen = batch => batch.status === 'open';
+const isPrinted = batch => batch.status === 'printed';
+
+const batchesQuery = (status, holds) => ({
+  path: `/label-batches?status=${status}`,
+  schema: batchesSchema,
+  changesWith: ['batches'],
+  kind: 'batch',
+  holds,
+});
+
+export const openBatchesQuery = () => ({
+  ...batchesQuery('open', isOpen),
+  pageCount: EVERY_PAGE,
+});
+
+export const printedBatchesQuery = () => batchesQuery('printed', isPrinted);
+
+export const batchQuery = id => ({
+  path: `/label-batches/${id}`,
+  schema: batchSchema,
+  changesWith: ['batches'],
+  kind: 'batch',
+  id,
+  isOpenWork: isOpen,
+});
 
 export const createBatch = (http, { id, name }) =>
   http.post('/label-batches', { id, name }, batchSchema);
@@ -43,4 +68,5 @@ export const putBatchItems = (http, { id, items, removed }) =>
     batchSchema,
   );
 
-export const removeBatch = (http, id) => http.delete(`/label-batches/${id}`);
+export const removeBatch = (http, { id }) =>
+  deleteAt(http, `/label-batches/${id}`);

@@ -1,18 +1,18 @@
 import { z } from 'zod';
-import { listOf, query } from './query';
+import { keyword, listOf } from './query';
 
 const notificationsSchema = listOf(
   z.object({
     id: z.string(),
-    topic: z.enum(['orderStatus', 'recalls', 'promotions']),
+    topic: keyword,
     subjectId: z.string(),
     title: z.string(),
     createdAt: z.string(),
   }),
 );
 
-export const notificationsQuery = () =>
-  query('/notifications', notificationsSchema);
-
-export const fetchNotifications = http =>
-  http.get('/notifications', notificationsSchema);
+export const notificationsQuery = () => ({
+  path: '/notifications',
+  schema: notificationsSchema,
+  changesWith: ['orders', 'recalls', 'deliveries', 'promotions'],
+});

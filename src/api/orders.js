@@ -1,14 +1,15 @@
 import { ORDER_STATUSES } from '@amberline/rules/orders';
 import { z } from 'zod';
-import { productSchema, stockStatusSchema } from './products';
-import { listOf, money, query, textOrNull } from './query';
+import { deleteAt } from './http';
+import { productSchema } from './products';
+import { EVERY_PAGE, keyword, listOf, money, textOrNull } from './query';
 
 const summarySchema = z.object({
   id: z.string(),
   name: z.string(),
   poNumber: textOrNull,
   note: textOrNull,
-  status: z.enum(ORDER_STATUSES),
+  status: keyword,
   createdAt: z.string(),
   submittedAt: textOrNull,
   updatedAt: z.string(),
@@ -19,7 +20,7 @@ const summarySchema = z.object({
 const lineFacts = z.object({
   qty: z.number(),
   unitPrice: money,
-  status: stockStatusSchema,
+  status: keyword,
 });
 
 const orderSchema = summarySchema.extend({
@@ -46,18 +47,38 @@ export const reviewSchema = z.object({
   ),
 });
 
-const ordersQuery = statuses =>
-  query(
-    `/orders?lines=false&status=${statuses.join(',')}`,
-    listOf(summarySchema),
-  );
+const ordersSchema = listOf(summarySchema);
 
-export const draftsQuery = () => ordersQuery(['draft']);
+const SUBMITTED = ORDER_STATUSES.filter(status => status !== 'draft');
 
-export const orderHistoryQuery = () =>
-  ordersQuery(ORDER_STATUSES.filter(status => status !== 'draft'));
+const isDraft = order => order.status === 'draft';
+const isSubmitted = order => !isDraft(order);
 
-export const orderQuery = id => query(`/orders/${id}`, orderSchema);
+export const draftsQuery = () => ({
+  path: '/orders?lines=false&status=draft',
+  schema: ordersSchema,
+  changesWith: ['drafts'],
+  kind: 'order',
+  holds: isDraft,
+  pageCount: EVERY_PAGE,
+});
+
+export const orderHistoryQuery = () => ({
+  path: `/orders?lines=false&status=${SUBMITTED.join()}`,
+  schema: ordersSchema,
+  changesWith: ['orders'],
+  kind: 'order',
+  holds: isSubmitted,
+});
+
+export const orderQuery = id => ({
+  path: `/orders/${id}`,
+  schema: orderSchema,
+  changesWith: ['orders'],
+  kind: 'order',
+  id,
+  isOpenWork: isDraft,
+});
 
 export const createOrder = (http, { id, name }) =>
   http.post('/orders', { id, name }, orderSchema);
@@ -65,7 +86,7 @@ export const createOrder = (http, { id, name }) =>
 export const editOrder = (http, id, edit) =>
   http.patch(`/orders/${id}`, edit, orderSchema);
 
-export const deleteOrder = (http, id) => http.delete(`/orders/${id}`);
+export const deleteOrder = (http, { id }) => deleteAt(http, `/orders/${id}`);
 
 /** `order` is the order as the buyer sees it. The server accepts nothing else. */
 export const submitOrder = (http, order, confirm) => {

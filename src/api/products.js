@@ -1,15 +1,12 @@
-import { STOCK_STATUSES } from '@amberline/rules/prices';
 import { z } from 'zod';
-import { listOf, money, textOrNull, unsavedQuery, withParams } from './query';
-
-export const stockStatusSchema = z.enum(STOCK_STATUSES);
+import { keyword, listOf, money, textOrNull, withParams } from './query';
 
 const priceSchema = z.object({
   unitPrice: money,
   promoPrice: money.nullable(),
   promoEnds: textOrNull,
   qtyAvailable: z.number(),
-  status: stockStatusSchema,
+  status: keyword,
   fetchedAt: z.string(),
 });
 
@@ -38,18 +35,29 @@ export const productSchema = z.object({
   price: priceSchema.nullable(),
 });
 
-const resultsSchema = listOf(productSchema).extend({
+export const productsSchema = listOf(productSchema);
+
+const resultsSchema = productsSchema.extend({
   corrections: z.array(z.object({ typed: z.string(), meant: z.string() })),
 });
 
-export const searchQuery = q =>
-  unsavedQuery(withParams('/products', { q }), resultsSchema);
+export const searchQuery = q => ({
+  path: withParams('/products', { q }),
+  schema: resultsSchema,
+  isUnsaved: true,
+});
 
-export const productQuery = id =>
-  unsavedQuery(`/products/${id}`, productSchema);
+export const productQuery = id => ({
+  path: `/products/${id}`,
+  schema: productSchema,
+  isUnsaved: true,
+});
 
-export const substitutesQuery = id =>
-  unsavedQuery(`/products/${id}/substitutes?limit=200`, listOf(productSchema));
+export const substitutesQuery = id => ({
+  path: `/products/${id}/substitutes?limit=200`,
+  schema: productsSchema,
+  isUnsaved: true,
+});
 
 /** Every product that the code may stand for: none, one or several. */
 export const fetchByCode = async (http, code) => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { productSchema } from './products';
-import { listOf, query } from './query';
+import { EVERY_PAGE, listOf } from './query';
 
 const summarySchema = z.object({
   id: z.string(),
@@ -10,11 +10,25 @@ const summarySchema = z.object({
   productIds: z.array(z.string()),
 });
 
-export const promotionsQuery = () =>
-  query('/promotions', listOf(summarySchema));
+const promotionsSchema = listOf(summarySchema);
 
-export const promotionQuery = id =>
-  query(
-    `/promotions/${id}`,
-    summarySchema.extend({ products: z.array(productSchema) }),
-  );
+const promotionSchema = summarySchema.extend({
+  products: z.array(productSchema),
+});
+
+export const promotionsQuery = () => ({
+  path: '/promotions',
+  schema: promotionsSchema,
+  changesWith: ['promotions'],
+  pageCount: EVERY_PAGE,
+});
+
+/** Offline, the list names a promotion's products and the catalog copy has them. */
+export const promotionQuery = id => ({
+  path: `/promotions/${id}`,
+  schema: promotionSchema,
+  changesWith: ['promotions'],
+  isUnsaved: true,
+  id,
+  listedIn: [promotionsQuery()],
+});

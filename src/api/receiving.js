@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import { productSchema } from './products';
-import { listOf, money, query, textOrNull } from './query';
-
-export const toteStatusSchema = z.enum(['expected', 'in_progress', 'received']);
+import { EVERY_PAGE, keyword, listOf, money, textOrNull } from './query';
 
 export const claimSchema = z.object({
   amount: money,
-  status: z.enum(['open', 'credited', 'declined']),
+  status: keyword,
 });
 
 const lineSchema = z.object({
@@ -37,28 +35,52 @@ const receiptSchema = z.object({
   lines: z.array(lineSchema),
 });
 
-const toteSchema = receiptSchema.extend({
+const headingSchema = z.object({
+  id: z.string(),
   barcode: z.string(),
-  status: toteStatusSchema,
+  status: keyword,
   invoiceId: z.string(),
   invoiceNumber: z.string(),
+});
+
+const toteSchema = receiptSchema.extend({
+  ...headingSchema.shape,
   claim: claimSchema.nullable(),
   recounts: z.array(receiptSchema),
 });
 
-const shipmentSchema = z.object({
-  id: z.string(),
-  number: z.string(),
-  date: z.string(),
-  totes: z.array(toteSchema),
+const shippedTotesSchema = listOf(
+  z.object({
+    date: z.string(),
+    totes: z.array(
+      headingSchema.extend({ lineCount: z.number(), itemCount: z.number() }),
+    ),
+  }),
+).transform(({ items, nextCursor }) => ({
+  items: items.flatMap(({ date, totes }) =>
+    totes.map(tote => ({ ...tote, invoiceDate: date })),
+  ),
+  nextCursor,
+}));
+
+/** The totes, without their lines, of every invoice that is not wholly received. */
+export const shippedTotesQuery = () => ({
+  path: '/shipments?lines=false',
+  schema: shippedTotesSchema,
+  changesWith: ['deliveries'],
+  kind: 'tote',
+  pageCount: EVERY_PAGE,
 });
 
-/** So many pages of shipments are always loaded, since a scanned label may be on any of them. */
-export const SHIPMENT_PAGES = 10;
-
-export const shipmentsQuery = () => query('/shipments', listOf(shipmentSchema));
-
-export const toteQuery = id => query(`/totes/${id}`, toteSchema);
+export const toteQuery = id => ({
+  path: `/totes/${id}`,
+  schema: toteSchema,
+  changesWith: ['deliveries'],
+  kind: 'tote',
+  id,
+  isOpenWork: ({ status, lines }) =>
+    ['expected', 'in_progress'].includes(status) && lines.length > 0,
+});
 
 export const startTote = (http, { id }) =>
   http.post(`/totes/${id}/start`, {}, toteSchema);

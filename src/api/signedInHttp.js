@@ -56,14 +56,10 @@ export const createSignedInHttp = (http, signIn, { onRenewed, onEnded }) => {
 
   return {
     ...httpOver((request, schema) =>
-      authorize(headers =>
-        http.send(
-          { ...request, headers: { ...request.headers, ...headers } },
-          schema,
-        ),
-      ),
+      authorize(headers => http.withHeaders(headers).send(request, schema)),
     ),
     authorize,
+    renew: () => tokenOtherThan(token),
     revoke: () => revokeSignIn(http, refreshToken),
     close: () => {
       isClosed = true;

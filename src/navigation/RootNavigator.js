@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useSelector } from 'react-redux';
-import { selectSession } from '../redux/slices/sessionSlice';
+import { Provider } from 'react-redux';
+import useSession from '../hooks/data/useSession';
+import { WorkspaceContext } from '../hooks/data/useWorkspace';
 import SignInScreen from '../screens/signedOut/SignInScreen';
 import StartScreen from '../screens/signedOut/StartScreen';
 import { colors } from '../styles/colors';
@@ -27,7 +28,7 @@ const screenOptions = {
 };
 
 const RootNavigator = () => {
-  const { status } = useSelector(selectSession);
+  const { status, workspace, store } = useSession();
 
   if (status === 'starting' || status === 'failed') {
     return <StartScreen />;
@@ -36,7 +37,15 @@ const RootNavigator = () => {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={screenOptions}>
         {status === 'signedIn' ? (
-          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Tabs">
+            {({ navigation }) => (
+              <WorkspaceContext value={workspace}>
+                <Provider store={store}>
+                  <Tabs navigation={navigation} />
+                </Provider>
+              </WorkspaceContext>
+            )}
+          </Stack.Screen>
         ) : (
           <Stack.Screen name="SignIn" component={SignInScreen} />
         )}

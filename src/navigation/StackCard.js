@@ -4,7 +4,7 @@ import EmptyState from '../components/feedback/EmptyState';
 import Screen from '../components/frame/Screen';
 import useIsWide from '../hooks/device/useIsWide';
 import { PaneContext } from '../hooks/screen/usePane';
-import { selectStore } from '../redux/slices/sessionSlice';
+import { selectStore } from '../redux/slices/accountSlice';
 import useLookupScanner from '../scanning/hooks/useLookupScanner';
 import { openInTab } from './openInTab';
 import { SCREENS } from './screens';

@@ -8,7 +8,7 @@ import Icon from '../components/display/Icon';
 import SyncBanner from '../components/sync/SyncBanner';
 import useBackgroundSync from '../hooks/data/useBackgroundSync';
 import usePushMessages from '../hooks/data/usePushMessages';
-import useWaitingRecalls from '../hooks/data/useWaitingRecalls';
+import useRecallsToCheck from '../hooks/data/useRecallsToCheck';
 import KeyboardScansProvider from '../scanning/components/KeyboardScans';
 import ScanCatcher from '../scanning/components/ScanCatcher';
 import { colors } from '../styles/colors';
@@ -52,7 +52,7 @@ const optionsFor = (name, recalls) => ({
 });
 
 const Tabs = ({ navigation }) => {
-  const recalls = useWaitingRecalls();
+  const recalls = useRecallsToCheck().length;
   const insets = useSafeAreaInsets();
   useBackgroundSync();
   usePushMessages((...destination) => openInTab(navigation, ...destination));

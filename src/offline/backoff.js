@@ -1,20 +1,22 @@
-const FIRST_WAIT_MS = 1000;
-const LONGEST_WAIT_MS = 30_000;
+import random from 'lodash/random';
 
-/** Each `schedule` runs `task` once, after twice the wait of the one before, until `reset`. */
-export const createBackoff = task => {
-  let wait = FIRST_WAIT_MS;
+/**
+ * Each `schedule` runs `task` once, after about twice the wait of the one before, until `reset`.
+ * The waits vary, so that devices that failed together don't come back together.
+ */
+export const createBackoff = (task, { firstRetryMs, longestRetryMs }) => {
+  let wait = firstRetryMs;
   let timer;
 
   return {
     schedule: () => {
       clearTimeout(timer);
-      timer = setTimeout(task, wait);
-      wait = Math.min(wait * 2, LONGEST_WAIT_MS);
+      timer = setTimeout(task, random(wait / 2, wait));
+      wait = Math.min(wait * 2, longestRetryMs);
     },
     reset: () => {
       clearTimeout(timer);
-      wait = FIRST_WAIT_MS;
+      wait = firstRetryMs;
     },
   };
 };

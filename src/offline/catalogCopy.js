@@ -1,82 +1,123 @@
 // Keeps the whole catalog on the device. Each page is saved with its checksum as it arrives,
 // so a download resumes where it stopped, and later ones fetch only the pages that differ.
+// Stock moves by the minute, so it is fetched whole, and less often.
 import { coalesce } from '@amberline/rules/coalesce';
-import { fetchCatalogPage, fetchManifest } from '../api/catalog';
+import { differenceInMilliseconds } from 'date-fns';
+import difference from 'lodash/difference';
+import once from 'lodash/once';
+import without from 'lodash/without';
+import { fetchCatalogPage, fetchManifest, fetchStock } from '../api/catalog';
 import { nextFrame } from '../utils/time';
 import { createDeviceCatalog } from './deviceCatalog';
-
-const NOTHING_YET = { checksums: {}, asOf: null, isComplete: false };
 
 // A timer waits for the next frame, so yielding after every page would mostly be waiting.
 const WORK_BETWEEN_FRAMES_MS = 30;
 
-/** `onChange` hears `{ isComplete, asOf, progress }`, where progress runs from 0 to 1. */
-export const openCatalogCopy = ({ shelf, http, timeZone, onChange }) => {
+/** `onChange` hears `{ isComplete, pricesAsOf, stockAsOf, progress }`, where progress runs from 0 to 1. */
+export const createCatalogCopy = ({
+  folder,
+  http,
+  timeZone,
+  timings,
+  onChange,
+}) => {
   const catalog = createDeviceCatalog(timeZone);
-  let state = NOTHING_YET;
+  const checksums = new Map();
+  // `pageIds` are those of the last whole download, and `asOf` is the oldest that a price can be.
+  let state = { pageIds: null, asOf: null };
+  let stock = null;
+  let isComplete = false;
 
-  const announce = (progress = 1) => {
+  const announce = progress => {
+    isComplete = Boolean(
+      stock && state.pageIds?.every(id => checksums.has(id)),
+    );
     catalog.setPricesAsOf(state.asOf);
-    onChange({ isComplete: state.isComplete, asOf: state.asOf, progress });
+    catalog.setStock(stock);
+    onChange({
+      isComplete,
+      pricesAsOf: state.asOf,
+      stockAsOf: stock?.asOf,
+      progress: isComplete ? 1 : progress,
+    });
   };
 
-  const load = async () => {
-    const saved = (await shelf.read('state')) ?? NOTHING_YET;
+  const setPage = (id, page) => {
+    catalog.setPage(id, page);
+    if (page) {
+      checksums.set(id, page.checksum);
+    } else {
+      checksums.delete(id);
+    }
+  };
+
+  const readSaved = async () => {
+    state = (await folder.read('state')) ?? state;
+    stock = await folder.read('stock');
     let restedAt = Date.now();
-    for (const id of Object.keys(saved.checksums)) {
-      catalog.setPage(id, await shelf.read(id));
+    for (const id of without(await folder.listKeys(), 'state', 'stock')) {
+      setPage(id, await folder.read(id));
       if (Date.now() - restedAt > WORK_BETWEEN_FRAMES_MS) {
         await nextFrame();
         restedAt = Date.now();
       }
     }
-    state = saved;
-    announce(state.isComplete ? 1 : 0);
   };
 
-  // A copy that can't be read holds nothing of the user's, and is simply downloaded again.
-  const loaded = load().catch(() => announce(0));
+  // The copy holds nothing of the user's, so whatever can't be read is simply downloaded again.
+  const load = once(async () => {
+    await Promise.allSettled([readSaved()]);
+    announce(state.pageIds ? checksums.size / (state.pageIds.length + 1) : 0);
+  });
 
   const replacePage = (id, page) => {
-    catalog.setPage(id, page);
-    const { [id]: old, ...others } = state.checksums;
-    state = {
-      ...state,
-      checksums: page ? { ...others, [id]: page.checksum } : others,
-    };
-    return shelf.write({ [id]: page ?? undefined, state });
+    setPage(id, page);
+    return folder.write({ [id]: page });
   };
 
+  const isStockDue = (asOf, stalePages) =>
+    !stock ||
+    differenceInMilliseconds(asOf, stock.asOf) >= timings.stockMs ||
+    // A product that is new to the copy has no count yet.
+    stalePages.some(({ id }) => id.startsWith('products'));
+
+  /** Answers whether a page of a complete copy changed. */
   const sync = coalesce(async () => {
-    await loaded;
+    await load();
+    const wasComplete = isComplete;
     const { items, asOf } = await fetchManifest(http);
+    const pageIds = items.map(page => page.id);
+    const stale = items.filter(
+      page => page.checksum !== checksums.get(page.id),
+    );
+    const gone = difference([...checksums.keys()], pageIds);
     state = { ...state, asOf: state.asOf ?? asOf };
 
-    const gone = Object.keys(state.checksums).filter(
-      id => !items.some(page => page.id === id),
-    );
-    await Promise.all(gone.map(id => replacePage(id, null)));
-
-    const stale = items.filter(
-      page => page.checksum !== state.checksums[page.id],
-    );
-    for (const [done, { id }] of stale.entries()) {
-      if (!state.isComplete) {
+    if (isStockDue(asOf, stale)) {
+      stock = await fetchStock(http);
+      await folder.write({ stock, state });
+    }
+    for (const [done, page] of stale.entries()) {
+      if (!wasComplete) {
         announce(1 - (stale.length - done) / items.length);
       }
-      await replacePage(id, await fetchCatalogPage(http, id));
+      await replacePage(page.id, await fetchCatalogPage(http, page));
     }
 
-    state = { ...state, asOf, isComplete: true };
-    await shelf.write({ state });
-    announce();
+    state = { pageIds, asOf };
+    await Promise.all([
+      ...gone.map(id => replacePage(id, undefined)),
+      folder.write({ state }),
+    ]);
+    announce(1);
+    return wasComplete && stale.length + gone.length > 0;
   });
 
   const { search, equivalents, withCode, withIds } = catalog;
   return {
-    loaded,
+    load,
     sync,
-    isComplete: () => state.isComplete,
+    isComplete: () => isComplete,
     search,
     equivalents,
     withCode,

@@ -1,11 +1,11 @@
-import { addDays } from 'date-fns';
+import { addDays, addHours } from 'date-fns';
 import { bodyOf } from '../../test/client';
-import { dateIn, givenPromotion } from '../../test/given';
+import { dateIn, givenProductChange, givenPromotion } from '../../test/given';
 import { startHeadless } from '../../test/headlessDevice';
 import { makeProduct, products } from '../../test/products';
 import { setUpServer } from '../../test/server';
+import { cutShort, keyMatching } from '../../test/storage';
 import { travelTo } from '../../test/time';
-import { deviceCatalog } from '../redux/slices/catalogSlice';
 
 const server = setUpServer();
 const { atorvastatin } = products;
@@ -14,7 +14,7 @@ const farAway = makeProduct('5000900', 'ZINC 50 MG TABLET', '90117-900-01', {
 });
 
 let device;
-const catalog = () => device.dispatch(deviceCatalog());
+const catalog = () => device.workspace.catalog;
 const pagesFetched = () =>
   device.link.requests.filter(request => request.startsWith('GET /catalog/'));
 
@@ -73,7 +73,9 @@ describe('once downloaded', () => {
 
     await catalog().sync();
 
-    expect(pagesFetched()).toEqual(['GET /catalog/prices-2000']);
+    expect(pagesFetched()).toEqual([
+      expect.stringContaining('/catalog/costs-2000'),
+    ]);
     expect(catalog().withIds([farAway.id])[0].price.unitPrice).toBe('7.77');
   });
 
@@ -106,5 +108,58 @@ describe('once downloaded', () => {
     expect(catalog().withIds([atorvastatin.id])[0].price.promoPrice).toBe(
       '4.00',
     );
+  });
+});
+
+describe('when stock moves', () => {
+  const stockOnDevice = () =>
+    catalog().withIds([atorvastatin.id])[0].price.qtyAvailable;
+
+  beforeEach(async () => {
+    await catalog().sync();
+    device.link.requests.length = 0;
+    await givenProductChange(server, atorvastatin, { qtyAvailable: 5 });
+  });
+
+  test('nothing is fetched for it at first', async () => {
+    await catalog().sync();
+
+    expect(device.link.requests).toEqual(['GET /catalog?stock=false']);
+  });
+
+  test('the copy has it within two hours', async () => {
+    travelTo(addHours(Date.now(), 2.01));
+
+    await catalog().sync();
+
+    expect(stockOnDevice()).toBe(5);
+  });
+});
+
+describe.each([
+  [
+    'a page is missing',
+    storage => storage.texts.delete(keyMatching(storage, /products-2000/)),
+  ],
+  ['a page is cut short', storage => cutShort(storage, /costs-2000/)],
+  ['the stock is cut short', storage => cutShort(storage, /stock/)],
+  ['its state is cut short', storage => cutShort(storage, /state/)],
+])('when %s', (_name, damage) => {
+  beforeEach(async () => {
+    await catalog().sync();
+    damage(device.services.storage);
+    device.services.reportError = () => {};
+    await device.restart();
+    await catalog().load();
+  });
+
+  test('the copy does not call itself complete', () => {
+    expect(catalog().isComplete()).toBe(false);
+  });
+
+  test('the next sync mends it', async () => {
+    await catalog().sync();
+
+    expect(catalog().withCode(farAway.upc)).toHaveLength(1);
   });
 });

@@ -2,17 +2,18 @@
 import { ifAnyOffered } from '@amberline/rules/barcodes';
 import { todayIn } from '@amberline/rules/calendar';
 import { createCatalogIndex } from '@amberline/rules/catalogIndex';
-import { pageNoOf, unpackRows } from '@amberline/rules/catalogPages';
+import { pageNoOf, stockOf, unpackRows } from '@amberline/rules/catalogPages';
 import { cheapestFirst } from '@amberline/rules/equivalents';
 import { bestOffer, isAvailable, stockStatus } from '@amberline/rules/prices';
 import groupBy from 'lodash/groupBy';
 
 export const createDeviceCatalog = timeZone => {
   const index = createCatalogIndex();
-  const pages = { products: new Map(), prices: new Map(), offers: new Map() };
+  const pages = { products: new Map(), costs: new Map(), offers: new Map() };
   let pricesAsOf = null;
+  let stock = null;
 
-  /** A page of null is one that no longer exists. */
+  /** Without a `page`, that page no longer exists. */
   const setPage = (id, page) => {
     const [kind, pageNo] = id.split('-');
     const records = page ? unpackRows(page) : [];
@@ -20,7 +21,7 @@ export const createDeviceCatalog = timeZone => {
       pages.products.set(pageNo, records);
       index.setPage(pageNo, records);
     } else {
-      pages[kind].set(Number(pageNo), groupBy(records, 'rowNo'));
+      pages[kind]?.set(Number(pageNo), groupBy(records, 'rowNo'));
     }
   };
 
@@ -28,11 +29,12 @@ export const createDeviceCatalog = timeZone => {
     pages[kind].get(pageNoOf(rowNo))?.[rowNo] ?? [];
 
   const withPrice = (product, today) => {
-    const [stock] = rowsFor('prices', product);
-    if (!stock) {
+    const [cost] = rowsFor('costs', product);
+    if (!cost || !stock || !pricesAsOf) {
       return { ...product, price: null };
     }
-    const { unitPrice, qtyAvailable } = stock;
+    const { unitPrice } = cost;
+    const qtyAvailable = stockOf(stock.pages, product.rowNo);
     const { promoPrice, promoEnds } = bestOffer(
       today,
       unitPrice,
@@ -51,6 +53,7 @@ export const createDeviceCatalog = timeZone => {
         qtyAvailable,
         status,
         fetchedAt: pricesAsOf,
+        stockAsOf: stock.asOf,
       },
     };
   };
@@ -95,6 +98,9 @@ export const createDeviceCatalog = timeZone => {
     setPage,
     setPricesAsOf: instant => {
       pricesAsOf = instant;
+    },
+    setStock: counts => {
+      stock = counts;
     },
     search,
     equivalents,

@@ -1,20 +1,36 @@
 // The outbox promises that a change is saved before it is sent, reaches the server exactly
 // once and in order, and is never dropped unless the user discards it.
 //
-// An entry is `{ id, seq, subject, kind, payload, madeAt, state, refusal }`. Its id is its
-// Idempotency-Key, which makes sending it again safe. Its subject is the path of what it
-// changes. A screen shows the cached copy of the subject with the entries laid over it, so
-// an entry leaves in the very step that saves a copy that includes it. Its state is:
-//   waiting    still to be sent, or sent with no answer
-//   delivered  on the server, but not yet in the cached copy
-//   refused    set aside for the user; it holds up its own subject and no other
+// A screen shows the cached copy of a thing with its entries laid over it, so an entry leaves
+// in the very step that saves a copy that includes it.
+
+/**
+ * @typedef {object} Entry
+ * @property {string} id - Its Idempotency-Key, which makes sending it again safe.
+ * @property {number} seq - Its place in line.
+ * @property {string} subject - The path of what it changes.
+ * @property {string} kind - A key of CHANGES.
+ * @property {object} payload
+ * @property {number} madeAt
+ * @property {'waiting' | 'delivered' | 'refused'} state - Still to be sent, or sent with no answer;
+ *   on the server, but not yet in the cached copy; or set aside for the user.
+ * @property {{ code, message, isAboutLines? }} [refusal] - A refusal holds up its subject's later
+ *   entries, unless it is only about some lines.
+ * @property {string} [failure] - Why the last try to send it failed. It is not saved.
+ */
 import { coalesce } from '@amberline/rules/coalesce';
 import { IDEMPOTENCY_DAYS } from '@amberline/rules/limits';
 import { differenceInDays } from 'date-fns';
+import keyBy from 'lodash/keyBy';
+import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { v4 as uuid } from 'uuid';
 import { isRefusal } from '../api/errors';
+import { toExpected } from '../utils/errors';
 import { createBackoff } from './backoff';
-import { CHANGES } from './changes';
+import { CHANGES, queryOf } from './changes';
+import { removalOf } from './storage';
 
 const TOO_OLD = {
   code: 'too_old',
@@ -24,14 +40,13 @@ const TOO_OLD = {
 
 const keyOf = entry => `outbox/${entry.id}`;
 
-const removalsOf = entries =>
-  Object.fromEntries(entries.map(entry => [keyOf(entry), undefined]));
+const removalsOf = entries => removalOf(entries.map(keyOf));
 
 /** The waiting entries that no refused one holds up. */
-const sendable = entries => {
+export const sendable = entries => {
   const heldUp = new Set(
     entries
-      .filter(entry => entry.state === 'refused')
+      .filter(entry => entry.state === 'refused' && !entry.refusal.isAboutLines)
       .map(entry => entry.subject),
   );
   return entries.filter(
@@ -39,19 +54,37 @@ const sendable = entries => {
   );
 };
 
-export const openOutbox = async ({
-  shelf,
+/** What takes a refused entry's place: itself set aside, and any lines that were not at fault. */
+const afterRefusal = (entry, { code, message, details }) => {
+  const { split } = CHANGES[entry.kind];
+  const isAboutLines = Boolean(split && details?.productIds?.length);
+  const [payload, rest] = isAboutLines
+    ? split(entry.payload, details.productIds)
+    : [entry.payload];
+  const refused = {
+    ...entry,
+    payload,
+    state: 'refused',
+    refusal: { code, message, isAboutLines },
+  };
+  return rest ? [refused, { ...entry, id: uuid(), payload: rest }] : [refused];
+};
+
+/** `onDoubt(query)` hears of a subject whose cached copy may have fallen behind. */
+export const createOutbox = ({
+  folder,
   cache,
   http,
+  services,
   onChange,
-  onRefused,
+  onDoubt,
 }) => {
-  let entries = Object.values(await shelf.readAll('outbox/')).sort(
-    (a, b) => a.seq - b.seq,
-  );
+  /** @type {Entry[]} */
+  let entries = [];
   let isClosed = false;
   const activity = new Map();
-  const backoff = createBackoff(() => replay());
+  const failedAt = new Map();
+  const backoff = createBackoff(() => replay(), services.timings);
 
   const entriesFor = subject =>
     entries.filter(entry => entry.subject === subject);
@@ -61,14 +94,26 @@ export const openOutbox = async ({
     onChange(entries);
   };
 
-  const update = (entry, fields) => {
-    const updated = { ...entry, ...fields };
-    setEntries(entries.map(other => (other.id === entry.id ? updated : other)));
-    return shelf.write({ [keyOf(entry)]: updated });
+  // An entry that was discarded while it was on its way stays discarded.
+  const replace = (entry, successors) => {
+    const at = entries.findIndex(({ id }) => id === entry.id);
+    if (at >= 0) {
+      setEntries([
+        ...entries.slice(0, at),
+        ...successors,
+        ...entries.slice(at + 1),
+      ]);
+      return folder.write(
+        keyBy(
+          successors.map(({ failure, ...saved }) => saved),
+          keyOf,
+        ),
+      );
+    }
   };
 
   /** Caches a copy that includes all that was delivered. */
-  const settle = (query, copy, stamp) => {
+  const settle = (query, copy, options) => {
     const delivered = new Set(
       entriesFor(query.path).filter(entry => entry.state === 'delivered'),
     );
@@ -76,22 +121,22 @@ export const openOutbox = async ({
       setEntries(entries.filter(entry => !delivered.has(entry)));
     }
     return cache.put(query, copy, {
-      stamp,
+      ...options,
       alongWith: removalsOf([...delivered]),
     });
   };
 
-  const setAside = async (entry, { code, message }) => {
-    await update(entry, { state: 'refused', refusal: { code, message } });
-    await onRefused(entry);
+  const setAside = async (entry, refusal) => {
+    await replace(entry, afterRefusal(entry, refusal));
+    onDoubt(queryOf(entry));
   };
 
-  const send = async entry => {
+  const send = async ({ failure, ...entry }) => {
     if (differenceInDays(Date.now(), entry.madeAt) >= IDEMPOTENCY_DAYS - 1) {
       return setAside(entry, TOO_OLD);
     }
     // Only a subject's last entry needs the whole subject back.
-    const isLast = entriesFor(entry.subject).at(-1) === entry;
+    const isLast = sendable(entriesFor(entry.subject)).length === 1;
     const headers = {
       'Idempotency-Key': entry.id,
       ...(!isLast && { Prefer: 'return=minimal' }),
@@ -101,8 +146,8 @@ export const openOutbox = async ({
         http.withHeaders(headers),
         entry.payload,
       );
-      const saved = update(entry, { state: 'delivered' });
-      return copy === undefined ? saved : settle({ path: entry.subject }, copy);
+      const saved = replace(entry, [{ ...entry, state: 'delivered' }]);
+      return copy === undefined ? saved : settle(queryOf(entry), copy);
     } catch (error) {
       if (!isRefusal(error)) {
         throw error;
@@ -113,24 +158,33 @@ export const openOutbox = async ({
 
   /** Sends what it can. Answers with the last failure, or null. */
   const replay = coalesce(async () => {
-    // A subject that the server fails on waits for the next round, and the others go ahead.
-    const failing = new Set();
+    // A subject that fails waits for the next round, and then goes last, so it holds up no other.
+    const failed = new Set();
     const nextEntry = () =>
-      sendable(entries).find(entry => !failing.has(entry.subject));
+      minBy(
+        uniqBy(sendable(entries), 'subject').filter(
+          ({ subject }) => !failed.has(subject),
+        ),
+        ({ subject }) => failedAt.get(subject) ?? 0,
+      );
     let failure = null;
 
-    for (
-      let entry = nextEntry();
-      entry && !isClosed && failure?.code !== 'unreachable';
-      entry = nextEntry()
-    ) {
+    while (!isClosed && failure?.code !== 'unreachable') {
+      const entry = nextEntry();
+      if (!entry) {
+        break;
+      }
       // If storage is failing, the server is the safest place for the change, so it still goes.
-      await shelf.flush();
+      await folder.flush();
       try {
         await send(entry);
       } catch (error) {
-        failure = error;
-        failing.add(entry.subject);
+        failure = toExpected(error, services.reportError);
+        failed.add(entry.subject);
+        failedAt.set(entry.subject, cache.nextStamp());
+        if (entry.failure !== failure.message) {
+          replace(entry, [{ ...entry, failure: failure.message }]);
+        }
       }
     }
 
@@ -157,7 +211,7 @@ export const openOutbox = async ({
   };
 
   const add = (kind, payload) => {
-    const subject = CHANGES[kind].query(payload.id).path;
+    const subject = queryOf({ kind, payload }).path;
     const seq = (entries.at(-1)?.seq ?? 0) + 1;
     const entry = {
       id: uuid(),
@@ -169,22 +223,27 @@ export const openOutbox = async ({
       state: 'waiting',
     };
     setEntries([...entries, entry]);
-    const saved = shelf.write({ [keyOf(entry)]: entry });
+    const saved = folder.write({ [keyOf(entry)]: entry });
     wake(subject);
     return saved;
   };
 
   const retry = entry => {
-    update(entry, { state: 'waiting', refusal: undefined, madeAt: Date.now() });
+    replace(entry, [
+      { ...entry, state: 'waiting', refusal: undefined, madeAt: Date.now() },
+    ]);
     wake(entry.subject);
   };
 
-  /** For refused entries and those that they hold up, none of which can be on its way. */
+  /** One that failed on its way may have arrived all the same, so its subject is read again. */
   const discard = unwanted => {
     const ids = new Set(unwanted.map(entry => entry.id));
     setEntries(entries.filter(entry => !ids.has(entry.id)));
-    shelf.write(removalsOf(unwanted));
-    unwanted.forEach(entry => wake(entry.subject));
+    folder.write(removalsOf(unwanted));
+    for (const entry of uniqBy(unwanted, 'subject')) {
+      wake(entry.subject);
+      onDoubt(queryOf(entry));
+    }
   };
 
   /**
@@ -202,11 +261,16 @@ export const openOutbox = async ({
     backoff.reset();
   };
 
-  await Promise.all(
-    [...new Set(entries.map(entry => entry.subject))].map(cache.restore),
-  );
-  onChange(entries);
+  const load = async () => {
+    setEntries(sortBy(await folder.readAll('outbox/'), 'seq'));
+    await Promise.all(
+      uniqBy(entries, 'subject').map(({ subject }) => cache.restore(subject)),
+    );
+  };
+
   return {
+    load,
+    subjects: () => entries.map(entry => entry.subject),
     add,
     retry,
     discard,

@@ -1,29 +1,15 @@
 import { addDays, addMinutes } from 'date-fns';
 import { givenDraft, givenInvoice, quantitiesOn } from '../../test/given';
 import { startHeadless } from '../../test/headlessDevice';
+import { page } from '../../test/link';
 import { priced, products } from '../../test/products';
 import { setUpServer } from '../../test/server';
 import { travelTo, until } from '../../test/time';
 import { draftsQuery, orderQuery } from '../api/orders';
-import { finishTote } from '../redux/slices/countsSlice';
-import {
-  retryChange,
-  selectEntries,
-  sendChanges,
-} from '../redux/slices/outboxSlice';
-import {
-  fetchQuery,
-  restoreQuery,
-  selectData,
-} from '../redux/slices/readsSlice';
-import { selectSession } from '../redux/slices/sessionSlice';
-import {
-  chooseDraft,
-  editLines,
-  selectActiveDraft,
-} from '../redux/thunks/drafts';
-import { signOut } from '../redux/thunks/session';
-import { syncEverything } from '../redux/thunks/sync';
+import { selectActiveDraft, selectData } from '../redux/slices/copiesSlice';
+import { selectEntries } from '../redux/slices/outboxSlice';
+import { finishTote } from '../redux/thunks/counts';
+import { chooseDraft, editLines } from '../redux/thunks/drafts';
 
 const server = setUpServer();
 const { atorvastatin, lisinopril } = products;
@@ -34,14 +20,13 @@ let draft;
 beforeEach(async () => {
   draft = await givenDraft(server.north);
   device = await startHeadless(server);
-  await device.dispatch(fetchQuery(orderQuery(draft.id)));
+  await device.fetch(orderQuery(draft.id));
 });
 
 const edit = (change, order = draft) =>
   device.dispatch(
     editLines(order.id, [{ product: priced(atorvastatin), ...change }]),
   );
-const tryToSend = () => device.dispatch(sendChanges());
 const states = () => device.select(selectEntries).map(entry => entry.state);
 const shownQuantities = () =>
   device.select(selectData, orderQuery(draft.id)).lines.map(line => line.qty);
@@ -51,14 +36,14 @@ const serverQuantity = async (order = draft) =>
 const queueOffline = async (...changes) => {
   device.goOffline();
   changes.forEach(change => edit(change));
-  await tryToSend();
+  await device.send();
 };
 
 test('"add 3" lands once when two replays start at once', async () => {
   await queueOffline({ add: 3 });
   device.goOnline();
 
-  await Promise.all([tryToSend(), tryToSend()]);
+  await Promise.all([device.send(), device.send()]);
 
   expect(await serverQuantity()).toBe(3);
 });
@@ -74,7 +59,7 @@ test('entries replay in order after a restart', async () => {
   await device.restart();
   device.goOnline();
 
-  await tryToSend();
+  await device.send();
 
   expect(await serverQuantity()).toBe(23);
 });
@@ -86,7 +71,7 @@ test('an entry is saved before it is sent', async () => {
   };
 
   edit({ add: 1 });
-  await tryToSend();
+  await device.send();
 
   expect(storedWhenSent).toContainEqual(expect.stringContaining('/outbox/'));
 });
@@ -94,9 +79,9 @@ test('an entry is saved before it is sent', async () => {
 test('an edit whose reply was lost is not applied twice', async () => {
   device.link.once(/PATCH/, 'lose reply');
   edit({ add: 3 });
-  await tryToSend();
+  await device.send();
 
-  await tryToSend();
+  await device.send();
 
   expect(await serverQuantity()).toBe(3);
 });
@@ -105,7 +90,7 @@ test('an edit whose reply was lost is not shown twice after a refresh', async ()
   device.link.fate = request => request.startsWith('PATCH') && 'lose reply';
   edit({ add: 3 });
 
-  await Promise.allSettled([device.dispatch(fetchQuery(orderQuery(draft.id)))]);
+  await Promise.allSettled([device.fetch(orderQuery(draft.id))]);
 
   expect(shownQuantities()).toEqual([3]);
 });
@@ -117,7 +102,7 @@ test("a refresh brings a colleague's line and keeps the waiting edit", async () 
   });
   device.goOnline();
 
-  await device.dispatch(fetchQuery(orderQuery(draft.id)));
+  await device.fetch(orderQuery(draft.id));
 
   expect(shownQuantities()).toEqual([7, 3]);
 });
@@ -135,28 +120,131 @@ test.each([401, 408, 429, 500, 503])('a %i is not a refusal', async status => {
   device.link.fate = request => request.startsWith('PATCH') && status;
 
   edit({ add: 1 });
-  await tryToSend();
+  await device.send();
 
   expect(states()).toEqual(['waiting']);
 });
 
 test('an order that the server keeps failing on holds up no other', async () => {
   const other = await givenDraft(server.north);
-  await device.dispatch(fetchQuery(orderQuery(other.id)));
+  await device.fetch(orderQuery(other.id));
   device.link.fate = request => request.includes(draft.id) && 500;
 
   edit({ add: 1 });
   edit({ add: 2 }, other);
-  await tryToSend();
+  await device.send();
 
   expect(await serverQuantity(other)).toBe(2);
+});
+
+describe.each([page(403), page(413), page(502), 'lose request'])(
+  'when every edit of one order meets %j',
+  fate => {
+    let other;
+
+    beforeEach(async () => {
+      other = await givenDraft(server.north);
+      await device.fetch(orderQuery(other.id));
+      device.link.fate = request =>
+        request === `PATCH /orders/${draft.id}` && fate;
+      edit({ add: 1 });
+      await device.send();
+    });
+
+    test("another order's edit goes", async () => {
+      edit({ add: 2 }, other);
+      await device.send();
+
+      expect(await serverQuantity(other)).toBe(2);
+    });
+
+    test('the edit keeps waiting', () => {
+      expect(states()).toEqual(['waiting']);
+    });
+  },
+);
+
+test('an entry that is discarded on its way does not come back', async () => {
+  device.link.fate = request => {
+    device.workspace.outbox.discard(device.select(selectEntries));
+    return request.startsWith('PATCH') && page(502);
+  };
+  edit({ add: 1 });
+  await device.send();
+
+  await device.restart();
+
+  expect(states()).toEqual([]);
+});
+
+test('the app opens with 1,000 changes waiting', async () => {
+  await queueOffline(...Array(1000).fill({ add: 1 }));
+
+  await device.restart();
+
+  expect(shownQuantities()).toEqual([1000]);
+});
+
+describe('when a product is no longer offered', () => {
+  const { ibuprofen } = products;
+  const add = (...added) =>
+    device.dispatch(
+      editLines(
+        draft.id,
+        added.map(product => ({ product: priced(product), add: 2 })),
+      ),
+    );
+
+  beforeEach(() =>
+    server.db('prices').where({ productId: lisinopril.id }).delete(),
+  );
+
+  test('the other lines of its add go in', async () => {
+    add(atorvastatin, lisinopril, ibuprofen);
+    await device.send();
+
+    expect(await quantitiesOn(server.north, draft)).toEqual({
+      [atorvastatin.name]: 2,
+      [ibuprofen.name]: 2,
+    });
+  });
+
+  test('only its line is set aside', async () => {
+    add(atorvastatin, lisinopril, ibuprofen);
+    await device.send();
+
+    expect(device.select(selectEntries)).toMatchObject([
+      { state: 'refused', payload: { products: [{ id: lisinopril.id }] } },
+    ]);
+  });
+
+  test('later edits of the draft are not held up', async () => {
+    add(lisinopril);
+    add(atorvastatin);
+    await device.send();
+
+    expect(await serverQuantity()).toBe(2);
+  });
+
+  test('a swap to it leaves the old line on the draft', async () => {
+    add(atorvastatin);
+    device.dispatch(
+      editLines(draft.id, [
+        { product: priced(atorvastatin), remove: true },
+        { product: priced(lisinopril), add: 2 },
+      ]),
+    );
+    await device.send();
+
+    expect(await serverQuantity()).toBe(2);
+  });
 });
 
 test('after a sync, a draft that a colleague deleted is no longer the active one', async () => {
   device.dispatch(chooseDraft(draft.id));
   await server.colleague.delete(`/orders/${draft.id}`);
 
-  await device.dispatch(syncEverything());
+  await device.sync();
 
   expect(device.select(selectActiveDraft)).toBeNull();
 });
@@ -166,7 +254,7 @@ describe('a refused entry', () => {
     device.link.once(/PATCH/, 422);
     edit({ qty: 5 });
     edit({ add: 1 });
-    await tryToSend();
+    await device.send();
   });
 
   test('is kept with its reason', () => {
@@ -181,17 +269,17 @@ describe('a refused entry', () => {
 
   test('holds up no other order', async () => {
     const other = await givenDraft(server.north);
-    await device.dispatch(fetchQuery(orderQuery(other.id)));
+    await device.fetch(orderQuery(other.id));
 
     edit({ add: 2 }, other);
-    await tryToSend();
+    await device.send();
 
     expect(await serverQuantity(other)).toBe(2);
   });
 
   test('goes through on a retry, followed by those it held up', async () => {
-    device.dispatch(retryChange(device.select(selectEntries)[0]));
-    await tryToSend();
+    device.workspace.outbox.retry(device.select(selectEntries)[0]);
+    await device.send();
 
     expect(await serverQuantity()).toBe(6);
   });
@@ -206,7 +294,7 @@ test('of a good edit, a refused edit and a receipt, the first and third land onc
   });
   device.goOnline();
 
-  await tryToSend();
+  await device.send();
 
   expect(await serverQuantity()).toBe(103);
   expect(await server.db('receipts')).toHaveLength(1);
@@ -219,7 +307,7 @@ test('an entry older than the server remembers keys is set aside', async () => {
   await queueOffline({ add: 1 });
   travelTo(addDays(Date.now(), 91));
 
-  await tryToSend();
+  await device.send();
 
   expect(device.select(selectEntries)[0].refusal.code).toBe('too_old');
 });
@@ -228,7 +316,7 @@ test('an edit is still sent when storage is full', async () => {
   device.services.storage.isFull = true;
 
   edit({ add: 3 });
-  await tryToSend();
+  await device.send();
 
   expect(await serverQuantity()).toBe(3);
 });
@@ -237,9 +325,7 @@ describe('the sign-in', () => {
   beforeEach(() => travelTo(addMinutes(Date.now(), 20)));
 
   test('is renewed once for many requests', async () => {
-    await Promise.all(
-      [1, 2, 3].map(() => device.dispatch(fetchQuery(draftsQuery()))),
-    );
+    await Promise.all([1, 2, 3].map(() => device.fetch(draftsQuery())));
 
     expect(device.link.count(/auth\/refresh/)).toBe(1);
   });
@@ -249,10 +335,10 @@ describe('the sign-in', () => {
     async fate => {
       device.link.once(/auth\/refresh/, fate);
 
-      await Promise.allSettled([device.dispatch(fetchQuery(draftsQuery()))]);
-      await device.dispatch(fetchQuery(draftsQuery()));
+      await Promise.allSettled([device.fetch(draftsQuery())]);
+      await device.fetch(draftsQuery());
 
-      expect(device.select(selectSession).status).toBe('signedIn');
+      expect(device.session.getState().status).toBe('signedIn');
     },
   );
 });
@@ -260,27 +346,27 @@ describe('the sign-in', () => {
 describe('on a shared tablet', () => {
   beforeEach(async () => {
     await queueOffline({ add: 3 });
-    await device.dispatch(signOut());
+    await device.session.signOut();
     device.goOnline();
   });
 
   test("the next user doesn't send the last user's edits", async () => {
     await device.signIn('colleague');
-    await tryToSend();
+    await device.send();
 
     expect(await serverQuantity()).toBeUndefined();
   });
 
   test("another store's user doesn't see the cached draft", async () => {
     await device.signIn('south');
-    await device.dispatch(restoreQuery(orderQuery(draft.id)));
+    await device.read(orderQuery(draft.id));
 
     expect(device.select(selectData, orderQuery(draft.id))).toBeUndefined();
   });
 
   test('the edits go when their author is back', async () => {
     await device.signIn('north');
-    await tryToSend();
+    await device.send();
 
     expect(await serverQuantity()).toBe(3);
   });

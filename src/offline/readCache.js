@@ -1,20 +1,44 @@
-// The server's last answer to each query, by path: `{ data, stamp }`. Data of null means
-// that the thing is gone. An older answer never replaces a newer one, and when the cache is
-// full, the answers that were refreshed longest ago go first.
+// The server's last answer to each query, by path. An older answer never replaces a newer one.
+// Open work, and whatever else is in use, is never dropped. The rest shares a fixed room, and
+// what was fetched longest ago goes first.
+
+/**
+ * @typedef {object} Copy
+ * @property {object | null} data - The answer. Null means that the thing is gone.
+ * @property {number} stamp - When it was asked for, by `nextStamp`.
+ * @property {string} [kind] - The query's.
+ * @property {string} [id] - The query's.
+ *
+ * @typedef {object} About - What is known of a saved copy without reading it: all but its data, and
+ * @property {number} size - In characters.
+ * @property {boolean} isOpenWork
+ * @property {string} [version] - The server's version of it when a sync last fetched it.
+ */
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import { removalOf } from './storage';
 
 const MAX_SAVED = 500;
 const MAX_SAVED_CHARACTERS = 16_000_000;
 const MAX_UNSAVED = 50;
 
-const keyOf = path => `read${path}`;
+const dataKey = path => `read${path}`;
+const aboutKey = path => `about${path}`;
 
-/** `onChange` is given the changed records by path, with undefined for one that was dropped. */
-export const openReadCache = async ({ shelf, isPinned, onChange }) => {
+/** `onChange` is given the changed copies by path, with undefined for one that was dropped. */
+export const createReadCache = ({ folder, pathsInUse, onChange }) => {
   // Maps and Sets keep insertion order, so in both the oldest comes first.
-  const index = new Map((await shelf.read('index')) ?? []);
+  const saved = new Map();
   const unsaved = new Set();
-  const loaded = new Map();
-  let lastStamp = Math.max(0, ...[...index.values()].map(({ stamp }) => stamp));
+  const inMemory = new Map();
+  let lastStamp = 0;
+
+  const load = async () => {
+    for (const about of sortBy(await folder.readAll('about/'), 'stamp')) {
+      saved.set(about.path, about);
+      lastStamp = about.stamp;
+    }
+  };
 
   /** The time, except that it never repeats or runs backwards. */
   const nextStamp = () => {
@@ -22,85 +46,102 @@ export const openReadCache = async ({ shelf, isPinned, onChange }) => {
     return lastStamp;
   };
 
-  const show = (path, record) => {
-    loaded.set(path, record);
-    onChange({ [path]: record });
+  const stampOf = path => (inMemory.get(path) ?? saved.get(path))?.stamp ?? 0;
+
+  const show = (path, copy) => {
+    inMemory.set(path, copy);
+    onChange({ [path]: copy });
   };
 
+  /** Answers with the keys to remove from the folder. */
   const drop = path => {
-    [index, unsaved, loaded].forEach(collection => collection.delete(path));
+    [saved, unsaved, inMemory].forEach(collection => collection.delete(path));
     onChange({ [path]: undefined });
+    return [dataKey(path), aboutKey(path)];
   };
 
-  const makeRoom = () => {
-    const removals = {};
-    let characters = [...index.values()].reduce(
-      (total, { size }) => total + size,
-      0,
+  const findExcess = () => {
+    const inUse = pathsInUse();
+    const spare = [...saved.values()].filter(
+      about => !about.isOpenWork && !inUse.has(about.path),
     );
-    for (const [path, { size }] of index) {
-      if (index.size <= MAX_SAVED && characters <= MAX_SAVED_CHARACTERS) {
-        break;
-      }
-      if (!isPinned(path)) {
-        drop(path);
-        removals[keyOf(path)] = undefined;
-        characters -= size;
-      }
+    const excess = [...unsaved]
+      .filter(path => !inUse.has(path))
+      .slice(0, -MAX_UNSAVED);
+    while (
+      spare.length > MAX_SAVED ||
+      sumBy(spare, 'size') > MAX_SAVED_CHARACTERS
+    ) {
+      excess.push(spare.shift().path);
     }
-    return removals;
+    return excess;
   };
 
-  const keepUnsaved = path => {
+  /** Answers with the changes to the folder. */
+  const save = (
+    { path, isOpenWork },
+    { data, ...copy },
+    version = saved.get(path)?.version,
+  ) => {
+    const about = {
+      ...copy,
+      path,
+      version,
+      size: JSON.stringify(data).length,
+      isOpenWork: Boolean(data && isOpenWork?.(data)),
+    };
+    saved.delete(path);
+    saved.set(path, about);
+    return { [dataKey(path)]: { data }, [aboutKey(path)]: about };
+  };
+
+  const keepUnsaved = ({ path }) => {
     unsaved.delete(path);
     unsaved.add(path);
-    [...unsaved].slice(0, -MAX_UNSAVED).forEach(drop);
+    return {};
   };
 
-  /** `alongWith` is other changes to the shelf, to be saved in the same step. */
+  /** `alongWith` is other changes to the folder, to be saved in the same step. */
   const put = (
-    { path, isUnsaved },
+    query,
     data,
-    { stamp = nextStamp(), alongWith = {} } = {},
+    { stamp = nextStamp(), version, alongWith } = {},
   ) => {
-    if (stamp < loaded.get(path)?.stamp) {
-      return shelf.write(alongWith);
+    if (stamp < stampOf(query.path)) {
+      return folder.write(alongWith);
     }
-    const record = { data, stamp };
-    show(path, record);
-    if (isUnsaved) {
-      return keepUnsaved(path);
-    }
-    index.delete(path);
-    index.set(path, { stamp, size: JSON.stringify(data).length });
-    const removals = makeRoom();
-    return shelf.write({
-      [keyOf(path)]: record,
-      ...removals,
-      index: [...index],
+    const copy = { data, stamp, kind: query.kind, id: query.id };
+    show(query.path, copy);
+    return folder.write({
+      ...(query.isUnsaved ? keepUnsaved(query) : save(query, copy, version)),
+      ...removalOf(findExcess().flatMap(drop)),
       ...alongWith,
     });
   };
 
-  /** Brings a saved answer into memory, and answers with its record. */
+  /** Brings a saved copy into memory, and answers with it. One that can't be read is dropped, and so fetched again. */
   const restore = async path => {
-    if (!loaded.has(path) && index.has(path)) {
-      const record = await shelf.read(keyOf(path));
-      if (record && !loaded.has(path)) {
-        show(path, record);
-      }
+    const isOnlySaved = () => saved.has(path) && !inMemory.has(path);
+    const record = isOnlySaved() && (await folder.read(dataKey(path)));
+    if (isOnlySaved() && record) {
+      const { stamp, kind, id } = saved.get(path);
+      show(path, { data: record.data, stamp, kind, id });
+    } else if (isOnlySaved()) {
+      await folder.write(removalOf(drop(path)));
     }
-    return loaded.get(path);
+    return inMemory.get(path);
   };
 
-  const restoreSince = (start, stamp) =>
-    Promise.all(
-      [...index]
-        .filter(
-          ([path, saved]) => path.startsWith(start) && saved.stamp > stamp,
-        )
-        .map(([path]) => restore(path)),
-    );
-
-  return { nextStamp, put, restore, restoreSince };
+  return {
+    load,
+    nextStamp,
+    stampOf,
+    put,
+    restore,
+    /** @returns {About | undefined} */
+    about: path => saved.get(path),
+    /** @returns {About[]} */
+    savedThings: kind =>
+      [...saved.values()].filter(about => about.id && about.kind === kind),
+  };
 };

@@ -1,14 +1,13 @@
 import { createMemoryStorage } from '../../test/storage';
-import { openReadCache } from './readCache';
-import { openShelf } from './storage';
+import { createReadCache } from './readCache';
+import { createFolder } from './storage';
 
 let cache;
 
-beforeEach(async () => {
-  const shelf = await openShelf(createMemoryStorage(), 'user', () => {});
-  cache = await openReadCache({
-    shelf,
-    isPinned: path => path === '/pinned',
+beforeEach(() => {
+  cache = createReadCache({
+    folder: createFolder(createMemoryStorage(), 'user'),
+    pathsInUse: () => new Set(['/pinned']),
     onChange: () => {},
   });
 });
@@ -36,7 +35,7 @@ test('the oldest answer goes when they are too large together', async () => {
   expect(await cache.restore('/old')).toBeUndefined();
 });
 
-test('an answer that waiting changes rest on is never dropped', async () => {
+test('an answer that is in use is never dropped', async () => {
   await cache.put({ path: '/pinned' }, 1);
 
   await fill(500, 1);
@@ -51,4 +50,25 @@ test('a slow answer does not replace a newer one', async () => {
   await cache.put({ path: '/order' }, 'older', { stamp });
 
   expect((await cache.restore('/order')).data).toBe('newer');
+});
+
+const openWork = {
+  path: '/draft',
+  isOpenWork: order => order.status === 'draft',
+};
+
+test('open work is never dropped', async () => {
+  await cache.put(openWork, { status: 'draft' });
+
+  await fill(17, 'x'.repeat(1_000_000));
+
+  expect(await cache.restore('/draft')).toBeDefined();
+});
+
+test('open work takes no room from the rest', async () => {
+  await cache.put({ path: '/invoice' }, 1);
+
+  await cache.put(openWork, { status: 'draft', note: 'x'.repeat(17_000_000) });
+
+  expect(await cache.restore('/invoice')).toBeDefined();
 });

@@ -1,11 +1,17 @@
-// A shelf is one corner of the device's storage, holding JSON by key.
+// A folder is one corner of the device's storage, holding JSON by key.
 //
 // Writes land in order, and the changes of one write land together or not at all. A write
-// that fails is reported, kept, and tried again with the next.
+// that fails is reported, kept, and tried again with the next. A value that can't be read is
+// reported and counts as missing, so that it keeps no other from being read.
 import { coalesce } from '@amberline/rules/coalesce';
+import chunk from 'lodash/chunk';
+import once from 'lodash/once';
 
 // Android can't read a large entry. At three bytes a character, a part stays under 1 MB.
 const PART_LENGTH = 300_000;
+
+// Before Android 12, SQLite takes at most 999 variables in a statement, and each key is one.
+const KEYS_PER_CALL = 500;
 
 const partKey = (key, index) => (index === 0 ? key : `${key}#${index}`);
 
@@ -22,14 +28,19 @@ const splitText = text => {
   return parts;
 };
 
-/** `onHealth(name, isWorking)` hears how each write went. */
-export const openShelf = async (storage, name, onHealth) => {
+/** `onWrite(isSaved)` hears how each write went, and `onUnreadable(key)` of each damaged value. */
+export const createFolder = (storage, name, { onWrite, onUnreadable } = {}) => {
   const prefix = `${name}/`;
-  const stored = new Set(
-    (await storage.getAllKeys()).filter(key => key.startsWith(prefix)),
-  );
+  const stored = new Set();
+  const unreadable = new Set();
   let unsaved = {};
   let isClosed = false;
+
+  const findKeys = once(async () =>
+    (await storage.getAllKeys())
+      .filter(key => key.startsWith(prefix))
+      .forEach(key => stored.add(key)),
+  );
 
   const storedPartsOf = key => {
     const keys = [];
@@ -41,8 +52,10 @@ export const openShelf = async (storage, name, onHealth) => {
 
   // Storage can't set and remove in one step, so what goes is first set to an empty text.
   const store = async changes => {
+    await findKeys();
     const texts = {};
     for (const [key, value] of Object.entries(changes)) {
+      unreadable.delete(key);
       for (const oldPart of storedPartsOf(key)) {
         texts[oldPart] = '';
       }
@@ -56,9 +69,9 @@ export const openShelf = async (storage, name, onHealth) => {
     Object.keys(texts).forEach(key => stored.add(key));
 
     const emptied = Object.keys(texts).filter(key => texts[key] === '');
-    if (emptied.length > 0) {
-      await storage.removeMany(emptied);
-      emptied.forEach(key => stored.delete(key));
+    for (const some of chunk(emptied, KEYS_PER_CALL)) {
+      await storage.removeMany(some);
+      some.forEach(key => stored.delete(key));
     }
   };
 
@@ -70,38 +83,56 @@ export const openShelf = async (storage, name, onHealth) => {
     unsaved = {};
     try {
       await store(changes);
-      onHealth(name, true);
+      onWrite?.(true);
       return true;
     } catch {
       unsaved = { ...changes, ...unsaved };
-      onHealth(name, false);
+      onWrite?.(false);
       return false;
     }
   });
 
+  const parse = (key, text) => {
+    try {
+      return text === '' ? undefined : JSON.parse(text);
+    } catch {
+      unreadable.add(key);
+      onUnreadable?.(key);
+    }
+  };
+
   const readMany = async keys => {
+    await findKeys();
     await flush();
     const parts = keys.map(storedPartsOf);
-    const texts = await storage.getMany(parts.flat());
-    const entries = keys.map((key, index) => [
-      key,
-      parts[index].map(part => texts[part]).join(''),
-    ]);
+    const texts = {};
+    for (const some of chunk(parts.flat(), KEYS_PER_CALL)) {
+      Object.assign(texts, await storage.getMany(some));
+    }
     return Object.fromEntries(
-      entries
-        .filter(([, text]) => text !== '')
-        .map(([key, text]) => [key, JSON.parse(text)]),
+      keys
+        .map((key, index) => [
+          key,
+          parse(key, parts[index].map(part => texts[part]).join('')),
+        ])
+        .filter(([, value]) => value !== undefined),
     );
   };
 
-  const keysUnder = start =>
-    [...stored]
+  const listKeys = async (start = '') => {
+    await findKeys();
+    return [...stored]
       .map(key => key.slice(prefix.length))
       .filter(key => key.startsWith(start) && !key.includes('#'));
+  };
 
   return {
+    listKeys,
+    /** The keys that have been read and found damaged. */
+    listUnreadable: (start = '') =>
+      [...unreadable].filter(key => key.startsWith(start)),
     read: async key => (await readMany([key]))[key],
-    readAll: (start = '') => readMany(keysUnder(start)),
+    readAll: async start => readMany(await listKeys(start)),
     /** `changes` is values by key. Undefined removes the key. Answers whether it was saved. */
     write: changes => {
       if (!isClosed) {
@@ -116,3 +147,7 @@ export const openShelf = async (storage, name, onHealth) => {
     },
   };
 };
+
+/** The changes that remove these keys. */
+export const removalOf = keys =>
+  Object.fromEntries(keys.map(key => [key, undefined]));

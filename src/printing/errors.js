@@ -1,3 +1,5 @@
+import { ExpectedError } from '../utils/errors';
+
 const MESSAGES = {
   unreachable:
     "Can't reach the printer. Check that it is on and nearby, then retry.",
@@ -15,7 +17,7 @@ const MESSAGES = {
 };
 
 /** `mayHavePrinted` is set on a failure that came while a label was under way. */
-export class PrinterError extends Error {
+export class PrinterError extends ExpectedError {
   constructor(code, { mayHavePrinted = false } = {}) {
     super(MESSAGES[code]);
     this.code = code;

@@ -1,48 +1,58 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import account, { accountChanged } from './slices/accountSlice';
 import browsing from './slices/browsingSlice';
-import catalog from './slices/catalogSlice';
-import connection from './slices/connectionSlice';
+import catalog, { catalogChanged } from './slices/catalogSlice';
+import connection, {
+  reachabilityChanged,
+  syncFinished,
+} from './slices/connectionSlice';
+import copies, { copiesChanged } from './slices/copiesSlice';
 import counts from './slices/countsSlice';
-import outbox from './slices/outboxSlice';
+import entries, { entriesChanged } from './slices/outboxSlice';
 import personal from './slices/personalSlice';
 import printJobs from './slices/printJobsSlice';
-import reads from './slices/readsSlice';
-import session, { signedOut } from './slices/sessionSlice';
 import settings from './slices/settingsSlice';
+import storage, { writeFinished } from './slices/storageSlice';
 
-const slices = combineSlices(
+const reducer = combineSlices(
+  account,
   browsing,
   catalog,
   connection,
+  copies,
   counts,
-  outbox,
+  entries,
   personal,
   printJobs,
-  reads,
-  session,
   settings,
+  storage,
 );
 
-// Signing out forgets all but what belongs to the device.
-const reducer = (state, action) =>
-  slices(
-    signedOut.match(action)
-      ? { connection: state.connection, settings: state.settings }
-      : state,
-    action,
-  );
+const ACTION_FOR_EVENT = {
+  account: accountChanged,
+  reachable: reachabilityChanged,
+  written: writeFinished,
+  copies: copiesChanged,
+  entries: entriesChanged,
+  catalog: catalogChanged,
+  synced: syncFinished,
+};
 
-/** A thunk's third argument is `{ services, deviceShelf, workspace }`. The last two are set as they open. */
-export const createStore = services =>
-  configureStore({
+/** The store of one sign-in, which mirrors its workspace. A thunk's third argument is `{ services, workspace }`. */
+export const createStore = ({ services, workspace }) => {
+  const store = configureStore({
     reducer,
+    preloadedState: { account: workspace.account },
     middleware: defaults =>
       defaults({
-        thunk: {
-          extraArgument: { services, deviceShelf: null, workspace: null },
-        },
+        thunk: { extraArgument: { services, workspace } },
         // In a debug build these two would walk every cached order on every scan.
         immutableCheck: false,
         serializableCheck: false,
       }),
   });
+  workspace.events.on('*', (name, event) =>
+    store.dispatch(ACTION_FOR_EVENT[name](event)),
+  );
+  return store;
+};

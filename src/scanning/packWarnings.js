@@ -13,11 +13,19 @@ export const expiryWarning = (today, expiry) =>
   EXPIRY_WARNINGS[expiryFlag(today, expiry)];
 
 /** The same for what `recallOfPack` answers. */
-export const recallWarning = hit =>
-  hit &&
-  (hit.isCertain
-    ? { tone: 'danger', label: 'Recalled lot: set it aside' }
-    : { tone: 'warning', label: 'Under recall: check the lot' });
+export const recallWarning = hit => {
+  if (hit?.isCertain) {
+    return { tone: 'danger', label: 'Recalled lot: set it aside' };
+  }
+  return (
+    hit && {
+      tone: 'warning',
+      label: hit.recall
+        ? 'Under recall: check the lot'
+        : 'Not checked for recalls',
+    }
+  );
+};
 
 export const describeLot = ({ lot, expiry }) =>
   dotted(lot && `Lot ${lot}`, expiry && `Exp. ${formatDate(expiry)}`);

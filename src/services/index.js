@@ -4,11 +4,13 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Config from 'react-native-config';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { createZebraPrinter } from '../printing/zebraPrinter';
+import { TIMINGS } from '../utils/timings';
 import { createBluetooth } from './bluetooth';
 import { camera } from './camera';
 import { datePicker } from './datePicker';
+import { createErrorReporter } from './errorReporter';
 import { pickFile } from './filePicker';
-import { deviceIdentity } from './identity';
+import { describeDevice, deviceIdentity } from './identity';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
 import { pdf } from './pdf';
@@ -18,14 +20,16 @@ import { createSound } from './sound';
 import { webView } from './webView';
 
 const bluetooth = createBluetooth();
+const server = { apiUrl: Config.API_URL, timings: TIMINGS };
 
 /** The device's real services. docs/architecture.md lists what each offers. */
 export const createServices = () => ({
-  apiUrl: Config.API_URL,
+  ...server,
+  reportError: createErrorReporter({ ...server, device: describeDevice() }),
   windowMetrics: initialWindowMetrics,
   storage: createAsyncStorage('amberline'),
   keychain,
-  network: createNetwork(Config.API_URL),
+  network: createNetwork(),
   camera,
   sound: createSound(),
   datePicker,

@@ -1,15 +1,21 @@
 import NetInfo from '@react-native-community/netinfo';
 
-export const createNetwork = apiUrl => {
-  // By default NetInfo would poll a Google address.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async response => response.status === 200,
-  });
+export const createNetwork = () => {
+  // NetInfo would poll a Google address every minute. The sync's own question does that job.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    // `isConnected` is null while the state is unknown.
-    subscribe: listener =>
-      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    /** NetInfo also reports each change of signal strength, which `listener` is spared. */
+    subscribe: listener => {
+      let wasConnected = true;
+      return NetInfo.addEventListener(state => {
+        // It is null while the state is unknown.
+        const isConnected = state.isConnected !== false;
+        if (isConnected !== wasConnected) {
+          wasConnected = isConnected;
+          listener(isConnected);
+        }
+      });
+    },
   };
 };

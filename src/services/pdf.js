@@ -4,22 +4,19 @@ import Pdf from 'react-native-pdf';
 // The cache folder is the one that the share sheet may read on Android.
 const pathOf = file => `${BlobUtil.fs.dirs.CacheDir}/invoices/${file}`;
 
-/** Answers with the HTTP status. Only a whole, good reply replaces the saved file. */
-const download = async ({ url, headers, file, timeout }) => {
+const fetchFile = async ({ url, headers, timeout }) => {
   const response = await BlobUtil.config({ timeout }).fetch(
     'GET',
     url,
     headers,
   );
-  const { status } = response.info();
-  if (status === 200) {
-    await BlobUtil.fs.writeFile(
-      pathOf(file),
-      await response.base64(),
-      'base64',
-    );
-  }
-  return status;
+  const info = response.info();
+  return {
+    status: info.status,
+    contentType: new Headers(info.headers).get('Content-Type'),
+    saveAs: async file =>
+      BlobUtil.fs.writeFile(pathOf(file), await response.base64(), 'base64'),
+  };
 };
 
 const find = async file =>
@@ -35,4 +32,4 @@ const Viewer = ({ uri, onError, style }) => (
   />
 );
 
-export const pdf = { download, find, Viewer };
+export const pdf = { fetch: fetchFile, find, Viewer };

@@ -1,40 +1,29 @@
-// The PushService. There is no push vendor, so it asks our own server while the app is open.
-import { fetchNotifications } from '../api/notifications';
+// The PushService. There is no push vendor, so it announces what the app's own sync brings in.
 
-const POLL_MS = 30_000;
-
-export const createPush = (pollMs = POLL_MS) => {
+export const createPush = () => {
   const listeners = new Set();
-  // By sign-in. What was there at the first poll is old news, for the list and not for a toast.
-  const seenIds = new WeakMap();
-  let timer;
+  let stopWatching;
 
-  const poll = async ({ http, topics }) => {
-    const { items } = await fetchNotifications(http);
-    const seen = seenIds.get(http);
-    seenIds.set(
-      http,
-      new Set([...(seen ?? []), ...items.map(message => message.id)]),
-    );
-    const fresh = items.filter(
-      message =>
-        seen && !seen.has(message.id) && topics.includes(message.topic),
-    );
-    fresh
-      .reverse()
-      .forEach(message => listeners.forEach(listener => listener(message)));
+  const announceNew = topics => {
+    // What the first list holds is for the Notifications screen, and not for a toast.
+    let seenIds = null;
+    return messages => {
+      const unseen = seenIds
+        ? messages.filter(({ id }) => !seenIds.has(id))
+        : [];
+      seenIds = new Set([...(seenIds ?? []), ...messages.map(({ id }) => id)]);
+      unseen
+        .filter(({ topic }) => topics.includes(topic))
+        .reverse()
+        .forEach(message => listeners.forEach(listener => listener(message)));
+    };
   };
 
   return {
-    /** The token is `{ http, topics }`: how to ask as this user, and what for. Null stops the messages. */
+    /** The token is `{ topics, watch }`: what the user wants to hear, and their notifications. Null stops the messages. */
     register: token => {
-      clearInterval(timer);
-      if (token) {
-        // A poll that fails is made up for by the next.
-        const tryPoll = () => Promise.allSettled([poll(token)]);
-        timer = setInterval(tryPoll, pollMs);
-        tryPoll();
-      }
+      stopWatching?.();
+      stopWatching = token?.watch(announceNew(token.topics));
     },
     onMessage: listener => {
       listeners.add(listener);

@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 /** Joins the parts that are there: "100 EA · Item 1000101". */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
@@ -17,3 +18,6 @@ export const readableCode = code =>
     .replace(/[^ -~]+/g, ' ')
     .trim()
     .slice(0, 80);
+
+/** A status as the server names it, such as `in_stock`, in words. It serves those that this app has never met too. */
+export const statusLabel = status => upperFirst(status.replace(/_/g, ' '));

@@ -12,7 +12,10 @@ import { createCamera } from '../../dev/standIns/camera';
 import { createPdfFiles } from '../../dev/standIns/pdfFiles';
 import { createFakePush } from '../../dev/standIns/push';
 import { createWatched } from '../../dev/standIns/watched';
+import { READING_LISTS } from '../../src/offline/sync/kept';
 import { createZebraPrinter } from '../../src/printing/zebraPrinter';
+import { TIMINGS } from '../../src/utils/timings';
+import { failOnBug } from '../bugs';
 import { createFakeZebra, QUICK_TIMING } from '../fakeZebra';
 import { openLink } from '../link';
 import { PASSWORD } from '../server';
@@ -65,6 +68,8 @@ export const install = async (server, ownServices = {}) => {
     zebra,
     services: {
       apiUrl: link.url,
+      timings: TIMINGS,
+      reportError: failOnBug,
       windowMetrics: { frame: { x: 0, y: 0, ...PHONE }, insets: NO_INSETS },
       storage: createMemoryStorage(),
       keychain: createMemoryKeychain(),
@@ -114,13 +119,14 @@ export const install = async (server, ownServices = {}) => {
   return device;
 };
 
-/** The app signed in, on Products, with the catalog downloaded. */
+/** The app signed in, on Products, with its first sync done. */
 export const openApp = async (
   server,
   { username = 'north', ...ownServices } = {},
 ) => {
   const device = await install(server, ownServices);
   await signInAs(username);
-  await device.untilStored('"isComplete":true');
+  await device.untilStored('"pageIds":[');
+  await device.untilStored(READING_LISTS.at(-1).path);
   return device;
 };

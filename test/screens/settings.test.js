@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createPush } from '../../src/services/push';
+import { TIMINGS } from '../../src/utils/timings';
 import { givenSubmitted } from '../given';
 import { products } from '../products';
 import { setUpServer } from '../server';
@@ -99,10 +100,12 @@ describe('notifications', () => {
     expect(services.push.token.topics).toEqual(['orderStatus', 'recalls']);
   });
 
-  test('the polling service brings a toast that opens its subject', async () => {
+  test('the real service brings a toast that opens its subject', async () => {
     const order = await givenSubmitted(server.north, [[atorvastatin, 1]]);
-    const { link } = await openApp(server, { push: createPush(300) });
-    await until(() => link.count(/notifications/) > 2);
+    await openApp(server, {
+      push: createPush(),
+      timings: { ...TIMINGS, syncMs: 150 },
+    });
 
     await ship(order);
     await tap('Restock has shipped');

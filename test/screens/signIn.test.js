@@ -129,7 +129,7 @@ test('a refused refresh returns to Sign-in and keeps the waiting edits', async (
 
 test('storage from a later release is not opened', async () => {
   const device = await openApp(server);
-  device.services.storage.texts.set('format', '2');
+  device.services.storage.texts.set('format', '999');
 
   await device.restart();
 

@@ -1,20 +1,16 @@
 import { FlatList } from 'react-native';
 import { layout } from '../../styles/layout';
-import Button from '../controls/Button';
 import EmptyState from '../feedback/EmptyState';
 import Pending from '../feedback/Pending';
+import ShowMore from './ShowMore';
 import useRefreshControl from './useRefreshControl';
 
 const byId = item => item.id;
 
 /** Cards for `list`, which is what useList answers or just `{ items }`. `empty` is an EmptyState's props. */
 const List = ({ list, renderItem, keyOf = byId, header, footer, empty }) => {
-  const more = list.hasMore && (
-    <Button
-      kind="quiet"
-      label="Show more"
-      onPress={list.error ? list.refresh : list.loadMore}
-    />
+  const more = list.more && (
+    <ShowMore more={list.more} count={list.items.length} />
   );
   return (
     <FlatList
@@ -32,7 +28,7 @@ const List = ({ list, renderItem, keyOf = byId, header, footer, empty }) => {
           <Pending query={list} />
         )
       }
-      onEndReached={list.loadMore}
+      onEndReached={() => !list.error && list.more?.run()}
       refreshControl={useRefreshControl(list.refresh)}
       contentContainerStyle={layout.page}
       keyboardShouldPersistTaps="handled"

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import useIsWide from '../../hooks/device/useIsWide';
 import usePane from '../../hooks/screen/usePane';
-import { selectActiveDraft } from '../../redux/thunks/drafts';
+import { selectActiveDraft } from '../../redux/slices/copiesSlice';
 import { colors } from '../../styles/colors';
 import { radius, space } from '../../styles/layout';
 import Touchable from '../controls/Touchable';

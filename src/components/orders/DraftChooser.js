@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectActiveDraft } from '../../redux/thunks/drafts';
+import { selectActiveDraft } from '../../redux/slices/copiesSlice';
 import { colors } from '../../styles/colors';
 import { layout, space } from '../../styles/layout';
 import { dotted } from '../../utils/text';

@@ -1,6 +1,7 @@
 import { countOf } from '@amberline/rules/words';
 import { useDispatch } from 'react-redux';
-import useDrafts from '../../hooks/data/useDrafts';
+import { draftsQuery } from '../../api/orders';
+import useList from '../../hooks/data/useList';
 import useTask from '../../hooks/tasks/useTask';
 import { chooseDraft, switchDraft } from '../../redux/thunks/drafts';
 import Option from '../controls/Option';
@@ -9,7 +10,7 @@ import Sheet from '../sheets/Sheet';
 
 const DraftSheet = ({ activeId, onClose }) => {
   const dispatch = useDispatch();
-  const drafts = useDrafts();
+  const drafts = useList(draftsQuery());
   const choice = useTask(async action => {
     await dispatch(action);
     onClose();

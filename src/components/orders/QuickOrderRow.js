@@ -2,11 +2,8 @@ import { qtyInput } from '@amberline/rules/inputs';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import useAttempt from '../../hooks/tasks/useAttempt';
-import {
-  addToActiveDraft,
-  editLines,
-  selectActiveDraft,
-} from '../../redux/thunks/drafts';
+import { selectActiveDraft } from '../../redux/slices/copiesSlice';
+import { addToActiveDraft, editLines } from '../../redux/thunks/drafts';
 import { layout } from '../../styles/layout';
 import Button from '../controls/Button';
 import Stepper from '../controls/Stepper';

@@ -3,12 +3,14 @@ import { hasPromoOn } from '@amberline/rules/prices';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
 import Badge from '../display/Badge';
-import StockBadge from './StockBadge';
+import StatusBadge from '../display/StatusBadge';
+
+const STOCK_TONES = { in_stock: 'good', low: 'warning', out: 'danger' };
 
 const ProductBadges = ({ product: { price, deaSchedule }, today }) => (
   <View style={layout.wrap}>
     {price ? (
-      <StockBadge status={price.status} />
+      <StatusBadge status={price.status} tones={STOCK_TONES} />
     ) : (
       <Badge label="Not offered" />
     )}

@@ -9,7 +9,7 @@ const quoted = words => words.map(word => `“${word}”`).join(' and ');
 /** `search` is what useProductSearch answers. */
 const SearchResults = ({ search, selectedId, onPick }) => {
   const today = useToday();
-  const { items, corrections, isFresh, text } = search;
+  const { items, corrections, isCurrent, text } = search;
   return (
     <List
       list={search}
@@ -23,7 +23,7 @@ const SearchResults = ({ search, selectedId, onPick }) => {
                 detail={`Nothing matches ${quoted(corrections.map(({ typed }) => typed))}. Drug names look alike, so check this is the one.`}
               />
             )}
-            <PricesAsOf product={items[0]} isFresh={isFresh} />
+            <PricesAsOf products={items} isCurrent={isCurrent} />
           </>
         )
       }

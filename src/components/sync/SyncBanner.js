@@ -3,12 +3,18 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useDebounce } from 'use-debounce';
 import { selectCatalog } from '../../redux/slices/catalogSlice';
-import { selectIsOnline } from '../../redux/slices/connectionSlice';
 import {
-  selectIsStorageFailing,
-  selectRefusedCount,
+  selectIsOnline,
+  selectSyncFailure,
+} from '../../redux/slices/connectionSlice';
+import {
+  selectSetAsideCount,
   selectWaitingCount,
 } from '../../redux/slices/outboxSlice';
+import {
+  selectIsStorageFailing,
+  selectUnreadableWork,
+} from '../../redux/slices/storageSlice';
 import { tones } from '../../styles/colors';
 import { layout, space } from '../../styles/layout';
 import { dotted } from '../../utils/text';
@@ -22,7 +28,9 @@ const SLOW_MS = 2000;
 const useSyncStatus = () => {
   const isOnline = useSelector(selectIsOnline);
   const isStorageFailing = useSelector(selectIsStorageFailing);
-  const refused = useSelector(selectRefusedCount);
+  const hasUnreadableWork = useSelector(selectUnreadableWork).length > 0;
+  const failure = useSelector(selectSyncFailure);
+  const setAside = useSelector(selectSetAsideCount);
   const waiting = useSelector(selectWaitingCount);
   const { isComplete, progress } = useSelector(selectCatalog);
   const [isSendingSlow] = useDebounce(waiting > 0, SLOW_MS);
@@ -30,7 +38,7 @@ const useSyncStatus = () => {
     !isComplete && progress !== null,
     SLOW_MS,
   );
-  const waitingText = waiting > 0 && `${countOf(waiting, 'change')} waiting`;
+  const [isFailureLasting] = useDebounce(Boolean(failure), SLOW_MS);
 
   if (isStorageFailing) {
     return {
@@ -39,25 +47,32 @@ const useSyncStatus = () => {
       text: "This device can't save. Free up space, and keep the app open.",
     };
   }
-  if (refused > 0) {
+  if (hasUnreadableWork) {
     return {
       tone: 'danger',
-      icon: 'alert-circle',
-      text: dotted(
-        !isOnline && 'Offline',
-        `${countOf(refused, 'change')} set aside`,
-      ),
+      icon: 'harddisk-remove',
+      text: 'Some saved work could not be read',
     };
+  }
+
+  const isFailing = failure && isFailureLasting;
+  const text = dotted(
+    !isOnline && 'Offline',
+    isFailing && 'Not up to date',
+    setAside > 0 && `${countOf(setAside, 'change')} set aside`,
+    waiting > 0 && `${countOf(waiting, 'change')} waiting`,
+  );
+  if (setAside > 0) {
+    return { tone: 'danger', icon: 'alert-circle', text };
+  }
+  if (isFailing) {
+    return { tone: 'warning', icon: 'cloud-alert', text };
   }
   if (!isOnline) {
-    return {
-      tone: 'neutral',
-      icon: 'cloud-off-outline',
-      text: dotted('Offline', waitingText),
-    };
+    return { tone: 'neutral', icon: 'cloud-off-outline', text };
   }
-  if (waitingText && isSendingSlow) {
-    return { tone: 'neutral', icon: 'cloud-upload-outline', text: waitingText };
+  if (waiting > 0 && isSendingSlow) {
+    return { tone: 'neutral', icon: 'cloud-upload-outline', text };
   }
   if (!isComplete && isDownloadSlow) {
     return {

@@ -1,4 +1,5 @@
 import { dollars } from '@amberline/rules/money';
+import { statusLabel } from '../../utils/text';
 import Notice from '../feedback/Notice';
 
 const OUTCOMES = {
@@ -12,7 +13,9 @@ const OUTCOMES = {
 };
 
 const ClaimNotice = ({ claim }) => {
-  const { words, ...look } = OUTCOMES[claim.status];
+  const { words, ...look } = OUTCOMES[claim.status] ?? {
+    words: `is marked “${statusLabel(claim.status)}”`,
+  };
   return (
     <Notice {...look} title={`A claim for ${dollars(claim.amount)} ${words}`} />
   );

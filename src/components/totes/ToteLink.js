@@ -5,15 +5,11 @@ import { selectCount } from '../../redux/slices/countsSlice';
 import { colors } from '../../styles/colors';
 import { layout, radius, space } from '../../styles/layout';
 import Touchable from '../controls/Touchable';
-import Badge from '../display/Badge';
 import Icon from '../display/Icon';
+import StatusBadge from '../display/StatusBadge';
 import Text from '../display/Text';
 
-const BADGES = {
-  expected: { label: 'Expected', tone: 'info' },
-  in_progress: { label: 'In progress', tone: 'warning' },
-  received: { label: 'Received', tone: 'good' },
-};
+const TONES = { expected: 'info', in_progress: 'warning', received: 'good' };
 
 const ToteLink = ({ tote: { id, barcode, status }, detail }) => {
   const pane = usePane();
@@ -30,7 +26,10 @@ const ToteLink = ({ tote: { id, barcode, status }, detail }) => {
         <Text variant="label">{barcode}</Text>
         {detail && <Text variant="detail">{detail}</Text>}
       </View>
-      <Badge {...BADGES[isBeingCounted ? 'in_progress' : status]} />
+      <StatusBadge
+        status={isBeingCounted ? 'in_progress' : status}
+        tones={TONES}
+      />
     </Touchable>
   );
 };

@@ -1,55 +1,60 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
+import { useDebounce } from 'use-debounce';
 import useLatestCallback from 'use-latest-callback';
 import { unreachable } from '../../api/errors';
 import { selectIsOnline } from '../../redux/slices/connectionSlice';
-import { fetchQuery, restoreQuery } from '../../redux/slices/readsSlice';
+import { toExpected } from '../../utils/errors';
+import useServices from '../device/useServices';
+import useWorkspace from './useWorkspace';
 
 const OFFLINE = unreachable();
 
-/** Shows the saved answer at once, and fetches a new one on focus and on reconnecting. */
-const useFetch = (query, pageCount) => {
-  const dispatch = useDispatch();
-  const isFocused = useIsFocused();
+/**
+ * Fetches a query whenever its screen comes to the front, and has the sync keep it current there.
+ * `isFresh` says that it has been fetched on this visit, and `isCurrent` that this was moments ago.
+ */
+const useFetch = (query, isRestored) => {
+  const { cache, reads, shown } = useWorkspace();
+  const { reportError, timings } = useServices();
+  const isInFront = useIsFocused();
   const isOnline = useSelector(selectIsOnline);
-  const path = query?.path;
-  const [restoredPath, setRestoredPath] = useState(null);
-  const [outcome, setOutcome] = useState(null);
-
-  const finish = useLatestCallback(result => {
-    if (result.path === path) {
-      setOutcome(result);
-    }
-  });
-
-  const restore = useLatestCallback(async () => {
-    await Promise.allSettled([dispatch(restoreQuery(query, pageCount))]);
-    setRestoredPath(path);
-  });
+  const { path, pageCount } = query ?? {};
+  const stamp = useSelector(state => state.copies[path]?.stamp ?? 0);
+  const [expiredStamp] = useDebounce(stamp, timings.currentPriceMs);
+  const [visit, setVisit] = useState(null);
+  const [failure, setFailure] = useState(null);
 
   const refresh = useLatestCallback(() =>
-    dispatch(fetchQuery(query, pageCount)).then(
-      () => finish({ path, error: null }),
-      error => finish({ path, error }),
+    reads.fetch(query).catch(error =>
+      setFailure({
+        path,
+        stamp: cache.nextStamp(),
+        error: toExpected(error, reportError),
+      }),
     ),
   );
 
   useEffect(() => {
-    if (path && isFocused) {
-      restore();
-      if (isOnline) {
-        refresh();
-      }
+    if (path && isInFront) {
+      setVisit({ path, since: cache.nextStamp() });
+      refresh();
     }
-  }, [path, pageCount, isFocused, isOnline, restore, refresh]);
+  }, [path, isInFront, cache, refresh]);
 
-  const result = outcome?.path === path ? outcome : null;
-  const isCutOff = !isOnline && restoredPath === path;
+  const since = path && visit?.path === path ? visit.since : Infinity;
+  const show = useLatestCallback(() => shown.add({ query, isInFront, since }));
+  useEffect(() => path && show(), [path, pageCount, isInFront, since, show]);
+
+  const hasFailed = path && failure?.path === path && failure.stamp > stamp;
+  const isFresh = isOnline && stamp > since;
+  const error = hasFailed ? failure.error : null;
   return {
     refresh,
-    error: isCutOff ? OFFLINE : (result?.error ?? null),
-    isFresh: isOnline && result?.error === null,
+    error: isOnline ? error : (isRestored && OFFLINE) || null,
+    isFresh,
+    isCurrent: isFresh && stamp !== expiredStamp,
   };
 };
 

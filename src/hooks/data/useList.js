@@ -1,42 +1,28 @@
-import uniqBy from 'lodash/uniqBy';
-import { useMemo, useState } from 'react';
-import { shallowEqual, useSelector } from 'react-redux';
-import { selectPages } from '../../redux/slices/readsSlice';
+import { useState } from 'react';
+import useTask from '../tasks/useTask';
 import useFetch from './useFetch';
+import useSavedList from './useSavedList';
+import useWorkspace from './useWorkspace';
 
-/** A paged query: `{ items, firstPage, hasMore, loadMore, error, isFresh, refresh }`. */
-const useList = (query, pagesAtFirst = 1) => {
-  const [wanted, setWanted] = useState({ path: null, count: 1 });
-  const pageCount = wanted.path === query?.path ? wanted.count : pagesAtFirst;
-  const pages = useSelector(
-    state => (query ? selectPages(state, query, pageCount) : []),
-    shallowEqual,
-  );
-  const items = useMemo(
-    () =>
-      pages.length > 0
-        ? uniqBy(
-            pages.flatMap(page => page.data.items),
-            'id',
-          )
-        : undefined,
-    [pages],
-  );
-  const hasMore = Boolean(pages.at(-1)?.data.nextCursor);
+/** What useSavedList and useFetch answer, and `more`: a task that adds the next page, if there is one. */
+const useList = query => {
+  const { reads } = useWorkspace();
+  const [added, setAdded] = useState(null);
+  const pagesAdded = query && added?.path === query.path ? added.count : 0;
+  const list = useSavedList(query);
+  const withPages = count =>
+    query && { ...query, pageCount: (query.pageCount ?? 1) + count };
+  const fetched = useFetch(withPages(pagesAdded), list.isRestored);
 
-  const loadMore = () => {
-    if (hasMore) {
-      setWanted({ path: query.path, count: pages.length + 1 });
-    }
-  };
+  // A page can only be added to a list that is not about to be replaced.
+  const more = useTask(async () => {
+    await (fetched.isFresh
+      ? reads.fetchNextPage(query)
+      : reads.fetch(withPages(pagesAdded + 1)));
+    setAdded({ path: query.path, count: pagesAdded + 1 });
+  });
 
-  return {
-    items,
-    firstPage: pages[0],
-    hasMore,
-    loadMore,
-    ...useFetch(query, pageCount),
-  };
+  return { ...list, ...fetched, more: list.data?.nextCursor ? more : null };
 };
 
 export default useList;

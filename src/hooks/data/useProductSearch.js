@@ -1,6 +1,7 @@
 import { MIN_SEARCH_LENGTH } from '@amberline/rules/limits';
 import { useSelector } from 'react-redux';
 import { searchQuery } from '../../api/products';
+import { newestAnswer } from '../../offline/newest';
 import { selectCatalog } from '../../redux/slices/catalogSlice';
 import useSearchText from '../screen/useSearchText';
 import useDeviceCatalog from './useDeviceCatalog';
@@ -19,10 +20,16 @@ const useProductSearch = typed => {
   const onDevice = useDeviceCatalog(searchDevice, text);
   const { isComplete } = useSelector(selectCatalog);
 
-  if (!live.isFresh && onDevice && (isComplete || onDevice.items.length > 0)) {
-    return { ...live, ...onDevice, hasMore: false, text };
-  }
-  return { ...live, corrections: live.firstPage?.data.corrections ?? [], text };
+  // That half a catalog finds nothing proves nothing.
+  const isTelling = isComplete || onDevice?.items.length > 0;
+  const answer = newestAnswer(live, isTelling ? onDevice : undefined);
+  return {
+    ...live,
+    text,
+    items: answer?.items,
+    corrections: answer?.corrections ?? [],
+    more: answer === live.data ? live.more : null,
+  };
 };
 
 export default useProductSearch;

@@ -1,13 +1,12 @@
 import { useSelector } from 'react-redux';
-import { selectData } from '../../redux/slices/readsSlice';
+import { selectData } from '../../redux/slices/copiesSlice';
 import useFetch from './useFetch';
+import useSaved from './useSaved';
 
-/** `{ data, error, isFresh, refresh }`. Data is undefined until known, and null if it is gone. */
+/** `data`, and what useFetch answers. Data is undefined until known, and null if it is gone. */
 const useQuery = query => {
-  const data = useSelector(state =>
-    query ? selectData(state, query) : undefined,
-  );
-  return { data, ...useFetch(query, 1) };
+  const data = useSelector(state => selectData(state, query));
+  return { data, ...useFetch(query, useSaved(query)) };
 };
 
 export default useQuery;

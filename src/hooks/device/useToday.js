@@ -1,7 +1,7 @@
 import { todayIn } from '@amberline/rules/calendar';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectStore } from '../../redux/slices/sessionSlice';
+import { selectStore } from '../../redux/slices/accountSlice';
 import useNow from './useNow';
 
 /** The store's date. */

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectMissingRole } from '../../redux/slices/sessionSlice';
+import { selectMissingRole } from '../../redux/slices/accountSlice';
 
 const useMissingRole = role =>
   useSelector(state => selectMissingRole(state, role));

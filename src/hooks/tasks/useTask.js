@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { toExpected } from '../../utils/errors';
+import useServices from '../device/useServices';
 
 /** Work that the user waits for: `run` starts it, and `error` is why it last failed. */
 const useTask = work => {
+  const { reportError } = useServices();
   const [state, setState] = useState({ isBusy: false, error: null });
 
   const run = useLatestCallback(async (...args) => {
@@ -14,7 +17,7 @@ const useTask = work => {
       await work(...args);
       setState({ isBusy: false, error: null });
     } catch (error) {
-      setState({ isBusy: false, error });
+      setState({ isBusy: false, error: toExpected(error, reportError) });
     }
   });
 

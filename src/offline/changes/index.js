@@ -1,20 +1,35 @@
-// Every kind of change that can wait in the outbox. A payload has the `id` and `name` of what
-// it changes, and a kind has:
-//   query(id)             where the server's copy of that is read
-//   send(http, payload)   answers with the new copy, null if it is gone, or undefined if none came
-//   apply(copy, payload)  the copy as it will be once the change has arrived
-//   describe(payload)     the change in the user's words
+// Every kind of change that can wait in the outbox.
+
+/**
+ * A payload has the `id` and `name` of what it changes, and whatever else its kind needs.
+ *
+ * @typedef {object} ChangeKind
+ * @property {(id: string) => Query} query - Where the server's copy of that is read.
+ * @property {(http, payload) => Promise} send - Answers with the new copy, null if it is gone, or undefined if none came.
+ * @property {(copy, payload) => object} apply - The copy as it will be once the change has arrived.
+ * @property {(payload) => string} describe - The change in the user's words.
+ * @property {(refusal) => Remedy[]} remedies - What the user is offered when the server refuses it.
+ * @property {(payload, productIds) => object[]} [split] - For a refusal that names products: the
+ *   payload for those, and one for the rest if there is any.
+ *
+ * @typedef {'retry' | 'discard' | 'discardAll' | 'moveToNewDraft' | 'accept'} Remedy
+ *   'discardAll' and 'moveToNewDraft' also take the changes that the refused one holds up.
+ *   'accept' is for when nothing is lost.
+ */
 import { labelChanges } from './labels';
 import { orderChanges } from './orders';
 import { recallChanges } from './recalls';
 import { toteChanges } from './totes';
 
+/** @type {Record<string, ChangeKind>} */
 export const CHANGES = {
   ...orderChanges,
   ...toteChanges,
   ...labelChanges,
   ...recallChanges,
 };
+
+export const queryOf = ({ kind, payload }) => CHANGES[kind].query(payload.id);
 
 // Each step is remembered, so the thousandth scan of an offline day costs no more than the first.
 const steps = new WeakMap();

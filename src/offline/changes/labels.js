@@ -1,5 +1,6 @@
 import { itemsAfter } from '@amberline/rules/labels';
 import { countOf } from '@amberline/rules/words';
+import partition from 'lodash/partition';
 import {
   batchQuery,
   createBatch,
@@ -7,7 +8,14 @@ import {
   putBatchItems,
   removeBatch,
 } from '../../api/labels';
-import { untilGone } from './deletion';
+
+const splitItems = (payload, productIds) =>
+  partition(payload.items, item => productIds.includes(item.productId))
+    .filter(items => items.length > 0)
+    .map(items => ({ ...payload, items }));
+
+const editRemedies = ({ code }) =>
+  code === 'not_found' ? ['discardAll'] : ['retry', 'discard'];
 
 export const labelChanges = {
   startBatch: {
@@ -23,6 +31,7 @@ export const labelChanges = {
         items: [],
       },
     describe: () => 'Start the batch',
+    remedies: () => ['retry', 'discardAll'],
   },
 
   editBatch: {
@@ -33,6 +42,7 @@ export const labelChanges = {
       edit.status === 'printed'
         ? 'Mark it printed'
         : 'Change the name or the price setting',
+    remedies: editRemedies,
   },
 
   editBatchItems: {
@@ -48,12 +58,15 @@ export const labelChanges = {
       items.length === 1
         ? `${countOf(items[0].copies, 'label')} for ${items[0].product.name}`
         : `Change ${countOf(items.length + removed.length, 'product')}`,
+    remedies: editRemedies,
+    split: splitItems,
   },
 
   deleteBatch: {
     query: batchQuery,
-    send: (http, { id }) => untilGone(removeBatch(http, id)),
+    send: removeBatch,
     apply: () => null,
     describe: () => 'Delete the batch',
+    remedies: () => ['retry', 'discard'],
   },
 };

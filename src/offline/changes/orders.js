@@ -1,12 +1,12 @@
 import { quantitiesAfter } from '@amberline/rules/orders';
 import { countOf } from '@amberline/rules/words';
+import partition from 'lodash/partition';
 import {
   createOrder,
   deleteOrder,
   editOrder,
   orderQuery,
 } from '../../api/orders';
-import { untilGone } from './deletion';
 
 const linesAfter = (lines, edits, products) => {
   const known = new Map(
@@ -29,6 +29,28 @@ const describeLine = ({ qty, add }, { name }) => {
   return qty ? `Set ${name} to ${qty}` : `Remove ${name}`;
 };
 
+const withLines = (payload, lines) => {
+  const ids = new Set(lines.map(line => line.productId));
+  return {
+    ...payload,
+    edit: { lines },
+    products: payload.products.filter(({ id }) => ids.has(id)),
+  };
+};
+
+const splitLines = (payload, productIds) => {
+  const { lines } = payload.edit;
+  // Half of a swap would take a line off the draft and put none in its place.
+  if (lines.some(line => line.remove)) {
+    return [payload];
+  }
+  return partition(lines, line => productIds.includes(line.productId))
+    .filter(some => some.length > 0)
+    .map(some => withLines(payload, some));
+};
+
+const isTooLate = ({ code }) => ['order_not_draft', 'not_found'].includes(code);
+
 export const orderChanges = {
   startOrder: {
     query: orderQuery,
@@ -45,6 +67,7 @@ export const orderChanges = {
         lines: [],
       },
     describe: () => 'Start the order',
+    remedies: () => ['retry', 'discardAll'],
   },
 
   // `edit` is the request's body, and `products` are those that its lines name.
@@ -67,12 +90,19 @@ export const orderChanges = {
         ? describeLine(lines[0], products[0])
         : `Change ${countOf(lines.length, 'line')}`;
     },
+    remedies: refusal =>
+      isTooLate(refusal)
+        ? ['moveToNewDraft', 'discardAll']
+        : ['retry', 'discard'],
+    split: splitLines,
   },
 
   deleteOrder: {
     query: orderQuery,
-    send: (http, { id }) => untilGone(deleteOrder(http, id)),
+    send: deleteOrder,
     apply: order => (order?.status === 'draft' ? null : order),
     describe: () => 'Delete the order',
+    remedies: refusal =>
+      isTooLate(refusal) ? ['accept'] : ['retry', 'discard'],
   },
 };

@@ -13,5 +13,7 @@ export const recallChanges = {
     }),
     describe: ({ recall }) =>
       `Acknowledge, with ${recall.acknowledgement.qtyFound} found`,
+    remedies: ({ code }) =>
+      code === 'not_found' ? ['discardAll'] : ['retry', 'discard'],
   },
 };

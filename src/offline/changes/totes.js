@@ -7,6 +7,7 @@ export const toteChanges = {
     apply: tote =>
       tote?.status === 'expected' ? { ...tote, status: 'in_progress' } : tote,
     describe: () => 'Start counting',
+    remedies: () => ['accept'],
   },
 
   // `received` is the tote as this clerk counted it.
@@ -16,5 +17,8 @@ export const toteChanges = {
     apply: (tote, { received }) =>
       tote?.status === 'received' ? tote : received,
     describe: () => 'Save the receipt',
+    // The server keeps a second receipt as a recount.
+    remedies: ({ code }) =>
+      code === 'tote_received' ? ['accept'] : ['retry', 'discard'],
   },
 };

@@ -6,6 +6,7 @@ const slice = createSlice({
   initialState: {
     productSearch: '',
     orderSegment: 'open',
+    batchSegment: 'open',
     articleKind: 'recall',
     recallSearch: '',
     invoiceNumber: '',

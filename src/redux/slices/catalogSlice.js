@@ -1,15 +1,15 @@
 // How the device's copy of the catalog stands. The products themselves are too many for the store.
-import { matchAmong } from '@amberline/rules/barcodes';
 import { createSlice } from '@reduxjs/toolkit';
-import uniqBy from 'lodash/uniqBy';
-import { unreachable } from '../../api/errors';
-import { fetchByCode } from '../../api/products';
-import { selectIsOnline } from './connectionSlice';
 
 const slice = createSlice({
   name: 'catalog',
   // `progress` is null until the saved copy has been read.
-  initialState: { isComplete: false, asOf: null, progress: null },
+  initialState: {
+    isComplete: false,
+    pricesAsOf: null,
+    stockAsOf: null,
+    progress: null,
+  },
   reducers: {
     catalogChanged: (_state, { payload }) => payload,
   },
@@ -18,35 +18,5 @@ const slice = createSlice({
 export const { catalogChanged } = slice.actions;
 
 export const selectCatalog = state => state.catalog;
-
-export const deviceCatalog =
-  () =>
-  (_dispatch, _getState, { workspace }) =>
-    workspace.catalog;
-
-/**
- * Matches a code on the device, among the catalog and the `known` products, and asks the
- * server only after a miss. Answers as `matchCode` does.
- */
-export const lookUpCode =
-  (code, known = []) =>
-  async (_dispatch, getState, { workspace: { catalog, http } }) => {
-    await catalog.loaded;
-    const candidates = [...catalog.withCode(code), ...known];
-    const match = matchAmong(code, uniqBy(candidates, 'id'));
-    // In half a catalog, a looser match may yet lose to a product that is still to come.
-    const isCertain =
-      catalog.isComplete() || match.field === 'upc' || match.field === 'gtin';
-    if (match.products.length > 0 && (isCertain || known.length > 0)) {
-      return match;
-    }
-    if (selectIsOnline(getState())) {
-      return matchAmong(code, await fetchByCode(http, code));
-    }
-    if (!catalog.isComplete()) {
-      throw unreachable();
-    }
-    return match;
-  };
 
 export default slice;

@@ -1,49 +1,30 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { sendable } from '../../offline/outbox';
 
 const slice = createSlice({
-  name: 'outbox',
-  initialState: { entries: [], failingShelves: {} },
+  name: 'entries',
+  initialState: [],
   reducers: {
-    outboxChanged: (state, { payload }) => {
-      state.entries = Object.freeze(payload);
-    },
-    storageReported: (state, { payload: { shelf, isWorking } }) => {
-      state.failingShelves[shelf] = !isWorking;
-    },
+    entriesChanged: (_state, { payload }) => Object.freeze(payload),
   },
 });
 
-export const { outboxChanged, storageReported } = slice.actions;
+export const { entriesChanged } = slice.actions;
 
-export const selectEntries = state => state.outbox.entries;
+export const selectEntries = state => state.entries;
 
-const countIn = entryState => state =>
-  selectEntries(state).filter(entry => entry.state === entryState).length;
+export const selectUnsent = createSelector(selectEntries, entries =>
+  entries.filter(entry => entry.state !== 'delivered'),
+);
 
-export const selectWaitingCount = countIn('waiting');
-export const selectRefusedCount = countIn('refused');
+/** Changes that will go by themselves. */
+export const selectWaitingCount = createSelector(
+  selectEntries,
+  entries => sendable(entries).length,
+);
 
-export const selectIsStorageFailing = state =>
-  Object.values(state.outbox.failingShelves).includes(true);
-
-export const queueChange =
-  (kind, payload) =>
-  (_dispatch, _getState, { workspace }) =>
-    workspace.outbox.add(kind, payload);
-
-export const sendChanges =
-  () =>
-  (_dispatch, _getState, { workspace }) =>
-    workspace.outbox.replay();
-
-export const retryChange =
-  entry =>
-  (_dispatch, _getState, { workspace }) =>
-    workspace.outbox.retry(entry);
-
-export const discardChanges =
-  entries =>
-  (_dispatch, _getState, { workspace }) =>
-    workspace.outbox.discard(entries);
+/** Changes that need the user: those refused, and those that they hold up. */
+export const selectSetAsideCount = state =>
+  selectUnsent(state).length - selectWaitingCount(state);
 
 export default slice;

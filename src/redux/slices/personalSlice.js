@@ -1,18 +1,9 @@
 // What one user has chosen on this device.
 import { TOPICS } from '../../utils/topics';
-import { createSavedSlice } from '../savedSlice';
+import { createValuesSlice } from '../valuesSlice';
 
-const { slice, load, save } = createSavedSlice({
-  name: 'personal',
-  initialState: {
-    activeDraftId: null,
-    activeBatchId: null,
-    topics: Object.keys(TOPICS),
-  },
-  shelfOf: ({ workspace }) => workspace.shelves.personal,
+export default createValuesSlice('personal', {
+  activeDraftId: null,
+  activeBatchId: null,
+  topics: Object.keys(TOPICS),
 });
-
-export const loadPersonal = load;
-export const savePersonal = save;
-
-export default slice;

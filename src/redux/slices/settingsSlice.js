@@ -1,25 +1,17 @@
 // What belongs to the device, whoever is signed in.
 import { SCAN_GAP_MS } from '../../scanning/keyBuffer';
-import { createSavedSlice } from '../savedSlice';
+import { createValuesSlice } from '../valuesSlice';
 
-const { slice, load, save } = createSavedSlice({
-  name: 'settings',
-  initialState: {
-    rememberedUsername: null,
-    receivePromptMode: 'ask',
-    scanSound: true,
-    scanGapMs: SCAN_GAP_MS,
-    scannerDeviceId: null,
-    printerDeviceId: null,
-    printerName: null,
-    pairedOn: null,
-    labelSize: '2x1',
-  },
-  shelfOf: ({ deviceShelf }) => deviceShelf,
+const slice = createValuesSlice('settings', {
+  receivePromptMode: 'ask',
+  scanSound: true,
+  scanGapMs: SCAN_GAP_MS,
+  scannerDeviceId: null,
+  printerDeviceId: null,
+  printerName: null,
+  pairedOn: null,
+  labelSize: '2x1',
 });
-
-export const loadSettings = load;
-export const saveSettings = save;
 
 export const selectSettings = state => state.settings;
 

@@ -3,13 +3,11 @@ import { datedName } from '@amberline/rules/calendar';
 import { itemsAfter, labelLimitProblem } from '@amberline/rules/labels';
 import uniqBy from 'lodash/uniqBy';
 import { v4 as uuid } from 'uuid';
-import { batchQuery } from '../../api/labels';
-import { queueChange } from '../slices/outboxSlice';
-import { savePersonal } from '../slices/personalSlice';
-import { selectData } from '../slices/readsSlice';
-import { checkRole, selectToday } from '../slices/sessionSlice';
-
-export const selectBatch = (state, id) => selectData(state, batchQuery(id));
+import { ExpectedError } from '../../utils/errors';
+import { checkRole, selectToday } from '../slices/accountSlice';
+import { selectBatch } from '../slices/copiesSlice';
+import { queueChange } from './changes';
+import { savePersonal } from './saved';
 
 export const chooseBatch = id => savePersonal({ activeBatchId: id });
 
@@ -47,9 +45,9 @@ export const markPrinted = (id, printed) =>
 export const deleteBatch = id => change('deleteBatch', id);
 
 const checkLimits = items => {
-  const limit = labelLimitProblem(items);
-  if (limit) {
-    throw new Error(limit);
+  const problem = labelLimitProblem(items);
+  if (problem) {
+    throw new ExpectedError(problem);
   }
 };
 

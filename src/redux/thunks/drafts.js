@@ -2,32 +2,29 @@
 // sure to refuse throws the reason instead.
 import { datedName } from '@amberline/rules/calendar';
 import {
-  whyNotOrderable,
   orderLimitProblem,
   quantitiesAfter,
+  whyNotOrderable,
 } from '@amberline/rules/orders';
 import { v4 as uuid } from 'uuid';
 import { orderQuery } from '../../api/orders';
-import { discardChanges, queueChange } from '../slices/outboxSlice';
-import { savePersonal } from '../slices/personalSlice';
-import { ensureQuery, selectData } from '../slices/readsSlice';
-import { checkRole, selectToday } from '../slices/sessionSlice';
-
-const selectDraft = (state, id) => {
-  const order = selectData(state, orderQuery(id));
-  return order?.status === 'draft' ? order : null;
-};
-
-/** The draft that gets an "Add to order", or null. */
-export const selectActiveDraft = state =>
-  selectDraft(state, state.personal.activeDraftId);
+import { ExpectedError } from '../../utils/errors';
+import { checkRole, selectToday } from '../slices/accountSlice';
+import { selectActiveDraft, selectDraft } from '../slices/copiesSlice';
+import { queueChange } from './changes';
+import { savePersonal } from './saved';
 
 export const chooseDraft = id => savePersonal({ activeDraftId: id });
 
-export const switchDraft = id => async dispatch => {
-  await dispatch(ensureQuery(orderQuery(id)));
-  dispatch(chooseDraft(id));
-};
+export const switchDraft =
+  id =>
+  async (dispatch, getState, { workspace }) => {
+    await workspace.cache.restore(orderQuery(id).path);
+    if (!selectDraft(getState(), id)) {
+      await workspace.reads.fetch(orderQuery(id));
+    }
+    dispatch(chooseDraft(id));
+  };
 
 /** Answers with the new draft, which becomes the active one. */
 export const startDraft = name => (dispatch, getState) => {
@@ -48,7 +45,7 @@ const draftToEdit = (state, id) => {
   checkRole(state, 'buyer');
   const draft = selectDraft(state, id);
   if (!draft) {
-    throw new Error('This order is no longer a draft.');
+    throw new ExpectedError('This order is no longer a draft.');
   }
   return draft;
 };
@@ -57,15 +54,15 @@ const toLineEdits = edits =>
   edits.map(({ product, ...edit }) => ({ productId: product.id, ...edit }));
 
 const checkEdits = (lines, edits) => {
-  const bar = edits
+  const notOrderable = edits
     .filter(edit => edit.add)
     .map(edit => whyNotOrderable(edit.product))
     .find(Boolean);
   const reason =
-    bar?.message ??
+    notOrderable?.message ??
     orderLimitProblem(quantitiesAfter(lines, toLineEdits(edits)));
   if (reason) {
-    throw new Error(reason);
+    throw new ExpectedError(reason);
   }
 };
 
@@ -112,13 +109,17 @@ export const addToActiveDraft = items => (dispatch, getState) => {
 };
 
 /** Gives edits that came too late for their order a draft of their own, and answers with it. */
-export const moveToNewDraft = entries => dispatch => {
-  const draft = dispatch(startDraft());
-  for (const { kind, payload } of entries.filter(
-    entry => entry.kind === 'editOrder',
-  )) {
-    dispatch(queueChange(kind, { ...payload, id: draft.id, name: draft.name }));
-  }
-  dispatch(discardChanges(entries));
-  return draft;
-};
+export const moveToNewDraft =
+  entries =>
+  (dispatch, _getState, { workspace }) => {
+    const draft = dispatch(startDraft());
+    for (const { kind, payload } of entries.filter(
+      entry => entry.kind === 'editOrder',
+    )) {
+      dispatch(
+        queueChange(kind, { ...payload, id: draft.id, name: draft.name }),
+      );
+    }
+    workspace.outbox.discard(entries);
+    return draft;
+  };

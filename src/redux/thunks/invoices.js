@@ -1,3 +1,4 @@
+import { isRefusal } from '../../api/errors';
 import { downloadInvoicePdf } from '../../api/invoices';
 import { selectIsOnline } from '../slices/connectionSlice';
 
@@ -13,7 +14,7 @@ export const fetchInvoicePdf =
     try {
       await downloadInvoicePdf(workspace.http, services, id, file);
     } catch (error) {
-      if (!saved || error.code !== 'unreachable') {
+      if (!saved || isRefusal(error)) {
         throw error;
       }
     }

@@ -1,6 +1,7 @@
 // Pairings are saved with this tablet's identity, so settings restored onto another don't claim its devices.
 import { SCAN_GAP_MS } from '../../scanning/keyBuffer';
-import { saveSettings, selectSettings } from '../slices/settingsSlice';
+import { selectSettings } from '../slices/settingsSlice';
+import { saveSettings } from './saved';
 
 export const forgetPrinter = () =>
   saveSettings({ printerDeviceId: null, printerName: null });

@@ -5,10 +5,10 @@ import { products } from '../../../test/products';
 import { setUpServer } from '../../../test/server';
 import { batchQuery } from '../../api/labels';
 import { createZebraPrinter } from '../../printing/zebraPrinter';
-import { printBatch } from '../slices/printJobsSlice';
-import { fetchQuery } from '../slices/readsSlice';
-import { saveSettings } from '../slices/settingsSlice';
-import { selectBatch, setCopies } from './batches';
+import { selectBatch } from '../slices/copiesSlice';
+import { setCopies } from './batches';
+import { printBatch } from './printing';
+import { saveSettings } from './saved';
 
 const server = setUpServer();
 const SIX_PRODUCTS = Object.values(products).slice(0, 6);
@@ -26,7 +26,7 @@ beforeEach(async () => {
   device = await startHeadless(server);
   device.services.printer = createZebraPrinter(zebra.bluetooth, QUICK_TIMING);
   await device.dispatch(saveSettings({ printerDeviceId: zebra.id }));
-  await device.dispatch(fetchQuery(batchQuery(batch.id)));
+  await device.fetch(batchQuery(batch.id));
 });
 
 const print = (isCancelled = () => false) =>

@@ -1,5 +1,6 @@
 import { isRefusal } from '../../api/errors';
 import { orderQuery, reviewSchema, submitOrder } from '../../api/orders';
+import { ExpectedError } from '../../utils/errors';
 
 /**
  * Submits the order as the buyer sees it. Answers null once it is in, or with a review,
@@ -7,14 +8,14 @@ import { orderQuery, reviewSchema, submitOrder } from '../../api/orders';
  */
 export const submitDraft =
   (order, { confirm }) =>
-  async (_dispatch, _getState, { workspace: { http, outbox, refresh } }) => {
+  async (_dispatch, _getState, { workspace: { http, outbox, reads } }) => {
     const query = orderQuery(order.id);
 
     await outbox.deliver(query.path);
     if (
       outbox.entriesFor(query.path).some(entry => entry.state !== 'delivered')
     ) {
-      throw new Error(
+      throw new ExpectedError(
         'A change to this order was refused. Retry or discard it first.',
       );
     }
@@ -29,7 +30,7 @@ export const submitDraft =
         return review;
       }
       if (isRefusal(error)) {
-        await refresh(query);
+        await reads.fetch(query);
       }
       throw error;
     }

@@ -1,7 +1,7 @@
 import { recallOfPack } from '@amberline/rules/recalls';
 import { useStore } from 'react-redux';
 import usePane from '../../hooks/screen/usePane';
-import { selectOpenRecalls } from '../../redux/thunks/recalls';
+import { selectOpenRecalls } from '../../redux/slices/copiesSlice';
 import useProductScanner from './useProductScanner';
 
 /** What a scan does unless the screen has its own use for it: it opens the product. */

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
+import useServices from '../../hooks/device/useServices';
 import usePane from '../../hooks/screen/usePane';
-import { lookUpCode } from '../../redux/slices/catalogSlice';
+import { lookUpCode } from '../../redux/thunks/lookup';
+import { toExpected } from '../../utils/errors';
 import { readableCode } from '../../utils/text';
 import useSignal from './useSignal';
 
@@ -21,6 +23,7 @@ const useProductScanner = ({
   keepsCamera = true,
 }) => {
   const dispatch = useDispatch();
+  const { reportError } = useServices();
   const pane = usePane();
   const signal = useSignal();
   const [result, setResult] = useState(null);
@@ -37,7 +40,11 @@ const useProductScanner = ({
     try {
       report(onProduct(found));
     } catch (error) {
-      report({ ...FAILED, title: 'Not added', detail: error.message });
+      report({
+        ...FAILED,
+        title: 'Not added',
+        detail: toExpected(error, reportError).message,
+      });
     }
   });
 
@@ -67,7 +74,7 @@ const useProductScanner = ({
       report({
         ...miss(code),
         title: 'This barcode could not be looked up',
-        detail: error.message,
+        detail: toExpected(error, reportError).message,
       });
     }
   };

@@ -1,20 +1,15 @@
 import { useRef, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/controls/Button';
 import IconButton from '../../components/controls/IconButton';
 import Toggle from '../../components/controls/Toggle';
 import ErrorNotice from '../../components/feedback/ErrorNotice';
 import Notice from '../../components/feedback/Notice';
 import Field from '../../components/fields/Field';
+import useSession from '../../hooks/data/useSession';
 import useTask from '../../hooks/tasks/useTask';
-import { selectSession } from '../../redux/slices/sessionSlice';
-import { selectSettings } from '../../redux/slices/settingsSlice';
-import { signIn } from '../../redux/thunks/session';
 
 const SignInForm = () => {
-  const dispatch = useDispatch();
-  const { notice } = useSelector(selectSession);
-  const { rememberedUsername } = useSelector(selectSettings);
+  const { notice, rememberedUsername, signIn } = useSession();
   const passwordField = useRef(null);
   const [username, setUsername] = useState(rememberedUsername ?? '');
   const [password, setPassword] = useState('');
@@ -25,7 +20,7 @@ const SignInForm = () => {
   const attempt = useTask(async () => {
     setHasTried(true);
     if (username.trim() && password) {
-      await dispatch(signIn({ username: username.trim(), password, remember }));
+      await signIn({ username: username.trim(), password, remember });
     }
   });
 

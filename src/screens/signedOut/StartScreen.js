@@ -1,15 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 import Logo from '../../components/display/Logo';
 import EmptyState from '../../components/feedback/EmptyState';
-import { selectSession } from '../../redux/slices/sessionSlice';
-import { startApp } from '../../redux/thunks/session';
+import useSession from '../../hooks/data/useSession';
 import { colors } from '../../styles/colors';
 
 /** Carries on from the launch screen while storage opens. */
 const StartScreen = () => {
-  const dispatch = useDispatch();
-  const { status, notice } = useSelector(selectSession);
+  const { status, notice, start } = useSession();
   return (
     <View style={styles.screen}>
       {status === 'failed' ? (
@@ -17,7 +14,7 @@ const StartScreen = () => {
           icon="harddisk-remove"
           title="Amberline couldn't open its storage"
           message={notice}
-          action={{ label: 'Try again', onPress: () => dispatch(startApp()) }}
+          action={{ label: 'Try again', onPress: start }}
         />
       ) : (
         <Logo size={96} />

@@ -1,17 +1,42 @@
 import { labelCount } from '@amberline/rules/labels';
 import { countOf } from '@amberline/rules/words';
-import { batchesQuery, batchQuery } from '../../../api/labels';
+import { openBatchesQuery, printedBatchesQuery } from '../../../api/labels';
 import Button from '../../../components/controls/Button';
+import Segments from '../../../components/controls/Segments';
 import SummaryCard from '../../../components/display/SummaryCard';
 import List from '../../../components/frame/List';
 import Screen from '../../../components/frame/Screen';
-import useEditedList from '../../../hooks/data/useEditedList';
+import useList from '../../../hooks/data/useList';
+import useBrowsing from '../../../hooks/screen/useBrowsing';
 import usePane from '../../../hooks/screen/usePane';
 import useAttempt from '../../../hooks/tasks/useAttempt';
 import { startBatch } from '../../../redux/thunks/batches';
 import { dotted } from '../../../utils/text';
 import { formatMoment } from '../../../utils/time';
 import BatchStatusBadge from './components/BatchStatusBadge';
+
+const SEGMENTS = { open: 'Open', printed: 'Printed' };
+
+const LISTS = {
+  open: {
+    query: openBatchesQuery(),
+    empty: {
+      icon: 'label-outline',
+      title: 'No open batches',
+      message:
+        'Start one, walk the shelves scanning, then print them all at once.',
+    },
+  },
+  printed: {
+    query: printedBatchesQuery(),
+    empty: {
+      icon: 'printer-outline',
+      title: 'Nothing printed yet',
+      message:
+        'A batch shows here once it is printed, and can be printed again.',
+    },
+  },
+};
 
 const renderBatch = batch => (
   <SummaryCard
@@ -33,26 +58,26 @@ const renderBatch = batch => (
 const LabelsScreen = () => {
   const pane = usePane();
   const attempt = useAttempt();
+  const [segment, setSegment] = useBrowsing('batchSegment');
+  const { query, empty } = LISTS[segment];
 
   const start = () => {
     const batch = attempt(startBatch());
     if (batch) {
+      setSegment('open');
       pane.open('Batch', { id: batch.id });
     }
   };
 
   return (
     <Screen title="Labels">
+      <Segments options={SEGMENTS} value={segment} onChange={setSegment} />
       <List
-        list={useEditedList(batchesQuery(), batchQuery)}
+        key={segment}
+        list={useList(query)}
         renderItem={renderBatch}
         header={<Button label="New batch" icon="plus" onPress={start} />}
-        empty={{
-          icon: 'label-outline',
-          title: 'No label batches',
-          message:
-            'Start one, walk the shelves scanning, then print them all at once.',
-        }}
+        empty={empty}
       />
     </Screen>
   );

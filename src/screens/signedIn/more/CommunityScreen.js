@@ -1,16 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useContext, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { fetchCommunityUrl } from '../../../api/community';
 import IconButton from '../../../components/controls/IconButton';
 import Footer from '../../../components/frame/Footer';
 import PendingScreen from '../../../components/frame/PendingScreen';
 import Screen from '../../../components/frame/Screen';
 import useLoaded from '../../../hooks/data/useLoaded';
+import useWorkspace from '../../../hooks/data/useWorkspace';
 import useBackPress from '../../../hooks/device/useBackPress';
 import useServices from '../../../hooks/device/useServices';
-import { signedInHttp } from '../../../redux/thunks/session';
 import { KeyboardScans } from '../../../scanning/components/KeyboardScans';
 import { colors } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
@@ -77,8 +76,8 @@ const Browser = ({ url, onError }) => {
 };
 
 const CommunityScreen = () => {
-  const dispatch = useDispatch();
-  const link = useLoaded(() => fetchCommunityUrl(dispatch(signedInHttp())));
+  const { http } = useWorkspace();
+  const link = useLoaded(() => fetchCommunityUrl(http));
   return link.data ? (
     <Browser
       url={link.data}

@@ -6,16 +6,17 @@ import Card from '../../../components/display/Card';
 import Text from '../../../components/display/Text';
 import Page from '../../../components/frame/Page';
 import Screen from '../../../components/frame/Screen';
-import useWaitingRecalls from '../../../hooks/data/useWaitingRecalls';
-import { selectRefusedCount } from '../../../redux/slices/outboxSlice';
-import { selectSession } from '../../../redux/slices/sessionSlice';
+import useRecallsToCheck from '../../../hooks/data/useRecallsToCheck';
+import { selectStore, selectUser } from '../../../redux/slices/accountSlice';
+import { selectSetAsideCount } from '../../../redux/slices/outboxSlice';
 import { dotted } from '../../../utils/text';
 import SignOutButton from './components/SignOutButton';
 
 const MoreScreen = () => {
-  const { user, store } = useSelector(selectSession);
-  const refused = useSelector(selectRefusedCount);
-  const recalls = useWaitingRecalls();
+  const user = useSelector(selectUser);
+  const store = useSelector(selectStore);
+  const setAside = useSelector(selectSetAsideCount);
+  const recalls = useRecallsToCheck().length;
 
   return (
     <Screen title="More">
@@ -61,7 +62,7 @@ const MoreScreen = () => {
               screen: 'Sync',
               icon: 'cloud-sync-outline',
               label: 'Waiting changes',
-              alert: refused > 0 && `${refused} set aside`,
+              alert: setAside > 0 && `${setAside} set aside`,
             },
           ]}
         />

@@ -12,12 +12,10 @@ import useTask from '../../../hooks/tasks/useTask';
 import BluetoothProblem from '../../../printing/components/BluetoothProblem';
 import LabelPreview from '../../../printing/components/LabelPreview';
 import { LABEL_SIZES } from '../../../printing/labelLayout';
-import { withPrinter } from '../../../redux/slices/printJobsSlice';
-import {
-  saveSettings,
-  selectSettings,
-} from '../../../redux/slices/settingsSlice';
+import { selectSettings } from '../../../redux/slices/settingsSlice';
 import { forgetPrinter, pairPrinter } from '../../../redux/thunks/pairing';
+import { withPrinter } from '../../../redux/thunks/printing';
+import { saveSettings } from '../../../redux/thunks/saved';
 import { layout } from '../../../styles/layout';
 import PrinterSearch from './components/PrinterSearch';
 import useBluetoothCheck from './components/useBluetoothCheck';

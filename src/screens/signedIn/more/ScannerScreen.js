@@ -10,11 +10,9 @@ import Field from '../../../components/fields/Field';
 import Page from '../../../components/frame/Page';
 import Screen from '../../../components/frame/Screen';
 import BluetoothProblem from '../../../printing/components/BluetoothProblem';
-import {
-  saveSettings,
-  selectSettings,
-} from '../../../redux/slices/settingsSlice';
+import { selectSettings } from '../../../redux/slices/settingsSlice';
 import { forgetScanner, pairScanner } from '../../../redux/thunks/pairing';
+import { saveSettings } from '../../../redux/thunks/saved';
 import { SCAN_GAP_MS } from '../../../scanning/keyBuffer';
 import { colors } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';

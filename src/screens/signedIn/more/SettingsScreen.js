@@ -7,11 +7,8 @@ import Heading from '../../../components/display/Heading';
 import Text from '../../../components/display/Text';
 import Page from '../../../components/frame/Page';
 import Screen from '../../../components/frame/Screen';
-import { savePersonal } from '../../../redux/slices/personalSlice';
-import {
-  saveSettings,
-  selectSettings,
-} from '../../../redux/slices/settingsSlice';
+import { selectSettings } from '../../../redux/slices/settingsSlice';
+import { savePersonal, saveSettings } from '../../../redux/thunks/saved';
 import { TOPICS } from '../../../utils/topics';
 
 const PROMPT_MODES = {

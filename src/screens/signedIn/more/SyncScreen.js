@@ -1,24 +1,14 @@
 import groupBy from 'lodash/groupBy';
-import { useDispatch, useSelector } from 'react-redux';
-import Notice from '../../../components/feedback/Notice';
+import { useSelector } from 'react-redux';
 import List from '../../../components/frame/List';
 import Screen from '../../../components/frame/Screen';
-import useTask from '../../../hooks/tasks/useTask';
-import { selectCatalog } from '../../../redux/slices/catalogSlice';
-import { selectIsOnline } from '../../../redux/slices/connectionSlice';
-import { selectEntries } from '../../../redux/slices/outboxSlice';
-import { syncEverything } from '../../../redux/thunks/sync';
-import { formatMoment } from '../../../utils/time';
+import { selectUnsent } from '../../../redux/slices/outboxSlice';
+import ConnectionNotice from './components/ConnectionNotice';
+import UnreadableWorkNotice from './components/UnreadableWorkNotice';
 import WaitingChanges from './components/WaitingChanges';
 
 const SyncScreen = () => {
-  const dispatch = useDispatch();
-  const isOnline = useSelector(selectIsOnline);
-  const { isComplete, asOf, progress } = useSelector(selectCatalog);
-  const unsent = useSelector(selectEntries).filter(
-    entry => entry.state !== 'delivered',
-  );
-  const sync = useTask(() => dispatch(syncEverything()));
+  const unsent = useSelector(selectUnsent);
 
   return (
     <Screen title="Waiting changes">
@@ -27,25 +17,10 @@ const SyncScreen = () => {
         keyOf={([first]) => first.subject}
         renderItem={entries => <WaitingChanges entries={entries} />}
         header={
-          <Notice
-            tone={isOnline ? 'good' : 'neutral'}
-            icon={isOnline ? 'cloud-check-outline' : 'cloud-off-outline'}
-            title={
-              isOnline
-                ? 'Connected to the wholesaler'
-                : 'No connection. You can keep working.'
-            }
-            detail={
-              isComplete
-                ? `The catalog on this device is as of ${formatMoment(asOf)}.`
-                : `${Math.floor(progress * 100)}% of the catalog is on this device.`
-            }
-            action={{
-              label: 'Sync now',
-              isBusy: sync.isBusy,
-              onPress: sync.run,
-            }}
-          />
+          <>
+            <UnreadableWorkNotice />
+            <ConnectionNotice />
+          </>
         }
         empty={{
           icon: 'check-all',

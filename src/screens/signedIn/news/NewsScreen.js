@@ -1,4 +1,5 @@
-import { articleQuery, articlesQuery } from '../../../api/articles';
+import unionBy from 'lodash/unionBy';
+import { articlesQuery } from '../../../api/articles';
 import Segments from '../../../components/controls/Segments';
 import SummaryCard from '../../../components/display/SummaryCard';
 import SearchField from '../../../components/fields/SearchField';
@@ -6,7 +7,7 @@ import List from '../../../components/frame/List';
 import Screen from '../../../components/frame/Screen';
 import Toolbar from '../../../components/frame/Toolbar';
 import useList from '../../../hooks/data/useList';
-import useNewer from '../../../hooks/data/useNewer';
+import useRecallsToCheck from '../../../hooks/data/useRecallsToCheck';
 import useBrowsing from '../../../hooks/screen/useBrowsing';
 import useSearchText from '../../../hooks/screen/useSearchText';
 import { describeLots } from '../../../scanning/packWarnings';
@@ -17,15 +18,15 @@ import RecallBadges from './components/RecallBadges';
 const KINDS = { news: 'News', recall: 'Recalls', newsletter: 'Newsletter' };
 const LOTS_IN_A_ROW = 3;
 
-const ArticleRow = ({ article }) => (
+const ArticleRow = ({ article, kind }) => (
   <SummaryCard
     screen="Article"
     id={article.id}
     title={article.title}
     detail={dotted(
-      formatDay(article.publishedAt),
+      article.publishedAt && formatDay(article.publishedAt),
       article.classification,
-      article.kind === 'recall' && describeLots(article, LOTS_IN_A_ROW),
+      kind === 'recall' && describeLots(article, LOTS_IN_A_ROW),
     )}
   >
     <RecallBadges recall={article} />
@@ -38,7 +39,12 @@ const NewsScreen = () => {
   const search = useSearchText(typed);
   const q = kind === 'recall' ? search : '';
   const list = useList(articlesQuery(kind, q));
-  const newer = useNewer(articlesQuery(kind, q), articleQuery);
+  // All of these are on the device, however few of the others are.
+  const toCheck = useRecallsToCheck();
+  const items =
+    kind === 'recall' && !q && toCheck.length > 0
+      ? unionBy(toCheck, list.items, 'id')
+      : list.items;
 
   return (
     <Screen title="News and recalls">
@@ -54,10 +60,8 @@ const NewsScreen = () => {
       )}
       <List
         key={kind}
-        list={list}
-        renderItem={article => (
-          <ArticleRow article={newer[article.id] ?? article} />
-        )}
+        list={{ ...list, items }}
+        renderItem={article => <ArticleRow article={article} kind={kind} />}
         empty={
           q
             ? {

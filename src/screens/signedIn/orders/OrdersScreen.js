@@ -1,11 +1,10 @@
 import { View } from 'react-native';
-import { orderHistoryQuery, orderQuery } from '../../../api/orders';
+import { draftsQuery, orderHistoryQuery } from '../../../api/orders';
 import Button from '../../../components/controls/Button';
 import Segments from '../../../components/controls/Segments';
 import List from '../../../components/frame/List';
 import Screen from '../../../components/frame/Screen';
-import useDrafts from '../../../hooks/data/useDrafts';
-import useEditedList from '../../../hooks/data/useEditedList';
+import useList from '../../../hooks/data/useList';
 import useToday from '../../../hooks/device/useToday';
 import useBrowsing from '../../../hooks/screen/useBrowsing';
 import usePane from '../../../hooks/screen/usePane';
@@ -15,8 +14,6 @@ import { layout } from '../../../styles/layout';
 import OrderRow from './components/OrderRow';
 
 const SEGMENTS = { open: 'Open', history: 'Submitted' };
-
-const isSubmitted = order => order.status !== 'draft';
 
 const OpenOrders = ({ renderItem }) => {
   const pane = usePane();
@@ -31,7 +28,7 @@ const OpenOrders = ({ renderItem }) => {
 
   return (
     <List
-      list={useDrafts()}
+      list={useList(draftsQuery())}
       renderItem={renderItem}
       header={
         <View style={layout.row}>
@@ -60,7 +57,7 @@ const OpenOrders = ({ renderItem }) => {
 
 const SubmittedOrders = ({ renderItem }) => (
   <List
-    list={useEditedList(orderHistoryQuery(), orderQuery, isSubmitted)}
+    list={useList(orderHistoryQuery())}
     renderItem={renderItem}
     empty={{
       icon: 'history',

@@ -10,6 +10,7 @@ import useDeviceCatalog from '../../../hooks/data/useDeviceCatalog';
 import useQuery from '../../../hooks/data/useQuery';
 import useToday from '../../../hooks/device/useToday';
 import useAddLabels from '../../../hooks/tasks/useAddLabels';
+import { newestAnswer, withNewestPrice } from '../../../offline/newest';
 import AddToOrderBar from './components/AddToOrderBar';
 import Equivalents from './components/Equivalents';
 import PackWarnings from './components/PackWarnings';
@@ -24,10 +25,9 @@ const ProductScreen = ({ id, scan }) => {
   const query = useQuery(productQuery(id));
   const onDevice = useDeviceCatalog(withId, id);
 
-  const isDeviceNewer =
-    query.data === undefined ||
-    onDevice?.price.fetchedAt > query.data?.price.fetchedAt;
-  const product = isDeviceNewer ? onDevice : query.data;
+  const product = query.data
+    ? withNewestPrice(query.data, onDevice)
+    : newestAnswer(query, onDevice);
   if (!product) {
     return <PendingScreen title="Product" query={query} />;
   }
@@ -39,7 +39,7 @@ const ProductScreen = ({ id, scan }) => {
         <ProductSummary
           product={product}
           today={today}
-          isFresh={query.isFresh}
+          isCurrent={query.isCurrent}
         />
         <PurchaseHistory productId={id} />
         <Card>

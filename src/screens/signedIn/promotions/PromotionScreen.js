@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { promotionQuery } from '../../../api/promotions';
 import Card from '../../../components/display/Card';
 import Text from '../../../components/display/Text';
@@ -7,15 +8,20 @@ import Screen from '../../../components/frame/Screen';
 import DraftChooser from '../../../components/orders/DraftChooser';
 import QuickOrderRow from '../../../components/orders/QuickOrderRow';
 import PricesAsOf from '../../../components/products/PricesAsOf';
-import useLatestPrices from '../../../hooks/data/useLatestPrices';
+import useDeviceCatalog from '../../../hooks/data/useDeviceCatalog';
+import useNewestPrices from '../../../hooks/data/useNewestPrices';
 import useQuery from '../../../hooks/data/useQuery';
 import useToday from '../../../hooks/device/useToday';
 import { datesOf } from './components/datesOf';
 
+const withIds = (catalog, ids) =>
+  catalog.isComplete() ? sortBy(catalog.withIds(ids), 'name') : undefined;
+
 const PromotionScreen = ({ id }) => {
   const today = useToday();
   const query = useQuery(promotionQuery(id));
-  const products = useLatestPrices(query.data?.products);
+  const onDevice = useDeviceCatalog(withIds, query.data?.productIds);
+  const products = useNewestPrices(query.data?.products) ?? onDevice;
   if (!products) {
     return <PendingScreen title="Promotion" query={query} />;
   }
@@ -34,7 +40,7 @@ const PromotionScreen = ({ id }) => {
               <Text>{datesOf(query.data)}</Text>
               <DraftChooser />
             </Card>
-            <PricesAsOf product={products[0]} isFresh={query.isFresh} />
+            <PricesAsOf products={products} isCurrent={query.isCurrent} />
           </>
         }
         empty={{

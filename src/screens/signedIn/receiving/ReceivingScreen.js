@@ -1,11 +1,16 @@
+import { shippedTotesQuery } from '../../../api/receiving';
 import Text from '../../../components/display/Text';
 import List from '../../../components/frame/List';
 import Screen from '../../../components/frame/Screen';
+import useList from '../../../hooks/data/useList';
 import ShipmentCard from './components/ShipmentCard';
+import { shipmentsOf } from './components/shipmentsOf';
 import useToteFinder from './components/useToteFinder';
 
 const ReceivingScreen = () => {
-  const { shipments, ...scanner } = useToteFinder();
+  const scanner = useToteFinder();
+  const totes = useList(shippedTotesQuery());
+  const shipments = { ...totes, items: shipmentsOf(totes.items) };
   return (
     <Screen title="Receiving" scanner={scanner}>
       <List

@@ -3,21 +3,16 @@ import Notice from '../../../components/feedback/Notice';
 import List from '../../../components/frame/List';
 import Screen from '../../../components/frame/Screen';
 import ShipmentCard from './components/ShipmentCard';
+import { shipmentsOf } from './components/shipmentsOf';
 import useToteFinder from './components/useToteFinder';
 
 const ToteChoiceScreen = ({ code }) => {
-  const { shipments, ...scanner } = useToteFinder();
-  const items = shipments.items
-    ?.map(shipment => ({
-      ...shipment,
-      totes: totesWithLabel(shipment.totes, code),
-    }))
-    .filter(shipment => shipment.totes.length > 0);
+  const { totes, ...scanner } = useToteFinder();
 
   return (
     <Screen title="Which tote?" scanner={scanner}>
       <List
-        list={{ ...shipments, items }}
+        list={{ items: shipmentsOf(totesWithLabel(totes, code)) }}
         header={
           <Notice
             tone="warning"

@@ -1,5 +1,4 @@
 import { useSelector } from 'react-redux';
-import { openRecallsQuery } from '../../../api/articles';
 import { toteQuery } from '../../../api/receiving';
 import PendingScreen from '../../../components/frame/PendingScreen';
 import useQuery from '../../../hooks/data/useQuery';
@@ -9,12 +8,11 @@ import ToteCounter from './components/ToteCounter';
 import useToteFinder from './components/useToteFinder';
 
 const ToteScreen = ({ id }) => {
-  const { shipments, ...finder } = useToteFinder();
+  const { totes, ...finder } = useToteFinder();
   const query = useQuery(toteQuery(id));
-  // Each scan is checked against these, so they are brought up to date first.
-  useQuery(openRecallsQuery());
+
   const hasCount = useSelector(state => Boolean(selectCount(state, id)));
-  const tote = shipments.totes.find(listed => listed.id === id) ?? query.data;
+  const tote = query.data;
 
   if (!tote) {
     return <PendingScreen title="Tote" query={query} />;
@@ -23,7 +21,7 @@ const ToteScreen = ({ id }) => {
   return tote.status === 'received' && !hasCount ? (
     <ReceivedTote tote={tote} scanner={finder} onRefresh={query.refresh} />
   ) : (
-    <ToteCounter tote={tote} allTotes={shipments.totes} hasCount={hasCount} />
+    <ToteCounter tote={tote} allTotes={totes} hasCount={hasCount} />
   );
 };
 

@@ -1,14 +1,14 @@
 import { MAX_UPLOAD_BYTES, UPLOAD_TOO_LARGE } from '@amberline/rules/limits';
 import { useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { uploadOrderFile } from '../../../api/buying';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Skeleton from '../../../components/feedback/Skeleton';
 import Page from '../../../components/frame/Page';
 import Screen from '../../../components/frame/Screen';
+import useWorkspace from '../../../hooks/data/useWorkspace';
 import useServices from '../../../hooks/device/useServices';
 import useTask from '../../../hooks/tasks/useTask';
-import { signedInHttp } from '../../../redux/thunks/session';
+import { ExpectedError } from '../../../utils/errors';
 import ColumnChooser from './components/ColumnChooser';
 import UploadReview from './components/UploadReview';
 
@@ -20,7 +20,7 @@ const INVITATION = {
 };
 
 const UploadScreen = () => {
-  const dispatch = useDispatch();
+  const { http } = useWorkspace();
   const { pickFile } = useServices();
   const [file, setFile] = useState(null);
   const [result, setResult] = useState(null);
@@ -33,13 +33,11 @@ const UploadScreen = () => {
   } = useTask(async columns => {
     const chosen = columns ? file : await pickFile();
     if (chosen?.size > MAX_UPLOAD_BYTES) {
-      throw new Error(UPLOAD_TOO_LARGE);
+      throw new ExpectedError(UPLOAD_TOO_LARGE);
     }
     if (chosen) {
       setFile(chosen);
-      setResult(
-        await uploadOrderFile(dispatch(signedInHttp()), chosen, columns),
-      );
+      setResult(await uploadOrderFile(http, chosen, columns));
     }
   });
 

@@ -1,10 +1,9 @@
-import Badge from '../../../../components/display/Badge';
+import StatusBadge from '../../../../components/display/StatusBadge';
 
-const BatchStatusBadge = ({ status }) =>
-  status === 'printed' ? (
-    <Badge label="Printed" tone="good" />
-  ) : (
-    <Badge label="Open" tone="accent" />
-  );
+const TONES = { open: 'accent', printed: 'good' };
+
+const BatchStatusBadge = ({ status }) => (
+  <StatusBadge status={status} tones={TONES} />
+);
 
 export default BatchStatusBadge;

@@ -13,12 +13,9 @@ import usePane from '../../../../hooks/screen/usePane';
 import useTask from '../../../../hooks/tasks/useTask';
 import BluetoothProblem from '../../../../printing/components/BluetoothProblem';
 import LabelPreview from '../../../../printing/components/LabelPreview';
-import {
-  printBatch,
-  recordLabel,
-  selectPrintJob,
-} from '../../../../redux/slices/printJobsSlice';
+import { selectPrintJob } from '../../../../redux/slices/printJobsSlice';
 import { selectSettings } from '../../../../redux/slices/settingsSlice';
+import { printBatch, recordLabel } from '../../../../redux/thunks/printing';
 import { colors } from '../../../../styles/colors';
 import { showToast } from '../../../../utils/toast';
 

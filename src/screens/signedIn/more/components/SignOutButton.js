@@ -1,20 +1,15 @@
 import { countOf } from '@amberline/rules/words';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import Button from '../../../../components/controls/Button';
 import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
-import {
-  selectRefusedCount,
-  selectWaitingCount,
-} from '../../../../redux/slices/outboxSlice';
-import { signOut } from '../../../../redux/thunks/session';
+import useSession from '../../../../hooks/data/useSession';
+import { selectUnsent } from '../../../../redux/slices/outboxSlice';
 
 const SignOutButton = () => {
-  const dispatch = useDispatch();
-  const unsent =
-    useSelector(selectWaitingCount) + useSelector(selectRefusedCount);
+  const { signOut } = useSession();
+  const unsent = useSelector(selectUnsent).length;
   const [isAsking, setIsAsking] = useState(false);
-  const leave = () => dispatch(signOut());
 
   return (
     <>
@@ -22,7 +17,7 @@ const SignOutButton = () => {
         kind="outline"
         icon="logout"
         label="Sign out"
-        onPress={unsent > 0 ? () => setIsAsking(true) : leave}
+        onPress={unsent > 0 ? () => setIsAsking(true) : signOut}
       />
       {isAsking && (
         <ConfirmSheet
@@ -30,7 +25,7 @@ const SignOutButton = () => {
           message="Your colleagues and the wholesaler won't see them until you sign in on this device again."
           confirmLabel="Sign out anyway"
           cancelLabel="Stay signed in"
-          onConfirm={leave}
+          onConfirm={signOut}
           onClose={() => setIsAsking(false)}
         />
       )}

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import Text from '../../../../components/display/Text';
 import useNow from '../../../../hooks/device/useNow';
-import { selectStore } from '../../../../redux/slices/sessionSlice';
+import { selectStore } from '../../../../redux/slices/accountSlice';
 import { colors } from '../../../../styles/colors';
 
 const describeWait = minutes => {

@@ -77,8 +77,8 @@ const DraftEditor = ({ order, query, today }) => {
               onSearch={() => setSheet('search')}
             />
             <PricesAsOf
-              product={order.lines[0]?.product}
-              isFresh={query.isFresh}
+              products={order.lines.map(line => line.product)}
+              isCurrent={query.isCurrent}
             />
           </>
         }

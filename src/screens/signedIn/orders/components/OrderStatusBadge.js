@@ -1,17 +1,16 @@
-import upperFirst from 'lodash/upperFirst';
-import Badge from '../../../../components/display/Badge';
+import StatusBadge from '../../../../components/display/StatusBadge';
 
 const TONES = {
   draft: 'accent',
   submitted: 'info',
   processing: 'info',
   shipped: 'good',
-  invoiced: 'neutral',
+
   cancelled: 'danger',
 };
 
 const OrderStatusBadge = ({ status }) => (
-  <Badge label={upperFirst(status)} tone={TONES[status]} />
+  <StatusBadge status={status} tones={TONES} />
 );
 
 export default OrderStatusBadge;

@@ -1,11 +1,11 @@
 import { dollars } from '@amberline/rules/money';
-import { STOCK_BADGES } from '../../../../components/products/StockBadge';
+import { statusLabel } from '../../../../utils/text';
 
 const SENTENCES = {
   price: ({ was, now }) =>
     `The price went from ${dollars(was.unitPrice)} to ${dollars(now.unitPrice)}.`,
   status: ({ was, now }) =>
-    `Stock went from ${STOCK_BADGES[was.status].label} to ${STOCK_BADGES[now.status].label}.`,
+    `Stock went from ${statusLabel(was.status)} to ${statusLabel(now.status)}.`,
   short: ({ now }) =>
     `You ordered ${now.qty}, and the wholesaler has ${Math.max(now.qtyAvailable, 0)}.`,
   qty: ({ was, now }) =>
@@ -16,4 +16,6 @@ const SENTENCES = {
 };
 
 export const describeChange = change =>
-  change.reasons.map(reason => SENTENCES[reason](change)).join(' ');
+  change.reasons
+    .map(reason => SENTENCES[reason]?.(change) ?? `${statusLabel(reason)}.`)
+    .join(' ');

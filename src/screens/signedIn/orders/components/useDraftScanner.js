@@ -1,9 +1,8 @@
 import { isAvailable } from '@amberline/rules/prices';
 import { useDispatch } from 'react-redux';
-import { STOCK_BADGES } from '../../../../components/products/StockBadge';
 import { editLines } from '../../../../redux/thunks/drafts';
 import useProductScanner from '../../../../scanning/hooks/useProductScanner';
-import { dotted } from '../../../../utils/text';
+import { dotted, statusLabel } from '../../../../utils/text';
 
 const PACK_NOTES = {
   case: 'That code is a case; one package was added',
@@ -20,7 +19,7 @@ const useDraftScanner = (orderId, onSearch) => {
       const { qty } = lines.find(line => line.productId === product.id);
       const { status } = product.price;
       const caution = dotted(
-        !isAvailable(status) && STOCK_BADGES[status].label,
+        !isAvailable(status) && statusLabel(status),
         PACK_NOTES[pack],
       );
       return {

@@ -6,20 +6,21 @@ import Heading from '../../../../components/display/Heading';
 import Text from '../../../../components/display/Text';
 import ProductRow from '../../../../components/products/ProductRow';
 import useDeviceCatalog from '../../../../hooks/data/useDeviceCatalog';
-import useList from '../../../../hooks/data/useList';
+import useQuery from '../../../../hooks/data/useQuery';
 import usePane from '../../../../hooks/screen/usePane';
+import { newestAnswer } from '../../../../offline/newest';
 import { perUnit } from './perUnit';
 
 const SHOWN_AT_FIRST = 5;
 
-const inGroup = (catalog, group) => catalog.equivalents(group);
+const inGroup = (catalog, group) => ({ items: catalog.equivalents(group) });
 
 const Equivalents = ({ product, today }) => {
   const pane = usePane();
   const [showsAll, setShowsAll] = useState(false);
-  const live = useList(substitutesQuery(product.id));
+  const live = useQuery(substitutesQuery(product.id));
   const onDevice = useDeviceCatalog(inGroup, product.equivalenceGroup);
-  const others = (live.isFresh ? live.items : (onDevice ?? live.items))?.filter(
+  const others = newestAnswer(live, onDevice)?.items.filter(
     other => other.id !== product.id,
   );
   if (!others) {

@@ -5,15 +5,15 @@ import List from '../../../../components/frame/List';
 import QuickOrderRow from '../../../../components/orders/QuickOrderRow';
 import PricesAsOf from '../../../../components/products/PricesAsOf';
 import { SEARCH_HINT } from '../../../../components/products/ProductPicker';
-import useLatestPrices from '../../../../hooks/data/useLatestPrices';
 import useList from '../../../../hooks/data/useList';
+import useNewestPrices from '../../../../hooks/data/useNewestPrices';
 import useToday from '../../../../hooks/device/useToday';
 
 /** What Products shows while nothing is typed. */
 const MostOrdered = () => {
   const today = useToday();
   const list = useList(mostOrderedQuery());
-  const items = useLatestPrices(list.items) ?? [];
+  const items = useNewestPrices(list.items) ?? [];
 
   return (
     <List
@@ -30,7 +30,7 @@ const MostOrdered = () => {
             ]}
           />
           {items.length > 0 && <Heading>Your store orders these most</Heading>}
-          <PricesAsOf product={items[0]} isFresh={list.isFresh} />
+          <PricesAsOf products={items} isCurrent={list.isCurrent} />
         </>
       }
       renderItem={product => <QuickOrderRow product={product} today={today} />}

@@ -1,10 +1,8 @@
 import { recallOfPack } from '@amberline/rules/recalls';
 import { useSelector } from 'react-redux';
-import { productRecallsQuery } from '../../../../api/articles';
 import Notice from '../../../../components/feedback/Notice';
-import useList from '../../../../hooks/data/useList';
 import usePane from '../../../../hooks/screen/usePane';
-import { selectOpenRecalls } from '../../../../redux/thunks/recalls';
+import { selectOpenRecalls } from '../../../../redux/slices/copiesSlice';
 import {
   describeLot,
   describeLots,
@@ -18,11 +16,9 @@ const LOTS_NAMED = 12;
 /** The product's open recalls, and what the scanned pack's lot and expiry mean. */
 const PackWarnings = ({ productId, scan, today }) => {
   const pane = usePane();
-  const live = useList(productRecallsQuery(productId));
-  const saved = useSelector(selectOpenRecalls);
-  const recalls = (live.isFresh ? (live.items ?? saved) : saved).filter(
-    recall => recall.productIds.includes(productId),
-  );
+  const openRecalls = useSelector(selectOpenRecalls);
+  const recalls =
+    openRecalls?.filter(recall => recall.productIds.includes(productId)) ?? [];
 
   const hit = scan?.lot && recallOfPack(recalls, productId, scan.lot);
   const warnings = [
@@ -40,6 +36,13 @@ const PackWarnings = ({ productId, scan, today }) => {
             'The pack you scanned'
           }
           detail={describeLot(scan)}
+        />
+      )}
+      {!openRecalls && (
+        <Notice
+          tone="warning"
+          title="Not checked for recalls"
+          detail="The list of recalls hasn't reached this device yet."
         />
       )}
       {recalls.map(recall => (

@@ -11,7 +11,7 @@ import { dotted } from '../../../../utils/text';
 import { perUnit } from './perUnit';
 import ProductImage from './ProductImage';
 
-const ProductSummary = ({ product, today, isFresh }) => (
+const ProductSummary = ({ product, today, isCurrent }) => (
   <Card style={layout.stack}>
     <View style={layout.rowTop}>
       <ProductImage product={product} />
@@ -33,7 +33,7 @@ const ProductSummary = ({ product, today, isFresh }) => (
           `${withCommas(product.price.qtyAvailable)} at the distribution center`,
         )}
       </Text>
-      <PricesAsOf product={product} isFresh={isFresh} />
+      <PricesAsOf products={[product]} isCurrent={isCurrent} />
     </View>
   </Card>
 );

@@ -13,11 +13,8 @@ import Field from '../../../../components/fields/Field';
 import Sheet from '../../../../components/sheets/Sheet';
 import useToday from '../../../../hooks/device/useToday';
 import useTask from '../../../../hooks/tasks/useTask';
-import {
-  changeCount,
-  finishTote,
-  selectCount,
-} from '../../../../redux/slices/countsSlice';
+import { selectCount } from '../../../../redux/slices/countsSlice';
+import { changeCount, finishTote } from '../../../../redux/thunks/counts';
 import { colors } from '../../../../styles/colors';
 import CountedLine from './CountedLine';
 import UnknownItems from './UnknownItems';

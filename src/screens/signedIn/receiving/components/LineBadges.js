@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Badge from '../../../../components/display/Badge';
-import { selectOpenRecalls } from '../../../../redux/thunks/recalls';
+import { selectOpenRecalls } from '../../../../redux/slices/copiesSlice';
 import {
   expiryWarning,
   recallWarning,

@@ -1,6 +1,5 @@
 import { formatDate } from '@amberline/rules/calendar';
 import { countOf } from '@amberline/rules/words';
-import sumBy from 'lodash/sumBy';
 import { View } from 'react-native';
 import Card from '../../../../components/display/Card';
 import Text from '../../../../components/display/Text';
@@ -19,8 +18,8 @@ const ShipmentCard = ({ shipment: { number, date, totes } }) => (
         key={tote.id}
         tote={tote}
         detail={dotted(
-          countOf(tote.lines.length, 'line'),
-          countOf(sumBy(tote.lines, 'expectedQty'), 'item'),
+          countOf(tote.lineCount, 'line'),
+          countOf(tote.itemCount, 'item'),
         )}
       />
     ))}

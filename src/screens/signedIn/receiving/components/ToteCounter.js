@@ -10,11 +10,9 @@ import Footer from '../../../../components/frame/Footer';
 import Screen from '../../../../components/frame/Screen';
 import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
 import useMissingRole from '../../../../hooks/tasks/useMissingRole';
-import {
-  discardCount,
-  selectCount,
-} from '../../../../redux/slices/countsSlice';
+import { selectCount } from '../../../../redux/slices/countsSlice';
 import { selectSettings } from '../../../../redux/slices/settingsSlice';
+import { discardCount } from '../../../../redux/thunks/counts';
 import { colors } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import FinishSheet from './FinishSheet';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
-import { changeCount } from '../../../../redux/slices/countsSlice';
+import { changeCount } from '../../../../redux/thunks/counts';
 
 const UNDO_DEPTH = 50;
 

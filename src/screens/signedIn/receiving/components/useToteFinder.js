@@ -1,24 +1,29 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
+import { shippedTotesQuery } from '../../../../api/receiving';
+import useSavedList from '../../../../hooks/data/useSavedList';
+import useWorkspace from '../../../../hooks/data/useWorkspace';
 import { selectIsOnline } from '../../../../redux/slices/connectionSlice';
 import useSignal from '../../../../scanning/hooks/useSignal';
 import { readableCode } from '../../../../utils/text';
 import { nextFrame } from '../../../../utils/time';
-import useShipments from './useShipments';
 import useToteLabels from './useToteLabels';
 
-/** The Receiving list's scanner: a scan opens its tote. It also hands on the `shipments`. */
+const NONE = [];
+
+/** The Receiving list's scanner: a scan opens its tote. It also hands on the shipped `totes`. */
 const useToteFinder = () => {
   const signal = useSignal();
   const isOnline = useSelector(selectIsOnline);
-  const shipments = useShipments();
-  const openTote = useLatestCallback(useToteLabels(shipments.totes));
+  const { reads } = useWorkspace();
+  const totes = useSavedList(shippedTotesQuery()).items ?? NONE;
+  const openTote = useLatestCallback(useToteLabels(totes));
   const [result, setResult] = useState(null);
 
   // The invoice may have been written since the list was fetched.
   const openAfterRefresh = async code => {
-    await shipments.refresh();
+    await Promise.allSettled([reads.fetch(shippedTotesQuery())]);
     await nextFrame();
     return openTote(code);
   };
@@ -38,7 +43,7 @@ const useToteFinder = () => {
     );
   };
 
-  return { onCode, result, dismiss: () => setResult(null), shipments };
+  return { onCode, result, dismiss: () => setResult(null), totes };
 };
 
 export default useToteFinder;

@@ -13,11 +13,12 @@ import uniqueId from 'lodash/uniqueId';
 import { useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 import useToday from '../../../../hooks/device/useToday';
+import { selectOpenRecalls } from '../../../../redux/slices/copiesSlice';
 import { selectCount } from '../../../../redux/slices/countsSlice';
-import { selectOpenRecalls } from '../../../../redux/thunks/recalls';
 import useProductScanner from '../../../../scanning/hooks/useProductScanner';
 import { readableCode } from '../../../../utils/text';
 import { countedOutcome, repeatedSerialOutcome } from './scanOutcomes';
+import useOtherTotes from './useOtherTotes';
 import useToteLabels from './useToteLabels';
 
 /**
@@ -30,16 +31,7 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
   const openTote = useToteLabels(allTotes);
   const [questions, setQuestions] = useState([]);
 
-  const others = useMemo(
-    () =>
-      allTotes.filter(
-        other =>
-          other.invoiceId === tote.invoiceId &&
-          other.id !== tote.id &&
-          other.status !== 'received',
-      ),
-    [allTotes, tote.id, tote.invoiceId],
-  );
+  const others = useOtherTotes(tote, allTotes);
   const known = useMemo(
     () => tote.lines.map(line => line.product),
     [tote.lines],

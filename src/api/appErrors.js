@@ -1,0 +1,2 @@
+export const sendErrorReport = (http, report) =>
+  http.post('/app-errors', report);

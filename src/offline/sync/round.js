@@ -1,0 +1,120 @@
+// One round of fetching what has changed, the most needed first.
+import { awaitsAcknowledgement } from '@amberline/rules/recalls';
+import differenceBy from 'lodash/differenceBy';
+import sortBy from 'lodash/sortBy';
+import { articleQuery, openRecallsQuery } from '../../api/articles';
+import { recallVersionsQuery } from '../../api/sync';
+import { OPEN_WORK, READING_LISTS, WORK_LISTS } from './kept';
+import { updateOpenRecalls } from './openRecalls';
+
+// A route that is down costs a round this many requests, and not one for each tote.
+const FAILURES_PER_STEP = 3;
+
+/**
+ * A step answers with its jobs, each `{ path, run }`, once the steps before it are done. All that
+ * a round fetches gets its `stamp`, so that no thing seems newer than the list it came with.
+ */
+export const stepsFor = (
+  { http, cache, reads, areas, shown },
+  { stamp, includesReading },
+) => {
+  const fetching = (query, version) => ({
+    path: query.path,
+    run: () => reads.fetch(query, { stamp, version }),
+  });
+  const itemsOf = async ({ path }) => (await cache.restore(path))?.data?.items;
+
+  const outdated = lists =>
+    lists.filter(areas.isOutdated).map(list => fetching(shown.asShown(list)));
+
+  // Open work has versions of its own, so a change to one draft doesn't fetch another.
+  const onScreen = () =>
+    shown
+      .inFront()
+      .filter(
+        ({ query, since }) =>
+          (cache.stampOf(query.path) < since && since < stamp) ||
+          (areas.isOutdated(query) && !cache.about(query.path)?.isOpenWork),
+      )
+      .map(({ query }) => fetching(query));
+
+  /** What is open and differs from its copy, and what was open when the device last saw it. */
+  const things = (kind, thing, open) => {
+    if (!open) {
+      return [];
+    }
+    const changed = open.filter(
+      ({ id, version }) => cache.about(thing(id).path)?.version !== version,
+    );
+    const closed = differenceBy(
+      cache
+        .savedThings(kind)
+        .filter(about => about.isOpenWork && about.stamp < stamp),
+      open,
+      'id',
+    );
+    return [
+      ...closed.map(({ id }) => fetching(thing(id), null)),
+      ...changed.map(({ id, version }) => fetching(thing(id), version)),
+    ];
+  };
+
+  const openRecalls = async () => {
+    const wanted = await itemsOf(recallVersionsQuery());
+    const run = () => updateOpenRecalls({ http, cache }, wanted, stamp);
+    return wanted ? [{ path: openRecallsQuery().path, run }] : [];
+  };
+
+  const recallsToCheck = async () =>
+    things(
+      'article',
+      articleQuery,
+      (await itemsOf(openRecallsQuery()))?.filter(awaitsAcknowledgement),
+    );
+
+  return [
+    () => outdated([recallVersionsQuery()]),
+    openRecalls,
+    onScreen,
+    () => outdated([...OPEN_WORK.map(work => work.versions), ...WORK_LISTS]),
+    ...OPEN_WORK.map(
+      ({ kind, thing, versions }) =>
+        async () =>
+          things(kind, thing, await itemsOf(versions)),
+    ),
+    recallsToCheck,
+    () => outdated(includesReading ? READING_LISTS : []),
+  ];
+};
+
+/** Answers with a function that runs a round's steps until `deadline`, and then throws its last failure. */
+export const createRunner = () => {
+  // What failed goes last the next time, so that it holds up nothing else.
+  const failedAt = new Map();
+
+  return async (steps, deadline) => {
+    let failure = null;
+    let isOver = false;
+    for (const step of steps) {
+      let failures = 0;
+      for (const { path, run } of isOver
+        ? []
+        : sortBy(await step(), job => failedAt.get(job.path) ?? 0)) {
+        try {
+          await run();
+        } catch (error) {
+          failure = error;
+          failures++;
+          failedAt.set(path, Date.now());
+        }
+        isOver = Date.now() > deadline || failure?.code === 'busy';
+        if (isOver || failures === FAILURES_PER_STEP) {
+          break;
+        }
+      }
+    }
+    if (failure) {
+      throw failure;
+    }
+  };
+};

@@ -1,0 +1,74 @@
+import isMatch from 'lodash/isMatch';
+import sortBy from 'lodash/sortBy';
+import { bodyOf } from '../client';
+import { products } from '../products';
+import { setUpUpgradedServer } from '.';
+
+const server = setUpUpgradedServer();
+const { atorvastatin } = products;
+
+const get = path => bodyOf(server.north.get(path));
+const find = async (path, fields) =>
+  (await get(path)).items.find(item => isMatch(item, fields));
+const invoice = async number =>
+  get(`/invoices/${(await find('/invoices', { number })).id}`);
+
+test('a draft can be submitted', async () => {
+  const { id } = await find('/orders', { name: 'Restock' });
+
+  expect(await bodyOf(server.north.post(`/orders/${id}/submit`))).toMatchObject(
+    { status: 'submitted', total: '31.60' },
+  );
+});
+
+test('an expected tote can be received', async () => {
+  const [tote] = (await invoice('9001')).totes;
+
+  const { claim } = await bodyOf(
+    server.north.post(`/totes/${tote.id}/receipt`, {
+      lines: [{ productId: atorvastatin.id, receivedQty: 2 }],
+    }),
+  );
+
+  expect(claim.amount).toBe('8.70');
+});
+
+test('a receipt has its lots, serials, notes and recount', async () => {
+  const [tote] = (await invoice('9000')).totes;
+
+  expect(await get(`/totes/${tote.id}`)).toMatchObject({
+    note: 'One missing',
+    unknownItems: [{ note: 'A box of gloves' }],
+    lines: [
+      {
+        units: [
+          { lot: 'AB17', serial: 'S1' },
+          { lot: 'AB17', serial: 'S2' },
+        ],
+      },
+    ],
+    recounts: [{ receivedBy: 'North Colleague' }],
+  });
+});
+
+test('claims keep their amounts and outcomes', async () => {
+  expect(sortBy((await invoice('9000')).claims, 'amount')).toMatchObject([
+    { amount: '3.10', status: 'credited' },
+    { amount: '4.50', status: 'open' },
+  ]);
+});
+
+test('a recall keeps its acknowledgement and the lot that was received', async () => {
+  expect(
+    await find('/articles?kind=recall', { lotNumbers: ['IB4'] }),
+  ).toMatchObject({
+    acknowledgement: { qtyFound: 3 },
+    receivedLots: [{ lot: 'IB4', qty: 4 }],
+  });
+});
+
+test('a batch keeps its labels', async () => {
+  expect((await find('/label-batches', { name: 'Aisle 4' })).labelCount).toBe(
+    6,
+  );
+});
