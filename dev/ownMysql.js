@@ -51,6 +51,7 @@ export const startOwnMysql = async () => {
   await start();
   return {
     url,
+    pid: () => child.pid,
     start,
     kill,
     remove: async () => {

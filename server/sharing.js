@@ -2,7 +2,7 @@
 // Nothing that a user asks for is shared: those prices, stock and orders are always read live.
 import { LRUCache } from 'lru-cache';
 
-/** How long a reading serves. Each is part of what the app promises: see src/utils/timings.js. */
+/** How long a reading serves. Each is part of what the app promises: see rules/timings.js. */
 export const SHARED_MS = { versions: 1000, prices: 30_000, stock: 5 * 60_000 };
 
 /** Wraps `read`, so that calls with the same arguments share one reading for `ms`. */

@@ -1,8 +1,8 @@
 // The app without its screens: the real store, outbox and caches, on a link that can fail.
+import { TIMINGS } from '@amberline/rules/timings';
 import { restoreCandidates } from '../src/offline/newest';
 import { createSession } from '../src/redux/session';
 import { selectData } from '../src/redux/slices/copiesSlice';
-import { TIMINGS } from '../src/utils/timings';
 import { failOnBug } from './bugs';
 import { openLink } from './link';
 import { PASSWORD } from './server';

@@ -1,9 +1,9 @@
+import { TIMINGS } from '@amberline/rules/timings';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { format, parseISO } from 'date-fns';
 import { createZebraPrinter } from '../../src/printing/zebraPrinter';
 import { createErrorReporter } from '../../src/services/errorReporter';
 import { createPush } from '../../src/services/push';
-import { TIMINGS } from '../../src/utils/timings';
 import { createFakeZebra } from '../../test/fakeZebra';
 import { createCamera } from '../standIns/camera';
 import { createPdfFiles } from '../standIns/pdfFiles';

@@ -50,8 +50,12 @@ const proxy = {
   '/api': {
     target: ORIGIN,
     rewrite: path => path.slice('/api'.length),
-    bypass: request =>
-      request.headers.cookie?.includes('offline=true') ? false : undefined,
+    bypass: request => {
+      if (request.headers.cookie?.includes('offline=true')) {
+        request.socket.destroy();
+        return false;
+      }
+    },
   },
 };
 

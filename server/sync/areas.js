@@ -3,7 +3,7 @@
 import { subDays } from 'date-fns';
 import { DAYS_KEPT } from '../notifications/routes.js';
 import { sharedFor } from '../sharing.js';
-import { ARTICLE, DRAFT, INVOICE_LINE, versionOf } from './checksums.js';
+import { DRAFT, INVOICE_LINE, versionOf } from './checksums.js';
 
 // Whoever changes an older invoice's lines, and not its total, must also set its updatedAt.
 const DAYS_OF_INVOICE_LINES = 7;
@@ -24,11 +24,11 @@ const OF_THE_STORE = {
 };
 
 const OF_EVERY_STORE = {
-  recalls: `SELECT SUM(${ARTICLE}) FROM articles
+  recalls: `SELECT SUM(checksum) FROM articles
     WHERE kind = 'recall' AND isTerminated = FALSE AND publishedAt <= :now`,
   recalledProducts:
     'SELECT SUM(CRC32(CONCAT(articleId, productId))) FROM article_products',
-  articles: `SELECT SUM(${ARTICLE}) FROM articles
+  articles: `SELECT SUM(checksum) FROM articles
     WHERE kind IN ('news', 'newsletter') AND publishedAt <= :now`,
   promotions: `SELECT SUM(CRC32(CONCAT_WS(' ', id, title, startsAt, endsAt,
       (SELECT SUM(CRC32(productId)) FROM promotion_items WHERE promotionId = promotions.id))))

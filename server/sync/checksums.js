@@ -8,8 +8,6 @@ export const DRAFT = `CRC32(CONCAT_WS(' ', orders.id, updatedAt,
 export const INVOICE_LINE =
   "CRC32(CONCAT_WS(' ', productId, qtyShipped, unitPrice, toteId))";
 
-export const ARTICLE = 'CRC32(CONCAT(articles.id, publishedAt, checksum))';
-
 /** A short text that changes when any of the parts does. */
 export const versionOf = (...parts) =>
   hash('sha1', JSON.stringify(parts), 'base64url').slice(0, 8);

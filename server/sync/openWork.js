@@ -6,7 +6,7 @@ import { openRecalls } from '../articles/queries.js';
 import { storeBatches } from '../labels/batches.js';
 import { storeOrders } from '../orders/queries.js';
 import { storeTotes, TOTE_IS_IN_USE } from '../receiving/queries.js';
-import { versionOf, DRAFT, INVOICE_LINE, ARTICLE } from './checksums.js';
+import { DRAFT, INVOICE_LINE, versionOf } from './checksums.js';
 
 const toVersions = rows =>
   rows.map(({ id, ...parts }) => ({ id, version: versionOf(parts) }));
@@ -41,8 +41,7 @@ const totes = async (db, store) =>
   );
 
 const recalls = async (db, store) => {
-  const rows = await openRecalls(db).select('id', {
-    checksum: db.raw(ARTICLE),
+  const rows = await openRecalls(db).select('id', 'checksum', {
     products: db.raw(
       '(SELECT SUM(CRC32(productId)) FROM article_products WHERE articleId = articles.id)',
     ),

@@ -1,5 +1,5 @@
+import { TIMINGS } from '@amberline/rules/timings';
 import { openLink, page } from '../../test/link';
-import { TIMINGS } from '../utils/timings';
 import { createHttp } from './http';
 import { fetchAreaVersions } from './sync';
 

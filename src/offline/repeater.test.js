@@ -1,4 +1,4 @@
-import { TIMINGS } from '../utils/timings';
+import { TIMINGS } from '@amberline/rules/timings';
 import { createRepeater } from './repeater';
 
 beforeEach(() => jest.useFakeTimers());

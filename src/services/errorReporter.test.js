@@ -1,8 +1,8 @@
+import { TIMINGS } from '@amberline/rules/timings';
 import times from 'lodash/times';
 import { openLink } from '../../test/link';
 import { setUpServer } from '../../test/server';
 import { until } from '../../test/time';
-import { TIMINGS } from '../utils/timings';
 import { createErrorReporter } from './errorReporter';
 
 const server = setUpServer();

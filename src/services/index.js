@@ -1,10 +1,10 @@
 // uuid needs crypto.getRandomValues, which Hermes lacks.
 import 'react-native-get-random-values';
+import { TIMINGS } from '@amberline/rules/timings';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Config from 'react-native-config';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { createZebraPrinter } from '../printing/zebraPrinter';
-import { TIMINGS } from '../utils/timings';
 import { createBluetooth } from './bluetooth';
 import { camera } from './camera';
 import { datePicker } from './datePicker';

@@ -1,4 +1,5 @@
 // The whole app on a pretend device, with stand-ins for its hardware and a real server behind it.
+import { TIMINGS } from '@amberline/rules/timings';
 import {
   act,
   configure,
@@ -14,7 +15,6 @@ import { createFakePush } from '../../dev/standIns/push';
 import { createWatched } from '../../dev/standIns/watched';
 import { READING_LISTS } from '../../src/offline/sync/kept';
 import { createZebraPrinter } from '../../src/printing/zebraPrinter';
-import { TIMINGS } from '../../src/utils/timings';
 import { failOnBug } from '../bugs';
 import { createFakeZebra, QUICK_TIMING } from '../fakeZebra';
 import { openLink } from '../link';

@@ -1,7 +1,7 @@
+import { TIMINGS } from '@amberline/rules/timings';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createPush } from '../../src/services/push';
-import { TIMINGS } from '../../src/utils/timings';
 import { givenSubmitted } from '../given';
 import { products } from '../products';
 import { setUpServer } from '../server';
