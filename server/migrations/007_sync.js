@@ -15,7 +15,7 @@ export const up = async db => {
 
   await db.raw(`ALTER TABLE articles
     ADD checksum INT UNSIGNED AS (CRC32(CONCAT_WS('|',
-      id, publishedAt, title, body, IFNULL(recallNumber, ''), IFNULL(classification, ''),
+      publishedAt, title, body, IFNULL(recallNumber, ''), IFNULL(classification, ''),
       IFNULL(lotNumbers, ''), checkAllLots
     ))) STORED INVISIBLE,
     DROP INDEX open,
