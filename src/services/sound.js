@@ -8,9 +8,9 @@ const load = name =>
     ? new Sound(`asset:/sounds/scan_${name}.wav`)
     : new Sound(`scan_${name}.wav`, Sound.MAIN_BUNDLE);
 
+// Sound.setCategory is left alone: on iOS it adds a Bluetooth option that the system rejects, so
+// AppDelegate.swift sets the category. On Android the library mixes with the shop's radio by default.
 export const createSound = () => {
-  // A scan must be heard with the iPad on silent, and must not stop the shop's radio.
-  Sound.setCategory('Playback', true);
   const clips = Object.fromEntries(NAMES.map(name => [name, load(name)]));
 
   return { play: name => clips[name].stop(() => clips[name].play()) };
