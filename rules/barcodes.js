@@ -1,6 +1,8 @@
 // Turns a scanned or typed code into products. It never guesses: a code matches
 // exactly or not at all, and where several products fit, all are returned.
-import { readGs1 } from './gs1.js';
+import range from 'lodash/range.js';
+import { readGs1, startsWithGtin } from './gs1.js';
+import { SEPARATOR } from './gs1Fields.js';
 import { gtinSpellings, ndcDigitsOf, toGtin, unitGtinOf } from './gtin.js';
 import {
   ndcSpellings,
@@ -15,6 +17,18 @@ export const cleanCode = code => code.trim().replace(/^\][A-Za-z]\d/, '');
 /** The GTIN in a code of any kind, or null. */
 export const gtinOf = code =>
   readGs1(cleanCode(code)).gtin ?? toGtin(cleanCode(code));
+
+/** Marks a GS1 code as coming from a reader that keeps separators, so that having none means needing none. */
+export const asReadWhole = code =>
+  startsWithGtin(cleanCode(code)) ? SEPARATOR + cleanCode(code) : code;
+
+/** The UPC that eleven digits would be, had a scanner dropped its first digit. Undefined for any other code. */
+export const withFirstDigitRestored = code =>
+  /^\d{11}$/.test(cleanCode(code))
+    ? range(10)
+        .map(digit => digit + cleanCode(code))
+        .find(toGtin)
+    : undefined;
 
 /** The code that staff know a product by, with its name: "NDC 0574-2008-02". */
 export const printedCode = ({ ndc, upc }) =>
@@ -87,7 +101,8 @@ const productsFor = (
  */
 export const matchCode = (code, productsWithCode) => {
   const text = cleanCode(code);
-  const { lot, serial, expiry, count, isPartlyRead, ...fields } = readGs1(text);
+  const { lot, serial, expiry, count, readings, isPartlyRead, ...fields } =
+    readGs1(text);
   const gtin = fields.gtin ?? toGtin(text);
   const scan = { lot, serial, expiry };
 
@@ -101,6 +116,7 @@ export const matchCode = (code, productsWithCode) => {
         pack: step.pack ?? 'unit',
         scan,
         count,
+        readings,
         isPartlyRead,
       };
     }

@@ -1,64 +1,64 @@
-// Reads the fields of a GS1 DataMatrix, GS1-128 or Digital Link.
-import { parseBarcode } from 'gs1-barcode-parser-mod';
+// Reads a GS1 DataMatrix, GS1-128 or Digital Link.
+import pick from 'lodash/pick.js';
+import pickBy from 'lodash/pickBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import {
+  COUNTS,
+  EXPIRY,
+  GTIN,
+  isWellFormed,
+  LOT,
+  possibleSplits,
+  SEPARATOR,
+  SERIAL,
+  SHIPPING_UNIT,
+  splitFields,
+  toDate,
+} from './gs1Fields.js';
 import { toGtin } from './gtin.js';
 
-const SEPARATOR = '\x1d';
-
-// "01" and a GTIN. Anything shorter is a plain code, which the parser would misread.
+// "01" and a GTIN. Anything shorter is a plain code.
 const SHORTEST = 16;
 
-const FIXED_LENGTH_FIELDS = /^(?:00\d{18}|01\d{14}|1[1357]\d{6})*/;
-const LONE_LAST_FIELD = /^(?:(?:10|21)[\w./-]{1,20}|3[07]\d{1,8})$/;
-const DATE_OR_COUNT_FIELD = /1[1357]\d\d(?:0[1-9]|1[0-2])[0-3]\d|3[07]\d{1,8}$/;
+// iOS is reported to drop the separator, so a scanner may type ~ or | for it. No GS1 field holds either.
+const ANY_SEPARATOR = new RegExp(`[${SEPARATOR}~|]`, 'g');
 
 const fromDigitalLink = url => {
   const fields = url
     .slice(url.search(/\/01\/\d{8,14}\b/))
     .matchAll(/[/?&](01|10|17|21)[/=]([^/?&#]+)/g);
-  return [...fields]
-    .map(
-      ([, id, value]) =>
-        id +
-        (id === '01' ? value.padStart(14, '0') : decodeURIComponent(value)),
-    )
-    .join(SEPARATOR);
+  return (
+    SEPARATOR +
+    [...fields]
+      .map(
+        ([, id, value]) =>
+          id + (id === '01' ? value.padStart(14, '0') : unescape(value)),
+      )
+      .join(SEPARATOR)
+  );
 };
-
-// With no separator in sight, the scanner may have dropped it, and what looks like
-// one lot or serial may be several fields run together. Such a tail is left unread.
-const withoutDoubtfulTail = code => {
-  const [head] = FIXED_LENGTH_FIELDS.exec(code);
-  const tail = code.slice(head.length);
-  const inside = tail.slice(3);
-  const otherField = tail.startsWith('10') ? /21./ : /10./;
-  const isCertain =
-    LONE_LAST_FIELD.test(tail) &&
-    !otherField.test(inside) &&
-    !DATE_OR_COUNT_FIELD.test(inside);
-  return isCertain ? code : head;
-};
-
-const isLink = code => /^https?:/i.test(code);
-
-const marksItsFields = code =>
-  isLink(code) || code.startsWith('(') || code.includes(SEPARATOR);
 
 const toElementString = code => {
-  if (isLink(code)) {
+  if (/^https?:/i.test(code)) {
     return fromDigitalLink(code);
   }
-  if (marksItsFields(code)) {
-    return code.split(SEPARATOR).filter(Boolean).join(SEPARATOR);
-  }
-  return withoutDoubtfulTail(code);
+  return code.startsWith('(')
+    ? code.replace(/\((\d{2,4})\)/g, `${SEPARATOR}$1`)
+    : code.replace(ANY_SEPARATOR, SEPARATOR);
 };
 
-const parseFields = code => {
-  try {
-    return parseBarcode(toElementString(code)).parsedCodeItems;
-  } catch {
-    return [];
+const hasLotAndExpiry = fields => LOT in fields && EXPIRY in fields;
+
+const splitsOf = text => {
+  const fields = splitFields(text);
+  if (text.includes(SEPARATOR) && isWellFormed(fields)) {
+    return [fields];
   }
+  const splits = possibleSplits(text.replaceAll(SEPARATOR, '')).filter(
+    split => GTIN in split || SHIPPING_UNIT in split,
+  );
+  // A whole date and a lot don't turn up inside another field by chance.
+  return splits.some(hasLotAndExpiry) ? splits.filter(hasLotAndExpiry) : splits;
 };
 
 // A GTIN outlives lost separators, since it has a fixed length and a check digit.
@@ -69,27 +69,46 @@ const survivingGtin = code => {
   return found.length === 1 ? found[0] : null;
 };
 
-// The parser rolls a 40th day or a 13th month over into a later date.
-const checkedDate = field =>
-  field && field.isoDate.slice(2, 7).replace('-', '') === field.raw.slice(0, 4)
-    ? field.isoDate
-    : null;
+const toReading = fields => ({
+  lot: fields[LOT] ?? null,
+  serial: fields[SERIAL] ?? null,
+  expiry: /^\d{6}$/.test(fields[EXPIRY]) ? toDate(fields[EXPIRY]) : null,
+});
 
-/** Each field is null unless the code surely holds it. `isPartlyRead` says that some were left unread. */
+const agreedOn = splits =>
+  pickBy(splits[0], (value, id) =>
+    splits.every(fields => fields[id] === value),
+  );
+
+/**
+ * Each of `gtin`, `shippingUnit`, `lot`, `serial`, `expiry` and `count` is null unless the code surely
+ * holds it. `readings` has each `{ lot, serial, expiry }` that it may hold, which is more than one only
+ * if its separators may be lost. `isPartlyRead` says that its lot may be in a part that could not be read.
+ */
 export const readGs1 = code => {
-  const fields = code.length >= SHORTEST ? parseFields(code) : [];
-  const field = id => fields.find(({ ai }) => ai === id);
-  const text = id => field(id)?.raw || null;
+  const text = code.length >= SHORTEST ? toElementString(code) : SEPARATOR;
+  const splits = uniqBy(
+    splitsOf(text),
+    fields => `${fields[LOT]} ${fields[EXPIRY]}`,
+  );
+  const sure =
+    splits.length > 0
+      ? agreedOn(splits)
+      : pick(splitFields(text), GTIN, SHIPPING_UNIT, EXPIRY);
   return {
-    gtin: text('01') ? toGtin(text('01')) : survivingGtin(code),
-    isPartlyRead:
-      code.length >= SHORTEST &&
-      !marksItsFields(code) &&
-      withoutDoubtfulTail(code) !== code,
-    shippingUnit: text('00'),
-    lot: text('10'),
-    serial: text('21'),
-    expiry: checkedDate(field('17')),
-    count: Number(text('30') ?? text('37')) || null,
+    ...toReading(sure),
+    gtin: GTIN in sure ? toGtin(sure[GTIN]) : survivingGtin(code),
+    shippingUnit: sure[SHIPPING_UNIT] ?? null,
+    count: COUNTS.map(id => Number(sure[id])).find(Boolean) ?? null,
+    readings: (splits.length > 0 ? splits : [sure]).map(toReading),
+    isPartlyRead: splits.every(
+      fields => fields.unread && !hasLotAndExpiry(fields),
+    ),
   };
 };
+
+export const hasSeparator = code =>
+  code.search(ANY_SEPARATOR) >= 0 && survivingGtin(code) !== null;
+
+export const startsWithGtin = code =>
+  toGtin(/^\W?01(\d{14})/.exec(code)?.[1] ?? '') !== null;

@@ -1,4 +1,5 @@
 import { products } from '../test/products';
+import { asReadWhole } from './barcodes';
 import { readGs1 } from './gs1.js';
 
 const gtin = `00${products.lisinopril.upc}`;
@@ -7,6 +8,20 @@ test.each([
   ['in the usual order', `01${gtin}21X9\x1d1728053110AB17`],
   ['after a leading separator', `\x1d01${gtin}1728053110AB17\x1d21X9`],
   ['with the lot first', `10AB17\x1d1728053101${gtin}21X9`],
+  ['with ~ for the separator', `~01${gtin}21X9~1728053110AB17`],
+  ['with | for the separator', `01${gtin}10AB17|21X9|17280531`],
+  [
+    'with the separator dropped before the expiry',
+    `01${gtin}21X91728053110AB17`,
+  ],
+  [
+    'with the separator dropped after a leading lot',
+    `10AB171728053101${gtin}21X9`,
+  ],
+  ...['717123', '240A1', '91XY'].map(other => [
+    `around the field ${other}`,
+    `01${gtin}10AB17\x1d${other}\x1d1728053121X9`,
+  ]),
   ['in brackets', `(01)${gtin}(21)X9(17)280531(10)AB17`],
   [
     'in a Digital Link',
@@ -21,14 +36,47 @@ test.each([
   });
 });
 
-test.each([
-  ['dropped', `01${gtin}21123451728053110AB17`],
-  ['dropped between lot and serial', `01${gtin}1728053110AB1721X9`],
-  ['dropped before a count', `01${gtin}1728053110AB4563024`],
-  ['dropped after a leading lot', `10AB171728053101${gtin}21X9`],
-  ['typed as another character', `~01${gtin}21X9~1728053110AB17`],
-])('with the separator %s, the product is read and no lot is', (_how, code) => {
-  expect(readGs1(code)).toMatchObject({ gtin, lot: null, serial: null });
+describe.each([
+  ['a serial', '21X9'],
+  ['a count', '3024'],
+  ['a field that we do not know', '717123'],
+  ["a maker's own field", '91XY'],
+])('when the separator may have been dropped before %s', (_name, rest) => {
+  const code = `01${gtin}1728053110AB45${rest}`;
+
+  test('no lot is sure', () => {
+    expect(readGs1(code)).toMatchObject({
+      gtin,
+      lot: null,
+      expiry: '2028-05-31',
+    });
+  });
+
+  test('both lots are readings', () => {
+    expect(readGs1(code).readings.map(({ lot }) => lot)).toEqual([
+      `AB45${rest}`,
+      'AB45',
+    ]);
+  });
+
+  test('a reader that keeps separators is believed', () => {
+    expect(readGs1(asReadWhole(code)).lot).toBe(`AB45${rest}`);
+  });
+});
+
+test('a lot too long to be one is not believed, whoever read it', () => {
+  expect(
+    readGs1(asReadWhole(`01${gtin}10AB451728053121100000123456`)).lot,
+  ).toBe('AB45');
+});
+
+test('a code that cannot be read to its end says so', () => {
+  expect(readGs1(`01${gtin}1728053142284010AB17`)).toMatchObject({
+    gtin,
+    lot: null,
+    expiry: '2028-05-31',
+    isPartlyRead: true,
+  });
 });
 
 test('a lone last lot needs no separator', () => {

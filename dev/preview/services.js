@@ -14,9 +14,9 @@ import { webView } from './webView';
 const server = { apiUrl: '/api', timings: TIMINGS };
 
 const keychain = {
-  read: async () => sessionStorage.getItem('keychain'),
-  write: async secret => sessionStorage.setItem('keychain', secret),
-  clear: async () => sessionStorage.removeItem('keychain'),
+  read: async () => localStorage.getItem('keychain'),
+  write: async secret => localStorage.setItem('keychain', secret),
+  clear: async () => localStorage.removeItem('keychain'),
 };
 
 const sound = {

@@ -3,14 +3,15 @@ import {
   BottomTabBar,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useSingleTap from '../components/controls/useSingleTap';
 import Icon from '../components/display/Icon';
 import SyncBanner from '../components/sync/SyncBanner';
 import useBackgroundSync from '../hooks/data/useBackgroundSync';
 import usePushMessages from '../hooks/data/usePushMessages';
 import useRecallsToCheck from '../hooks/data/useRecallsToCheck';
-import KeyboardScansProvider from '../scanning/components/KeyboardScans';
-import ScanCatcher from '../scanning/components/ScanCatcher';
+import ScansProvider from '../scanning/components/ScansProvider';
 import { colors } from '../styles/colors';
 import { type } from '../styles/type';
 import { openInTab } from './openInTab';
@@ -36,6 +37,12 @@ const renderTabBar = props => (
   </>
 );
 
+const TabButton = ({ onPress, ...props }) => (
+  <PlatformPressable {...props} onPress={useSingleTap(onPress)} />
+);
+
+const renderTabButton = props => <TabButton {...props} />;
+
 const optionsFor = (name, recalls) => ({
   title: name,
   tabBarAccessibilityLabel:
@@ -58,12 +65,12 @@ const Tabs = ({ navigation }) => {
   usePushMessages((...destination) => openInTab(navigation, ...destination));
 
   return (
-    <KeyboardScansProvider>
-      <ScanCatcher />
+    <ScansProvider>
       <Tab.Navigator
         tabBar={renderTabBar}
         screenOptions={{
           headerShown: false,
+          tabBarButton: renderTabButton,
           tabBarInactiveTintColor: colors.secondary,
           tabBarBadgeStyle: {
             backgroundColor: colors.danger,
@@ -86,7 +93,7 @@ const Tabs = ({ navigation }) => {
           </Tab.Screen>
         ))}
       </Tab.Navigator>
-    </KeyboardScansProvider>
+    </ScansProvider>
   );
 };
 

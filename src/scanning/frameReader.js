@@ -2,11 +2,6 @@
 import { gtinOf } from '@amberline/rules/barcodes';
 import { toGtin } from '@amberline/rules/gtin';
 
-const GONE_AFTER_MS = 1000;
-
-// Many packs carry both a UPC and a DataMatrix. Only the second has the lot, so it gets a moment to appear.
-const WAIT_FOR_2D_MS = 200;
-
 const describe = code => ({
   code,
   item: gtinOf(code) ?? code,
@@ -22,10 +17,17 @@ const isSamePack = (pack, { item, code, isPlain }) =>
   pack.item === item && (pack.code === code || pack.isPlain || isPlain);
 
 /**
+ * Many packs carry both a UPC and a DataMatrix. Only the second has the lot, so it gets `waitFor2dMs` to appear.
  * `onLateCode` gets the DataMatrix of a pack that `onCode` has already had by its UPC.
  * `onCrowded(true)` means that different products are in view, and none is counted.
  */
-export const createFrameReader = ({ onCode, onLateCode, onCrowded }) => {
+export const createFrameReader = ({
+  goneAfterMs,
+  waitFor2dMs,
+  onCode,
+  onLateCode,
+  onCrowded,
+}) => {
   const inView = new Set();
 
   const count = pack => {
@@ -38,7 +40,7 @@ export const createFrameReader = ({ onCode, onLateCode, onCrowded }) => {
   const enter = sighting => {
     const pack = { ...sighting, isCounted: false };
     inView.add(pack);
-    setTimeout(() => count(pack), WAIT_FOR_2D_MS);
+    setTimeout(() => count(pack), waitFor2dMs);
     return pack;
   };
 
@@ -47,7 +49,7 @@ export const createFrameReader = ({ onCode, onLateCode, onCrowded }) => {
       [...inView].find(known => isSamePack(known, sighting)) ?? enter(sighting);
     // A timer and not the clock: frames that queue up behind a busy screen still come before it.
     clearTimeout(pack.goneTimer);
-    pack.goneTimer = setTimeout(() => inView.delete(pack), GONE_AFTER_MS);
+    pack.goneTimer = setTimeout(() => inView.delete(pack), goneAfterMs);
 
     if (!sighting.isPlain) {
       if (pack.isCounted && pack.isPlain) {

@@ -11,6 +11,8 @@ beforeEach(() => {
   jest.useFakeTimers();
   counted = [];
   readFrame = createFrameReader({
+    goneAfterMs: 1000,
+    waitFor2dMs: 200,
     onCode: code => counted.push(code),
     onLateCode: () => {},
     onCrowded: () => {},

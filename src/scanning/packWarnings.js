@@ -1,6 +1,9 @@
 // The words for what a scan reveals about a pack.
 import { formatDate } from '@amberline/rules/calendar';
+import { recallOfPack } from '@amberline/rules/recalls';
 import { expiryFlag } from '@amberline/rules/receiving';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { dotted } from '../utils/text';
 
 const EXPIRY_WARNINGS = {
@@ -25,6 +28,23 @@ export const recallWarning = hit => {
         : 'Not checked for recalls',
     }
   );
+};
+
+/** What is wrong with a pack, by any of the `readings` of its code. The worst comes first. */
+export const packAlerts = ({ openRecalls, today }, productId, readings) => {
+  const alerts = readings.flatMap(({ lot, expiry }) => [
+    recallWarning(recallOfPack(openRecalls, productId, lot)),
+    expiryWarning(today, expiry),
+  ]);
+  return sortBy(
+    uniqBy(alerts.filter(Boolean), 'label'),
+    alert => alert.tone !== 'danger',
+  );
+};
+
+export const PARTLY_READ = {
+  tone: 'warning',
+  label: 'Not all of the code was read: check the lot and expiry',
 };
 
 export const describeLot = ({ lot, expiry }) =>

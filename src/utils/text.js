@@ -2,10 +2,6 @@ import upperFirst from 'lodash/upperFirst';
 /** Joins the parts that are there: "100 EA · Item 1000101". */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
-/** A typed whole number, or NaN for anything else. */
-export const typedNumber = text =>
-  /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
-
 /** Keeps "50 MG" on one line. */
 export const withWholeStrengths = name =>
   name.replace(/(\d) (?=(MG|MCG|ML|GM?|MEQ|UNITS?)\b)/gi, '$1\u00a0');

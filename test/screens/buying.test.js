@@ -15,10 +15,10 @@ import { NORTH, setUpServer } from '../server';
 import { travelTo } from '../time';
 import { openApp } from './device';
 import {
-  fill,
   openDraft,
   openFromMore,
   openTab,
+  pressKeys,
   quantity,
   scanWithKeyboard,
   tap,
@@ -72,7 +72,7 @@ describe('uploading', () => {
     await upload(`NDC,Qty\n${atorvastatin.ndc},1\n${lisinopril.ndc},a few`);
 
     await tap('Enter the quantity');
-    await fill('Quantity', '6');
+    await pressKeys(6);
     await tap('Save');
 
     expect(await text('2 rows matched')).toBeOnTheScreen();

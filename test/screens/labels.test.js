@@ -8,11 +8,11 @@ import {
   fill,
   openFromMore,
   openTab,
+  pressKeys,
   quantity,
   scanWithKeyboard,
   tap,
   text,
-  typeQuantity,
 } from './user';
 
 const server = setUpServer();
@@ -117,7 +117,8 @@ describe('with a batch of 2 products × 3 copies', () => {
   });
 
   test('100 copies are refused', async () => {
-    await typeQuantity(atorvastatin, '100');
+    await tap(`Quantity of ${atorvastatin.name}`);
+    await pressKeys(100);
 
     expect(await text('Enter a whole number from 1 to 99.')).toBeOnTheScreen();
   });

@@ -6,9 +6,9 @@ import { dataMatrix, products } from '../products';
 import { setUpServer } from '../server';
 import { openApp } from './device';
 import {
-  fill,
   openFromMore,
   openTab,
+  pressKeys,
   scanWithKeyboard,
   tap,
   text,
@@ -126,7 +126,7 @@ describe('when a lot that North received is recalled', () => {
     await tap(/^Recall of/);
 
     await tap('Acknowledge');
-    await fill('Packages found', '2');
+    await pressKeys(2);
     await tap('Save');
 
     expect(await screen.findByLabelText('More tab')).toBeOnTheScreen();

@@ -144,7 +144,7 @@ describe('on a tablet', () => {
 
     turnTo(PHONE);
 
-    expect(await field(`Quantity of ${lisinopril.name}`)).toHaveDisplayValue(
+    expect(await field(`Quantity of ${lisinopril.name}`)).toHaveTextContent(
       '2',
     );
   });

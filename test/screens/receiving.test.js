@@ -10,6 +10,7 @@ import {
   lineOf,
   openFromMore,
   openTab,
+  pressKeys,
   quantity,
   scanWithKeyboard,
   tap,
@@ -90,7 +91,7 @@ test('finishing shows the discrepancies and what will be claimed', async () => {
   await openTote(server, [[atorvastatin, 10]]);
   await typeQuantity(atorvastatin, '8');
   await tap(`Mark damaged: ${atorvastatin.name}`);
-  await fill('How many are damaged?', '1');
+  await pressKeys(1);
   await tap('Save');
 
   await tap('Finish');

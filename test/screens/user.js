@@ -6,6 +6,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import uniqueId from 'lodash/uniqueId';
 
 export const tap = async (name, role = 'button') => {
   const [control] = await screen.findAllByRole(role, { name, disabled: false });
@@ -22,11 +23,18 @@ export const field = label => screen.findByLabelText(label);
 export const fill = async (label, text) =>
   fireEvent.changeText(await field(label), text);
 
-export const typeQuantity = async (product, text) => {
-  const input = await field(`Quantity of ${product.name}`);
-  fireEvent(input, 'focus');
-  fireEvent.changeText(input, text);
-  fireEvent(input, 'blur');
+export const pressKeys = async number => {
+  for (const key of String(number)) {
+    fireEvent.press(
+      await screen.findByLabelText(key === '.' ? 'Decimal point' : key),
+    );
+  }
+};
+
+export const typeQuantity = async (product, number) => {
+  await tap(`Quantity of ${product.name}`);
+  await pressKeys(number);
+  await tap('Set quantity');
 };
 
 /** The first element with this text, once there is one. */
@@ -38,23 +46,45 @@ export const untilGone = match =>
 export const lineOf = async product =>
   within(await screen.findByTestId(`line-${product.itemNumber}`));
 
-/** The product's quantity field, once it shows `qty`. */
+/** The product's quantity, once it is `qty`. */
 export const quantity = async (product, qty) =>
-  (await lineOf(product)).findByDisplayValue(String(qty));
+  (await lineOf(product)).findByRole('button', {
+    name: /^Quantity of/,
+    value: { text: String(qty) },
+  });
 
 export const scanCatcher = () =>
   screen.getAllByTestId('scan-catcher', { includeHiddenElements: true }).at(-1);
 
-/** Types a code key by key and presses Enter, as a Bluetooth scanner does. `before` is what the field holds. */
+/** Types key by key, as a Bluetooth scanner does. `before` is what the field holds. */
+export const sendKeys = (keys, { into = scanCatcher(), before = '' } = {}) =>
+  [...keys].forEach((_key, at) =>
+    into.props.onChangeText(before + keys.slice(0, at + 1)),
+  );
+
+/** A code's keys and its Enter, all before React draws again, as Fabric delivers them. */
 export const scanWithKeyboard = async (
   code,
-  { into = scanCatcher(), before = '' } = {},
+  { into = scanCatcher(), before } = {},
 ) => {
   await act(async () => {});
-  for (let length = 1; length <= code.length; length++) {
-    fireEvent.changeText(into, before + code.slice(0, length));
-  }
-  await act(async () => fireEvent(into, 'submitEditing'));
+  await act(async () => {
+    sendKeys(code, { into, before });
+    into.props.onSubmitEditing();
+  });
+};
+
+/** One finger on one spot. Its taps come `apartMs` apart by the touches' own clock, on whichever control is named. */
+export const fingerTapping = apartMs => {
+  const spot = { pageX: 100 * Number(uniqueId()), pageY: 0 };
+  let timestamp = 0;
+  return async control => {
+    timestamp += apartMs;
+    const [target] = await screen.findAllByLabelText(control);
+    await act(async () =>
+      fireEvent.press(target, { nativeEvent: { ...spot, timestamp } }),
+    );
+  };
 };
 
 export const search = query => fill('Name, NDC or item number', query);

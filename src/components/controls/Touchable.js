@@ -1,12 +1,23 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { layout, TARGET } from '../../styles/layout';
+import useSingleTap from './useSingleTap';
 
-/** The base of every control: a role, a 44-point target, and a look for pressed and disabled. */
-const Touchable = ({ role = 'button', style, disabled, onPress, ...props }) => (
+/** The base of every control: a role, a 44-point target, one act for a double tap, and a look for pressed and disabled. */
+const Touchable = ({
+  role = 'button',
+  style,
+  disabled,
+  repeats,
+  onPress,
+  ...props
+}) => (
   <Pressable
     role={role}
     disabled={disabled}
-    onPress={() => onPress()}
+    onPress={useSingleTap(() => onPress(), {
+      repeats,
+      label: props['aria-label'],
+    })}
     style={({ pressed }) => [
       styles.target,
       style,

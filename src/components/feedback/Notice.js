@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, tones } from '../../styles/colors';
 import { layout, radius, space } from '../../styles/layout';
 import Button from '../controls/Button';
@@ -10,6 +10,7 @@ import Text from '../display/Text';
 const Notice = ({
   tone = 'neutral',
   icon,
+  isBusy,
   title,
   detail,
   action,
@@ -20,7 +21,11 @@ const Notice = ({
     aria-live="polite"
     style={[styles.notice, { backgroundColor: tones[tone].fill }]}
   >
-    <Icon name={icon ?? tones[tone].icon} color={tones[tone].text} />
+    {isBusy ? (
+      <ActivityIndicator aria-label="Working" color={tones[tone].text} />
+    ) : (
+      <Icon name={icon ?? tones[tone].icon} color={tones[tone].text} />
+    )}
     <View style={[layout.fill, layout.spread]}>
       <View style={styles.words}>
         <Text variant="label" color={tones[tone].text}>

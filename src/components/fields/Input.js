@@ -1,59 +1,57 @@
-import { useContext, useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, TextInput } from 'react-native';
-import { KeyboardScans } from '../../scanning/components/KeyboardScans';
-import { createKeyBuffer } from '../../scanning/keyBuffer';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { createFieldText } from '../../scanning/fieldText';
+import useScans from '../../scanning/hooks/useScans';
 import { colors } from '../../styles/colors';
 import { TARGET } from '../../styles/layout';
 import { fonts, MAX_FONT_SCALE } from '../../styles/type';
 
-/** The base of every field. Unless it `keepsScans`, a scan that lands in it acts as a scan and leaves its text alone. */
+/**
+ * The base of every field. A scan that lands in it acts as a scan and leaves its text alone.
+ * Keys and Enter can come before React draws again, so `onSubmit` is given the text.
+ */
 const Input = ({
   value,
   onChangeText,
-  onSubmit = () => Keyboard.dismiss(),
-  keepsScans,
-  onBeforeScan,
+  onSubmit,
   onFocus,
   onBlur,
   style,
   ...props
 }) => {
-  const scans = useContext(KeyboardScans);
-  const [keys] = useState(createKeyBuffer);
+  const scans = useScans();
+  const [field] = useState(createFieldText);
 
-  useEffect(() => () => scans?.leaveField(keys), [scans, keys]);
+  useLayoutEffect(() => field.set(value), [field, value]);
+  useEffect(() => () => scans?.focus.leaveField(field), [scans, field]);
+
+  const change = text => {
+    const { keys, before } = field.change(text);
+    onChangeText(text);
+    scans?.capture.type(field, keys, () => {
+      field.set(before);
+      onChangeText(before);
+    });
+  };
 
   const submit = () => {
-    const scan = keys.enter();
-    if (!scan) {
-      onSubmit();
-      return;
-    }
-    onChangeText(scan.original);
-    if (scan.isBroken) {
-      scans.reject();
-    } else {
-      onBeforeScan?.();
-      scans.deliver(scan.code);
+    if (!scans?.capture.enter(field)) {
+      (onSubmit ?? scans.focus.leaveFields)(field.current());
     }
   };
 
   return (
     <TextInput
       value={value}
-      onChangeText={text => {
-        if (scans && !keepsScans) {
-          keys.change({ value, text, gapMs: scans.gapMs() });
-        }
-        onChangeText(text);
-      }}
+      onChangeText={change}
       onSubmitEditing={submit}
       onFocus={() => {
-        scans?.enterField(keys);
+        scans?.focus.enterField(field);
+        scans?.capture.focus();
         onFocus?.();
       }}
       onBlur={() => {
-        scans?.leaveField(keys);
+        scans?.focus.leaveField(field);
         onBlur?.();
       }}
       submitBehavior="submit"

@@ -1,13 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useContext, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import useBackPress from '../../hooks/device/useBackPress';
 import usePane from '../../hooks/screen/usePane';
 import CameraPanel from '../../scanning/components/CameraPanel';
-import { KeyboardScans } from '../../scanning/components/KeyboardScans';
+import CandidatesQuestion from '../../scanning/components/CandidatesQuestion';
 import ScanOutcome from '../../scanning/components/ScanOutcome';
 import useLookupScanner from '../../scanning/hooks/useLookupScanner';
+import useScans from '../../scanning/hooks/useScans';
 import { colors } from '../../styles/colors';
 import { layout } from '../../styles/layout';
 import IconButton from '../controls/IconButton';
@@ -20,7 +21,7 @@ import Header from './Header';
  */
 const Screen = ({ title, actions, scanner: ownScanner, children }) => {
   const { isSideList } = usePane();
-  const keyboardScans = useContext(KeyboardScans);
+  const { focus, router } = useScans();
   const lookup = useLookupScanner();
   const scanner = ownScanner ?? lookup;
   const onCode = useLatestCallback(scanner.onCode);
@@ -28,17 +29,19 @@ const Screen = ({ title, actions, scanner: ownScanner, children }) => {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
   useFocusEffect(
-    useCallback(
-      () => (isSideList ? undefined : keyboardScans.listen(onCode)),
-      [isSideList, keyboardScans, onCode],
-    ),
+    useCallback(() => {
+      if (!isSideList) {
+        focus.leaveFields();
+        return router.addScreen(onCode);
+      }
+    }, [isSideList, focus, router, onCode]),
   );
   useFocusEffect(useCallback(() => () => setIsCameraOpen(false), []));
 
   useBackPress(isCameraOpen, () => setIsCameraOpen(false));
 
   const toggleCamera = () => {
-    keyboardScans.leaveFields();
+    focus.leaveFields();
     setIsCameraOpen(!isCameraOpen);
   };
 
@@ -62,7 +65,7 @@ const Screen = ({ title, actions, scanner: ownScanner, children }) => {
       {isCameraOpen && (
         <CameraPanel
           isFull={isCameraFull}
-          onCode={onCode}
+          onCode={router.deliver}
           onLateCode={onLateCode}
         />
       )}
@@ -70,6 +73,7 @@ const Screen = ({ title, actions, scanner: ownScanner, children }) => {
         scanner={scanner}
         onAction={() => setIsCameraOpen(isCameraOpen && !isCameraFull)}
       />
+      <CandidatesQuestion scanner={scanner} />
       <View style={isCameraFull ? styles.hidden : layout.fill}>{children}</View>
     </KeyboardAvoidingView>
   );

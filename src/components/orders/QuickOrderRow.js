@@ -40,7 +40,9 @@ const QuickOrderRow = ({ product, today }) => {
             value={qty}
             input={qtyInput}
             onChange={next => edit({ qty: next })}
-            onPlus={addOne}
+            onStep={step =>
+              edit(step > 0 ? { add: step } : { qty: qty + step })
+            }
             onRemove={() => edit({ remove: true })}
           />
         ) : (

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useProductSearch from '../../hooks/data/useProductSearch';
+import CandidatesQuestion from '../../scanning/components/CandidatesQuestion';
+import ScanOutcome from '../../scanning/components/ScanOutcome';
+import useProductScanner from '../../scanning/hooks/useProductScanner';
 import { colors } from '../../styles/colors';
 import EmptyState from '../feedback/EmptyState';
 import SearchField from '../fields/SearchField';
@@ -24,24 +27,36 @@ const ProductPicker = ({ title, initialText = '', onPick, onClose }) => {
     onPick(product);
   };
 
+  const scanner = useProductScanner({
+    onProduct: ({ product }) => {
+      pick(product);
+      return {};
+    },
+    onUnknown: () => ({ action: null }),
+  });
+
   return (
-    <Sheet title={title} isTall onClose={onClose}>
-      <Toolbar>
-        <SearchField
-          label="Find a product"
-          value={typed}
-          onChangeText={setTyped}
-          autoFocus
-        />
-      </Toolbar>
-      <View style={styles.results}>
-        {search.text ? (
-          <SearchResults search={search} onPick={pick} />
-        ) : (
-          <EmptyState {...SEARCH_HINT} />
-        )}
-      </View>
-    </Sheet>
+    <>
+      <Sheet title={title} isTall onClose={onClose} onScan={scanner.onCode}>
+        <Toolbar>
+          <SearchField
+            label="Find a product"
+            value={typed}
+            onChangeText={setTyped}
+            autoFocus
+          />
+        </Toolbar>
+        <ScanOutcome scanner={scanner} />
+        <View style={styles.results}>
+          {search.text ? (
+            <SearchResults search={search} onPick={pick} />
+          ) : (
+            <EmptyState {...SEARCH_HINT} />
+          )}
+        </View>
+      </Sheet>
+      <CandidatesQuestion scanner={scanner} />
+    </>
   );
 };
 

@@ -57,6 +57,7 @@ const DetailsSheet = ({ noun, fields, values, saving, deletion, onClose }) => {
     <Sheet
       title={`${upperFirst(noun)} details`}
       onClose={finish}
+      passesScans
       actions={<Button label="Done" onPress={finish} />}
     >
       {Object.entries(fields).map(([key, { input, ...field }]) => (

@@ -1,4 +1,4 @@
-import { useContext, useEffect, useState } from 'react';
+import { useState } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -10,29 +10,39 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useIsWide from '../../hooks/device/useIsWide';
-import { KeyboardScans } from '../../scanning/components/KeyboardScans';
 import ScanCatcher from '../../scanning/components/ScanCatcher';
+import useSheetScans from '../../scanning/hooks/useSheetScans';
 import { colors } from '../../styles/colors';
 import { layout, radius, space } from '../../styles/layout';
 import IconButton from '../controls/IconButton';
+import useSingleTap from '../controls/useSingleTap';
 import Text from '../display/Text';
+import Notice from '../feedback/Notice';
 import useIsTopSheet from './useIsTopSheet';
 
 const RISE = 32;
 
-/** A bottom sheet, or a centred dialog on a tablet. It is open for as long as it is rendered. */
-const Sheet = ({ title, onClose, actions, isTall, children }) => {
+/**
+ * A bottom sheet, or a centred dialog on a tablet. It is open for as long as it is rendered.
+ * A scan goes to `onScan`, and with `passesScans` to the screen behind. Otherwise it is turned away.
+ */
+const Sheet = ({
+  title,
+  onClose,
+  onScan,
+  passesScans,
+  actions,
+  isTall,
+  children,
+}) => {
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(RISE));
 
   const isTop = useIsTopSheet();
-  const scans = useContext(KeyboardScans);
+  const hasRefusedScan = useSheetScans({ onScan, passesScans });
 
-  // On Android a field behind the sheet would keep its focus, and the sheet would hear no scans.
-  useEffect(() => {
-    scans.leaveFields();
-  }, [scans]);
+  const closeOnTap = useSingleTap(() => onClose());
 
   const rise = () =>
     Animated.timing(translateY, {
@@ -57,10 +67,12 @@ const Sheet = ({ title, onClose, actions, isTall, children }) => {
       onShow={rise}
       onRequestClose={onClose}
     >
+      {/* First, so that a field of the sheet's own can take the focus from it. */}
+      <ScanCatcher />
       <Pressable
         accessible={false}
         focusable={false}
-        onPress={onClose}
+        onPress={closeOnTap}
         style={styles.scrim}
       />
       <KeyboardAvoidingView
@@ -88,6 +100,15 @@ const Sheet = ({ title, onClose, actions, isTall, children }) => {
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
+          {hasRefusedScan && (
+            <View style={styles.refusal}>
+              <Notice
+                tone="danger"
+                title="That scan was not used"
+                detail="Finish here first, then scan it again."
+              />
+            </View>
+          )}
           {isTall ? (
             children
           ) : (
@@ -101,7 +122,6 @@ const Sheet = ({ title, onClose, actions, isTall, children }) => {
           {actions && <View style={styles.actions}>{actions}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-      <ScanCatcher />
     </Modal>
   );
 };
@@ -126,6 +146,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
   },
   head: { ...layout.row, padding: space.md, paddingLeft: 20 },
+  refusal: { paddingHorizontal: 20, paddingBottom: space.md },
   body: { gap: space.md, paddingHorizontal: 20, paddingBottom: space.xs },
   actions: { gap: space.sm, paddingHorizontal: 20, paddingTop: space.lg },
 });

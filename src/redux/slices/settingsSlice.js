@@ -1,11 +1,12 @@
 // What belongs to the device, whoever is signed in.
-import { SCAN_GAP_MS } from '../../scanning/keyBuffer';
+import { SCAN_GAP_MS } from '../../scanning/keyCapture';
 import { createValuesSlice } from '../valuesSlice';
 
 const slice = createValuesSlice('settings', {
   receivePromptMode: 'ask',
   scanSound: true,
   scanGapMs: SCAN_GAP_MS,
+  sendsSeparators: false,
   scannerDeviceId: null,
   printerDeviceId: null,
   printerName: null,

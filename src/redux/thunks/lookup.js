@@ -1,8 +1,20 @@
-import { matchAmong } from '@amberline/rules/barcodes';
+import { matchAmong, withFirstDigitRestored } from '@amberline/rules/barcodes';
+import unionBy from 'lodash/unionBy';
 import uniqBy from 'lodash/uniqBy';
 import { unreachable } from '../../api/errors';
 import { fetchByCode } from '../../api/products';
 import { selectIsOnline } from '../slices/connectionSlice';
+// A UPC that loses its first digit can be another drug's 11-digit NDC.
+const withOtherReading = (match, code, catalog) => {
+  const upc = match.products.length > 0 && withFirstDigitRestored(code);
+  return upc
+    ? {
+        ...match,
+        products: unionBy(match.products, catalog.withCode(upc), 'id'),
+      }
+    : match;
+};
+
 /**
  * Matches a code on the device, among the catalog and the `known` products, and asks the
  * server only after a miss. Answers as `matchCode` does.
@@ -17,10 +29,14 @@ export const lookUpCode =
     const isCertain =
       catalog.isComplete() || match.field === 'upc' || match.field === 'gtin';
     if (match.products.length > 0 && (isCertain || known.length > 0)) {
-      return match;
+      return withOtherReading(match, code, catalog);
     }
     if (selectIsOnline(getState())) {
-      return matchAmong(code, await fetchByCode(http, code));
+      return withOtherReading(
+        matchAmong(code, await fetchByCode(http, code)),
+        code,
+        catalog,
+      );
     }
     if (!catalog.isComplete()) {
       throw unreachable();

@@ -1,5 +1,5 @@
 // Pairings are saved with this tablet's identity, so settings restored onto another don't claim its devices.
-import { SCAN_GAP_MS } from '../../scanning/keyBuffer';
+import { SCAN_GAP_MS } from '../../scanning/keyCapture';
 import { selectSettings } from '../slices/settingsSlice';
 import { saveSettings } from './saved';
 
@@ -7,7 +7,11 @@ export const forgetPrinter = () =>
   saveSettings({ printerDeviceId: null, printerName: null });
 
 export const forgetScanner = () =>
-  saveSettings({ scannerDeviceId: null, scanGapMs: SCAN_GAP_MS });
+  saveSettings({
+    scannerDeviceId: null,
+    scanGapMs: SCAN_GAP_MS,
+    sendsSeparators: false,
+  });
 
 const savePairing =
   settings =>
@@ -44,11 +48,14 @@ export const pairPrinter =
   };
 
 /** A keyboard scanner shows an app no id of its own, so it is known by the name that staff give it. */
-export const pairScanner = scanGapMs => (dispatch, getState) =>
-  dispatch(
-    savePairing({
-      scanGapMs,
-      scannerDeviceId:
-        selectSettings(getState()).scannerDeviceId ?? 'Bluetooth scanner',
-    }),
-  );
+export const pairScanner =
+  ({ scanGapMs, sendsSeparators }) =>
+  (dispatch, getState) =>
+    dispatch(
+      savePairing({
+        scanGapMs,
+        sendsSeparators,
+        scannerDeviceId:
+          selectSettings(getState()).scannerDeviceId ?? 'Bluetooth scanner',
+      }),
+    );

@@ -76,6 +76,7 @@ const CameraPanel = ({ isFull, onCode, onLateCode }) => {
       )}
       {!problem && status === 'granted' && (
         <Viewfinder
+          closesOnCode={isFull}
           onCode={onCode}
           onLateCode={onLateCode}
           onType={() => setIsTyping(true)}
@@ -87,9 +88,7 @@ const CameraPanel = ({ isFull, onCode, onLateCode }) => {
           }
         />
       )}
-      {isTyping && (
-        <TypeCodeSheet onCode={onCode} onClose={() => setIsTyping(false)} />
-      )}
+      {isTyping && <TypeCodeSheet onClose={() => setIsTyping(false)} />}
     </View>
   );
 };

@@ -1,39 +1,24 @@
-import { useContext, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { nextFrame } from '../../utils/time';
-import { createKeyBuffer } from '../keyBuffer';
-import { KeyboardScans } from './KeyboardScans';
+import { createFieldText } from '../fieldText';
+import useScans from '../hooks/useScans';
 
 /** An unseen field for a keyboard scanner to type into. Android reports hardware keys in no other way. */
 const ScanCatcher = () => {
-  const scans = useContext(KeyboardScans);
+  const { capture, focus } = useScans();
   const input = useRef(null);
-  const typed = useRef('');
-  const focusedAt = useRef(0);
-  const isSuspect = useRef(false);
-  const [keys] = useState(createKeyBuffer);
+  const [field] = useState(() => ({ ...createFieldText(), isUnseen: true }));
 
-  useEffect(() => scans.addCatcher(input), [scans]);
+  useEffect(() => focus.addCatcher(input), [focus]);
 
-  const change = text => {
-    // Keys that come right after the focus does may be the rest of a scan that began before it.
-    isSuspect.current ||= Date.now() - focusedAt.current < scans.gapMs();
-    keys.change({ value: typed.current, text, gapMs: scans.gapMs() });
-    typed.current = text;
-  };
-
-  const submit = () => {
-    const scan = keys.enter();
-    if (scan?.original === '' && !scan.isBroken && !isSuspect.current) {
-      scans.deliver(scan.code);
-    } else if (typed.current !== '') {
-      scans.reject();
-    }
-    typed.current = '';
-    isSuspect.current = false;
-    keys.clear();
+  const empty = async () => {
+    field.set('');
     // The device ignores a clear that comes before React has caught up with the last key.
-    nextFrame().then(() => typed.current === '' && input.current?.clear());
+    await nextFrame();
+    if (field.current() === '') {
+      input.current?.clear();
+    }
   };
 
   return (
@@ -50,12 +35,11 @@ const ScanCatcher = () => {
       caretHidden
       contextMenuHidden
       disableKeyboardShortcuts
-      onChangeText={change}
-      onSubmitEditing={submit}
-      onFocus={() => {
-        focusedAt.current = Date.now();
-      }}
-      onBlur={scans.refocus}
+      autoFocus
+      onChangeText={text => capture.type(field, field.change(text).keys, empty)}
+      onSubmitEditing={() => capture.enter(field)}
+      onFocus={capture.focus}
+      onBlur={focus.refocusSoon}
       style={styles.unseen}
     />
   );

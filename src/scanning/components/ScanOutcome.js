@@ -2,14 +2,10 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Notice from '../../components/feedback/Notice';
 import { space } from '../../styles/layout';
-import CandidatesSheet from './CandidatesSheet';
 import LastScan from './LastScan';
 
-/** What the last scan did, and the question if its code fits several products. */
-const ScanOutcome = ({
-  scanner: { result, dismiss, candidates, choose },
-  onAction,
-}) => {
+/** What the last scan did. */
+const ScanOutcome = ({ scanner: { result, dismiss }, onAction }) => {
   useEffect(() => {
     if (result) {
       AccessibilityInfo.announceForAccessibility(
@@ -24,30 +20,21 @@ const ScanOutcome = ({
     label: result.action.label,
     onPress: () => {
       dismiss();
-      onAction();
+      onAction?.();
       result.action.onPress();
     },
   };
 
   return (
-    <>
-      {result && (
-        <View style={styles.strip}>
-          {result.figure ? (
-            <LastScan {...result} />
-          ) : (
-            <Notice {...result} action={action} onDismiss={dismiss} />
-          )}
-        </View>
-      )}
-      {candidates && (
-        <CandidatesSheet
-          products={candidates}
-          onPick={choose}
-          onClose={() => choose(null)}
-        />
-      )}
-    </>
+    result && (
+      <View style={styles.strip}>
+        {result.figure ? (
+          <LastScan {...result} />
+        ) : (
+          <Notice {...result} action={action} onDismiss={dismiss} />
+        )}
+      </View>
+    )
   );
 };
 

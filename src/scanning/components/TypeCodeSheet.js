@@ -3,14 +3,16 @@ import Button from '../../components/controls/Button';
 import Text from '../../components/display/Text';
 import Field from '../../components/fields/Field';
 import Sheet from '../../components/sheets/Sheet';
+import useScans from '../hooks/useScans';
 
-const TypeCodeSheet = ({ onCode, onClose }) => {
+const TypeCodeSheet = ({ onClose }) => {
+  const { router } = useScans();
   const [code, setCode] = useState('');
 
-  const finish = () => {
+  const finish = text => {
     onClose();
-    if (code.trim()) {
-      onCode(code);
+    if (text.trim()) {
+      router.toScreen(text);
     }
   };
 
@@ -18,11 +20,13 @@ const TypeCodeSheet = ({ onCode, onClose }) => {
     <Sheet
       title="Type the code"
       onClose={onClose}
+      onScan={onClose}
+      passesScans
       actions={
         <Button
           label="Use this code"
           disabled={!code.trim()}
-          onPress={finish}
+          onPress={() => finish(code)}
         />
       }
     >

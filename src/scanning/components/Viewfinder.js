@@ -1,3 +1,4 @@
+import { asReadWhole } from '@amberline/rules/barcodes';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/controls/IconButton';
@@ -9,14 +10,20 @@ import { layout, radius, space } from '../../styles/layout';
 import { createFrameReader } from '../frameReader';
 
 /** `onCode` and `onLateCode` must stay the same functions. */
-const Viewfinder = ({ onCode, onLateCode, onType, onError }) => {
-  const { camera } = useServices();
+const Viewfinder = ({ closesOnCode, onCode, onLateCode, onType, onError }) => {
+  const { camera, timings } = useServices();
   const isForeground = useIsForeground();
   const hasTorch = camera.useHasTorch();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isCrowded, setIsCrowded] = useState(false);
   const [readFrame] = useState(() =>
-    createFrameReader({ onCode, onLateCode, onCrowded: setIsCrowded }),
+    createFrameReader({
+      goneAfterMs: timings.outOfViewMs,
+      waitFor2dMs: closesOnCode ? timings.lastLookFor2dMs : timings.waitFor2dMs,
+      onCode: code => onCode(asReadWhole(code)),
+      onLateCode: code => onLateCode(asReadWhole(code)),
+      onCrowded: setIsCrowded,
+    }),
   );
 
   return (

@@ -1,23 +1,21 @@
-import { recallOfPack } from '@amberline/rules/recalls';
-import { useStore } from 'react-redux';
 import usePane from '../../hooks/screen/usePane';
-import { selectOpenRecalls } from '../../redux/slices/copiesSlice';
+import usePackAlerts from './usePackAlerts';
 import useProductScanner from './useProductScanner';
 
 /** What a scan does unless the screen has its own use for it: it opens the product. */
 const useLookupScanner = () => {
   const pane = usePane();
-  const store = useStore();
+  const alertsFor = usePackAlerts();
   return useProductScanner({
     keepsCamera: false,
-    onProduct: ({ product, scan }) => {
-      pane.show('Product', { id: product.id, scan });
-      const isSuspect = recallOfPack(
-        selectOpenRecalls(store.getState()),
-        product.id,
-        scan.lot,
-      );
-      return { signal: isSuspect ? 'alert' : 'counted' };
+    onProduct: ({ product, readings, isPartlyRead }) => {
+      pane.show('Product', {
+        id: product.id,
+        scan: { readings, isPartlyRead },
+      });
+      return {
+        signal: alertsFor(product, readings).length > 0 ? 'alert' : 'counted',
+      };
     },
   });
 };

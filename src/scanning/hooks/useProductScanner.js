@@ -6,17 +6,19 @@ import usePane from '../../hooks/screen/usePane';
 import { lookUpCode } from '../../redux/thunks/lookup';
 import { toExpected } from '../../utils/errors';
 import { readableCode } from '../../utils/text';
-import useSignal from './useSignal';
+import useScanOutcome from './useScanOutcome';
 
 const FAILED = { signal: 'unknown', tone: 'danger' };
 
 /**
- * A `scanner` for Screen that turns codes into products. `onProduct({ product, scan, pack, count })`
- * acts on one, and answers with what to tell the user: any of `{ signal, tone, title, detail, action }`.
- * A miss offers `onSearch`, unless `onUnknown(code)` answers with another outcome.
+ * A `scanner` for Screen that turns codes into products. `onProduct` is given the `product` with the
+ * rest of what `matchCode` answers, acts on it, and answers with an outcome to report. `onLateProduct`
+ * does the same for a DataMatrix that the camera read after the pack's UPC. A miss offers `onSearch`,
+ * unless `onUnknown(code)` answers with another outcome.
  */
 const useProductScanner = ({
   onProduct,
+  onLateProduct,
   onSearch,
   onUnknown,
   known,
@@ -25,16 +27,8 @@ const useProductScanner = ({
   const dispatch = useDispatch();
   const { reportError } = useServices();
   const pane = usePane();
-  const signal = useSignal();
-  const [result, setResult] = useState(null);
+  const { whileLookingUp, report, ...outcome } = useScanOutcome();
   const [choices, setChoices] = useState([]);
-
-  const report = outcome => {
-    if (outcome.signal) {
-      signal(outcome.signal);
-    }
-    setResult(outcome.title ? outcome : null);
-  };
 
   const accept = useLatestCallback(found => {
     try {
@@ -61,13 +55,16 @@ const useProductScanner = ({
 
   const onCode = async code => {
     try {
-      const { products, ...match } = await dispatch(lookUpCode(code, known));
+      const { products, ...match } = await whileLookingUp(
+        code,
+        dispatch(lookUpCode(code, known)),
+      );
       if (products.length === 1) {
         accept({ ...match, product: products[0] });
       } else if (products.length === 0) {
         report(miss(code));
       } else {
-        signal('caution');
+        report({ signal: 'caution' });
         setChoices(waiting => [...waiting, { products, match }]);
       }
     } catch (error) {
@@ -79,6 +76,18 @@ const useProductScanner = ({
     }
   };
 
+  const acceptLate = useLatestCallback(found => report(onLateProduct(found)));
+
+  // Whatever keeps this code from being looked up has been said of the UPC.
+  const onLateCode = async code => {
+    const [{ value: match }] = await Promise.allSettled([
+      dispatch(lookUpCode(code, known)),
+    ]);
+    if (match?.products.length === 1) {
+      acceptLate({ ...match, product: match.products[0] });
+    }
+  };
+
   const choose = product => {
     setChoices(waiting => waiting.slice(1));
     if (product) {
@@ -87,12 +96,12 @@ const useProductScanner = ({
   };
 
   return {
+    ...outcome,
     onCode,
+    onLateCode: onLateProduct && onLateCode,
     keepsCamera,
-    result,
     accept,
     report,
-    dismiss: () => setResult(null),
     candidates: choices[0]?.products,
     choose,
   };

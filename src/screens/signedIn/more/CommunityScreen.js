@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useContext, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { fetchCommunityUrl } from '../../../api/community';
 import IconButton from '../../../components/controls/IconButton';
@@ -10,7 +10,7 @@ import useLoaded from '../../../hooks/data/useLoaded';
 import useWorkspace from '../../../hooks/data/useWorkspace';
 import useBackPress from '../../../hooks/device/useBackPress';
 import useServices from '../../../hooks/device/useServices';
-import { KeyboardScans } from '../../../scanning/components/KeyboardScans';
+import useScans from '../../../scanning/hooks/useScans';
 import { colors } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { openOutside, originOf } from '../../../utils/links';
@@ -23,16 +23,16 @@ const Browser = ({ url, onError }) => {
     isLoading: true,
   });
 
-  const scans = useContext(KeyboardScans);
+  const { focus } = useScans();
 
   useBackPress(canGoBack, () => site.current.goBack());
 
   // The site has fields of its own, so the keyboard scanner must leave the focus to it.
   useFocusEffect(
     useCallback(() => {
-      scans.enterField(site);
-      return () => scans.leaveField(site);
-    }, [scans]),
+      focus.enterField(site);
+      return () => focus.leaveField(site);
+    }, [focus]),
   );
 
   const mayLoad = next => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import Card from '../../../components/display/Card';
@@ -13,7 +13,7 @@ import BluetoothProblem from '../../../printing/components/BluetoothProblem';
 import { selectSettings } from '../../../redux/slices/settingsSlice';
 import { forgetScanner, pairScanner } from '../../../redux/thunks/pairing';
 import { saveSettings } from '../../../redux/thunks/saved';
-import { SCAN_GAP_MS } from '../../../scanning/keyBuffer';
+import { SCAN_GAP_MS } from '../../../scanning/keyCapture';
 import { colors } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import TestScanSheet from './components/TestScanSheet';
@@ -25,16 +25,16 @@ const STEPS = [
   'Come back here and make a test scan. After that it works on every screen.',
 ];
 
+const KEYBOARD_HELP =
+  Platform.OS === 'android'
+    ? "In this device's Settings, search for “Physical keyboard”, and switch on “Use on-screen keyboard”."
+    : "Tap a field, then press the scanner's keyboard button. On most it is a double press of the trigger or the power button; the manual calls it “iOS keyboard toggle”.";
+
 const ScannerScreen = () => {
   const dispatch = useDispatch();
   const { scannerDeviceId, scanGapMs } = useSelector(selectSettings);
   const bluetooth = useBluetoothCheck();
   const [isTesting, setIsTesting] = useState(false);
-
-  const pass = gapMs => {
-    setIsTesting(false);
-    dispatch(pairScanner(gapMs));
-  };
 
   return (
     <Screen title="Scanner">
@@ -83,9 +83,20 @@ const ScannerScreen = () => {
             onPress={() => setIsTesting(true)}
           />
         </Card>
+        <Heading>Getting the keyboard back</Heading>
+        <Card>
+          <Text>
+            A paired scanner hides the on-screen keyboard. Quantities have a
+            keypad of their own, so you need it only for names and notes.
+          </Text>
+          <Text>{KEYBOARD_HELP}</Text>
+        </Card>
       </Page>
       {isTesting && (
-        <TestScanSheet onPass={pass} onClose={() => setIsTesting(false)} />
+        <TestScanSheet
+          onPass={result => dispatch(pairScanner(result))}
+          onClose={() => setIsTesting(false)}
+        />
       )}
     </Screen>
   );

@@ -5,7 +5,7 @@ import Button from '../../../../components/controls/Button';
 import Segments from '../../../../components/controls/Segments';
 import Text from '../../../../components/display/Text';
 import Footer from '../../../../components/frame/Footer';
-import CountSheet from '../../../../components/sheets/CountSheet';
+import NumberSheet from '../../../../components/sheets/NumberSheet';
 import { acknowledgeRecall } from '../../../../redux/thunks/recalls';
 import { layout } from '../../../../styles/layout';
 import ArticleBody from './ArticleBody';
@@ -50,7 +50,7 @@ const Recall = ({ recall, onRefresh }) => {
         </Footer>
       )}
       {isAsking && (
-        <CountSheet
+        <NumberSheet
           title="Acknowledge this recall"
           label="Packages found"
           input={countInput}
@@ -63,7 +63,7 @@ const Recall = ({ recall, onRefresh }) => {
             Check your shelves, and set aside what you find. Enter 0 if you have
             none.
           </Text>
-        </CountSheet>
+        </NumberSheet>
       )}
     </>
   );

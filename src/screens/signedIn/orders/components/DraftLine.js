@@ -55,7 +55,13 @@ const DraftLine = ({
             value={qty}
             input={qtyInput}
             onChange={next => onEdit([{ product, qty: next }])}
-            onPlus={() => onEdit([{ product, add: 1 }])}
+            onStep={step =>
+              onEdit([
+                step > 0
+                  ? { product, add: step }
+                  : { product, qty: qty + step },
+              ])
+            }
             onRemove={remove}
           />
         </View>

@@ -1,7 +1,7 @@
-import { problemWith, qtyInput } from '@amberline/rules/inputs';
+import { qtyInput } from '@amberline/rules/inputs';
 import { whyNotOrderable } from '@amberline/rules/orders';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../../../components/controls/Button';
 import Stepper from '../../../../components/controls/Stepper';
 import Notice from '../../../../components/feedback/Notice';
@@ -10,13 +10,11 @@ import DraftChooser from '../../../../components/orders/DraftChooser';
 import useAddToOrder from '../../../../hooks/tasks/useAddToOrder';
 import useMissingRole from '../../../../hooks/tasks/useMissingRole';
 import { layout } from '../../../../styles/layout';
-import { typedNumber } from '../../../../utils/text';
 
 const AddToOrderBar = ({ product }) => {
   const addToOrder = useAddToOrder();
   const missingRole = useMissingRole('buyer');
   const [qty, setQty] = useState(1);
-  const [typed, setTyped] = useState(null);
 
   const reason =
     whyNotOrderable(product)?.message ??
@@ -33,17 +31,6 @@ const AddToOrderBar = ({ product }) => {
     );
   }
 
-  // The button may be tapped while a number is still being typed.
-  const add = () => {
-    const wanted = typed ? typedNumber(typed) : qty;
-    if (typed) {
-      Keyboard.dismiss();
-    }
-    if (!problemWith(qtyInput, wanted)) {
-      addToOrder(product, wanted);
-    }
-  };
-
   return (
     <Footer>
       <DraftChooser productId={product.id} />
@@ -52,12 +39,11 @@ const AddToOrderBar = ({ product }) => {
         value={qty}
         input={qtyInput}
         onChange={setQty}
-        onType={setTyped}
       />
       <Button
         label="Add to order"
         icon="cart-plus"
-        onPress={add}
+        onPress={() => addToOrder(product, qty)}
         style={styles.add}
       />
     </Footer>

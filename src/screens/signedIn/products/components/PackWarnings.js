@@ -1,4 +1,3 @@
-import { recallOfPack } from '@amberline/rules/recalls';
 import { useSelector } from 'react-redux';
 import Notice from '../../../../components/feedback/Notice';
 import usePane from '../../../../hooks/screen/usePane';
@@ -6,12 +5,17 @@ import { selectOpenRecalls } from '../../../../redux/slices/copiesSlice';
 import {
   describeLot,
   describeLots,
-  expiryWarning,
-  recallWarning,
+  packAlerts,
+  PARTLY_READ,
 } from '../../../../scanning/packWarnings';
 import { dotted } from '../../../../utils/text';
 
 const LOTS_NAMED = 12;
+
+const SEVERAL_READINGS = {
+  tone: 'warning',
+  label: 'The code reads more than one way: check the lot on the pack',
+};
 
 /** The product's open recalls, and what the scanned pack's lot and expiry mean. */
 const PackWarnings = ({ productId, scan, today }) => {
@@ -20,14 +24,15 @@ const PackWarnings = ({ productId, scan, today }) => {
   const recalls =
     openRecalls?.filter(recall => recall.productIds.includes(productId)) ?? [];
 
-  const hit = scan?.lot && recallOfPack(recalls, productId, scan.lot);
+  const readings = scan?.readings.filter(describeLot) ?? [];
   const warnings = [
-    recallWarning(hit),
-    expiryWarning(today, scan?.expiry),
+    ...packAlerts({ openRecalls: recalls, today }, productId, readings),
+    readings.length > 1 && SEVERAL_READINGS,
+    scan?.isPartlyRead && PARTLY_READ,
   ].filter(Boolean);
   return (
     <>
-      {Boolean(scan?.lot || scan?.expiry) && (
+      {(readings.length > 0 || warnings.length > 0) && (
         <Notice
           tone={warnings[0]?.tone ?? 'neutral'}
           icon="barcode-scan"
@@ -35,7 +40,7 @@ const PackWarnings = ({ productId, scan, today }) => {
             dotted(...warnings.map(warning => warning.label)) ||
             'The pack you scanned'
           }
-          detail={describeLot(scan)}
+          detail={readings.map(describeLot).join(', or ')}
         />
       )}
       {!openRecalls && (

@@ -1,19 +1,15 @@
-import { recallOfPack } from '@amberline/rules/recalls';
 import { isOverage, shortQty } from '@amberline/rules/receiving';
 import uniqBy from 'lodash/uniqBy';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Badge from '../../../../components/display/Badge';
 import { selectOpenRecalls } from '../../../../redux/slices/copiesSlice';
-import {
-  expiryWarning,
-  recallWarning,
-} from '../../../../scanning/packWarnings';
+import { packAlerts } from '../../../../scanning/packWarnings';
 import { layout } from '../../../../styles/layout';
 
 /** What is wrong with a counted line. While counting goes on, what is missing is not yet short. */
 const LineBadges = ({ line, today, isFinal }) => {
-  const recalls = useSelector(selectOpenRecalls);
+  const openRecalls = useSelector(selectOpenRecalls);
   const { product, receivedQty, expectedQty, damagedQty, units } = line;
   const badges = [
     isOverage(line) && {
@@ -26,10 +22,7 @@ const LineBadges = ({ line, today, isFinal }) => {
         label: `${shortQty(line)} short`,
       },
     damagedQty > 0 && { tone: 'danger', label: `${damagedQty} damaged` },
-    ...units.map(unit =>
-      recallWarning(recallOfPack(recalls, product.id, unit.lot)),
-    ),
-    ...units.map(unit => expiryWarning(today, unit.expiry)),
+    ...packAlerts({ openRecalls, today }, product.id, units),
   ].filter(Boolean);
 
   return (

@@ -5,9 +5,10 @@ import Button from '../../../../components/controls/Button';
 import Text from '../../../../components/display/Text';
 import Field from '../../../../components/fields/Field';
 import ProductTitle from '../../../../components/products/ProductTitle';
-import CountSheet from '../../../../components/sheets/CountSheet';
+import NumberSheet from '../../../../components/sheets/NumberSheet';
 import Sheet from '../../../../components/sheets/Sheet';
 import { layout } from '../../../../styles/layout';
+import WhichLotSheet from './WhichLotSheet';
 
 const PACKS = {
   case: 'This code is on a case.',
@@ -15,7 +16,7 @@ const PACKS = {
 };
 
 const HowMany = ({ question: { item }, answer }) => (
-  <CountSheet
+  <NumberSheet
     title="How many?"
     label="Packages"
     input={qtyInput}
@@ -23,18 +24,20 @@ const HowMany = ({ question: { item }, answer }) => (
     saveLabel="Count them"
     onSave={answer.howMany}
     onClose={answer.skip}
+    passesScans
   >
     <View style={layout.row}>
       <ProductTitle product={item.product} />
     </View>
     <Text>{`${PACKS[item.pack]} How many whole packages are there?`}</Text>
-  </CountSheet>
+  </NumberSheet>
 );
 
 const WhichTote = ({ question: { item, other }, answer, tote }) => (
   <Sheet
     title="Expected in another tote"
     onClose={answer.skip}
+    passesScans
     actions={
       <>
         <Button
@@ -63,6 +66,7 @@ const Unknown = ({ question: { code }, answer }) => {
     <Sheet
       title="Keep this code"
       onClose={answer.skip}
+      passesScans
       actions={
         <Button
           label="Keep it"
@@ -84,7 +88,12 @@ const Unknown = ({ question: { code }, answer }) => {
   );
 };
 
-const SHEETS = { howMany: HowMany, whichTote: WhichTote, unknown: Unknown };
+const SHEETS = {
+  whichLot: WhichLotSheet,
+  howMany: HowMany,
+  whichTote: WhichTote,
+  unknown: Unknown,
+};
 
 const ScanQuestion = props => {
   const QuestionSheet = SHEETS[props.question.kind];

@@ -8,6 +8,7 @@ const StartSheet = ({ tote, mode, onReceiveAll, onClose }) => (
   <Sheet
     title={`Receive ${tote.barcode}`}
     onClose={onClose}
+    passesScans
     actions={
       <>
         <Button

@@ -9,7 +9,7 @@ import { useSelector } from 'react-redux';
 import Button from '../../../../components/controls/Button';
 import Stepper from '../../../../components/controls/Stepper';
 import Text from '../../../../components/display/Text';
-import CountSheet from '../../../../components/sheets/CountSheet';
+import NumberSheet from '../../../../components/sheets/NumberSheet';
 import { selectCount } from '../../../../redux/slices/countsSlice';
 import CountedLine from './CountedLine';
 
@@ -41,7 +41,7 @@ const ToteRow = ({ toteId, product, expectedQty, today, onChange }) => {
         onChange={qty => onChange(count => setReceived(count, product.id, qty))}
       />
       {isAsking && (
-        <CountSheet
+        <NumberSheet
           title="Damaged stock"
           label="How many are damaged?"
           input={countInput}
@@ -55,7 +55,7 @@ const ToteRow = ({ toteId, product, expectedQty, today, onChange }) => {
             Damaged packs count as received, and are claimed from the
             wholesaler.
           </Text>
-        </CountSheet>
+        </NumberSheet>
       )}
     </CountedLine>
   );

@@ -1,8 +1,4 @@
-import {
-  describeLot,
-  expiryWarning,
-  recallWarning,
-} from '../../../../scanning/packWarnings';
+import { describeLot, PARTLY_READ } from '../../../../scanning/packWarnings';
 import { withWholeStrengths } from '../../../../utils/text';
 
 /** What to tell the clerk about a pack that was just counted. */
@@ -11,16 +7,12 @@ export const countedOutcome = ({
   scan,
   receivedQty,
   expectedQty,
-  today,
-  recallHit,
+  alerts,
   isPartlyRead,
   elsewhere,
 }) => {
   const isOver = receivedQty > expectedQty;
-  const alerts = [
-    recallWarning(recallHit),
-    expiryWarning(today, scan.expiry),
-  ].filter(Boolean);
+
   const warnings = [
     ...alerts,
     isOver && {
@@ -30,14 +22,11 @@ export const countedOutcome = ({
           ? 'Overage: not in this tote'
           : 'Overage: more than expected',
     },
-    isPartlyRead && {
-      tone: 'warning',
-      label: 'Not all of the code was read: check the lot and expiry',
-    },
+    isPartlyRead && PARTLY_READ,
     elsewhere && { tone: 'info', label: `Counted in ${elsewhere.barcode}` },
   ].filter(Boolean);
 
-  const countSignal = isOver ? 'caution' : 'counted';
+  const countSignal = isOver || isPartlyRead ? 'caution' : 'counted';
   return {
     signal: alerts.length > 0 ? 'alert' : countSignal,
     tone:

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { shippedTotesQuery } from '../../../../api/receiving';
 import useSavedList from '../../../../hooks/data/useSavedList';
 import useWorkspace from '../../../../hooks/data/useWorkspace';
 import { selectIsOnline } from '../../../../redux/slices/connectionSlice';
-import useSignal from '../../../../scanning/hooks/useSignal';
+import useScanOutcome from '../../../../scanning/hooks/useScanOutcome';
 import { readableCode } from '../../../../utils/text';
 import { nextFrame } from '../../../../utils/time';
 import useToteLabels from './useToteLabels';
@@ -14,12 +13,11 @@ const NONE = [];
 
 /** The Receiving list's scanner: a scan opens its tote. It also hands on the shipped `totes`. */
 const useToteFinder = () => {
-  const signal = useSignal();
+  const { report, whileLookingUp, ...outcome } = useScanOutcome();
   const isOnline = useSelector(selectIsOnline);
   const { reads } = useWorkspace();
   const totes = useSavedList(shippedTotesQuery()).items ?? NONE;
   const openTote = useLatestCallback(useToteLabels(totes));
-  const [result, setResult] = useState(null);
 
   // The invoice may have been written since the list was fetched.
   const openAfterRefresh = async code => {
@@ -30,12 +28,13 @@ const useToteFinder = () => {
 
   const onCode = async code => {
     const isFound =
-      openTote(code) || (isOnline && (await openAfterRefresh(code)));
-    signal(isFound ? 'counted' : 'unknown');
-    setResult(
+      openTote(code) ||
+      (isOnline && (await whileLookingUp(code, openAfterRefresh(code))));
+    report(
       isFound
-        ? null
+        ? { signal: 'counted' }
         : {
+            signal: 'unknown',
             tone: 'danger',
             title: 'No expected tote has this label',
             detail: `${readableCode(code)}. Scan the tote's label first, then its items.`,
@@ -43,7 +42,7 @@ const useToteFinder = () => {
     );
   };
 
-  return { onCode, result, dismiss: () => setResult(null), totes };
+  return { ...outcome, onCode, totes };
 };
 
 export default useToteFinder;

@@ -1,5 +1,3 @@
-import { matchAmong } from '@amberline/rules/barcodes';
-import { recallOfPack } from '@amberline/rules/recalls';
 import { totesWithLabel } from '@amberline/rules/receiving';
 import {
   addScan,
@@ -8,13 +6,12 @@ import {
   hasSerial,
   setReceived,
 } from '@amberline/rules/toteCount';
-import sumBy from 'lodash/sumBy';
 import uniqueId from 'lodash/uniqueId';
-import { useMemo, useState } from 'react';
+import without from 'lodash/without';
+import { useMemo, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
-import useToday from '../../../../hooks/device/useToday';
-import { selectOpenRecalls } from '../../../../redux/slices/copiesSlice';
 import { selectCount } from '../../../../redux/slices/countsSlice';
+import usePackAlerts from '../../../../scanning/hooks/usePackAlerts';
 import useProductScanner from '../../../../scanning/hooks/useProductScanner';
 import { readableCode } from '../../../../utils/text';
 import { countedOutcome, repeatedSerialOutcome } from './scanOutcomes';
@@ -23,11 +20,12 @@ import useToteLabels from './useToteLabels';
 
 /**
  * Counts scans into the tote. A scan that needs the clerk's word waits in line as a `question`:
- * `{ kind: 'howMany' | 'whichTote' | 'unknown' }`, which `answer` settles.
+ * `{ kind: 'whichLot' | 'howMany' | 'whichTote' | 'unknown' }`, which `answer` settles.
  */
 const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
   const store = useStore();
-  const today = useToday();
+  const alertsFor = usePackAlerts();
+  const lastCounted = useRef(null);
   const openTote = useToteLabels(allTotes);
   const [questions, setQuestions] = useState([]);
 
@@ -44,30 +42,37 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
   const ask = question => {
     const id = uniqueId();
     setQuestions(waiting => [...waiting, { ...question, id }]);
-    return { signal: 'caution' };
+    const { product, readings } = question.item ?? {};
+    return {
+      signal:
+        product && alertsFor(product, readings).length > 0
+          ? 'alert'
+          : 'caution',
+    };
   };
 
-  const isRepeat = ({ product, scan }) =>
-    [tote, ...others].some(where =>
-      hasSerial(countIn(where), product, scan.serial),
+  const repeatOf = ({ product, readings }) => {
+    const scan = readings.find(({ serial }) =>
+      [tote, ...others].some(where =>
+        hasSerial(countIn(where), product, serial),
+      ),
     );
+    return scan && repeatedSerialOutcome({ product, scan });
+  };
 
   const countInto = (where, item) => {
-    if (isRepeat(item)) {
-      return repeatedSerialOutcome(item);
+    // It may have been counted while it waited for an answer.
+    if (repeatOf(item)) {
+      return repeatOf(item);
     }
     const count = change(where, before => addScan(before, where, item));
     if (!count) {
       return { signal: 'unknown' };
     }
+    lastCounted.current = { where, item };
     return countedOutcome({
       ...item,
-      today,
-      recallHit: recallOfPack(
-        selectOpenRecalls(store.getState()),
-        item.product.id,
-        item.scan.lot,
-      ),
+      alerts: alertsFor(item.product, item.readings),
       receivedQty: countedLine(count, item.product.id).receivedQty,
       expectedQty: expectedIn(where, item.product.id),
       elsewhere: where.id === tote.id ? null : where,
@@ -83,16 +88,56 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
       : countInto(tote, item);
   };
 
+  const countAs = (found, scan) => {
+    const item = { ...found, scan, readings: [scan] };
+    return item.pack === 'unit'
+      ? place({ ...item, qty: 1 })
+      : ask({ kind: 'howMany', item });
+  };
+
+  // A lot that is already counted in this tote settles how the next pack's code reads.
+  const take = found => {
+    const lots = countedLine(countIn(tote), found.product.id).units.map(
+      unit => unit.lot,
+    );
+    const settled =
+      found.readings.length > 1
+        ? found.readings.filter(({ lot }) => lot && lots.includes(lot))
+        : found.readings;
+    return settled.length === 1
+      ? countAs(found, settled[0])
+      : ask({ kind: 'whichLot', item: found });
+  };
+
+  // The pack came in by its UPC. Wherever it has got to, it now gets its lot.
+  const takeLate = found => {
+    const isThePack = ({ item }) =>
+      item?.product.id === found.product.id && !item.scan.lot;
+    const withLot = item => ({
+      ...item,
+      scan: found.scan,
+      readings: found.readings,
+    });
+    const asked = questions.findLast(isThePack);
+    if (asked) {
+      setQuestions(waiting => without(waiting, asked));
+      return ask({ ...asked, item: withLot(asked.item) });
+    }
+    if (!lastCounted.current || !isThePack(lastCounted.current)) {
+      return take(found);
+    }
+    const { where, item } = lastCounted.current;
+    const { receivedQty } = countedLine(countIn(where), item.product.id);
+    change(where, count =>
+      setReceived(count, item.product.id, Math.max(receivedQty - item.qty, 0)),
+    );
+    return countInto(where, withLot(item));
+  };
+
   const scanner = useProductScanner({
     known,
-    onProduct: found => {
-      if (isRepeat(found)) {
-        return repeatedSerialOutcome(found);
-      }
-      return found.pack === 'unit'
-        ? place({ ...found, qty: 1 })
-        : ask({ kind: 'howMany', item: found });
-    },
+    onProduct: found => repeatOf(found) ?? take(found),
+    onLateProduct: takeLate,
     onUnknown: code => ({
       action: {
         label: 'Keep with a note',
@@ -107,7 +152,7 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
       onOwnLabel();
     } else if (totesWithLabel(allTotes, code).length === 0) {
       scanner.onCode(code);
-    } else if (questions.length > 0 || scanner.candidates) {
+    } else if (questions.length > 0) {
       scanner.report({
         signal: 'unknown',
         tone: 'warning',
@@ -115,17 +160,6 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
       });
     } else {
       openTote(code);
-    }
-  };
-
-  // The pack was counted by its UPC. Take that back, and count it with its lot instead.
-  const onLateCode = code => {
-    const { products, ...match } = matchAmong(code, known);
-    const [product] = products;
-    const { receivedQty, units } = countedLine(countIn(tote), product?.id);
-    if (questions.length === 0 && receivedQty > sumBy(units, 'qty')) {
-      change(tote, count => setReceived(count, product.id, receivedQty - 1));
-      scanner.report(countInto(tote, { ...match, product, qty: 1 }));
     }
   };
 
@@ -144,6 +178,7 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
   };
 
   const answer = {
+    whichLot: settleWith(scan => countAs(question.item, scan)),
     howMany: settleWith(qty => place({ ...question.item, qty })),
     whichTote: settleWith(where => countInto(where, question.item)),
     unknown: settleWith(keepUnknown),
@@ -153,7 +188,7 @@ const useToteScanner = ({ tote, allTotes, change, onOwnLabel }) => {
     })),
   };
 
-  return { ...scanner, onCode, onLateCode, question, answer };
+  return { ...scanner, onCode, question, answer };
 };
 
 export default useToteScanner;

@@ -8,7 +8,7 @@ import Text from '../../../../components/display/Text';
 import Notice from '../../../../components/feedback/Notice';
 import ProductPicker from '../../../../components/products/ProductPicker';
 import ProductTitle from '../../../../components/products/ProductTitle';
-import CountSheet from '../../../../components/sheets/CountSheet';
+import NumberSheet from '../../../../components/sheets/NumberSheet';
 import CandidatesSheet from '../../../../scanning/components/CandidatesSheet';
 import { layout } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
@@ -80,7 +80,7 @@ const UploadRow = ({ row, onFix }) => {
         />
       )}
       {isFixing && remedy === 'count' && (
-        <CountSheet
+        <NumberSheet
           title={`Row ${row.row}`}
           label="Quantity"
           input={qtyInput}
@@ -89,7 +89,7 @@ const UploadRow = ({ row, onFix }) => {
           onClose={close}
         >
           <Text variant="strong">{row.product.name}</Text>
-        </CountSheet>
+        </NumberSheet>
       )}
     </Card>
   );
