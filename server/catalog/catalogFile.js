@@ -62,7 +62,7 @@ const readRow = ({ row, cells }, columns, problems) => {
 
 /** `{ fields, ignored, records: [{ row, values }] }`. Throws, naming the bad rows, if there are any. */
 export const readCatalogFile = async bytes => {
-  const table = await readTable(bytes, CATALOG_LIMITS);
+  const table = readTable(bytes, CATALOG_LIMITS);
   const headerAt = table.findIndex(({ cells }) =>
     cells.some(cell => headingOf(cell) === 'itemnumber'),
   );

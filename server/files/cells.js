@@ -22,7 +22,9 @@ export const RUINED_CODE =
   'A spreadsheet shortened this code and its digits are lost. Format the column as text and export again.';
 
 /** A number with up to two decimals, or null. "1.200" could be 1.2 or 1,200, and so is null. */
-export const numberOf = cell => {
+export const numberOf = text => {
+  // Databases pad to four decimals.
+  const cell = text.replace(/([.,]\d\d)0{2,}$/, '$1');
   if (
     /^(\d+|[1-9]\d{0,2}([, \u00a0\u202f]\d{3})+)(\.\d{1,2})?$|^\.\d{1,2}$/.test(
       cell,

@@ -28,7 +28,7 @@ const gunzip = (bytes, { maxUnpackedMb }) => {
   }
 };
 
-const cellsOf = (bytes, limits) => {
+const rowsOf = (bytes, limits) => {
   if (isOfType(bytes, 'zip')) {
     return readWorkbook(bytes, limits);
   }
@@ -38,13 +38,14 @@ const cellsOf = (bytes, limits) => {
   if (linesWithDigits.length > 2 * limits.maxRows) {
     throw tooManyRows(limits);
   }
-  return readDelimited(plain);
+  return readDelimited(plain).map(cells => ({ cells, isHidden: false }));
 };
 
-/** The rows that hold anything, as `{ row, cells }`, numbered as a spreadsheet numbers them. */
-export const readTable = async (bytes, limits) => {
-  const rows = (await cellsOf(bytes, limits))
-    .map((cells, index) => ({
+/** The rows that hold anything, as `{ row, cells, isHidden }`, numbered as a spreadsheet numbers them. */
+export const readTable = (bytes, limits) => {
+  const rows = rowsOf(bytes, limits)
+    .map(({ cells, isHidden }, index) => ({
+      isHidden,
       row: index + 1,
       cells: cells.map(cell => cell.trim()),
     }))

@@ -1,10 +1,13 @@
+import { read, utils } from '@e965/xlsx';
 import { unzipSync } from 'fflate';
-import readSheets from 'read-excel-file/node';
 import { Refusal } from '../http/errors.js';
 import { badFile, fileTooLarge } from './errors.js';
 
 const CELL_ADDRESS =
   /<(?:\w+:)?(?:c|row|dimension) [^>]{0,200}?\b(?:r|ref)="(?:\w+:)?([A-Z]*)(\d+)"/g;
+
+const notReadable = () =>
+  badFile('This is not a readable xlsx workbook. Save it as xlsx or CSV.');
 
 const columnNumber = letters =>
   [...letters].reduce(
@@ -25,6 +28,10 @@ const checkSize = (bytes, { maxUnpackedMb, maxCells }) => {
     },
   });
 
+  if (!Object.keys(sheets).some(name => name.startsWith('xl/worksheets/'))) {
+    throw notReadable();
+  }
+
   let [rows, columns] = [0, 1];
   for (const xml of Object.values(sheets)) {
     for (const [, letters, row] of Buffer.from(xml)
@@ -41,26 +48,40 @@ const checkSize = (bytes, { maxUnpackedMb, maxCells }) => {
   }
 };
 
-/** The cells of a workbook's one sheet, as text. */
-export const readWorkbook = async (bytes, limits) => {
-  let sheets;
+const rowsOf = sheet =>
+  utils
+    .sheet_to_json(sheet, { header: 1, range: 0, defval: '' })
+    .map((cells, index) => ({
+      cells: cells.map(cell => String(cell ?? '')),
+      isHidden: Boolean(sheet['!rows']?.[index]?.hidden),
+    }));
+
+const readVisibleSheets = (bytes, limits) => {
   try {
     checkSize(bytes, limits);
-    sheets = (await readSheets(bytes)).filter(({ data }) => data.length > 0);
+    // Hidden rows are among the styles. A date must not be read as its serial number.
+    const { Sheets, Workbook } = read(bytes, {
+      dense: true,
+      cellStyles: true,
+      cellDates: true,
+      cellText: false,
+    });
+    return Workbook.Sheets.filter(
+      ({ name, Hidden }) => !Hidden && Sheets[name]['!ref'],
+    ).map(({ name }) => ({ name, sheet: Sheets[name] }));
   } catch (error) {
-    throw error instanceof Refusal
-      ? error
-      : badFile(
-          'This is not a readable xlsx workbook. Save it as xlsx or CSV.',
-        );
+    throw error instanceof Refusal ? error : notReadable();
   }
+};
+
+/** The rows of a workbook's one visible sheet, as `{ cells, isHidden }`. */
+export const readWorkbook = (bytes, limits) => {
+  const sheets = readVisibleSheets(bytes, limits);
   if (sheets.length > 1) {
-    const names = sheets.map(({ sheet }) => sheet).join(', ');
+    const names = sheets.map(({ name }) => name).join(', ');
     throw badFile(
       `The workbook has several sheets (${names}). Save the one you want by itself.`,
     );
   }
-  return (
-    sheets[0]?.data.map(cells => cells.map(cell => String(cell ?? ''))) ?? []
-  );
+  return sheets.flatMap(({ sheet }) => rowsOf(sheet));
 };

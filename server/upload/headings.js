@@ -6,7 +6,12 @@ const ITEM_NUMBER =
   /^(wholesaler|vendor|supplier)?(item|sku|catalog)(number|code|id)?$/;
 const ANY_CODE = /^(product|drug)?(code|id)$/;
 const QUANTITY =
-  /^(order|ord|reorder|suggested)?(qty|quantity|qnty)(ordered|toorder|requested|needed)?$|^(to|re)?order(ed)?$|^packages$/;
+  /^(order|ord|reorder|suggested)?(qty|quantity|qnty)(ordered|toorder|requested|needed)?$|^(to|re)?order(ed)?$|^(packages|pkgs|packs)(toorder|ordered)?$/;
+const MAY_BE_QUANTITY =
+  /order|qty|quant|qnty|need|request|buy|pkgs|packages|packs|bottles|cases|units/;
+const ANOTHER_FIGURE =
+  /onhand|stock|size|per|price|cost|date|number|last|min|max|point|level|dispensed|sold/;
+const UNIT = /^(order|qty|quantity)?(uom|um|units?|unitofmeasure)$/;
 
 /** In order of trust, since a pharmacy system's item number may be its own and not the wholesaler's. */
 export const CODE_KINDS = ['ndc', 'upc', 'item', 'any'];
@@ -30,3 +35,10 @@ export const codeKindOf = heading => {
 };
 
 export const isQuantityHeading = heading => QUANTITY.test(headingOf(heading));
+
+/** Whether the quantity to order could be under this heading, even if it would never be picked by itself. */
+export const mayBeQuantityHeading = heading =>
+  MAY_BE_QUANTITY.test(headingOf(heading)) &&
+  !ANOTHER_FIGURE.test(headingOf(heading));
+
+export const isUnitHeading = heading => UNIT.test(headingOf(heading));

@@ -1,32 +1,38 @@
 // Matches every row of an order file to a product, or says why it can't. No row is dropped,
 // and no product is guessed from its name.
 import { ifAnyOffered } from '@amberline/rules/barcodes';
-import { problemWith, qtyInput } from '@amberline/rules/inputs';
 import { MAX_LINES } from '@amberline/rules/limits';
 import { whyNotOrderable } from '@amberline/rules/orders';
+import compact from 'lodash/compact.js';
 import { loadProducts } from '../catalog/products.js';
-import { codeOf, isRuinedCode, numberOf, RUINED_CODE } from '../files/cells.js';
+import { codeOf, isRuinedCode, RUINED_CODE } from '../files/cells.js';
 import { checkRowCount, readTable } from '../files/readTable.js';
-import { findColumns, splitTable } from './columns.js';
+import { findColumns } from './columns.js';
 import { matchCell } from './matchCell.js';
+import { quantityProblem, readQuantity } from './quantities.js';
+import { splitTable } from './splitTable.js';
 
 const LIMITS = { maxUnpackedMb: 10, maxRows: MAX_LINES, maxCells: 4_000_000 };
 
-const readRow = (catalog, { row, cells }, columns) => {
+const HIDDEN = 'This row is hidden in the workbook, so it is left out.';
+
+// A separator inside a name pushes the rest of its row along, and so puts words where numbers belong.
+const isTangledRow = (cells, { headings, width, numbersBeforeQuantity }) =>
+  cells.length > width ||
+  cells.slice(headings).some(Boolean) ||
+  numbersBeforeQuantity.some(index => /[a-z]{3}/i.test(cells[index] ?? '')) ||
+  cells.some(cell => /\n.{0,2}\d{4}/.test(cell));
+
+const readRow = (catalog, { row, cells, isHidden }, columns) => {
   const { index, kind } =
     columns.codes.find(column => cells[column.index]) ?? columns.codes[0];
   const code = codeOf(cells[index] ?? '');
-  const qtyText = cells[columns.quantity] ?? '';
-  const isTangled =
-    cells.slice(columns.count).some(Boolean) ||
-    cells.some(cell => /\n.{0,2}\d{4}/.test(cell));
-  const qty = isTangled ? null : numberOf(qtyText);
   return {
     row,
     code,
-    qtyText,
-    isTangled,
-    qty: problemWith(qtyInput, qty) ? null : qty,
+    isHidden,
+    isTangled: isTangledRow(cells, columns),
+    qtyText: compact([cells[columns.quantity], cells[columns.unit]]).join(' '),
     description: cells[columns.description] ?? '',
     matches: matchCell(catalog, code, kind),
   };
@@ -55,15 +61,10 @@ const doubtAbout = ({ code, matches, isTangled }, isMostlyBarcodes) => {
     : null;
 };
 
-const problemOf = (product, { qty, qtyText }) => {
-  if (product.discontinued) {
-    return `${product.name} is discontinued.`;
-  }
-  return (
-    whyNotOrderable(product)?.message ??
-    (qty ? null : `The quantity is “${qtyText}”. ${problemWith(qtyInput, qty)}`)
-  );
-};
+const productProblem = product =>
+  product.discontinued
+    ? `${product.name} is discontinued.`
+    : whyNotOrderable(product)?.message;
 
 export const readOrderFile = async (
   { db, catalog },
@@ -71,11 +72,7 @@ export const readOrderFile = async (
   bytes,
   chosenColumns,
 ) => {
-  const {
-    titles,
-    header,
-    rows: table,
-  } = splitTable(await readTable(bytes, LIMITS));
+  const { titles, header, rows: table } = splitTable(readTable(bytes, LIMITS));
   checkRowCount(table, LIMITS);
   const columns = findColumns(header, table, chosenColumns);
 
@@ -99,18 +96,29 @@ export const readOrderFile = async (
       { code: row.code, matches, isTangled },
       isMostlyBarcodes,
     );
-    return doubt
-      ? { ...row, product: null, candidates, problem: doubt }
-      : {
-          ...row,
-          product: candidates[0],
-          candidates: [],
-          problem: problemOf(candidates[0], { qty: row.qty, qtyText }),
-        };
+    const product = doubt ? null : candidates[0];
+    const qtyProblem = quantityProblem(qtyText, product);
+    const isQtySure =
+      !qtyProblem &&
+      !isTangled &&
+      !row.isHidden &&
+      matches.every(({ pack }) => pack === 'unit');
+    return {
+      ...row,
+      qty: isQtySure ? readQuantity(qtyText).number : null,
+      product,
+      candidates: doubt ? candidates : [],
+      problem: row.isHidden
+        ? HIDDEN
+        : (doubt ?? productProblem(product) ?? qtyProblem),
+    };
   };
 
   return {
     rows: rows.map(toResult),
+    columns: columns.filled,
+    codeColumn: columns.codes[0].index,
+    qtyColumn: columns.quantity,
     titles: titles.map(({ cells }) => cells.filter(Boolean).join(' ')),
   };
 };

@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/universal';
 import { makeProduct, products } from '../../test/products';
 import { setUpServer } from '../../test/server';
@@ -33,6 +33,8 @@ test.each([
     'with semicolons under a title',
     'Reorder list, January\n\nNDC #;Order Qty\n90117032601;3,0\n00982200802;12,0',
   ],
+  ['with four decimals', 'NDC,Qty\n90117032601,3.0000\n00982200802,12.0000'],
+  ['with a comma after every row', CLEAN.replace(/(\d)\n/g, '$1,\n')],
   ['with no header', '90117032601,3\n00982200802,12'],
   [
     'with headings in other words',
@@ -155,4 +157,125 @@ test('a workbook with a stray cell far from its list is refused', async () => {
   expect(
     (await upload(zipSync({ 'xl/worksheets/sheet1.xml': sheet }))).body.message,
   ).toMatch(/far outside its list/);
+});
+
+describe('a quantity that the file may not mean is never ordered', () => {
+  const [first, second] = [atorvastatin.ndc, brandStatin.ndc];
+
+  test.each([
+    [
+      'a comma in a name, before an empty last column',
+      `NDC,Name,On Hand,Qty,Notes\n${first},A,40,2,\n${second},B 100,000 U,130,3,`,
+      /stray separator/,
+    ],
+    [
+      'a comma in a name, where rows leave out their last column',
+      `NDC,Name,On Hand,Qty,Notes\n${first},A,40,2\n${second},B, EXTRA,130,3`,
+      /stray separator/,
+    ],
+    [
+      'a unit of tablets',
+      `NDC,Qty,UOM\n${first},2,BTL\n${second},200,TAB`,
+      /200 TAB/,
+    ],
+    ['a unit of cases', `NDC,Qty\n${first},2\n${second},2 CS`, /2 CS/],
+    [
+      'as many "each" as fill two bottles',
+      `NDC,Qty,Unit\n${first},2,EA\n${second},200,EA`,
+      /200 EA/,
+    ],
+  ])('with %s', async (_name, content, problem) => {
+    expect(await rowsOf(content)).toMatchObject([
+      { qty: 2, problem: null },
+      { qty: null, problem: expect.stringMatching(problem) },
+    ]);
+  });
+
+  test.each(['Pkgs To Order', 'Bottles'])(
+    'the columns are asked for when Quantity stands beside %s',
+    async heading => {
+      expect(
+        (await upload(`NDC,Quantity,${heading}\n${first},200,2`)).body.code,
+      ).toBe('columns_unclear');
+    },
+  );
+
+  test('numbers in a title do not hide the header', async () => {
+    expect(
+      await orderIn(
+        `Account,10482,Page,1\nNDC,On Hand,Order Qty\n${first},130,3 BT`,
+      ),
+    ).toEqual([[atorvastatin.itemNumber, 3]]);
+  });
+});
+
+test('a count of inner packs is not taken for packages', async () => {
+  expect(await rowsOf('NDC,Qty\n90117-272-11,30')).toMatchObject([
+    { qty: null },
+  ]);
+});
+
+test('a first row with no code is kept', async () => {
+  expect(
+    (
+      await rowsOf(
+        `NDC,Name,Qty\nNO NDC,AMBER VIALS,1 CS\n${atorvastatin.ndc},A,4`,
+      )
+    ).map(({ row }) => row),
+  ).toEqual([2, 3]);
+});
+
+test('the answer names the columns that were used', async () => {
+  expect((await upload(CLEAN)).body).toMatchObject({
+    codeColumn: 0,
+    qtyColumn: 2,
+    columns: [{ heading: 'NDC' }, {}, { heading: 'Quantity' }],
+  });
+});
+
+describe('a workbook', () => {
+  const LIST = [
+    ['NDC', 'Qty'],
+    [90117032601, 3],
+    [982200802, 12],
+  ];
+
+  const editedWorkbook = async (sheets, file, edit) => {
+    const blob = await writeWorkbook(sheets.map(data => ({ data }))).toBlob();
+    const files = unzipSync(new Uint8Array(await blob.arrayBuffer()));
+    return zipSync({ ...files, [file]: strToU8(edit(strFromU8(files[file]))) });
+  };
+
+  test('lists a row that a filter hides, with no quantity', async () => {
+    const workbook = await editedWorkbook(
+      [LIST],
+      'xl/worksheets/sheet1.xml',
+      xml => xml.replace('<row r="3"', '<row r="3" hidden="1"'),
+    );
+
+    expect((await rowsOf(workbook))[1]).toMatchObject({
+      isHidden: true,
+      qty: null,
+    });
+  });
+
+  test('is read from its one visible sheet', async () => {
+    const workbook = await editedWorkbook(
+      [[['Lookup']], LIST],
+      'xl/workbook.xml',
+      xml => xml.replace('<sheet ', '<sheet state="hidden" '),
+    );
+
+    expect(await orderIn(workbook)).toEqual(CLEAN_ORDER);
+  });
+
+  test('whose cells have no addresses gives the same order', async () => {
+    const workbook = await editedWorkbook(
+      [LIST],
+      'xl/worksheets/sheet1.xml',
+      xml => xml.replace(/ r="\w+"/g, ''),
+    );
+
+    expect(await orderIn(workbook)).toEqual(CLEAN_ORDER);
+  });
 });
