@@ -3,20 +3,27 @@ import { priceOn } from './prices.js';
 
 export const BATCH_STATUSES = ['open', 'printed'];
 
-/** The price is the store's cost and shoppers read labels, so it is left off unless the batch turns it on. */
-export const labelPrice = (today, batch, product) =>
-  batch.showPrice && product.price ? priceOn(today, product.price) : null;
+/** The prices on a product's label. Shoppers read labels, so the store's cost is left off unless the batch turns it on. */
+export const labelPrices = (product, { today, showPrice, retailPrices }) => ({
+  retail: retailPrices[product.id] ?? null,
+  cost: showPrice && product.price ? priceOn(today, product.price) : null,
+});
 
 export const labelCount = items =>
   items.reduce((total, item) => total + item.copies, 0);
 
-/** A batch's items once some are set and some removed. Those not named stay. */
+/**
+ * A batch's items after an edit. Each of its items sets `copies`, or has an `add` that may be
+ * negative. Items that are not named stay, and one that is left with no copies goes.
+ */
 export const itemsAfter = (current, { items, removed = [] }) => {
-  const byId = new Map(
-    [...current, ...items].map(item => [item.productId, item]),
-  );
+  const byId = new Map(current.map(item => [item.productId, item]));
+  for (const { add, ...item } of items) {
+    const before = byId.get(item.productId)?.copies ?? 0;
+    byId.set(item.productId, { ...item, copies: item.copies ?? before + add });
+  }
   removed.forEach(productId => byId.delete(productId));
-  return [...byId.values()];
+  return [...byId.values()].filter(item => item.copies > 0);
 };
 
 /** The limit that these items would pass, in words, or null. */
@@ -34,3 +41,15 @@ export const labelsLeft = (items, printed) =>
   items.flatMap(item =>
     Array(Math.max(item.copies - (printed[item.productId] ?? 0), 0)).fill(item),
   );
+
+/** Whether the items have no label beyond `copies`, which are by product id. */
+export const covers = (copies, items) => labelsLeft(items, copies).length === 0;
+
+/** A batch's status after an edit to anything but its items. */
+export const statusAfter = (batch, { status, printed, showPrice }) => {
+  if (status === 'printed') {
+    // A colleague may have added labels since these were printed.
+    return !printed || covers(printed, batch.items) ? 'printed' : batch.status;
+  }
+  return showPrice === undefined ? (status ?? batch.status) : 'open';
+};

@@ -6,6 +6,7 @@ export const LOW_STOCK = 10;
 
 export const MAX_COPIES = 99;
 export const MAX_LABELS = 500;
+export const MAX_RETAIL_PRICE = '99999.99';
 
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_SEARCH_LENGTH = 100;

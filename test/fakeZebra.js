@@ -6,6 +6,14 @@ const COMMAND =
   /^! U1 (getvar|setvar) "([^"]+)"(?: "([^"]+)")?\r\n|^~(HS|JA|PS)|^\^XA.*?\^XZ/s;
 const FRAGMENT = /.{1,7}/gs;
 
+// The field of the fake that holds each setting.
+const SETTINGS = {
+  'device.languages': 'language',
+  'head.resolution.in_dpi': 'dpi',
+  'media.sense_mode': 'senseMode',
+  'media.type': 'mediaType',
+};
+
 export const QUICK_TIMING = {
   connectMs: 5000,
   replyMs: 5000,
@@ -26,6 +34,8 @@ export const createFakeZebra = (overrides = {}) => {
     /** The link drops at the first write for which this is true. */
     dropsAt: () => false,
     language: 'hybrid_xml_zpl',
+    mediaType: 'label',
+    senseMode: 'gap',
     dpi: 203,
     mtu: 23,
     writes: [],
@@ -61,11 +71,8 @@ export const createFakeZebra = (overrides = {}) => {
     printBuffered();
   };
 
-  const settings = () => ({
-    'device.languages': zebra.language,
-    'head.resolution.in_dpi': zebra.dpi,
-    'zpl.system_status': `${Number(isPaused)},${Number(hasFault())},00000000,0000000${Number(isPaperOut) + 4 * zebra.isHeadOpen},0,00000000,00000000`,
-  });
+  const systemStatus = () =>
+    `${Number(isPaused)},${Number(hasFault())},00000000,0000000${Number(isPaperOut) + 4 * zebra.isHeadOpen},0,00000000,00000000`;
 
   const hostStatus = () =>
     [
@@ -78,7 +85,7 @@ export const createFakeZebra = (overrides = {}) => {
 
   const obey = ([command, verb, name, value, control]) => {
     if (verb === 'getvar') {
-      return `"${settings()[name]}"`;
+      return `"${name === 'zpl.system_status' ? systemStatus() : zebra[SETTINGS[name]]}"`;
     }
     if (control === 'HS') {
       // A label takes a moment, so the first ~HS after it still finds it buffered.
@@ -87,7 +94,7 @@ export const createFakeZebra = (overrides = {}) => {
       return reply;
     }
     if (verb === 'setvar') {
-      zebra.language = value;
+      zebra[SETTINGS[name]] = value;
     } else if (control === 'JA') {
       buffered = [];
     } else if (control === 'PS') {

@@ -99,6 +99,13 @@ export const givenBatch = async (client, items = []) => {
   );
 };
 
+export const givenRetailPrice = (client, product, price) =>
+  bodyOf(
+    client.patch('/retail-prices', {
+      items: [{ productId: product.id, price }],
+    }),
+  );
+
 /** An order's quantities on the server, by product name. */
 export const quantitiesOn = async (client, { id }) =>
   Object.fromEntries(

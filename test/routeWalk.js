@@ -68,6 +68,8 @@ export const GOOD_BODIES = {
     items: [{ productId, copies: 1 }],
     removed: [randomUUID()],
   },
+  'POST /label-batches/:id/delete': { shown: { [productId]: 1 } },
+  'PATCH /retail-prices': { items: [{ productId, price: '9.99' }] },
   'PUT /articles/:id/acknowledgement': { qtyFound: 1 },
   'PUT /wholesaler/stores/:accountNumber': {
     name: 'A',

@@ -1,14 +1,17 @@
 import {
+  covers,
   itemsAfter,
   labelCount,
-  labelsLeft,
   labelLimitProblem,
+  statusAfter,
 } from '@amberline/rules/labels';
-import difference from 'lodash/difference.js';
+import differenceBy from 'lodash/differenceBy.js';
 import groupBy from 'lodash/groupBy.js';
-import { unknownProduct, withProducts } from '../catalog/products.js';
+import intersectionBy from 'lodash/intersectionBy.js';
+import { withProducts } from '../catalog/products.js';
 import { upsertAll } from '../database.js';
 import { found, Refusal } from '../http/errors.js';
+import { checkInCatalog } from './checkInCatalog.js';
 
 export const storeBatches = (db, store) =>
   db('label_batches').where({ storeId: store.id });
@@ -45,60 +48,63 @@ export const loadBatch = async (db, store, id) => {
   return { ...toSummary(row, items), items };
 };
 
-const lockBatch = async (trx, store, id) =>
-  found(
+const lockBatch = async (trx, store, id) => ({
+  ...found(
     await storeBatches(trx, store).where({ id }).forUpdate().first(),
     'batch',
-  );
+  ),
+  items: await itemsOf(trx, [id]),
+});
 
-const statusAfter = async (trx, batch, { status, printed, showPrice }) => {
-  if (status === 'printed') {
-    // A colleague may have added labels since these were printed.
-    return printed &&
-      labelsLeft(await itemsOf(trx, [batch.id]), printed).length > 0
-      ? batch.status
-      : 'printed';
-  }
-  return showPrice === undefined ? (status ?? batch.status) : 'open';
-};
+const productIdsOf = items => items.map(item => item.productId);
 
 export const editBatch = async (trx, store, id, edit) => {
-  const status = await statusAfter(trx, await lockBatch(trx, store, id), edit);
+  const status = statusAfter(await lockBatch(trx, store, id), edit);
   await trx('label_batches')
     .where({ id })
     .update({ name: edit.name, showPrice: edit.showPrice, status });
 };
 
 export const editItems = async (trx, store, id, edit) => {
-  await lockBatch(trx, store, id);
-  const problem = labelLimitProblem(itemsAfter(await itemsOf(trx, [id]), edit));
+  const { items: before } = await lockBatch(trx, store, id);
+  const after = itemsAfter(before, edit);
+  const problem = labelLimitProblem(after);
   if (problem) {
-    throw new Refusal(400, 'past_limit', problem);
+    throw new Refusal(400, 'past_limit', problem, {
+      productIds: productIdsOf(edit.items),
+    });
   }
-  const ids = edit.items.map(item => item.productId);
-  const [unknownId] = difference(
-    ids,
-    await trx('products').whereIn('id', ids).pluck('id'),
-  );
-  if (unknownId) {
-    throw unknownProduct(unknownId);
-  }
+  await checkInCatalog(trx, edit.items);
   await upsertAll(
     trx,
     'label_items',
-    edit.items.map(item => ({ batchId: id, ...item })),
+    intersectionBy(after, edit.items, 'productId').map(item => ({
+      batchId: id,
+      ...item,
+    })),
     ['copies'],
   );
   await trx('label_items')
     .where({ batchId: id })
-    .whereIn('productId', edit.removed)
+    .whereIn(
+      'productId',
+      productIdsOf(differenceBy(before, after, 'productId')),
+    )
     .delete();
   await trx('label_batches')
     .where({ id })
     .update({ status: 'open', updatedAt: new Date() });
 };
 
-export const deleteBatch = async (trx, store, id) => {
-  await lockBatch(trx, store, id);
+/** With `shown`, the copies that the user saw by product id, a batch that has gained labels stays. */
+export const deleteBatch = async (trx, store, id, shown) => {
+  const { items } = await lockBatch(trx, store, id);
+  if (shown && !covers(shown, items)) {
+    throw new Refusal(
+      409,
+      'batch_changed',
+      'A colleague has added labels to this batch, so it was not deleted.',
+    );
+  }
   await trx('label_batches').where({ id }).delete();
 };

@@ -71,3 +71,49 @@ test('a deleted batch is gone', async () => {
 
   expect((await server.north.get(path)).status).toBe(404);
 });
+
+const edit = item =>
+  server.north.put(`${path}/items`, {
+    items: [{ productId: atorvastatin.id, ...item }],
+  });
+
+test.each([
+  [2, 7],
+  [-2, 3],
+  [-5, 0],
+  [-9, 0],
+])('adding %i to 5 copies leaves %i', async (add, labelCount) => {
+  expect(await bodyOf(edit({ add }))).toMatchObject({ labelCount });
+});
+
+test('additions made at once all count', async () => {
+  await Promise.all(Array.from({ length: 10 }, () => edit({ add: 1 })));
+
+  expect((await bodyOf(server.north.get(path))).labelCount).toBe(15);
+});
+
+test('an addition past 99 copies is refused, and names its product', async () => {
+  expect((await edit({ add: 95 })).body).toMatchObject({
+    code: 'past_limit',
+    productIds: [atorvastatin.id],
+  });
+});
+
+test.each([{}, { copies: 1, add: 1 }])('an item with %j is 400', async item => {
+  expect((await edit(item)).status).toBe(400);
+});
+
+test.each([
+  [4, 409],
+  [5, 204],
+  [6, 204],
+])(
+  'deleting a batch of 5 labels that was shown with %i is %i',
+  async (copies, status) => {
+    const shown = { [atorvastatin.id]: copies };
+
+    expect((await server.north.post(`${path}/delete`, { shown })).status).toBe(
+      status,
+    );
+  },
+);

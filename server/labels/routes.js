@@ -1,4 +1,9 @@
-import { copiesInput, nameInput } from '@amberline/rules/inputs';
+import {
+  copiesInput,
+  copiesToAddInput,
+  nameInput,
+  retailPriceInput,
+} from '@amberline/rules/inputs';
 import { BATCH_STATUSES } from '@amberline/rules/labels';
 import { MAX_LABELS } from '@amberline/rules/limits';
 import { Router } from 'express';
@@ -16,26 +21,46 @@ import {
   storeBatches,
   summarize,
 } from './batches.js';
+import { loadRetailPrices, setRetailPrices } from './retailPrices.js';
 
 const listQuery = datedPage.extend({
   status: commaList(z.enum(BATCH_STATUSES)).default(BATCH_STATUSES),
 });
 
+const copiesByProduct = z.record(idInput, z.int());
+
 const editBody = z.object({
   name: nameInput.optional(),
   showPrice: z.boolean().optional(),
   status: z.enum(BATCH_STATUSES).optional(),
-  printed: z.record(idInput, z.int()).optional(),
+  printed: copiesByProduct.optional(),
 });
 
+const deleteBody = z.object({ shown: copiesByProduct });
+
+const oneForEachProduct = item =>
+  eachOnce(z.array(item).max(MAX_LABELS), 'productId');
+
 const itemsBody = z.object({
-  items: eachOnce(
+  items: oneForEachProduct(
     z
-      .array(z.object({ productId: idInput, copies: copiesInput }))
-      .max(MAX_LABELS),
-    'productId',
+      .object({
+        productId: idInput,
+        copies: copiesInput.optional(),
+        add: copiesToAddInput.optional(),
+      })
+      .refine(
+        ({ copies, add }) => (copies === undefined) !== (add === undefined),
+        'Give either copies or add.',
+      ),
   ),
   removed: z.array(idInput).max(MAX_LABELS).default([]),
+});
+
+const pricesBody = z.object({
+  items: oneForEachProduct(
+    z.object({ productId: idInput, price: retailPriceInput.nullable() }),
+  ),
 });
 
 export const labelRoutes = ({ db }) => {
@@ -86,6 +111,23 @@ export const labelRoutes = ({ db }) => {
       deleteBatch(trx, req.store, idOf(req, 'batch')),
     );
     res.status(204).end();
+  });
+
+  router.post('/label-batches/:id/delete', shelfManager, async (req, res) => {
+    const id = idOf(req, 'batch');
+    const { shown } = parse(deleteBody, req.body);
+    await writeOnce(db, req, trx => deleteBatch(trx, req.store, id, shown));
+    res.status(204).end();
+  });
+
+  router.get('/retail-prices', async (req, res) => {
+    res.json(await loadRetailPrices(db, req.store));
+  });
+
+  router.patch('/retail-prices', shelfManager, async (req, res) => {
+    const { items } = parse(pricesBody, req.body);
+    await writeOnce(db, req, trx => setRetailPrices(trx, req.store, items));
+    await answerWrite(req, res, () => loadRetailPrices(db, req.store));
   });
 
   return router;

@@ -6,6 +6,7 @@ import * as receiving from './004_receiving.js';
 import * as labels from './005_labels.js';
 import * as articles from './006_articles.js';
 import * as sync from './007_sync.js';
+import * as retailPrices from './008_retail_prices.js';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -15,6 +16,7 @@ const MIGRATIONS = {
   '005_labels': labels,
   '006_articles': articles,
   '007_sync': sync,
+  '008_retail_prices': retailPrices,
 };
 
 export const migrationSource = {

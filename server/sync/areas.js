@@ -14,6 +14,9 @@ const OF_THE_STORE = {
     WHERE storeId = :storeId AND updatedAt >= :ordersSince AND status <> 'draft'`,
   batches:
     'SELECT SUM(CRC32(CONCAT(id, updatedAt))) FROM label_batches WHERE storeId = :storeId',
+  // The portal doesn't write these, so a count of our own writes will do.
+  retailPrices:
+    'SELECT version FROM retail_price_versions WHERE storeId = :storeId',
   invoices:
     'SELECT SUM(CRC32(CONCAT(id, updatedAt))) FROM invoices WHERE storeId = :storeId',
   invoiceLines: `SELECT SUM(${INVOICE_LINE})
@@ -60,6 +63,7 @@ export const areaVersionsLoader = ({ db, sharedMs }) => {
       drafts: versionOf(own.drafts),
       orders: versionOf(own.orders),
       batches: versionOf(own.batches),
+      retailPrices: versionOf(own.retailPrices),
       deliveries: versionOf(own.invoices, own.invoiceLines),
       recalls: versionOf(
         common.recalls,

@@ -8,6 +8,7 @@ import {
   givenInvoice,
   givenPromotion,
   givenRecall,
+  givenRetailPrice,
   givenSubmitted,
 } from '../../test/given';
 import { products } from '../../test/products';
@@ -96,6 +97,11 @@ test.each([
       server.colleague.put(`/label-batches/${batch.id}/items`, {
         items: [{ productId: atorvastatin.id, copies: 1 }],
       }),
+  ],
+  [
+    'a retail price',
+    'retailPrices',
+    () => givenRetailPrice(server.colleague, atorvastatin, '9.99'),
   ],
   [
     'an acknowledgement',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { deleteAt } from './http';
+import { nullIfGone } from './errors';
 import { productSchema } from './products';
-import { EVERY_PAGE, keyword, listOf } from './query';
+import { EVERY_PAGE, keyword, listOf, money } from './query';
 
 const summarySchema = z.object({
   id: z.string(),
@@ -62,11 +62,38 @@ export const putBatchItems = (http, { id, items, removed }) =>
   http.put(
     `/label-batches/${id}/items`,
     {
-      items: items.map(({ productId, copies }) => ({ productId, copies })),
+      items: items.map(({ productId, copies, add }) => ({
+        productId,
+        copies,
+        add,
+      })),
       removed,
     },
     batchSchema,
   );
 
-export const removeBatch = (http, { id }) =>
-  deleteAt(http, `/label-batches/${id}`);
+/** A deletion that 1.0 left waiting has no `shown`. */
+export const removeBatch = async (http, { id, shown }) => {
+  const path = `/label-batches/${id}`;
+  await nullIfGone(
+    shown ? http.post(`${path}/delete`, { shown }) : http.delete(path),
+  );
+  return null;
+};
+
+const retailPricesSchema = listOf(
+  z.object({ productId: z.string(), price: money }),
+);
+
+export const retailPricesQuery = () => ({
+  path: '/retail-prices',
+  schema: retailPricesSchema,
+  changesWith: ['retailPrices'],
+});
+
+export const patchRetailPrice = (http, { productId, price }) =>
+  http.patch(
+    '/retail-prices',
+    { items: [{ productId, price }] },
+    retailPricesSchema,
+  );

@@ -31,6 +31,10 @@ export const fitLine = (text, { height, width }) =>
     ? text
     : `${longestStart(text, height, width - widthOf('...', height))}...`;
 
+/** The largest type that holds all of the text on one line of the box. */
+export const heightToFit = (text, { height, width }) =>
+  Math.min(height, Math.floor(width / widthOf(text, 1)));
+
 // Even in wide letters, this many fit on a line of the smallest type.
 const LONGEST_PIECE = /[^ ]{1,22} ?/g;
 

@@ -11,6 +11,22 @@ const TIMING = {
   pollMs: 100,
 };
 
+// What a printer must be set to. `fixes` are the values that put it right.
+const REQUIREMENTS = [
+  {
+    code: 'wrong_language',
+    setting: 'device.languages',
+    isMet: language => language.includes('zpl'),
+    fixes: { 'device.languages': 'zpl' },
+  },
+  {
+    code: 'wrong_media',
+    setting: 'media.type',
+    isMet: type => type !== 'journal',
+    fixes: { 'media.type': 'label', 'media.sense_mode': 'gap' },
+  },
+];
+
 const PAPER_OUT = 0x1;
 const HEAD_OPEN = 0x4;
 
@@ -33,7 +49,13 @@ export const createZebraPrinter = (bluetooth, timing = TIMING) => {
     return reply[1];
   };
 
-  const checkStatus = async ({ mayHavePrinted } = {}) => {
+  const changeSettings = async values => {
+    for (const [name, value] of Object.entries(values)) {
+      await channel.send(`! U1 setvar "${name}" "${value}"\r\n`);
+    }
+  };
+
+  const checkStatus = async () => {
     const [paused, , , errors] = (await getSetting('zpl.system_status')).split(
       ',',
     );
@@ -41,7 +63,6 @@ export const createZebraPrinter = (bluetooth, timing = TIMING) => {
     if (hasFlag(flags, HEAD_OPEN) || hasFlag(flags, PAPER_OUT)) {
       throw new PrinterError(
         hasFlag(flags, HEAD_OPEN) ? 'head_open' : 'out_of_paper',
-        { mayHavePrinted },
       );
     }
     return { isPaused: paused === '1' };
@@ -60,21 +81,23 @@ export const createZebraPrinter = (bluetooth, timing = TIMING) => {
     while (Date.now() < deadline) {
       await checkStatus();
       if (await isDrained()) {
-        return checkStatus({ mayHavePrinted: true });
+        return checkStatus();
       }
       await pause(timing.pollMs);
     }
     throw new PrinterError('unreachable');
   };
 
-  /** Answers `{ dpi }`. `switchToZpl` changes the printer's language for good, so ask the user first. */
-  const connect = async (deviceId, { switchToZpl } = {}) => {
+  /** Answers `{ dpi }`. `fix` is the code of a wrong setting to put right. That lasts, so ask the user first. */
+  const connect = async (deviceId, { fix } = {}) => {
     channel = await openChannel(bluetooth, deviceId, timing);
-    if (switchToZpl) {
-      await channel.send('! U1 setvar "device.languages" "zpl"\r\n');
-    }
-    if (!(await getSetting('device.languages')).includes('zpl')) {
-      throw new PrinterError('wrong_language');
+    for (const { code, setting, isMet, fixes } of REQUIREMENTS) {
+      if (code === fix) {
+        await changeSettings(fixes);
+      }
+      if (!isMet(await getSetting(setting))) {
+        throw new PrinterError(code);
+      }
     }
     // Drops whatever is left of a label that failed, before anything can resume it.
     await channel.send('~JA');
@@ -92,8 +115,9 @@ export const createZebraPrinter = (bluetooth, timing = TIMING) => {
       await channel.send(zpl);
       await untilPrinted();
     } catch (error) {
-      throw error.code === 'unreachable'
-        ? new PrinterError('unreachable', { mayHavePrinted: true })
+      // A printer with a fault doesn't tell whether the label got out before it.
+      throw error instanceof PrinterError
+        ? new PrinterError(error.code, { mayHavePrinted: true })
         : error;
     }
   };

@@ -36,6 +36,7 @@ test.each([
   [{ isOn: false }, 'unreachable'],
   [{ isHeadOpen: true }, 'head_open'],
   [{ language: 'line_print' }, 'wrong_language'],
+  [{ mediaType: 'journal' }, 'wrong_media'],
 ])('connecting to a printer with %j fails as %s', async (state, code) => {
   await expect(setUp(state).connect()).rejects.toMatchObject({ code });
 });
@@ -49,18 +50,48 @@ test('a printer that never answers times out as unreachable', async () => {
 test('the language is switched only when asked', async () => {
   const { zebra, connect } = setUp({ language: 'line_print' });
 
-  await connect({ switchToZpl: true });
+  await connect({ fix: 'wrong_language' });
 
   expect(zebra.language).toBe('zpl');
 });
 
-test('a label that meets the end of the roll is known not to have printed', async () => {
-  const { printer, connect } = setUp({ labelsOnRoll: 0 });
+test('a printer in journal mode is switched to labels with gaps when asked', async () => {
+  const { zebra, connect } = setUp({ mediaType: 'journal', senseMode: 'bar' });
+
+  await connect({ fix: 'wrong_media' });
+
+  expect(zebra).toMatchObject({ mediaType: 'label', senseMode: 'gap' });
+});
+
+test('leave to switch the language is not leave to switch the media', async () => {
+  const { connect } = setUp({ language: 'line_print', mediaType: 'journal' });
+
+  await expect(connect({ fix: 'wrong_language' })).rejects.toMatchObject({
+    code: 'wrong_media',
+  });
+});
+
+test('a fault from before a label is sent leaves no doubt about it', async () => {
+  const { zebra, printer, connect } = setUp();
   await connect();
+  zebra.isHeadOpen = true;
 
   await expect(printer.printLabel(LABEL)).rejects.toMatchObject({
-    code: 'out_of_paper',
+    code: 'head_open',
     mayHavePrinted: false,
+  });
+});
+
+test('a fault just as a label finishes says that it may have printed', async () => {
+  const { zebra, printer, connect } = setUp();
+  await connect();
+  zebra.onPrint = () => {
+    zebra.isHeadOpen = true;
+  };
+
+  await expect(printer.printLabel(LABEL)).rejects.toMatchObject({
+    code: 'head_open',
+    mayHavePrinted: true,
   });
 });
 

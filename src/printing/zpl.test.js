@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { matchAmong } from '@amberline/rules/barcodes';
+import maxBy from 'lodash/maxBy';
 import { ready } from 'zpl-renderer-js';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { products } from '../../test/products';
@@ -23,18 +24,24 @@ const fieldsOf = zpl =>
     decodeURIComponent(text.replace(/%/g, '%25').replace(/_/g, '%')),
   );
 
-const textsFor = fields =>
-  fieldsOf(toZpl(layOutLabel({ ...atorvastatin, ...fields }, SMALL)));
+const textsFor = (fields, prices) =>
+  fieldsOf(
+    toZpl(layOutLabel({ ...atorvastatin, ...fields }, { ...SMALL, prices })),
+  );
+
+const BOTH_PRICES = { retail: '12.99', cost: '4.50' };
 
 test.each([
-  ['2x1', 203, 8],
-  ['2x1', 300, 12],
-  ['2.25x1.25', 203, 8],
-  ['2.25x1.25', 300, 12],
+  ['2x1', 203, {}, 8],
+  ['2x1', 300, {}, 12],
+  ['2.25x1.25', 203, {}, 8],
+  ['2.25x1.25', 300, {}, 12],
+  ['2x1', 203, BOTH_PRICES, 8],
+  ['2.25x1.25', 300, BOTH_PRICES, 12],
 ])(
-  'a %s label at %i dpi, drawn by another renderer, scans back to its product',
-  async (labelSize, dpi, dotsPerMm) => {
-    const label = layOutLabel(atorvastatin, { labelSize, dpi });
+  'a %s label at %i dpi with the prices %j, drawn by another renderer, scans back to its product',
+  async (labelSize, dpi, prices, dotsPerMm) => {
+    const label = layOutLabel(atorvastatin, { labelSize, dpi, prices });
     const { api } = await ready;
     const picture = await api.zplToBase64Async(
       toZpl(label),
@@ -57,6 +64,21 @@ test.each([
 test('a label has the name, size, manufacturer, NDC and item number', () => {
   expect(textsFor().join(' ')).toBe(
     'ATORVASTATIN 20 MG TABLET 100 EA, Alder Generics NDC 90117-326-01 Item 5000001 5000001',
+  );
+});
+
+test('the retail price is in the largest type on the label', () => {
+  const { texts } = layOutLabel(atorvastatin, {
+    ...SMALL,
+    prices: BOTH_PRICES,
+  });
+
+  expect(maxBy(texts, 'height').text).toBe('$12.99');
+});
+
+test('long prices are printed whole', () => {
+  expect(textsFor({}, { retail: '99999.99', cost: '1234567.89' })).toEqual(
+    expect.arrayContaining(['$99,999.99', 'Cost $1,234,567.89']),
   );
 });
 

@@ -140,7 +140,7 @@ test('the stopped print goes on from its fifth label', async () => {
   await openTab('Labels');
   await tap('Aisle 4');
 
-  await tap('Print');
+  await tap('Resume');
   await text('Aisle 4 is printed');
 
   expect(device.zebra.printed).toEqual(

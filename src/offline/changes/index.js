@@ -12,8 +12,8 @@
  * @property {(payload, productIds) => object[]} [split] - For a refusal that names products: the
  *   payload for those, and one for the rest if there is any.
  *
- * @typedef {'retry' | 'discard' | 'discardAll' | 'moveToNewDraft' | 'accept'} Remedy
- *   'discardAll' and 'moveToNewDraft' also take the changes that the refused one holds up.
+ * @typedef {'retry' | 'discard' | 'discardAll' | 'moveToNewDraft' | 'moveToNewBatch' | 'accept'} Remedy
+ *   'discardAll' and the two moves also take the changes that the refused one holds up.
  *   'accept' is for when nothing is lost.
  */
 import { labelChanges } from './labels';

@@ -1,7 +1,11 @@
 // What is fetched ahead, so that it is there when the Wi-Fi goes.
 import { LATEST_ARTICLES } from '../../api/articles';
 import { invoicesQuery } from '../../api/invoices';
-import { batchQuery, openBatchesQuery } from '../../api/labels';
+import {
+  batchQuery,
+  openBatchesQuery,
+  retailPricesQuery,
+} from '../../api/labels';
 import { notificationsQuery } from '../../api/notifications';
 import { draftsQuery, orderQuery } from '../../api/orders';
 import { promotionsQuery } from '../../api/promotions';
@@ -23,6 +27,7 @@ export const OPEN_WORK = [
 export const WORK_LISTS = [
   draftsQuery(),
   openBatchesQuery(),
+  retailPricesQuery(),
   shippedTotesQuery(),
   notificationsQuery(),
 ];

@@ -21,12 +21,12 @@ const barsPath = ({ x, y, height, module, bars }) =>
     )
     .join('');
 
-const LabelPreview = ({ product, price }) => {
+const LabelPreview = ({ product, prices }) => {
   const { labelSize } = useSelector(selectSettings);
   const { width, height, texts, barcode } = layOutLabel(product, {
     labelSize,
     dpi: DPI,
-    price,
+    prices,
   });
   const paperWidth = LABEL_SIZES[labelSize].width * DPI;
 

@@ -3,6 +3,7 @@ import { datedName } from '@amberline/rules/calendar';
 import { itemsAfter, labelLimitProblem } from '@amberline/rules/labels';
 import uniqBy from 'lodash/uniqBy';
 import { v4 as uuid } from 'uuid';
+import { batchQuery } from '../../api/labels';
 import { ExpectedError } from '../../utils/errors';
 import { checkRole, selectToday } from '../slices/accountSlice';
 import { selectBatch } from '../slices/copiesSlice';
@@ -11,25 +12,34 @@ import { savePersonal } from './saved';
 
 export const chooseBatch = id => savePersonal({ activeBatchId: id });
 
+const batchToEdit = (state, id) => {
+  checkRole(state, 'shelf_manager');
+  const batch = selectBatch(state, id);
+  if (!batch) {
+    throw new ExpectedError('This batch has been deleted.');
+  }
+  return batch;
+};
+
 const change = (kind, id, payload) => (dispatch, getState) => {
-  checkRole(getState(), 'shelf_manager');
-  dispatch(
-    queueChange(kind, {
-      id,
-      name: selectBatch(getState(), id)?.name,
-      ...payload,
-    }),
-  );
+  const { name } = batchToEdit(getState(), id);
+  dispatch(queueChange(kind, { id, name, ...payload }));
   return selectBatch(getState(), id);
 };
 
+/** Answers with the new batch, which becomes the active one. */
 export const startBatch = () => (dispatch, getState) => {
-  const name = datedName('Labels', selectToday(getState()));
-  const batch = dispatch(
-    change('startBatch', uuid(), { name, createdAt: new Date().toISOString() }),
+  checkRole(getState(), 'shelf_manager');
+  const id = uuid();
+  dispatch(
+    queueChange('startBatch', {
+      id,
+      name: datedName('Labels', selectToday(getState())),
+      createdAt: new Date().toISOString(),
+    }),
   );
-  dispatch(chooseBatch(batch.id));
-  return batch;
+  dispatch(chooseBatch(id));
+  return selectBatch(getState(), id);
 };
 
 export const renameBatch = (id, name) =>
@@ -42,7 +52,32 @@ export const showPriceOnLabels = (id, showPrice) =>
 export const markPrinted = (id, printed) =>
   change('editBatch', id, { edit: { status: 'printed', printed } });
 
-export const deleteBatch = id => change('deleteBatch', id);
+/** The server keeps the batch if it has labels that this user has not seen. */
+export const deleteBatch = id => (dispatch, getState) => {
+  const shown = Object.fromEntries(
+    batchToEdit(getState(), id).items.map(item => [
+      item.productId,
+      item.copies,
+    ]),
+  );
+  dispatch(change('deleteBatch', id, { shown }));
+};
+
+/** Sets the price for the whole store, or removes it with null. The batch's labels then need printing. */
+export const setRetailPrice = (id, product, price) => (dispatch, getState) => {
+  const { status } = batchToEdit(getState(), id);
+  dispatch(
+    queueChange('setRetailPrice', {
+      name: 'Retail prices',
+      productId: product.id,
+      productName: product.name,
+      price,
+    }),
+  );
+  if (status === 'printed') {
+    dispatch(change('editBatch', id, { edit: { status: 'open' } }));
+  }
+};
 
 const checkLimits = items => {
   const problem = labelLimitProblem(items);
@@ -51,41 +86,73 @@ const checkLimits = items => {
   }
 };
 
-const editItems = (id, edit) => (dispatch, getState) => {
-  checkLimits(itemsAfter(selectBatch(getState(), id).items, edit));
-  return dispatch(change('editBatchItems', id, edit));
+const editItems = (id, items) => (dispatch, getState) => {
+  checkLimits(itemsAfter(batchToEdit(getState(), id).items, { items }));
+  return dispatch(change('editBatchItems', id, { items }));
+};
+
+const putInNewBatch = items => dispatch => {
+  checkLimits(itemsAfter([], { items }));
+  const batch = dispatch(startBatch());
+  return items.length > 0 ? dispatch(editItems(batch.id, items)) : batch;
+};
+
+/** The labels that these entries of the outbox would put in an empty batch. */
+export const labelsAddedBy = entries =>
+  entries
+    .filter(entry => entry.kind === 'editBatchItems')
+    .reduce((items, entry) => itemsAfter(items, entry.payload), []);
+
+/** Gives labels that came too late for their batch one of their own, and answers with it. */
+export const moveToNewBatch =
+  entries =>
+  (dispatch, _getState, { workspace }) => {
+    const batch = dispatch(putInNewBatch(labelsAddedBy(entries)));
+    workspace.outbox.discard(entries);
+    return batch;
+  };
+
+/** Starts a batch in place of a deleted one, with any labels that were still on their way to that. */
+export const replaceBatch =
+  id =>
+  (dispatch, _getState, { workspace }) =>
+    dispatch(moveToNewBatch(workspace.outbox.entriesFor(batchQuery(id).path)));
+
+const selectOpenActiveBatch = state => {
+  const batch = selectBatch(state, state.personal.activeBatchId);
+  return batch?.status === 'open' ? batch : null;
+};
+
+/** Answers with the batch that got the labels, which is this one's replacement if it has been deleted. */
+const putInBatch = (id, items) => (dispatch, getState) => {
+  const batch =
+    selectBatch(getState(), id) ??
+    selectOpenActiveBatch(getState()) ??
+    dispatch(replaceBatch(id));
+  return dispatch(editItems(batch.id, items));
+};
+
+const itemFor = (product, edit) => ({
+  productId: product.id,
+  product,
+  ...edit,
+});
+
+/** One more label for each product. Once the active batch is printed or deleted, they start a new one. */
+export const addToActiveBatch = products => (dispatch, getState) => {
+  const items = uniqBy(products, 'id').map(product =>
+    itemFor(product, { add: 1 }),
+  );
+  const active = selectOpenActiveBatch(getState());
+  return dispatch(active ? editItems(active.id, items) : putInNewBatch(items));
 };
 
 export const setCopies = (id, product, copies) =>
-  editItems(id, {
-    items: [{ productId: product.id, product, copies }],
-    removed: [],
-  });
+  putInBatch(id, [itemFor(product, { copies })]);
 
-export const removeFromBatch = (id, product) =>
-  editItems(id, { items: [], removed: [product.id] });
+export const addCopies = (id, product, count) =>
+  putInBatch(id, [itemFor(product, { add: count })]);
 
-const withOneMore = (items, products) =>
-  uniqBy(products, 'id').map(product => ({
-    productId: product.id,
-    product,
-    copies:
-      (items.find(item => item.productId === product.id)?.copies ?? 0) + 1,
-  }));
-
-/** One more label for each product. Answers with the batch. */
-export const addLabels = (id, products) => (dispatch, getState) =>
-  dispatch(
-    editItems(id, {
-      items: withOneMore(selectBatch(getState(), id).items, products),
-      removed: [],
-    }),
-  );
-
-/** Once the active batch is printed, the next label starts a new one. */
-export const addToActiveBatch = products => (dispatch, getState) => {
-  checkLimits(withOneMore([], products));
-  const active = selectBatch(getState(), getState().personal.activeBatchId);
-  const { id } = active?.status === 'open' ? active : dispatch(startBatch());
-  return dispatch(addLabels(id, products));
-};
+/** Takes off only this many, so that any a colleague has added meanwhile stay. */
+export const removeCopies = (id, product, count) =>
+  editItems(id, [itemFor(product, { add: -count })]);

@@ -30,7 +30,12 @@ export const dropForeignPairings =
   };
 
 // These faults can only come from a Zebra that answered, which is all that pairing needs to know.
-const PRINTER_FAULTS = ['out_of_paper', 'head_open', 'wrong_language'];
+const PRINTER_FAULTS = [
+  'out_of_paper',
+  'head_open',
+  'wrong_language',
+  'wrong_media',
+];
 
 export const pairPrinter =
   ({ id, name }) =>

@@ -1,36 +1,49 @@
-import { labelPrice, labelsLeft } from '@amberline/rules/labels';
+import { differenceInDays } from 'date-fns';
+import { batchQuery, retailPricesQuery } from '../../api/labels';
+import { removalOf } from '../../offline/storage';
 import { layOutLabel } from '../../printing/labelLayout';
 import { toZpl } from '../../printing/zpl';
-import { checkRole, selectToday } from '../slices/accountSlice';
+import { ExpectedError } from '../../utils/errors';
+import { checkRole } from '../slices/accountSlice';
 import { selectBatch } from '../slices/copiesSlice';
-import { selectPrintJob } from '../slices/printJobsSlice';
+import {
+  selectLabelPrices,
+  selectPrintProgress,
+} from '../slices/printJobsSlice';
 import { selectSettings } from '../slices/settingsSlice';
 import { markPrinted } from './batches';
 import { savePrintJobs } from './saved';
+
+const DAYS_A_FINISHED_JOB_IS_KEPT = 7;
+
 /** Settles the label in doubt. */
 export const recordLabel = (batchId, cameOut) => (dispatch, getState) => {
-  const { printed, inDoubt } = selectPrintJob(getState(), batchId);
+  const { printed, prices, inDoubt } = getState().printJobs[batchId];
   const copies = (printed[inDoubt.id] ?? 0) + (cameOut ? 1 : 0);
   return dispatch(
     savePrintJobs({
       [batchId]: {
         printed: { ...printed, [inDoubt.id]: copies },
+        prices,
         inDoubt: null,
       },
     }),
   );
 };
 
-/** Runs `work(print)` on the paired printer, where `print(product, price)` prints one label. */
+export const forgetProgress = batchId =>
+  savePrintJobs({ [batchId]: undefined });
+
+/** Runs `work(print)` on the paired printer, where `print(product, prices)` prints one label. */
 export const withPrinter =
   (work, options) =>
   async (_dispatch, getState, { services: { printer } }) => {
     const { printerDeviceId, labelSize } = selectSettings(getState());
     try {
       const { dpi } = await printer.connect(printerDeviceId, options);
-      return await work((product, price) =>
+      return await work((product, prices) =>
         printer.printLabel(
-          toZpl(layOutLabel(product, { labelSize, dpi, price })),
+          toZpl(layOutLabel(product, { labelSize, dpi, prices })),
         ),
       );
     } finally {
@@ -38,46 +51,80 @@ export const withPrinter =
     }
   };
 
-const printOne = (batch, product, print) => async (dispatch, getState) => {
-  const price = labelPrice(selectToday(getState()), batch, product);
-  const inDoubt = { id: product.id, name: product.name };
+const printOne = (batchId, product, print) => async (dispatch, getState) => {
+  const { job } = selectPrintProgress(getState(), batchId);
+  const prices = selectLabelPrices(getState(), batchId)[product.id];
   await dispatch(
     savePrintJobs({
-      [batch.id]: { ...selectPrintJob(getState(), batch.id), inDoubt },
+      [batchId]: {
+        printed: job.printed,
+        prices: { ...job.prices, [product.id]: prices },
+        inDoubt: { id: product.id, name: product.name },
+      },
     }),
   );
   try {
-    await print(product, price);
+    await print(product, prices);
   } catch (error) {
     if (!error.mayHavePrinted) {
-      await dispatch(recordLabel(batch.id, false));
+      await dispatch(recordLabel(batchId, false));
     }
     throw error;
   }
-  await dispatch(recordLabel(batch.id, true));
+  await dispatch(recordLabel(batchId, true));
 };
 
-/** Prints the labels that are left. Answers true if that was all of them, false if `isCancelled()` stopped it. */
-export const printBatch =
-  (id, { isCancelled, switchToZpl }) =>
-  (dispatch, getState) => {
-    checkRole(getState(), 'shelf_manager');
+/** For a batch with no labels left. */
+export const finishPrinting = batchId => (dispatch, getState) => {
+  const { printJobs } = getState();
+  const oldIds = Object.keys(printJobs).filter(
+    id =>
+      printJobs[id].finishedAt &&
+      differenceInDays(Date.now(), printJobs[id].finishedAt) >=
+        DAYS_A_FINISHED_JOB_IS_KEPT,
+  );
+  const { job } = selectPrintProgress(getState(), batchId);
+  dispatch(markPrinted(batchId, job.printed));
+  return dispatch(
+    savePrintJobs({
+      ...removalOf(oldIds),
+      [batchId]: { ...job, finishedAt: Date.now() },
+    }),
+  );
+};
 
-    // The batch is read anew for each label, since a scan can add to it meanwhile.
+/** Prints the labels that are left. Answers true if that was all of them, false if it was cancelled or the batch deleted. */
+export const printBatch =
+  (id, { isCancelled, fix }) =>
+  async (dispatch, getState, { workspace }) => {
+    checkRole(getState(), 'shelf_manager');
+    await workspace.cache.restore(retailPricesQuery().path);
+
+    // The batch is read anew for each label, since a colleague can change it meanwhile.
     const printAll = async print => {
-      while (!isCancelled()) {
-        const batch = selectBatch(getState(), id);
-        const { printed } = selectPrintJob(getState(), id);
-        const [next] = labelsLeft(batch.items, printed);
+      while (!isCancelled() && selectBatch(getState(), id)) {
+        const [next] = selectPrintProgress(getState(), id).left;
         if (!next) {
-          dispatch(markPrinted(id, printed));
-          await dispatch(savePrintJobs({ [id]: undefined }));
+          await dispatch(finishPrinting(id));
           return true;
         }
-        await dispatch(printOne(batch, next.product, print));
+        await dispatch(printOne(id, next.product, print));
+        if (selectPrintProgress(getState(), id).outdated > 0) {
+          throw new ExpectedError(
+            'A price has just changed. Throw away the labels with the old one, then retry.',
+          );
+        }
       }
       return false;
     };
 
-    return dispatch(withPrinter(printAll, { switchToZpl }));
+    return dispatch(withPrinter(printAll, { fix }));
+  };
+
+/** The batch once the server has had its say, since it may know of more labels. Offline, it is as this device knows it. */
+export const confirmedBatch =
+  id =>
+  async (_dispatch, getState, { workspace }) => {
+    await Promise.allSettled([workspace.outbox.deliver(batchQuery(id).path)]);
+    return selectBatch(getState(), id);
   };

@@ -1,3 +1,4 @@
+import { subDays } from 'date-fns';
 import { createFakeZebra, QUICK_TIMING } from '../../../test/fakeZebra';
 import { givenBatch } from '../../../test/given';
 import { startHeadless } from '../../../test/headlessDevice';
@@ -6,9 +7,14 @@ import { setUpServer } from '../../../test/server';
 import { batchQuery } from '../../api/labels';
 import { createZebraPrinter } from '../../printing/zebraPrinter';
 import { selectBatch } from '../slices/copiesSlice';
-import { setCopies } from './batches';
-import { printBatch } from './printing';
-import { saveSettings } from './saved';
+import {
+  deleteBatch,
+  setCopies,
+  setRetailPrice,
+  showPriceOnLabels,
+} from './batches';
+import { printBatch, recordLabel } from './printing';
+import { savePrintJobs, saveSettings } from './saved';
 
 const server = setUpServer();
 const SIX_PRODUCTS = Object.values(products).slice(0, 6);
@@ -38,6 +44,7 @@ test.each([0, 1, 2, 3, 4, 5])(
     zebra.labelsOnRoll = labels;
     await expect(print()).rejects.toMatchObject({ code: 'out_of_paper' });
     zebra.loadPaper();
+    await device.dispatch(recordLabel(batch.id, false));
 
     await print();
 
@@ -52,6 +59,45 @@ test('cancelling stops after the label under way and leaves the batch open', asy
 
   expect(zebra.printed).toHaveLength(5);
   expect(device.select(selectBatch, batch.id).status).toBe('open');
+});
+
+test('a price that changes in mid-run stops the printing, and says so', async () => {
+  zebra.onPrint = () => device.dispatch(showPriceOnLabels(batch.id, true));
+
+  await expect(print()).rejects.toThrow('A price has just changed');
+});
+
+test("a new retail price on a printed batch prints only that product's label again", async () => {
+  await print();
+  device.dispatch(setRetailPrice(batch.id, SIX_PRODUCTS[2], '7.99'));
+
+  await print();
+
+  expect(zebra.printed.slice(6)).toEqual([expect.stringContaining('$7.99')]);
+});
+
+test('a batch that is deleted in mid-run stops after the label under way', async () => {
+  zebra.onPrint = () => device.dispatch(deleteBatch(batch.id));
+
+  expect(await print()).toBe(false);
+  expect(zebra.printed).toHaveLength(1);
+});
+
+test('finishing a batch clears away the jobs that finished over a week ago', async () => {
+  const finishedAt = subDays(Date.now(), 8).getTime();
+  await device.dispatch(
+    savePrintJobs({
+      old: { printed: {}, finishedAt },
+      stopped: { printed: {} },
+    }),
+  );
+
+  await print();
+
+  expect(device.select(state => Object.keys(state.printJobs))).toEqual([
+    'stopped',
+    batch.id,
+  ]);
 });
 
 test('the app holds a batch to 500 labels', () => {

@@ -14,6 +14,7 @@ import { startBatch } from '../../../redux/thunks/batches';
 import { dotted } from '../../../utils/text';
 import { formatMoment } from '../../../utils/time';
 import BatchStatusBadge from './components/BatchStatusBadge';
+import ProgressBadge from './components/ProgressBadge';
 
 const SEGMENTS = { open: 'Open', printed: 'Printed' };
 
@@ -51,6 +52,7 @@ const renderBatch = batch => (
       formatMoment(batch.createdAt),
     )}
   >
+    <ProgressBadge id={batch.id} />
     <BatchStatusBadge status={batch.status} />
   </SummaryCard>
 );

@@ -11,6 +11,7 @@ import Screen from '../../../components/frame/Screen';
 import useTask from '../../../hooks/tasks/useTask';
 import BluetoothProblem from '../../../printing/components/BluetoothProblem';
 import LabelPreview from '../../../printing/components/LabelPreview';
+import { FIX_OFFERS } from '../../../printing/errors';
 import { LABEL_SIZES } from '../../../printing/labelLayout';
 import { selectSettings } from '../../../redux/slices/settingsSlice';
 import { forgetPrinter, pairPrinter } from '../../../redux/thunks/pairing';
@@ -41,9 +42,9 @@ const PrinterScreen = () => {
     task.run(pairPrinter(device));
   };
 
-  const switchToZpl = task.error?.code === 'wrong_language';
+  const fault = task.error?.code;
   const printTest = () =>
-    task.run(withPrinter(print => print(TEST_LABEL), { switchToZpl }));
+    task.run(withPrinter(print => print(TEST_LABEL), { fix: fault }));
 
   return (
     <Screen title="Printer">
@@ -61,11 +62,7 @@ const PrinterScreen = () => {
               <Button
                 isSmall
                 icon="printer"
-                label={
-                  switchToZpl
-                    ? 'Switch it to ZPL and print'
-                    : 'Print a test label'
-                }
+                label={FIX_OFFERS[fault] ?? 'Print a test label'}
                 isBusy={task.isBusy}
                 onPress={() => bluetooth.run(printTest)}
               />

@@ -1,25 +1,26 @@
-import { labelCount } from '@amberline/rules/labels';
 import { countOf } from '@amberline/rules/words';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
-import Button from '../../../../components/controls/Button';
-import Footer from '../../../../components/frame/Footer';
 import List from '../../../../components/frame/List';
 import Screen from '../../../../components/frame/Screen';
 import ProductPicker from '../../../../components/products/ProductPicker';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
 import useMissingRole from '../../../../hooks/tasks/useMissingRole';
 import {
-  addLabels,
-  chooseBatch,
-  removeFromBatch,
+  selectLabelPrices,
+  selectPrintProgress,
+} from '../../../../redux/slices/printJobsSlice';
+import {
+  addCopies,
+  removeCopies,
   setCopies,
+  setRetailPrice,
 } from '../../../../redux/thunks/batches';
 import useProductScanner from '../../../../scanning/hooks/useProductScanner';
 import BatchHeading from './BatchHeading';
 import BatchItem from './BatchItem';
+import PrintFooter from './PrintFooter';
 import PrintSheet from './PrintSheet';
 
 const BatchEditor = ({ batch, onRefresh }) => {
@@ -27,17 +28,13 @@ const BatchEditor = ({ batch, onRefresh }) => {
   const attempt = useAttempt();
   const missingRole = useMissingRole('shelf_manager');
   const [sheet, setSheet] = useState(null);
-
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(chooseBatch(batch.id));
-    }, [dispatch, batch.id]),
-  );
+  const prices = useSelector(state => selectLabelPrices(state, batch.id));
+  const progress = useSelector(state => selectPrintProgress(state, batch.id));
 
   const scanner = useProductScanner({
     onSearch: () => setSheet('search'),
     onProduct: ({ product }) => {
-      const { copies } = dispatch(addLabels(batch.id, [product])).items.find(
+      const { copies } = dispatch(addCopies(batch.id, product, 1)).items.find(
         item => item.productId === product.id,
       );
       return {
@@ -54,11 +51,24 @@ const BatchEditor = ({ batch, onRefresh }) => {
     attempt(setCopies(batch.id, product, copies));
   });
 
+  const step = useLatestCallback((product, by) => {
+    scanner.dismiss();
+    attempt(
+      by > 0
+        ? addCopies(batch.id, product, by)
+        : removeCopies(batch.id, product, -by),
+    );
+  });
+
+  const changePrice = useLatestCallback((product, price) =>
+    attempt(setRetailPrice(batch.id, product, price)),
+  );
+
   const remove = useLatestCallback((product, copies) => {
-    if (attempt(removeFromBatch(batch.id, product))) {
+    if (attempt(removeCopies(batch.id, product, copies))) {
       scanner.report({
         title: `Removed ${product.name}`,
-        action: { label: 'Undo', onPress: () => changeCopies(product, copies) },
+        action: { label: 'Undo', onPress: () => step(product, copies) },
       });
     }
   });
@@ -71,6 +81,8 @@ const BatchEditor = ({ batch, onRefresh }) => {
         header={
           <BatchHeading
             batch={batch}
+            prices={prices}
+            outdated={progress.outdated}
             missingRole={missingRole}
             onSearch={() => setSheet('search')}
           />
@@ -79,8 +91,12 @@ const BatchEditor = ({ batch, onRefresh }) => {
           <BatchItem
             product={product}
             copies={copies}
+            printed={progress.job.printed[product.id]}
+            retailPrice={prices[product.id].retail}
             onChange={changeCopies}
+            onStep={step}
             onRemove={remove}
+            onPrice={changePrice}
           />
         )}
         empty={{
@@ -90,17 +106,12 @@ const BatchEditor = ({ batch, onRefresh }) => {
             'Scan a product, or add one by name. Each scan adds a label.',
         }}
       />
-      <Footer
-        caption={countOf(batch.items.length, 'product')}
-        figure={countOf(labelCount(batch.items), 'label')}
-      >
-        <Button
-          label={batch.status === 'printed' ? 'Reprint' : 'Print'}
-          icon="printer"
-          disabled={batch.items.length === 0 || Boolean(missingRole)}
-          onPress={() => setSheet('print')}
-        />
-      </Footer>
+      <PrintFooter
+        batch={batch}
+        progress={progress}
+        disabled={Boolean(missingRole)}
+        onPrint={() => setSheet('print')}
+      />
       {sheet === 'search' && (
         <ProductPicker
           title="Add a label"

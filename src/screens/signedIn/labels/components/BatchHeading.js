@@ -1,8 +1,7 @@
 import { nameInput } from '@amberline/rules/inputs';
-import { labelPrice } from '@amberline/rules/labels';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { batchQuery } from '../../../../api/labels';
+import { batchQuery, retailPricesQuery } from '../../../../api/labels';
 import EditButtons from '../../../../components/controls/EditButtons';
 import Toggle from '../../../../components/controls/Toggle';
 import Card from '../../../../components/display/Card';
@@ -10,7 +9,7 @@ import Text from '../../../../components/display/Text';
 import Notice from '../../../../components/feedback/Notice';
 import DetailsSheet from '../../../../components/sheets/DetailsSheet';
 import SetAsideNotice from '../../../../components/sync/SetAsideNotice';
-import useToday from '../../../../hooks/device/useToday';
+import useQuery from '../../../../hooks/data/useQuery';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
 import LabelPreview from '../../../../printing/components/LabelPreview';
 import {
@@ -20,12 +19,13 @@ import {
 } from '../../../../redux/thunks/batches';
 import { layout } from '../../../../styles/layout';
 import BatchStatusBadge from './BatchStatusBadge';
+import OutdatedLabels from './OutdatedLabels';
 
 const FIELDS = { name: { label: 'Name', input: nameInput } };
 
-const BatchHeading = ({ batch, missingRole, onSearch }) => {
+const BatchHeading = ({ batch, prices, outdated, missingRole, onSearch }) => {
   const attempt = useAttempt();
-  const today = useToday();
+  const retailPrices = useQuery(retailPricesQuery());
   const [isEditing, setIsEditing] = useState(false);
   const newest = batch.items.at(-1)?.product;
 
@@ -33,6 +33,14 @@ const BatchHeading = ({ batch, missingRole, onSearch }) => {
     <>
       <SetAsideNotice query={batchQuery(batch.id)} />
       {missingRole && <Notice title={missingRole} />}
+      {!retailPrices.data && retailPrices.error && (
+        <Notice
+          tone="warning"
+          title="Your retail prices are not on this device yet"
+          detail="Labels print without them until they have loaded."
+        />
+      )}
+      <OutdatedLabels count={outdated} />
       <Card>
         <View style={layout.rowTop}>
           <Text variant="heading" style={layout.fill}>
@@ -40,12 +48,7 @@ const BatchHeading = ({ batch, missingRole, onSearch }) => {
           </Text>
           <BatchStatusBadge status={batch.status} />
         </View>
-        {newest && (
-          <LabelPreview
-            product={newest}
-            price={labelPrice(today, batch, newest)}
-          />
-        )}
+        {newest && <LabelPreview product={newest} prices={prices[newest.id]} />}
         {!missingRole && (
           <>
             <Toggle

@@ -1,4 +1,3 @@
-import { labelCount, labelPrice, labelsLeft } from '@amberline/rules/labels';
 import { countOf } from '@amberline/rules/words';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,14 +7,21 @@ import Button from '../../../../components/controls/Button';
 import Text from '../../../../components/display/Text';
 import Notice from '../../../../components/feedback/Notice';
 import Sheet from '../../../../components/sheets/Sheet';
-import useToday from '../../../../hooks/device/useToday';
 import usePane from '../../../../hooks/screen/usePane';
 import useTask from '../../../../hooks/tasks/useTask';
 import BluetoothProblem from '../../../../printing/components/BluetoothProblem';
 import LabelPreview from '../../../../printing/components/LabelPreview';
-import { selectPrintJob } from '../../../../redux/slices/printJobsSlice';
+import { FIX_OFFERS } from '../../../../printing/errors';
+import {
+  selectLabelPrices,
+  selectPrintProgress,
+} from '../../../../redux/slices/printJobsSlice';
 import { selectSettings } from '../../../../redux/slices/settingsSlice';
-import { printBatch, recordLabel } from '../../../../redux/thunks/printing';
+import {
+  confirmedBatch,
+  printBatch,
+  recordLabel,
+} from '../../../../redux/thunks/printing';
 import { colors } from '../../../../styles/colors';
 import { showToast } from '../../../../utils/toast';
 
@@ -36,26 +42,37 @@ const NoPrinter = ({ onClose }) => {
   );
 };
 
+const announce = ({ name, status }) =>
+  showToast(
+    status === 'printed'
+      ? { title: `${name} is printed` }
+      : {
+          tone: 'warning',
+          title: `A colleague has added labels to ${name}`,
+          detail: 'Resume prints only those.',
+        },
+  );
+
 const Printing = ({ batch, onClose }) => {
   const dispatch = useDispatch();
-  const today = useToday();
-  const { printed, inDoubt } = useSelector(state =>
-    selectPrintJob(state, batch.id),
-  );
+  const prices = useSelector(state => selectLabelPrices(state, batch.id));
+  const {
+    job: { inDoubt },
+    left,
+    total,
+    done,
+  } = useSelector(state => selectPrintProgress(state, batch.id));
   const isCancelled = useRef(false);
 
-  const printing = useTask(async ({ switchToZpl } = {}) => {
-    if (
-      await dispatch(
-        printBatch(batch.id, {
-          switchToZpl,
-          isCancelled: () => isCancelled.current,
-        }),
-      )
-    ) {
-      showToast({ title: `${batch.name} is printed` });
-    }
+  const printing = useTask(async fix => {
+    const isThrough = await dispatch(
+      printBatch(batch.id, { fix, isCancelled: () => isCancelled.current }),
+    );
     onClose();
+    const confirmed = isThrough && (await dispatch(confirmedBatch(batch.id)));
+    if (confirmed) {
+      announce(confirmed);
+    }
   });
 
   const start = useLatestCallback(() => !inDoubt && printing.run());
@@ -101,18 +118,15 @@ const Printing = ({ batch, onClose }) => {
         </>
       );
     }
-    const switchToZpl = printing.error?.code === 'wrong_language';
+    const fault = printing.error?.code;
     return (
       <Button
-        label={switchToZpl ? 'Switch it to ZPL and print' : 'Retry'}
-        onPress={() => printing.run({ switchToZpl })}
+        label={FIX_OFFERS[fault] ?? 'Retry'}
+        onPress={() => printing.run(fault)}
       />
     );
   };
 
-  const left = labelsLeft(batch.items, printed);
-  const total = labelCount(batch.items);
-  const done = total - left.length;
   return (
     <Sheet
       title={
@@ -127,7 +141,7 @@ const Printing = ({ batch, onClose }) => {
       {left[0] && (
         <LabelPreview
           product={left[0].product}
-          price={labelPrice(today, batch, left[0].product)}
+          prices={prices[left[0].productId]}
         />
       )}
       <View

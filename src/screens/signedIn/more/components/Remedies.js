@@ -7,6 +7,10 @@ import useWorkspace from '../../../../hooks/data/useWorkspace';
 import usePane from '../../../../hooks/screen/usePane';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
 import { CHANGES } from '../../../../offline/changes';
+import {
+  labelsAddedBy,
+  moveToNewBatch,
+} from '../../../../redux/thunks/batches';
 import { moveToNewDraft } from '../../../../redux/thunks/drafts';
 import { layout } from '../../../../styles/layout';
 
@@ -43,10 +47,10 @@ const Remedies = ({ entry, all }) => {
   const attempt = useAttempt();
   const pane = usePane();
 
-  const move = () => {
-    const draft = attempt(moveToNewDraft(all));
-    if (draft) {
-      pane.openInTab('Orders', 'Order', { id: draft.id });
+  const move = (moving, tab, screen) => {
+    const moved = attempt(moving);
+    if (moved) {
+      pane.openInTab(tab, screen, { id: moved.id });
     }
   };
 
@@ -56,7 +60,18 @@ const Remedies = ({ entry, all }) => {
       <Button isSmall label="Got it" onPress={() => outbox.discard([entry])} />
     ),
     moveToNewDraft: (
-      <Button isSmall label="Move to a new draft" onPress={move} />
+      <Button
+        isSmall
+        label="Move to a new draft"
+        onPress={() => move(moveToNewDraft(all), 'Orders', 'Order')}
+      />
+    ),
+    moveToNewBatch: labelsAddedBy(all).length > 0 && (
+      <Button
+        isSmall
+        label="Move to a new batch"
+        onPress={() => move(moveToNewBatch(all), 'Labels', 'Batch')}
+      />
     ),
     discard: <Discard entries={[entry]} />,
     discardAll: <Discard entries={all} />,

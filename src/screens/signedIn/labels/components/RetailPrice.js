@@ -1,0 +1,68 @@
+import { retailPriceInput } from '@amberline/rules/inputs';
+import { dollars } from '@amberline/rules/money';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Button from '../../../../components/controls/Button';
+import Text from '../../../../components/display/Text';
+import { packageOf } from '../../../../components/products/ProductTitle';
+import NumberSheet from '../../../../components/sheets/NumberSheet';
+import { layout } from '../../../../styles/layout';
+import { dotted } from '../../../../utils/text';
+
+/** The store's own price for a product, which a tap changes. `onChange(null)` removes it. */
+const RetailPrice = ({ product, price, onChange }) => {
+  const [isTyping, setIsTyping] = useState(false);
+  const label = price ? `Retail ${dollars(price)}` : 'Set retail price';
+
+  const save = typed => {
+    setIsTyping(false);
+    if (typed !== price) {
+      onChange(typed);
+    }
+  };
+
+  return (
+    <>
+      <Button
+        isSmall
+        kind="outline"
+        label={label}
+        aria-label={`${label} for ${product.name}`}
+        onPress={() => setIsTyping(true)}
+      />
+      {isTyping && (
+        <NumberSheet
+          title="Retail price"
+          label="Price"
+          input={retailPriceInput}
+          initial={price}
+          isMoney
+          saveLabel="Save for our store"
+          passesScans
+          savesOnScan
+          onSave={save}
+          onClose={() => setIsTyping(false)}
+        >
+          <View style={layout.row}>
+            <View style={layout.fill}>
+              <Text variant="strong">{product.name}</Text>
+              <Text variant="detail">
+                {dotted(packageOf(product), product.manufacturer)}
+              </Text>
+            </View>
+            {price && (
+              <Button
+                isSmall
+                kind="danger"
+                label="Remove price"
+                onPress={() => save(null)}
+              />
+            )}
+          </View>
+        </NumberSheet>
+      )}
+    </>
+  );
+};
+
+export default RetailPrice;
