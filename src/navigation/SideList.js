@@ -8,11 +8,12 @@ import { layout } from '../styles/layout';
 import { openInTab } from './openInTab';
 import { SCREENS } from './screens';
 
-/** Lays a stack, its children, beside its topmost list. */
+/** Lays a stack, its children, beside its topmost list. A full-width screen covers the list, which keeps its place. */
 const SideList = ({ state: { routes }, navigation, children }) => {
   const isWide = useIsWide();
   const at = routes.findLastIndex(route => SCREENS[route.name].list);
   const { Component } = SCREENS[routes[at].name];
+  const { isFullWidth } = SCREENS[routes.at(-1).name];
 
   const pane = useMemo(() => {
     const show = kept =>
@@ -34,13 +35,19 @@ const SideList = ({ state: { routes }, navigation, children }) => {
   return (
     <View style={styles.panes}>
       {isWide && (
-        <View key={routes[at].name} style={styles.list}>
+        <View
+          key={routes[at].name}
+          aria-hidden={isFullWidth}
+          style={styles.list}
+        >
           <PaneContext value={pane}>
             <Component {...routes[at].params} />
           </PaneContext>
         </View>
       )}
-      <View style={layout.fill}>{children}</View>
+      <View style={isFullWidth ? StyleSheet.absoluteFill : layout.fill}>
+        {children}
+      </View>
     </View>
   );
 };

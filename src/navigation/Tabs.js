@@ -43,13 +43,15 @@ const TabButton = ({ onPress, ...props }) => (
 
 const renderTabButton = props => <TabButton {...props} />;
 
+const badgeFor = count => (count > 99 ? '99+' : count);
+
 const optionsFor = (name, recalls) => ({
   title: name,
   tabBarAccessibilityLabel:
     recalls > 0
       ? `${name} tab, ${countOf(recalls, 'recall')} to check`
       : `${name} tab`,
-  tabBarBadge: recalls > 0 ? recalls : undefined,
+  tabBarBadge: recalls > 0 ? badgeFor(recalls) : undefined,
   tabBarIcon: ({ color, focused }) => (
     <Icon
       name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
@@ -73,6 +75,9 @@ const Tabs = ({ navigation }) => {
           tabBarButton: renderTabButton,
           tabBarInactiveTintColor: colors.secondary,
           tabBarBadgeStyle: {
+            // Beside the icon, however many digits it has.
+            end: -18,
+            fontSize: 11,
             backgroundColor: colors.danger,
             color: colors.white,
           },

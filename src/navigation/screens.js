@@ -26,6 +26,9 @@ import UploadScreen from '../screens/signedIn/upload/UploadScreen';
 
 const detail = Component => ({ Component });
 
+/** A working document gets a tablet's whole width. */
+const fullWidth = Component => ({ Component, isFullWidth: true });
+
 /** The prompt fills a tablet's detail pane until something is opened. `useScanner` handles scans meanwhile. */
 const list = (Component, { useScanner, ...prompt }) => ({
   Component,
@@ -51,29 +54,29 @@ export const SCREENS = {
     title: 'Choose an order',
     message: 'Or start a new one, and scan products into it.',
   }),
-  Order: detail(OrderScreen),
-  Upload: detail(UploadScreen),
+  Order: fullWidth(OrderScreen),
+  Upload: fullWidth(UploadScreen),
   Receiving: list(ReceivingScreen, {
     icon: 'package-variant-closed',
     title: "Scan a tote's label",
     message: 'Or choose a tote from the list.',
     useScanner: useToteFinder,
   }),
-  Tote: detail(ToteScreen),
+  Tote: fullWidth(ToteScreen),
   ToteChoice: detail(ToteChoiceScreen),
   Invoices: list(InvoicesScreen, {
     icon: 'receipt-text-outline',
     title: 'Choose an invoice',
     message: 'Its lines, totes and PDF open here.',
   }),
-  Invoice: detail(InvoiceScreen),
-  InvoicePdf: detail(InvoicePdfScreen),
+  Invoice: fullWidth(InvoiceScreen),
+  InvoicePdf: fullWidth(InvoicePdfScreen),
   Labels: list(LabelsScreen, {
     icon: 'label-outline',
     title: 'Choose a batch',
     message: 'Or start a new one, and scan the shelf into it.',
   }),
-  Batch: detail(BatchScreen),
+  Batch: fullWidth(BatchScreen),
   More: list(MoreScreen, {
     icon: 'dots-horizontal',
     title: 'Choose from the menu',

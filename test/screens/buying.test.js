@@ -206,9 +206,7 @@ describe('in a draft', () => {
 
     await openDraft(draft);
 
-    expect(
-      await text('Submit within 2 h 30 min for delivery Fri, Jan 8'),
-    ).toBeOnTheScreen();
+    expect(await text('2 h 30 min left for Fri delivery')).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,7 @@
 // One finger taps twice on one spot, and the second tap lands on whatever is there by then.
 import { TIMINGS } from '@amberline/rules/timings';
 import { fireEvent, screen } from '@testing-library/react-native';
+import uniqueId from 'lodash/uniqueId';
 import { givenDraft, givenPrice, givenSubmitted } from '../given';
 import { caseCode, products } from '../products';
 import { setUpServer } from '../server';
@@ -32,6 +33,14 @@ const tapInARow = async (...controls) => {
   for (const control of controls) {
     await finger(control);
   }
+};
+
+const tapTwiceBeforeRedraw = async label => {
+  const control = await screen.findByLabelText(label);
+  const spot = { pageX: 0, pageY: 100 * Number(uniqueId()) };
+  [0, 200].forEach(timestamp =>
+    fireEvent.press(control, { nativeEvent: { ...spot, timestamp } }),
+  );
 };
 
 test('Submit does not get past its confirmation', async () => {
@@ -92,7 +101,7 @@ test.each([
   device.goOffline();
   await openTab(tab);
 
-  await tapInARow(button, button);
+  await tapTwiceBeforeRedraw(button);
 
   expect(await text('Offline · 1 change waiting')).toBeOnTheScreen();
 });

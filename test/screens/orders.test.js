@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { colors } from '../../src/styles/colors';
+import { tones } from '../../src/styles/colors';
 import { bodyOf } from '../client';
 import { givenDraft, givenPrice, givenSubmitted, quantitiesOn } from '../given';
 import { products } from '../products';
@@ -56,7 +56,7 @@ test('acceptance 4: a discontinued line blocks Submit and is highlighted', async
 
   expect(await text("This order can't be submitted yet")).toBeOnTheScreen();
   expect(screen.getByTestId(`line-${discontinued.itemNumber}`)).toHaveStyle({
-    borderColor: colors.danger,
+    backgroundColor: tones.danger.fill,
   });
   expect((await onServer(draft)).status).toBe('draft');
 });

@@ -8,8 +8,6 @@ import NumberSheet from '../sheets/NumberSheet';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
 
-const LOOK = { color: colors.orangeText, fill: colors.tint };
-
 /**
  * A count of `name` that `input` limits. A typed number goes to `onChange`, and plus and minus to
  * `onStep`, as 1 or -1. With `onRemove`, the minus becomes a bin at the lowest count.
@@ -32,16 +30,17 @@ const Stepper = ({
 
   return (
     <View style={styles.stepper}>
+      <View style={styles.tint} />
       {onRemove && !allows(value - 1) ? (
         <IconButton
-          {...LOOK}
+          color={colors.orangeText}
           icon="trash-can-outline"
           label={`Remove ${name}`}
           onPress={onRemove}
         />
       ) : (
         <IconButton
-          {...LOOK}
+          color={colors.orangeText}
           icon="minus"
           label={`One fewer ${name}`}
           repeats
@@ -58,7 +57,7 @@ const Stepper = ({
         <Text variant="strong">{value}</Text>
       </Touchable>
       <IconButton
-        {...LOOK}
+        color={colors.orangeText}
         icon="plus"
         label={`One more ${name}`}
         repeats
@@ -87,16 +86,16 @@ const Stepper = ({
 export default Stepper;
 
 const styles = StyleSheet.create({
-  stepper: {
-    flexDirection: 'row',
-    padding: 2,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: radius.control + 3,
-    backgroundColor: colors.white,
+  stepper: { flexDirection: 'row' },
+  // Lower than its targets, so that steppers in a column don't touch.
+  tint: {
+    position: 'absolute',
+    inset: 0,
+    marginVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.tint,
   },
   number: {
-    minWidth: 52,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xs,

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors } from '../../styles/colors';
-import { radius, space } from '../../styles/layout';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
 import Touchable from './Touchable';
@@ -39,8 +38,6 @@ const styles = StyleSheet.create({
     minWidth: 88,
     alignItems: 'center',
     justifyContent: 'center',
-    marginLeft: space.sm,
-    borderRadius: radius.card,
     backgroundColor: colors.danger,
   },
 });

@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     maxWidth: '100%',
     paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
+    paddingVertical: 3,
     borderRadius: radius.badge,
   },
 });

@@ -1,19 +1,30 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
-import { FIELD_HEIGHT, layout, radius, space } from '../../styles/layout';
+import {
+  FIELD_HEIGHT,
+  layout,
+  radius,
+  space,
+  TARGET,
+} from '../../styles/layout';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
 import Input from './Input';
 
 /** With an `icon`, the label is the placeholder. `accessory` sits at the field's end. */
-const Field = ({ label, icon, error, accessory, ...props }) => {
+const Field = ({ label, icon, error, accessory, isSmall, ...props }) => {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
       {!icon && <Text variant="label">{label}</Text>}
       <View
-        style={[styles.box, isFocused && styles.focused, error && styles.wrong]}
+        style={[
+          styles.box,
+          isSmall && styles.small,
+          isFocused && styles.focused,
+          error && styles.wrong,
+        ]}
       >
         {icon && <Icon name={icon} color={colors.secondary} />}
         <Input
@@ -50,6 +61,12 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldBorder,
     borderRadius: radius.card,
     backgroundColor: colors.white,
+  },
+  small: {
+    minHeight: TARGET,
+    paddingLeft: space.sm,
+    paddingRight: 0,
+    borderRadius: radius.control,
   },
   focused: {
     borderColor: colors.orange,

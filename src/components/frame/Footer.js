@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   footer: {
     ...layout.spread,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
     borderTopWidth: 1,
     borderTopColor: colors.line,
     backgroundColor: colors.white,

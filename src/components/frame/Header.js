@@ -2,25 +2,28 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import usePane from '../../hooks/screen/usePane';
 import { colors } from '../../styles/colors';
-import { space } from '../../styles/layout';
+import { space, TARGET } from '../../styles/layout';
 import IconButton from '../controls/IconButton';
 import Text from '../display/Text';
 
-const Header = ({ title, children }) => {
+const Header = ({ title, subtitle, children }) => {
   const { back } = usePane();
   const paddingTop = useSafeAreaInsets().top + space.sm;
   return (
     <View style={[styles.header, { paddingTop }]}>
       {back && <IconButton icon="arrow-left" label="Back" onPress={back} />}
-      <Text
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={[styles.title, !back && styles.first]}
-      >
-        {title}
-      </Text>
+      <View style={[styles.titles, !back && styles.first]}>
+        <Text
+          role="heading"
+          variant={subtitle ? 'heading' : 'title'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+        >
+          {title}
+        </Text>
+        {subtitle && <Text variant="detail">{subtitle}</Text>}
+      </View>
       {children}
     </View>
   );
@@ -40,6 +43,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.line,
     backgroundColor: colors.white,
   },
-  title: { flex: 1, marginVertical: space.sm },
+  titles: { flex: 1, justifyContent: 'center', minHeight: TARGET },
   first: { marginLeft: space.md },
 });

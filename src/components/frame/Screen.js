@@ -19,7 +19,14 @@ import Header from './Header';
  * The frame of every screen: its header, and the camera and keyboard scanner, which both feed
  * `scanner.onCode`. On a tablet the detail pane does the scanning, and the list beside it none.
  */
-const Screen = ({ title, actions, scanner: ownScanner, children }) => {
+const Screen = ({
+  title,
+  subtitle,
+  actions,
+  hasCart = true,
+  scanner: ownScanner,
+  children,
+}) => {
   const { isSideList } = usePane();
   const { focus, router } = useScans();
   const lookup = useLookupScanner();
@@ -48,11 +55,11 @@ const Screen = ({ title, actions, scanner: ownScanner, children }) => {
   const isCameraFull = isCameraOpen && !scanner.keepsCamera;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Header title={title}>
+      <Header title={title} subtitle={subtitle}>
         {actions}
         {!isSideList && (
           <>
-            <CartButton />
+            {hasCart && <CartButton />}
             <IconButton
               icon={isCameraOpen ? 'camera-off-outline' : 'barcode-scan'}
               label={isCameraOpen ? 'Close camera' : 'Scan'}

@@ -19,15 +19,15 @@ const Cutoff = () => {
   const now = useNow();
   const next = nextDelivery(useSelector(selectStore), now);
   if (!next) {
-    return null;
+    return 'Draft';
   }
   const minutes = Math.floor((next.cutoffAt - now) / 60_000);
   return (
     <Text
-      variant="label"
+      variant="detail"
       color={minutes < 60 ? colors.danger : colors.orangeText}
     >
-      {`Submit within ${describeWait(minutes)} for delivery ${formatDate(next.deliveryDate, 'EEE, MMM d')}`}
+      {`${describeWait(minutes)} left for ${formatDate(next.deliveryDate, 'EEE')} delivery`}
     </Text>
   );
 };

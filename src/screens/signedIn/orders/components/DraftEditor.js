@@ -6,20 +6,37 @@ import partition from 'lodash/partition';
 import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
+import { orderQuery } from '../../../../api/orders';
 import Button from '../../../../components/controls/Button';
+import IconButton from '../../../../components/controls/IconButton';
+import Text from '../../../../components/display/Text';
+import Lines from '../../../../components/documents/Lines';
+import LinesBar from '../../../../components/documents/LinesBar';
+import { BY_NAME, BY_TOTAL } from '../../../../components/documents/sorts';
+import useLines from '../../../../components/documents/useLines';
+import Notice from '../../../../components/feedback/Notice';
 import Footer from '../../../../components/frame/Footer';
-import List from '../../../../components/frame/List';
 import Screen from '../../../../components/frame/Screen';
 import PricesAsOf from '../../../../components/products/PricesAsOf';
 import ProductPicker from '../../../../components/products/ProductPicker';
+import SetAsideNotice from '../../../../components/sync/SetAsideNotice';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
 import useMissingRole from '../../../../hooks/tasks/useMissingRole';
 import { chooseDraft, editLines } from '../../../../redux/thunks/drafts';
-import DraftHeading from './DraftHeading';
-import DraftLine from './DraftLine';
+import { colors } from '../../../../styles/colors';
+import { dotted } from '../../../../utils/text';
+import Cutoff from './Cutoff';
+import DraftDetails from './DraftDetails';
+import DraftLine, { DRAFT_COLUMNS } from './DraftLine';
 import SubmitSheet from './SubmitSheet';
 import useDraftScanner from './useDraftScanner';
 import useSwapCandidates from './useSwapCandidates';
+
+const SORTS = {
+  'Newest first': lines => partition([...lines].reverse(), blocksSubmit).flat(),
+  ...BY_NAME,
+  ...BY_TOTAL,
+};
 
 const DraftEditor = ({ order, query, today }) => {
   const dispatch = useDispatch();
@@ -27,7 +44,11 @@ const DraftEditor = ({ order, query, today }) => {
   const missingRole = useMissingRole('buyer');
   const swapCandidates = useSwapCandidates(order);
   const [sheet, setSheet] = useState(null);
-  const scanner = useDraftScanner(order.id, () => setSheet('search'));
+  const view = useLines(order.lines, { sorts: SORTS });
+  const scanner = useDraftScanner(order.id, {
+    onAdded: view.bringIntoView,
+    onSearch: () => setSheet('search'),
+  });
 
   useFocusEffect(
     useCallback(() => {
@@ -49,8 +70,8 @@ const DraftEditor = ({ order, query, today }) => {
     }
   });
 
-  // The newest line is where the eye is, just under the camera, but what blocks the order comes first.
-  const [blocked, others] = partition([...order.lines].reverse(), blocksSubmit);
+  const details = dotted(order.poNumber && `PO ${order.poNumber}`, order.note);
+  const blocked = order.lines.filter(blocksSubmit);
 
   const submit = () => {
     if (blocked.length === 0) {
@@ -65,24 +86,57 @@ const DraftEditor = ({ order, query, today }) => {
   };
 
   return (
-    <Screen title="Draft" scanner={scanner}>
-      <List
-        list={{ items: [...blocked, ...others], refresh: query.refresh }}
-        keyOf={line => line.productId}
+    <Screen
+      title={order.name}
+      subtitle={<Cutoff />}
+      hasCart={false}
+      scanner={scanner}
+      actions={!missingRole && <DraftDetails order={order} />}
+    >
+      <LinesBar
+        view={view}
+        label="Find or add"
+        action={
+          !missingRole && (
+            <IconButton
+              icon="plus"
+              label="Add product"
+              color={colors.orangeText}
+              fill={colors.tint}
+              onPress={() => setSheet('search')}
+            />
+          )
+        }
+      />
+      <Lines
+        view={view}
+        columns={DRAFT_COLUMNS}
+        onRefresh={query.refresh}
         header={
           <>
-            <DraftHeading
-              order={order}
-              missingRole={missingRole}
-              onSearch={() => setSheet('search')}
-            />
-            <PricesAsOf
-              products={order.lines.map(line => line.product)}
-              isCurrent={query.isCurrent}
-            />
+            <SetAsideNotice query={orderQuery(order.id)} />
+            {missingRole && <Notice title={missingRole} />}
+            {details !== '' && (
+              <Text variant="detail" numberOfLines={1}>
+                {details}
+              </Text>
+            )}
           </>
         }
-        renderItem={line => (
+        caption={
+          <PricesAsOf
+            products={order.lines.map(line => line.product)}
+            isCurrent={query.isCurrent}
+          />
+        }
+        notFound={{
+          message: 'It is not on this order.',
+          action: {
+            label: 'Search the catalog',
+            onPress: () => setSheet('search'),
+          },
+        }}
+        renderLine={line => (
           <DraftLine
             {...line}
             today={today}
@@ -111,6 +165,7 @@ const DraftEditor = ({ order, query, today }) => {
       {sheet === 'search' && (
         <ProductPicker
           title="Add a product"
+          initialText={view.typed}
           onPick={product => scanner.accept({ product })}
           onClose={() => setSheet(null)}
         />

@@ -3,19 +3,19 @@ import { qtyInput } from '@amberline/rules/inputs';
 import { dollars } from '@amberline/rules/money';
 import { blocksSubmit, whyNotOrderable } from '@amberline/rules/orders';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Stepper from '../../../../components/controls/Stepper';
-import SwipeToDelete, {
-  deleteAction,
-} from '../../../../components/controls/SwipeToDelete';
-import Card from '../../../../components/display/Card';
 import Text from '../../../../components/display/Text';
+import Line from '../../../../components/documents/Line';
 import Notice from '../../../../components/feedback/Notice';
-import ProductBadges from '../../../../components/products/ProductBadges';
-import ProductLink from '../../../../components/products/ProductLink';
-import { colors } from '../../../../styles/colors';
-import { layout } from '../../../../styles/layout';
+import { dotted, statusLabel, unbroken } from '../../../../utils/text';
 import SwapOffer from './SwapOffer';
+
+export const DRAFT_COLUMNS = [
+  { key: 'stock', title: 'Stock', width: 84, align: 'flex-start' },
+  { key: 'each', title: 'Each', width: 84 },
+  { key: 'qty', title: 'Qty', width: 160, align: 'center', corner: 'bottom' },
+  { key: 'total', title: 'Total', width: 96, corner: 'top' },
+];
 
 const DraftLine = ({
   product,
@@ -35,21 +35,19 @@ const DraftLine = ({
   const remove = () => onRemove(product, qty);
 
   return (
-    <SwipeToDelete name={product.name} onDelete={remove}>
-      <Card
-        testID={`line-${product.itemNumber}`}
-        style={isBlocked && styles.blocked}
-      >
-        <ProductLink product={product} {...deleteAction(remove)}>
-          <View style={styles.amounts}>
-            <Text variant="strong">{dollars(extendedPrice)}</Text>
-            <Text variant="detail">{`${dollars(unitPrice)} each`}</Text>
-          </View>
-        </ProductLink>
-        <View style={layout.row}>
-          <View style={layout.fill}>
-            <ProductBadges product={product} today={today} />
-          </View>
+    <Line
+      columns={DRAFT_COLUMNS}
+      product={product}
+      tone={isBlocked && 'danger'}
+      onDelete={remove}
+      summary={dotted(
+        unbroken(`${dollars(unitPrice)} each`),
+        status !== 'in_stock' && statusLabel(status),
+      )}
+      cells={{
+        stock: <Text variant="detail">{statusLabel(status)}</Text>,
+        each: dollars(unitPrice),
+        qty: (
           <Stepper
             name={product.name}
             value={qty}
@@ -64,36 +62,33 @@ const DraftLine = ({
             }
             onRemove={remove}
           />
-        </View>
-        {isBlocked && (
-          <Notice
-            tone="danger"
-            title={
-              whyNotOrderable(product)?.message ??
-              "Discontinued, so it can't be ordered."
-            }
-            action={{ label: 'Remove', onPress: remove }}
-          />
-        )}
-        {swap && (
-          <SwapOffer
-            swap={swap}
-            onSwap={() =>
-              onEdit([
-                { product, remove: true },
-                { product: swap.product, add: qty },
-              ])
-            }
-          />
-        )}
-      </Card>
-    </SwipeToDelete>
+        ),
+        total: <Text variant="strong">{dollars(extendedPrice)}</Text>,
+      }}
+    >
+      {isBlocked && (
+        <Notice
+          tone="danger"
+          title={
+            whyNotOrderable(product)?.message ??
+            "Discontinued, so it can't be ordered."
+          }
+          action={{ label: 'Remove', onPress: remove }}
+        />
+      )}
+      {swap && (
+        <SwapOffer
+          swap={swap}
+          onSwap={() =>
+            onEdit([
+              { product, remove: true },
+              { product: swap.product, add: qty },
+            ])
+          }
+        />
+      )}
+    </Line>
   );
 };
 
 export default memo(DraftLine);
-
-const styles = StyleSheet.create({
-  blocked: { borderColor: colors.danger },
-  amounts: { alignItems: 'flex-end' },
-});

@@ -10,12 +10,13 @@ const PACK_NOTES = {
 };
 
 /** Each scan adds one to the draft. */
-const useDraftScanner = (orderId, onSearch) => {
+const useDraftScanner = (orderId, { onAdded, onSearch }) => {
   const dispatch = useDispatch();
   return useProductScanner({
     onSearch,
     onProduct: ({ product, pack }) => {
       const { lines } = dispatch(editLines(orderId, [{ product, add: 1 }]));
+      onAdded(product.id);
       const { qty } = lines.find(line => line.productId === product.id);
       const { status } = product.price;
       const caution = dotted(

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../styles/colors';
+import { layout, space } from '../../styles/layout';
+import IconButton from '../controls/IconButton';
+import Option from '../controls/Option';
+import SearchField from '../fields/SearchField';
+import Sheet from '../sheets/Sheet';
+
+/** Finds and sorts a `view`'s lines. `action` stays beside the field, and on a phone the children go under it. */
+const LinesBar = ({ view, label = 'Find a line', action, children }) => {
+  const [isSorting, setIsSorting] = useState(false);
+
+  const sortBy = sortLabel => {
+    setIsSorting(false);
+    view.sortBy(sortLabel);
+  };
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.find}>
+        <View style={layout.fill}>
+          <SearchField
+            isSmall
+            label={label}
+            value={view.typed}
+            onChangeText={view.find}
+          />
+        </View>
+        <IconButton
+          icon="sort"
+          label={`Sort: ${view.sortLabel}`}
+          onPress={() => setIsSorting(true)}
+        />
+        {action}
+      </View>
+      {children}
+      {isSorting && (
+        <Sheet title="Sort by" passesScans onClose={() => setIsSorting(false)}>
+          {view.sortLabels.map(sortLabel => (
+            <Option
+              key={sortLabel}
+              label={sortLabel}
+              isChosen={sortLabel === view.sortLabel}
+              onPress={() => sortBy(sortLabel)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </View>
+  );
+};
+
+export default LinesBar;
+
+const styles = StyleSheet.create({
+  bar: {
+    ...layout.wrap,
+    rowGap: 0,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.white,
+  },
+  find: {
+    ...layout.row,
+    flexGrow: 100,
+    flexBasis: 260,
+    gap: space.xs,
+    paddingVertical: space.xs,
+  },
+});
