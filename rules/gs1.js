@@ -50,15 +50,19 @@ const toElementString = code => {
 const hasLotAndExpiry = fields => LOT in fields && EXPIRY in fields;
 
 const splitsOf = text => {
-  const fields = splitFields(text);
-  if (text.includes(SEPARATOR) && isWellFormed(fields)) {
-    return [fields];
-  }
-  const splits = possibleSplits(text.replaceAll(SEPARATOR, '')).filter(
+  const asMarked = splitFields(text);
+  const possible = possibleSplits(text.replaceAll(SEPARATOR, '')).filter(
     split => GTIN in split || SHIPPING_UNIT in split,
   );
   // A whole date and a lot don't turn up inside another field by chance.
-  return splits.some(hasLotAndExpiry) ? splits.filter(hasLotAndExpiry) : splits;
+  const likely = possible.filter(hasLotAndExpiry);
+  if (!text.includes(SEPARATOR) || !isWellFormed(asMarked)) {
+    return likely.length > 0 ? likely : possible;
+  }
+  // A store may have a second scanner, which drops what the first one sends.
+  const isBeyondDoubt =
+    hasLotAndExpiry(asMarked) || text.includes(SEPARATOR, 1);
+  return isBeyondDoubt ? [asMarked] : [asMarked, ...likely];
 };
 
 // A GTIN outlives lost separators, since it has a fixed length and a check digit.

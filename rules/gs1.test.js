@@ -64,6 +64,12 @@ describe.each([
   });
 });
 
+test('a lot that ends in an expiry field is also read as the two, whoever read it', () => {
+  expect(
+    readGs1(asReadWhole(`01${gtin}10A214517200131`)).readings,
+  ).toContainEqual({ lot: 'A2145', serial: null, expiry: '2020-01-31' });
+});
+
 test('a lot too long to be one is not believed, whoever read it', () => {
   expect(
     readGs1(asReadWhole(`01${gtin}10AB451728053121100000123456`)).lot,

@@ -46,10 +46,16 @@ export const labelsLeft = (items, printed) =>
 export const covers = (copies, items) => labelsLeft(items, copies).length === 0;
 
 /** A batch's status after an edit to anything but its items. */
-export const statusAfter = (batch, { status, printed, showPrice }) => {
+export const statusAfter = (
+  batch,
+  { status, printed, printedWithPrice = batch.showPrice, showPrice },
+) => {
   if (status === 'printed') {
-    // A colleague may have added labels since these were printed.
-    return !printed || covers(printed, batch.items) ? 'printed' : batch.status;
+    // A colleague may have added labels, or switched the cost, since these were printed.
+    const isAllOut =
+      (!printed || covers(printed, batch.items)) &&
+      Boolean(printedWithPrice) === Boolean(batch.showPrice);
+    return isAllOut ? 'printed' : batch.status;
   }
   return showPrice === undefined ? (status ?? batch.status) : 'open';
 };

@@ -34,6 +34,7 @@ const editBody = z.object({
   showPrice: z.boolean().optional(),
   status: z.enum(BATCH_STATUSES).optional(),
   printed: copiesByProduct.optional(),
+  printedWithPrice: z.boolean().optional(),
 });
 
 const deleteBody = z.object({ shown: copiesByProduct });

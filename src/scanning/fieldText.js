@@ -3,10 +3,10 @@
 // The cursor may be anywhere, and what was selected is replaced.
 const insertedText = (before, after) => {
   let start = 0;
-  while (start < after.length - 1 && before[start] === after[start]) {
+  while (start < after.length && before[start] === after[start]) {
     start++;
   }
-  const longestTail = Math.min(before.length, after.length - 1) - start;
+  const longestTail = Math.min(before.length, after.length) - start;
   let tail = 0;
   while (tail < longestTail && before.at(-1 - tail) === after.at(-1 - tail)) {
     tail++;
@@ -26,7 +26,7 @@ export const createFieldText = () => {
       intended = text;
     },
 
-    /** The field now holds `text`. Answers with the new `keys`, and the text that it should have held `before`. */
+    /** The field now holds `text`. Answers with the new `keys`, which a deletion has none of, and the text that it should have held `before`. */
     change: text => {
       const before = intended;
       const wasLeftAlone =

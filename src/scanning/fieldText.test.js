@@ -23,3 +23,10 @@ test.each([
     expect(keysOf(field, ...texts)).toBe('45');
   },
 );
+
+test('a deletion has no keys', () => {
+  const field = createFieldText();
+  field.set('atorv');
+
+  expect(keysOf(field, 'ator', 'ato', 'to', '')).toBe('');
+});

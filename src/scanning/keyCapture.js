@@ -13,7 +13,18 @@ export const SLOW_SCAN_GAP_MS = 250;
 const SHORTEST_SCAN = 6;
 
 // A person pauses at nearly every key, and Bluetooth only now and then.
-const KEYS_PER_PAUSE = 6;
+const KEYS_PER_PAUSE = 4;
+
+/**
+ * @typedef {object} Run - Keys that came close together.
+ * @property {string} text
+ * @property {number} events - How many deliveries they came in.
+ * @property {number} pauses - How many gaps between those were too long for a scanner.
+ * @property {Map} undos - By field, what takes them out again.
+ * @property {boolean} mayLackStart - They began just after the focus came, or after a run that was given up.
+ * @property {boolean} isSplit - The focus moved in the middle of them.
+ * @property {boolean} isUnseen - Some went into a field that nobody can see.
+ */
 
 const isFast = run => run.pauses * KEYS_PER_PAUSE <= run.events;
 
@@ -58,8 +69,11 @@ export const createKeyCapture = ({ gapMs, timings, onScan, onMiss }) => {
     const ended = endRun();
     if (ended.isUnseen || (ended.isSplit && looksScanned(ended))) {
       takeBack(ended);
-      doubtStartsFor(timings.keyStallMs);
       onMiss();
+    }
+    // It may have been the start of a code, whose rest is still to come.
+    if (ended.isUnseen || /^\W?\d+$/.test(ended.text) || looksScanned(ended)) {
+      doubtStartsFor(timings.keyStallMs);
     }
   };
 
@@ -93,6 +107,11 @@ export const createKeyCapture = ({ gapMs, timings, onScan, onMiss }) => {
 
   /** `keys` have gone into `field`, and `undo` takes them out. Nobody means to type in a field that `isUnseen`. */
   const type = (field, keys, undo) => {
+    // Only a person deletes.
+    if (keys === '') {
+      endRun();
+      return;
+    }
     hear(field, keys);
     run.undos.set(field, run.undos.get(field) ?? undo);
     clearTimeout(runTimer);

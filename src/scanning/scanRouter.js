@@ -18,6 +18,8 @@ export const createScanRouter = () => {
     addScreen: joining(screens),
     addSheet: joining(sheets),
     toScreen,
-    deliver: code => (sheets.at(-1) ?? toScreen)(code),
+    // A camera behind a sheet sees only what happens to be in front of it.
+    fromCamera: code => sheets.length === 0 && toScreen(code),
+    fromKeyboard: code => (sheets.at(-1) ?? toScreen)(code),
   };
 };

@@ -6,6 +6,8 @@ import { createHttp } from '../api/http';
 import { createBackoff } from '../offline/backoff';
 
 const MAX_REPORTS = 20;
+// Being offline doesn't count.
+const MAX_FAILURES = 3;
 
 const cut = text => String(text ?? '').slice(0, MAX_ERROR_TEXT_LENGTH);
 
@@ -19,11 +21,14 @@ export const createErrorReporter = ({ apiUrl, timings, device }) => {
   const sendAll = coalesce(async () => {
     try {
       while (waiting.length > 0) {
-        await sendErrorReport(http, waiting[0]);
+        await sendErrorReport(http, waiting[0].report);
         waiting.shift();
       }
       backoff.reset();
-    } catch {
+    } catch ({ code }) {
+      if (code !== 'unreachable' && ++waiting[0].failures === MAX_FAILURES) {
+        waiting.shift();
+      }
       backoff.schedule();
     }
   });
@@ -32,7 +37,10 @@ export const createErrorReporter = ({ apiUrl, timings, device }) => {
     const message = cut(error);
     if (!reported.has(message) && reported.size < MAX_REPORTS) {
       reported.add(message);
-      waiting.push({ message, stack: cut(error?.stack), device });
+      waiting.push({
+        report: { message, stack: cut(error?.stack), device },
+        failures: 0,
+      });
     }
     return sendAll();
   };

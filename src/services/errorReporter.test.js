@@ -1,6 +1,6 @@
 import { TIMINGS } from '@amberline/rules/timings';
 import times from 'lodash/times';
-import { openLink } from '../../test/link';
+import { openLink, page } from '../../test/link';
 import { setUpServer } from '../../test/server';
 import { until } from '../../test/time';
 import { createErrorReporter } from './errorReporter';
@@ -46,6 +46,16 @@ test('a bug met offline is reported when the connection is back', async () => {
   await until(() => logged().length > 0);
 
   expect(logged()[0].message).toBe('Error: offline');
+});
+
+test('a report that a firewall keeps stopping holds up no other', async () => {
+  link.fate = () => link.requests.length <= 3 && page(403);
+
+  reportError(new Error('stopped'));
+  reportError(new Error('next'));
+  await until(() => logged().length > 0);
+
+  expect(logged()[0].message).toBe('Error: next');
 });
 
 test('one address cannot flood the log', async () => {

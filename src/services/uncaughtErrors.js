@@ -12,4 +12,11 @@ export const reportUncaughtErrors = reportError => {
     });
     handle(error, isFatal);
   });
+
+  // React Native watches for unhandled rejections only in a debug build.
+  global.HermesInternal.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, error) => reportError(error),
+    onHandled: () => {},
+  });
 };

@@ -10,6 +10,7 @@ import {
   field,
   openDraft,
   openFromMore,
+  pressKeys,
   quantity,
   scanWithKeyboard,
   sendKeys,
@@ -97,6 +98,19 @@ test('"Which product is it?" turns a scan away', async () => {
   await scanWithKeyboard(lisinopril.upc);
 
   expect(await text('That scan was not used')).toBeOnTheScreen();
+});
+
+test('the camera behind a sheet does not cut a half-typed quantity short', async () => {
+  const { device } = await openTote(server);
+  await tap('Scan');
+  await tap(`Quantity of ${atorvastatin.name}`);
+  await pressKeys(1);
+
+  await act(async () =>
+    device.services.camera.showFrame([dataMatrix(lisinopril)]),
+  );
+
+  expect(screen.getByLabelText('Quantity: 1')).toBeOnTheScreen();
 });
 
 describe('in a product picker', () => {

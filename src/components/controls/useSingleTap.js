@@ -19,8 +19,13 @@ const useSingleTap = (onPress, { repeats, label } = {}) => {
   }, [label]);
 
   return event => {
-    // A screen reader's press has no place, and always acts.
     const { pageX: x, pageY: y, timestamp } = event?.nativeEvent ?? {};
+    // A screen reader's press has no place.
+    if (x === undefined) {
+      onPress(event);
+      return;
+    }
+
     // The touch's own time, since the first tap's work may have kept this one waiting.
     const tap = { x, y, at: timestamp ?? event?.timeStamp, repeats };
     const isSamePlace =

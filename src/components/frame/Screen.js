@@ -72,7 +72,7 @@ const Screen = ({
       {isCameraOpen && (
         <CameraPanel
           isFull={isCameraFull}
-          onCode={router.deliver}
+          onCode={router.fromCamera}
           onLateCode={onLateCode}
         />
       )}

@@ -1,9 +1,11 @@
 // Edits to label batches. As with drafts, one that the server is sure to refuse throws the reason.
 import { datedName } from '@amberline/rules/calendar';
 import { itemsAfter, labelLimitProblem } from '@amberline/rules/labels';
+import keyBy from 'lodash/keyBy';
 import uniqBy from 'lodash/uniqBy';
 import { v4 as uuid } from 'uuid';
 import { batchQuery } from '../../api/labels';
+import { withNewestPrice } from '../../offline/newest';
 import { ExpectedError } from '../../utils/errors';
 import { checkRole, selectToday } from '../slices/accountSlice';
 import { selectBatch } from '../slices/copiesSlice';
@@ -49,8 +51,33 @@ export const showPriceOnLabels = (id, showPrice) =>
   change('editBatch', id, { edit: { showPrice, status: 'open' } });
 
 /** `printed` is the copies that came out, by product id. */
-export const markPrinted = (id, printed) =>
-  change('editBatch', id, { edit: { status: 'printed', printed } });
+export const markPrinted = (id, printed) => (dispatch, getState) => {
+  const printedWithPrice = batchToEdit(getState(), id).showPrice;
+  return dispatch(
+    change('editBatch', id, {
+      edit: { status: 'printed', printed, printedWithPrice },
+    }),
+  );
+};
+
+/** A new price doesn't change a batch, so its copy may be days older than the catalog's. */
+export const repriceBatch =
+  id =>
+  async (_dispatch, getState, { workspace: { cache, catalog } }) => {
+    await catalog.load();
+    const { data: batch, stamp } = getState().copies[batchQuery(id).path] ?? {};
+    if (batch) {
+      const onDevice = keyBy(
+        catalog.withIds(batch.items.map(item => item.productId)),
+        'id',
+      );
+      const items = batch.items.map(item => ({
+        ...item,
+        product: withNewestPrice(item.product, onDevice[item.productId]),
+      }));
+      await cache.put(batchQuery(id), { ...batch, items }, { stamp });
+    }
+  };
 
 /** The server keeps the batch if it has labels that this user has not seen. */
 export const deleteBatch = id => (dispatch, getState) => {
@@ -108,7 +135,9 @@ export const moveToNewBatch =
   entries =>
   (dispatch, _getState, { workspace }) => {
     const batch = dispatch(putInNewBatch(labelsAddedBy(entries)));
-    workspace.outbox.discard(entries);
+    workspace.outbox.discard(
+      entries.filter(entry => entry.kind !== 'deleteBatch'),
+    );
     return batch;
   };
 

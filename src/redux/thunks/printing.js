@@ -11,7 +11,7 @@ import {
   selectPrintProgress,
 } from '../slices/printJobsSlice';
 import { selectSettings } from '../slices/settingsSlice';
-import { markPrinted } from './batches';
+import { markPrinted, repriceBatch } from './batches';
 import { savePrintJobs } from './saved';
 
 const DAYS_A_FINISHED_JOB_IS_KEPT = 7;
@@ -99,6 +99,7 @@ export const printBatch =
   async (dispatch, getState, { workspace }) => {
     checkRole(getState(), 'shelf_manager');
     await workspace.cache.restore(retailPricesQuery().path);
+    await dispatch(repriceBatch(id));
 
     // The batch is read anew for each label, since a colleague can change it meanwhile.
     const printAll = async print => {

@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns';
 import { createFakeZebra, QUICK_TIMING } from '../../../test/fakeZebra';
-import { givenBatch } from '../../../test/given';
+import { givenBatch, givenPrice } from '../../../test/given';
 import { startHeadless } from '../../../test/headlessDevice';
 import { products } from '../../../test/products';
 import { setUpServer } from '../../../test/server';
@@ -108,4 +108,46 @@ test('the app holds a batch to 500 labels', () => {
   expect(() =>
     device.dispatch(setCopies(batch.id, SIX_PRODUCTS[5], 6)),
   ).toThrow('A batch holds up to 500 labels');
+});
+
+describe('with the cost on the labels', () => {
+  beforeEach(async () => {
+    device.dispatch(showPriceOnLabels(batch.id, true));
+    await device.sync();
+    await device.sync();
+  });
+
+  test('they have the newest price that the device knows, offline too', async () => {
+    await givenPrice(server, SIX_PRODUCTS[0], '99.00');
+    await device.sync();
+    device.goOffline();
+
+    await print();
+
+    expect(zebra.printed[0]).toContain('$99.00');
+  });
+
+  test('the batch stays open if a colleague has switched the cost off meanwhile', async () => {
+    await server.colleague.patch(`/label-batches/${batch.id}`, {
+      showPrice: false,
+    });
+
+    await print();
+    await device.send();
+
+    expect(device.select(selectBatch, batch.id).status).toBe('open');
+  });
+});
+
+test('a batch that was deleted offline is deleted, although a label then took its place in a new one', async () => {
+  device.goOffline();
+  device.dispatch(deleteBatch(batch.id));
+  device.dispatch(setCopies(batch.id, SIX_PRODUCTS[0], 2));
+  device.goOnline();
+
+  await device.send();
+
+  expect((await server.north.get(`/label-batches/${batch.id}`)).status).toBe(
+    404,
+  );
 });

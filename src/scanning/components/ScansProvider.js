@@ -35,7 +35,9 @@ const ScansProvider = ({ children }) => {
       if (hasSeparator(code) && !settings().sendsSeparators) {
         store.dispatch(saveSettings({ sendsSeparators: true }));
       }
-      router.deliver(settings().sendsSeparators ? asReadWhole(code) : code);
+      router.fromKeyboard(
+        settings().sendsSeparators ? asReadWhole(code) : code,
+      );
     };
     return {
       router,

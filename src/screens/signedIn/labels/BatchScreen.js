@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { batchQuery } from '../../../api/labels';
 import PendingScreen from '../../../components/frame/PendingScreen';
 import useQuery from '../../../hooks/data/useQuery';
-import { chooseBatch } from '../../../redux/thunks/batches';
+import { chooseBatch, repriceBatch } from '../../../redux/thunks/batches';
 import BatchEditor from './components/BatchEditor';
 import DeletedBatch from './components/DeletedBatch';
 
@@ -17,6 +17,13 @@ const BatchScreen = ({ id }) => {
       dispatch(chooseBatch(id));
     }, [dispatch, id]),
   );
+
+  const showsCost = query.data?.showPrice;
+  useEffect(() => {
+    if (showsCost) {
+      dispatch(repriceBatch(id));
+    }
+  }, [dispatch, id, showsCost]);
 
   if (query.data === null) {
     return <DeletedBatch id={id} />;
