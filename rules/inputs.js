@@ -35,6 +35,7 @@ export const textUpTo = max =>
 
 export const qtyInput = wholeNumber(1, MAX_QTY);
 export const countInput = wholeNumber(0, MAX_COUNT);
+export const shippedInput = wholeNumber(-MAX_COUNT, MAX_COUNT);
 export const copiesInput = wholeNumber(1, MAX_COPIES);
 export const copiesToAddInput = wholeNumber(-MAX_COPIES, MAX_COPIES);
 export const retailPriceInput = priceUpTo(MAX_RETAIL_PRICE);

@@ -10,4 +10,4 @@ export const multiply = (money, qty) => toMoney(toCents(money) * qty);
 export const sum = amounts =>
   toMoney(amounts.reduce((cents, money) => cents + toCents(money), 0));
 
-export const dollars = money => `$${withCommas(money)}`;
+export const dollars = money => `$${withCommas(money)}`.replace('$-', '-$');

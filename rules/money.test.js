@@ -11,3 +11,7 @@ test('the largest line keeps its cents', () => {
 test('dollars are shown with thousands separators', () => {
   expect(dollars('1234567.50')).toBe('$1,234,567.50');
 });
+
+test('a credit has its sign before the dollar sign', () => {
+  expect(dollars('-1800.00')).toBe('-$1,800.00');
+});

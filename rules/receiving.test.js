@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { claimAmount, expiryFlag, totesWithLabel } from './receiving.js';
+import { expiryFlag, totesMeant, totesWithLabel } from './receiving.js';
 
 test.each([
   ['2027-01-06', 'expired'],
@@ -27,16 +27,15 @@ test.each(['America/Chicago', 'Pacific/Guam'])(
   },
 );
 
-test('damage to an overage is not claimed', () => {
-  expect(
-    claimAmount([
-      { expectedQty: 2, receivedQty: 3, damagedQty: 1, billed: '9.00' },
-    ]),
-  ).toBe('0.00');
-});
-
 test('a GS1 shipping label finds the tote with its 18 digits', () => {
   const tote = { barcode: '123456789012345675' };
 
   expect(totesWithLabel([tote], ']C100123456789012345675')).toEqual([tote]);
+});
+
+test("a reused label means today's tote, not one that nobody scanned weeks ago", () => {
+  const old = { id: 'a', status: 'expected', invoiceDate: '2026-12-01' };
+  const todays = { id: 'b', status: 'received', invoiceDate: '2027-01-07' };
+
+  expect(totesMeant([old, todays], '2027-01-07')).toEqual([todays]);
 });

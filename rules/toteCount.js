@@ -1,134 +1,179 @@
-// A clerk's count of one tote, and the steps that change it. Each step answers with a new count.
-//
-// A count is `{ lines, unknownItems, note }`. Its lines, by product id, are
-// `{ receivedQty, damagedQty, units }`, with the `product` too if the tote shouldn't hold it.
-// `units` are the lots that scans revealed: `{ lot, expiry, serial, qty }`.
+// What a clerk has counted in one container, and the steps that change it. Each step answers with
+// a new count. A count knows nothing of the invoice, so no change to the invoice can alter it.
 
-import { claimAmount } from './receiving.js';
+/**
+ * @typedef {object} Count
+ * @property {Record<string, CountedLine>} lines - By product id.
+ * @property {{ code, note }[]} unknownItems - Codes that match no product.
+ * @property {Record<string, boolean>} claimChoices - Whether to claim a lot, where the clerk has said.
+ * @property {string} note
+ *
+ * @typedef {object} CountedLine
+ * @property {object} product - Enough to name it, should the invoice not.
+ * @property {{ lot, expiry, serial, qty }[]} packs - Counted one by one. Those that are alike share an item.
+ * @property {number} trustedQty - Taken on the invoice's word. A scan takes the place of one of these.
+ * @property {number} damagedQty - How many of them all are damaged.
+ */
+import pick from 'lodash/pick.js';
+import sumBy from 'lodash/sumBy.js';
+import { upToQty } from './claims.js';
 
-export const EMPTY_COUNT = { lines: {}, unknownItems: [], note: '' };
+export const EMPTY_COUNT = {
+  lines: {},
+  unknownItems: [],
+  claimChoices: {},
+  note: '',
+};
 
-export const NOT_COUNTED = { receivedQty: 0, damagedQty: 0, units: [] };
+const NOT_COUNTED = { packs: [], trustedQty: 0, damagedQty: 0 };
+
+const UNMARKED = { lot: null, expiry: null, serial: null };
+
+// A count is saved at every scan, so it keeps little of each product.
+const NAMING_FIELDS = [
+  'id',
+  'itemNumber',
+  'name',
+  'ndc',
+  'upc',
+  'size',
+  'packQty',
+  'manufacturer',
+  'deaSchedule',
+  'refrigerated',
+];
+
+/** Whether a scan told anything about the pack but its product. */
+export const isMarked = ({ lot, expiry, serial }) =>
+  Boolean(lot || expiry || serial);
+
+const areAlike = (pack, other) =>
+  pack.lot === other.lot &&
+  pack.expiry === other.expiry &&
+  pack.serial === other.serial;
 
 export const countedLine = (count, productId) =>
   count?.lines[productId] ?? NOT_COUNTED;
 
-export const expectedIn = (tote, productId) =>
-  tote.lines.find(line => line.productId === productId)?.expectedQty ?? 0;
+/** A damaged pack did arrive, whether or not it has been scanned yet. */
+export const receivedQtyOf = ({ packs, trustedQty, damagedQty }) =>
+  Math.max(sumBy(packs, 'qty') + trustedQty, damagedQty);
 
-export const hasSerial = (count, product, serial) =>
-  product.serialized &&
-  Boolean(serial) &&
-  countedLine(count, product.id).units.some(unit => unit.serial === serial);
+export const countedQty = (count, productId) =>
+  receivedQtyOf(countedLine(count, productId));
 
-const withLine = (count, productId, changes) => ({
-  ...count,
-  lines: {
-    ...count.lines,
-    [productId]: { ...countedLine(count, productId), ...changes },
-  },
-});
+export const totalCounted = count =>
+  sumBy(Object.values(count?.lines ?? {}), receivedQtyOf);
 
-const withUnit = (units, unit) => {
-  if (!unit.lot && !unit.expiry && !unit.serial) {
-    return units;
-  }
-  const same = units.find(
-    ({ lot, expiry, serial }) =>
-      lot === unit.lot && expiry === unit.expiry && serial === unit.serial,
+/** Adds `qty` packs like this one, or takes them out if it is negative. */
+const withPacks = (packs, pack, qty) =>
+  (packs.some(other => areAlike(other, pack))
+    ? packs.map(other =>
+        areAlike(other, pack) ? { ...other, qty: other.qty + qty } : other,
+      )
+    : [...packs, { ...pack, qty }]
+  ).filter(other => other.qty > 0);
+
+/** All that a line received: its marked packs, and then the rest as one item. */
+export const packsOf = line => {
+  const marked = line.packs.filter(isMarked);
+  return withPacks(
+    marked,
+    UNMARKED,
+    receivedQtyOf(line) - sumBy(marked, 'qty'),
   );
-  return [
-    ...units.filter(other => other !== same),
-    { ...unit, qty: unit.qty + (same?.qty ?? 0) },
-  ];
 };
 
-export const addScan = (count, tote, { product, scan, qty }) => {
-  const { receivedQty, units } = countedLine(count, product.id);
-  const serial = product.serialized ? scan.serial : null;
-  return withLine(count, product.id, {
-    receivedQty: receivedQty + qty,
-    units: withUnit(units, { lot: scan.lot, expiry: scan.expiry, serial, qty }),
-    product: expectedIn(tote, product.id) > 0 ? undefined : product,
-  });
-};
-
-const firstUnits = (units, total) => {
-  const kept = [];
-  let room = total;
-  for (const unit of units) {
-    if (room > 0) {
-      kept.push({ ...unit, qty: Math.min(unit.qty, room) });
-    }
-    room -= unit.qty;
-  }
-  return kept;
-};
-
-// Lowering a quantity forgets the latest scans, so those packs can be scanned again.
-const atQuantity = ({ damagedQty, units }, receivedQty) => ({
-  receivedQty,
-  damagedQty: Math.min(damagedQty, receivedQty),
-  units: firstUnits(units, receivedQty),
-});
-
-export const setReceived = (count, productId, receivedQty) =>
-  withLine(
-    count,
-    productId,
-    atQuantity(countedLine(count, productId), receivedQty),
-  );
-
-/** A damaged pack did arrive, so it counts as received. */
-export const setDamaged = (count, productId, damagedQty) =>
-  withLine(count, productId, {
-    damagedQty,
-    receivedQty: Math.max(
-      countedLine(count, productId).receivedQty,
-      damagedQty,
-    ),
-  });
-
-export const receiveWholeTote = (count, tote) => {
-  const lines = { ...count.lines };
-  for (const { productId, expectedQty } of tote.lines) {
-    lines[productId] = atQuantity(countedLine(count, productId), expectedQty);
-  }
-  return { ...count, lines };
-};
-
-/** The products that were counted though the tote shouldn't hold them. */
-export const unexpectedProducts = (count, tote) =>
-  Object.values(count?.lines ?? {})
-    .filter(line => line.product && line.receivedQty > 0)
-    .map(line => line.product)
-    .filter(product => !tote.lines.some(line => line.productId === product.id));
-
-const receiptLines = (count, tote) =>
-  [
-    ...unexpectedProducts(count, tote).map(product => ({
-      productId: product.id,
-      product,
-      expectedQty: 0,
-    })),
-    ...tote.lines,
-  ].map(line => ({
-    ...line,
-    ...countedLine(count, line.productId),
-    product: line.product,
-  }));
-
-/** The tote as it will be once this count is its receipt. A recount claims nothing. */
-export const asReceived = (count, tote) => {
-  const lines = receiptLines(count, tote);
-  const amount = tote.status === 'received' ? '0.00' : claimAmount(lines);
-  const claim = amount === '0.00' ? null : { amount, status: 'open' };
+const changeLine = (count, product, changesTo) => {
+  const line = countedLine(count, product.id);
   return {
-    ...tote,
-    status: 'received',
-    note: count.note,
-    unknownItems: count.unknownItems,
-    lines,
-    claim,
+    ...count,
+    lines: {
+      ...count.lines,
+      [product.id]: {
+        product: pick(product, NAMING_FIELDS),
+        ...line,
+        ...changesTo(line),
+      },
+    },
   };
 };
+
+export const addScan = (count, { product, scan, qty }) =>
+  changeLine(count, product, ({ packs, trustedQty }) => ({
+    packs: withPacks(
+      packs,
+      {
+        lot: scan.lot,
+        expiry: scan.expiry,
+        serial: product.serialized ? scan.serial : null,
+      },
+      qty,
+    ),
+    trustedQty: Math.max(trustedQty - qty, 0),
+  }));
+
+export const setDamaged = (count, product, damagedQty) =>
+  changeLine(count, product, () => ({ damagedQty }));
+
+// What is least known goes first: the trusted, then the unmarked, then the latest scans.
+const cutTo = ({ packs, trustedQty, damagedQty }, qty) => {
+  const kept = upToQty(
+    [...packs.filter(isMarked), ...packs.filter(pack => !isMarked(pack))],
+    qty,
+  );
+  return {
+    packs: kept,
+    trustedQty: Math.min(trustedQty, qty - sumBy(kept, 'qty')),
+    damagedQty: Math.min(damagedQty, qty),
+  };
+};
+
+/** Whether going down to `qty` leaves some packs and not others, so that the clerk must say which. */
+export const needsChoice = (line, qty) =>
+  qty > 0 && qty < receivedQtyOf(line) && packsOf(line).length > 1;
+
+export const setReceived = (count, product, qty) =>
+  changeLine(count, product, line => {
+    const cut = cutTo(line, qty);
+    const missing = qty - sumBy(cut.packs, 'qty') - cut.trustedQty;
+    return { ...cut, packs: withPacks(cut.packs, UNMARKED, missing) };
+  });
+
+/** Takes out one pack, of an item of `packsOf`. */
+export const takeOut = (count, product, pack) =>
+  changeLine(count, product, line =>
+    cutTo(
+      isMarked(pack)
+        ? { ...line, packs: withPacks(line.packs, pack, -1) }
+        : line,
+      receivedQtyOf(line) - 1,
+    ),
+  );
+
+export const receiveWhole = (count, { lines }) =>
+  lines.reduce(
+    (soFar, { product, expectedQty }) =>
+      changeLine(soFar, product, line => {
+        const cut = cutTo(line, expectedQty);
+        return { ...cut, trustedQty: expectedQty - sumBy(cut.packs, 'qty') };
+      }),
+    count,
+  );
+
+export const addUnknown = (count, code) =>
+  count.unknownItems.some(item => item.code === code)
+    ? count
+    : { ...count, unknownItems: [...count.unknownItems, { code, note: '' }] };
+
+export const noteUnknown = (count, code, note) => ({
+  ...count,
+  unknownItems: count.unknownItems.map(item =>
+    item.code === code ? { code, note } : item,
+  ),
+});
+
+export const removeUnknown = (count, code) => ({
+  ...count,
+  unknownItems: count.unknownItems.filter(item => item.code !== code),
+});

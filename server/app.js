@@ -23,6 +23,7 @@ import { labelRoutes } from './labels/routes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { orderRoutes } from './orders/routes.js';
 import { orderWholesalerRoutes } from './orders/wholesalerRoutes.js';
+import { packRoutes } from './packs/routes.js';
 import { promotionRoutes } from './promotions/routes.js';
 import { promotionWholesalerRoutes } from './promotions/wholesalerRoutes.js';
 import { receivingRoutes } from './receiving/routes.js';
@@ -39,6 +40,7 @@ const STORE_AREAS = [
   uploadRoutes,
   invoiceRoutes,
   receivingRoutes,
+  packRoutes,
   labelRoutes,
   promotionRoutes,
   articleRoutes,

@@ -1,7 +1,9 @@
 import { IDEMPOTENCY_DAYS } from '@amberline/rules/limits';
 import { subDays } from 'date-fns';
+import { followPortalInvoices } from './invoices/followPortal.js';
 
 const INDEX_EVERY_MS = 5_000;
+const INVOICES_EVERY_MS = 30_000;
 const CLEAN_UP_EVERY_MS = 10 * 60_000;
 const ROWS_PER_DELETE = 5000;
 
@@ -36,6 +38,7 @@ export const startJobs = ({ db, catalog, logger }) => {
     );
   const timers = [
     every(INDEX_EVERY_MS, 'search index', catalog.refresh),
+    every(INVOICES_EVERY_MS, 'invoices', () => followPortalInvoices(db)),
     every(CLEAN_UP_EVERY_MS, 'clean-up', () => cleanUp(db)),
   ];
   return () => timers.forEach(clearInterval);

@@ -44,7 +44,9 @@ export const GOOD_BODIES = {
     confirm: false,
     shown: [{ productId, qty: 7, unitPrice: '4.50', status: 'low' }],
   },
+  'POST /totes/:id/start': { deviceId: 'A' },
   'POST /totes/:id/receipt': {
+    shown: [{ productId, expectedQty: 1 }],
     note: 'A',
     receivedAt: '2026-01-01T00:00:00Z',
     unknownItems: [{ code: 'B', note: 'C' }],
@@ -54,7 +56,15 @@ export const GOOD_BODIES = {
         receivedQty: 1,
         damagedQty: 0,
         note: 'D',
-        units: [{ lot: 'L', serial: 'S', expiry: '2030-01-01', qty: 1 }],
+        units: [
+          {
+            lot: 'L',
+            serial: 'S',
+            expiry: '2030-01-01',
+            qty: 1,
+            claimReason: 'expired',
+          },
+        ],
       },
     ],
   },

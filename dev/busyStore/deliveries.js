@@ -31,7 +31,7 @@ const unitsOf = (product, qty, day) => {
     : [{ ...unit, serial: null, qty }];
 };
 
-const receiptRows = ({ userId }, totes, lines, day) => {
+const receiptRows = ({ storeId, userId }, totes, lines, day) => {
   const receivedAt = addHours(day, 15);
   const receipts = totes.map(tote => ({
     id: uuid(),
@@ -42,20 +42,31 @@ const receiptRows = ({ userId }, totes, lines, day) => {
     receivedAt,
     createdAt: receivedAt,
   }));
-  const linesOf = receipt =>
+  const received = receipts.flatMap(({ id, toteId }) =>
     lines
-      .filter(line => line.toteId === receipt.toteId)
-      .map(({ product, qtyShipped }) => ({
-        id: uuid(),
-        receiptId: receipt.id,
-        productId: product.id,
-        expectedQty: qtyShipped,
-        receivedQty: qtyShipped,
-        damagedQty: 0,
-        overage: false,
-        units: JSON.stringify(unitsOf(product, qtyShipped, day)),
-      }));
-  return { receipts, receipt_lines: receipts.flatMap(linesOf) };
+      .filter(line => line.toteId === toteId)
+      .map(line => ({ ...line, receiptId: id })),
+  );
+  return {
+    receipts,
+    receipt_lines: received.map(({ receiptId, productId, qtyShipped }) => ({
+      id: uuid(),
+      receiptId,
+      productId,
+      expectedQty: qtyShipped,
+      receivedQty: qtyShipped,
+      damagedQty: 0,
+      overage: false,
+    })),
+    packs: received.flatMap(({ receiptId, productId, product, qtyShipped }) =>
+      unitsOf(product, qtyShipped, day).map(unit => ({
+        ...unit,
+        storeId,
+        receiptId,
+        productId,
+      })),
+    ),
+  };
 };
 
 export const deliveryRows = (

@@ -46,11 +46,13 @@ const pdf = {
   Viewer: ({ uri }) => <iframe title="PDF" src={uri} />,
 };
 
-const sharePdf = async ({ uri, title }) =>
-  Object.assign(document.createElement('a'), {
-    href: uri,
-    download: `${title}.pdf`,
-  }).click();
+const download = (href, name) =>
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+
+const sharePdf = async ({ uri, title }) => download(uri, `${title}.pdf`);
+
+const shareText = async ({ text, title }) =>
+  download(URL.createObjectURL(new Blob([text])), `${title}.txt`);
 
 const pickFile = () =>
   new Promise(resolve => {
@@ -88,6 +90,7 @@ export const createBrowserServices = () => {
       datePicker,
       pdf,
       sharePdf,
+      shareText,
       pickFile,
       webView,
       push,

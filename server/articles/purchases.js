@@ -2,9 +2,8 @@
 // invoices, so its cost doesn't grow with the number of stores.
 import { namesLot } from '@amberline/rules/recalls';
 import { format, parseISO, subMonths } from 'date-fns';
-import groupBy from 'lodash/groupBy.js';
-import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { storePacks } from '../packs/queries.js';
 
 const MONTHS_BACK = 12;
 
@@ -50,24 +49,15 @@ export const loadPurchases = (db, store, productIds) =>
 
 /** The lots of these products that the store's clerks scanned in, recounts included. */
 export const loadReceivedLots = async (db, store, productIds) => {
-  const lines = await db('invoices')
-    .select('productId', 'units', 'receivedAt', 'invoiceId', 'number', 'toteId')
-    .joinRaw('STRAIGHT_JOIN totes ON totes.invoiceId = invoices.id')
-    .joinRaw('STRAIGHT_JOIN receipts ON receipts.toteId = totes.id')
-    .joinRaw(
-      'STRAIGHT_JOIN receipt_lines ON receipt_lines.receiptId = receipts.id',
-    )
-    .where({ storeId: store.id })
+  const lots = await storePacks(db, store)
+    .select('productId', 'lot', 'receivedAt', 'invoiceId', 'number', 'toteId')
+    .sum({ qty: 'qty' })
     .whereIn('productId', productIds)
+    .whereNot({ lot: '' })
+    .groupBy('productId', 'lot', 'receivedAt', 'invoiceId', 'number', 'toteId')
+    .groupBy('receiptId', 'isRecount')
     .orderBy('isRecount');
-  return lines.flatMap(({ units, ...line }) =>
-    Object.entries(
-      groupBy(
-        JSON.parse(units).filter(unit => unit.lot),
-        'lot',
-      ),
-    ).map(([lot, ofLot]) => ({ ...line, lot, qty: sumBy(ofLot, 'qty') })),
-  );
+  return lots.map(lot => ({ ...lot, qty: Number(lot.qty) }));
 };
 
 export const recalledAmong = (receivedLots, recall) =>

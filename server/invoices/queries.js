@@ -2,6 +2,7 @@ import { multiply } from '@amberline/rules/money';
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { withProducts } from '../catalog/products.js';
+import { loadClaims } from '../claims/queries.js';
 import { found } from '../http/errors.js';
 import { TOTE_IS_IN_USE } from '../receiving/queries.js';
 
@@ -47,10 +48,6 @@ export const loadInvoice = async (db, store, id) => {
       .where({ invoiceId: id })
       .whereRaw(TOTE_IS_IN_USE)
       .orderBy('barcode'),
-    claims: await db('claims')
-      .select('claims.*', 'toteId')
-      .join('receipts', 'receipts.id', 'receiptId')
-      .join('totes', 'totes.id', 'toteId')
-      .where({ invoiceId: id }),
+    claims: await loadClaims(db, { invoiceId: id }),
   };
 };

@@ -1,8 +1,10 @@
 import { multiply, sum } from '@amberline/rules/money';
 import { v7 as uuid } from 'uuid';
 import { withProductIds } from '../catalog/products.js';
+import { followInvoice } from '../claims/followInvoice.js';
 import { insertAll } from '../database.js';
 import { badInput, Refusal } from '../http/errors.js';
+import { placeLooseLines, saveTotes } from './totes.js';
 
 // What the total's column holds.
 const MAX_TOTAL = 1e10;
@@ -15,7 +17,7 @@ const saveHeader = async (
   const total = sum(
     lines.map(line => multiply(line.unitPrice, line.qtyShipped)),
   );
-  if (Number(total) >= MAX_TOTAL) {
+  if (Math.abs(total) >= MAX_TOTAL) {
     throw badInput("The invoice's total is too large.");
   }
   if (
@@ -48,33 +50,11 @@ const saveHeader = async (
   return invoice.id;
 };
 
-/**
- * Answers with tote ids by barcode. No tote is ever deleted: even one that the invoice no
- * longer names may have a receipt, or one on its way from a tablet that is offline.
- */
-const saveTotes = async (trx, invoiceId, lines) => {
-  const ids = new Map();
-  for (const barcode of new Set(
-    lines.map(line => line.toteBarcode).filter(Boolean),
-  )) {
-    await trx('totes')
-      .insert({ id: uuid(), invoiceId, barcode })
-      .onConflict()
-      .merge(['barcode']);
-    ids.set(
-      barcode,
-      (await trx('totes').where({ invoiceId, barcode }).first()).id,
-    );
-  }
-
-  return ids;
-};
-
 export const saveInvoice = async (trx, store, invoice) => {
   const lines = await withProductIds(trx, invoice.lines);
   const invoiceId = await saveHeader(trx, store, invoice);
-  await trx('invoice_lines').where({ invoiceId }).delete();
   const toteIds = await saveTotes(trx, invoiceId, lines);
+  await trx('invoice_lines').where({ invoiceId }).delete();
   await insertAll(
     trx,
     'invoice_lines',
@@ -87,4 +67,6 @@ export const saveInvoice = async (trx, store, invoice) => {
       toteId: toteIds.get(toteBarcode) ?? null,
     })),
   );
+  await placeLooseLines(trx, invoiceId);
+  await followInvoice(trx, invoiceId);
 };

@@ -1,5 +1,5 @@
 import { todayIn } from '@amberline/rules/calendar';
-import { countInput } from '@amberline/rules/inputs';
+import { shippedInput } from '@amberline/rules/inputs';
 import { MAX_LINES } from '@amberline/rules/limits';
 import { Router } from 'express';
 import { z } from 'zod';
@@ -20,7 +20,7 @@ import { saveInvoice } from './saveInvoice.js';
 
 const invoiceLine = z.object({
   itemNumber: itemNumberInput,
-  qtyShipped: countInput,
+  qtyShipped: shippedInput,
   unitPrice: moneyInput,
   toteBarcode: requiredText(64).nullish(),
 });

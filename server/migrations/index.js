@@ -7,6 +7,9 @@ import * as labels from './005_labels.js';
 import * as articles from './006_articles.js';
 import * as sync from './007_sync.js';
 import * as retailPrices from './008_retail_prices.js';
+import * as packs from './011_packs.js';
+import * as claims from './012_claims.js';
+import * as refrigerated from './013_refrigerated.js';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -17,6 +20,9 @@ const MIGRATIONS = {
   '006_articles': articles,
   '007_sync': sync,
   '008_retail_prices': retailPrices,
+  '011_packs': packs,
+  '012_claims': claims,
+  '013_refrigerated': refrigerated,
 };
 
 export const migrationSource = {

@@ -11,6 +11,7 @@ import { parse } from '../http/input.js';
 import { offsetPage, toOffsetPage } from '../http/paging.js';
 import { storeOrders } from '../orders/queries.js';
 import { activePromotions } from '../promotions/routes.js';
+import { aboutAddedLines } from './addedLines.js';
 
 export const DAYS_KEPT = 30;
 
@@ -72,7 +73,7 @@ export const notificationRoutes = ({ db }) => {
     const page = parse(offsetPage, req.query);
     const since = subDays(Date.now(), DAYS_KEPT);
     const lists = await Promise.all(
-      [aboutOrders, aboutRecalls, aboutPromotions].map(about =>
+      [aboutOrders, aboutAddedLines, aboutRecalls, aboutPromotions].map(about =>
         about(db, req.store, since),
       ),
     );

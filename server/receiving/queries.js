@@ -1,9 +1,15 @@
+import { isReceived, shareContainer } from '@amberline/rules/receiving';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { withProducts } from '../catalog/products.js';
 import { found } from '../http/errors.js';
+import {
+  completeReceipts,
+  selectAddedLines,
+  selectReceipts,
+} from './receipts.js';
 
 const NOT_RECEIVED = {
   receivedBy: null,
@@ -13,57 +19,29 @@ const NOT_RECEIVED = {
   claim: null,
 };
 
-/** What the invoice says is in each tote, a row for each product. */
+/** What the invoice says is in each tote, a row for each product. A negative line takes from the others. */
 export const loadExpectedLines = async (db, toteIds) => {
   const rows = await db('invoice_lines')
     .select('toteId', 'productId')
     .sum({ expectedQty: 'qtyShipped' })
-    .select({ billed: db.raw('SUM(qtyShipped * unitPrice)') })
+    .select({ billed: db.raw('GREATEST(SUM(qtyShipped * unitPrice), 0)') })
     .whereIn('toteId', toteIds)
-    .where('qtyShipped', '>', 0)
-    .groupBy('toteId', 'productId');
+    .groupBy('toteId', 'productId')
+    .having('expectedQty', '>', 0);
   return rows.map(row => ({ ...row, expectedQty: Number(row.expectedQty) }));
-};
-
-export const selectReceipts = db =>
-  db('receipts')
-    .select('receipts.*', { receivedBy: 'users.displayName' })
-    .join('users', 'users.id', 'receipts.userId');
-
-/** Gives rows of `selectReceipts` their lines and claims. `describe` adds to each line what names its product. */
-export const completeReceipts = async (db, rows, describe) => {
-  if (rows.length === 0) {
-    return [];
-  }
-  const ids = rows.map(row => row.id);
-  const lines = groupBy(
-    await describe(
-      await db('receipt_lines').whereIn('receiptId', ids).orderBy('id'),
-    ),
-    'receiptId',
-  );
-  const claims = await db('claims').whereIn('receiptId', ids);
-  return rows.map(row => ({
-    ...row,
-    isRecount: Boolean(row.isRecount),
-    unknownItems: JSON.parse(row.unknownItems),
-    claim: claims.find(claim => claim.receiptId === row.id) ?? null,
-    lines: (lines[row.id] ?? []).map(line => ({
-      ...line,
-      toteId: row.toteId,
-      overage: Boolean(line.overage),
-      units: JSON.parse(line.units),
-    })),
-  }));
 };
 
 /** A condition that leaves out the totes that an invoice was emptied of before they were received. */
 export const TOTE_IS_IN_USE = `(totes.status = 'received'
-  OR EXISTS (SELECT 1 FROM invoice_lines WHERE toteId = totes.id AND qtyShipped > 0))`;
+  OR EXISTS (SELECT 1 FROM invoice_lines WHERE toteId = totes.id
+    GROUP BY productId HAVING SUM(qtyShipped) > 0))`;
 
 export const storeTotes = (db, store) =>
   db('totes')
-    .select('totes.*', { invoiceNumber: 'invoices.number' })
+    .select('totes.*', {
+      invoiceNumber: 'invoices.number',
+      invoiceDate: 'invoices.date',
+    })
     .join('invoices', 'invoices.id', 'totes.invoiceId')
     .where({ storeId: store.id });
 
@@ -110,33 +88,71 @@ export const completeTotes = async (db, store, totes) => {
   });
 };
 
-/** Totes with the `lineCount` and `itemCount` that their invoice gives them, in place of lines. */
+/** Totes with what their invoice says they hold summed up, in place of lines. */
 export const summarizeTotes = async (db, totes) => {
-  const counts = keyBy(
-    await db('invoice_lines')
+  const lines = db('invoice_lines')
+    .select('toteId', 'productId')
+    .sum({ qty: 'qtyShipped' })
+    .whereIn('invoiceId', uniq(totes.map(tote => tote.invoiceId)))
+    .groupBy('toteId', 'productId')
+    .having('qty', '>', 0);
+  const sums = keyBy(
+    await db
+      .from(lines.as('expected'))
+      .join('products', 'products.id', 'productId')
       .select('toteId')
-      .countDistinct({ lineCount: 'productId' })
-      .sum({ itemCount: 'qtyShipped' })
-      .whereIn('invoiceId', uniq(totes.map(tote => tote.invoiceId)))
-      .where('qtyShipped', '>', 0)
+      .count({ lineCount: '*', controlledCount: 'deaSchedule' })
+      .sum({ itemCount: 'qty', refrigeratedCount: 'refrigerated' })
       .groupBy('toteId'),
     'toteId',
   );
   return sortBy(totes, 'barcode').map(tote => ({
     ...tote,
-    lineCount: counts[tote.id]?.lineCount ?? 0,
-    itemCount: Number(counts[tote.id]?.itemCount ?? 0),
+    lineCount: sums[tote.id]?.lineCount ?? 0,
+    itemCount: Number(sums[tote.id]?.itemCount ?? 0),
+    hasRefrigerated: sums[tote.id]?.refrigeratedCount > 0,
+    hasControlled: sums[tote.id]?.controlledCount > 0,
   }));
 };
 
 export const findTote = async (db, store, id) =>
   found(await storeTotes(db, store).where('totes.id', id).first(), 'tote');
 
+const loadCounters = (db, { id }) =>
+  db('tote_counters')
+    .select('deviceId', 'startedAt', { name: 'displayName' })
+    .join('users', 'users.id', 'userId')
+    .where({ toteId: id })
+    .orderBy('startedAt');
+
+const loadAddedLines = async (db, store, { id, invoiceId }) =>
+  withProducts(
+    db,
+    store,
+    await selectAddedLines(db, store).where({
+      'invoices.id': invoiceId,
+      'totes.id': id,
+    }),
+  );
+
+const loadSharers = async (db, store, tote) =>
+  (
+    await storeTotes(db, store)
+      .where({ date: tote.invoiceDate })
+      .whereNot({ invoiceId: tote.invoiceId })
+      .whereRaw(TOTE_IS_IN_USE)
+  ).filter(other => shareContainer(tote, other));
+
 export const loadTote = async (db, store, id) => {
   const [tote] = await completeTotes(db, store, [
     await findTote(db, store, id),
   ]);
-  return tote;
+  return {
+    ...tote,
+    counters: tote.status === 'in_progress' ? await loadCounters(db, tote) : [],
+    addedLines: isReceived(tote) ? await loadAddedLines(db, store, tote) : [],
+    sharedWith: await loadSharers(db, store, tote),
+  };
 };
 
 /** Devices hear of a change to a tote, its receipts or its claim through its invoice's `updatedAt`. */

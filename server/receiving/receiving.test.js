@@ -2,6 +2,7 @@ import { bodyOf } from '../../test/client';
 import { givenInvoice } from '../../test/given';
 import { products } from '../../test/products';
 import { setUpServer } from '../../test/server';
+import { followPortalInvoices } from '../invoices/followPortal';
 
 const server = setUpServer();
 const { atorvastatin, lisinopril, ibuprofen } = products;
@@ -164,5 +165,98 @@ describe('a tote that the invoice no longer names', () => {
 
   test('still takes a receipt that was counted offline', async () => {
     expect((await receive([{ productId, receivedQty: 10 }])).status).toBe(200);
+  });
+});
+
+test('a tote says who has begun to count it', async () => {
+  const deviceId = 'second tablet';
+
+  const { counters } = await bodyOf(
+    server.colleague.post(`/totes/${tote.id}/start`, { deviceId }),
+  );
+
+  expect(counters).toMatchObject([{ deviceId, name: 'North Colleague' }]);
+});
+
+test('a tote that gets a new label is the same tote', async () => {
+  const { totes } = await givenInvoice(server, [[atorvastatin, 10, 'TOTE-B']]);
+
+  expect(totes).toMatchObject([{ id: tote.id, barcode: 'TOTE-B' }]);
+});
+
+test.each([
+  ['in its tote', 'TOTE-A'],
+  ['in no tote', null],
+])('a line of 10 and one of -4 %s expect 6', async (_where, label) => {
+  await givenInvoice(server, [
+    [atorvastatin, 10],
+    [atorvastatin, -4, label],
+  ]);
+
+  expect((await shipments())[0].totes).toMatchObject([
+    { lines: [{ expectedQty: 6, billed: '27.00' }] },
+  ]);
+});
+
+test('a tote whose lines cancel out is not expected', async () => {
+  await givenInvoice(server, [
+    [atorvastatin, 10],
+    [atorvastatin, -10],
+  ]);
+
+  expect(await shipments()).toEqual([]);
+});
+
+test('lines with no tote are expected together', async () => {
+  await givenInvoice(server, [
+    [lisinopril, 1, null],
+    [ibuprofen, 2, null],
+  ]);
+
+  expect((await shipments())[0].totes).toMatchObject([
+    { barcode: 'No tote', lines: [{ expectedQty: 2 }, { expectedQty: 1 }] },
+  ]);
+});
+
+test('so are those that the portal wrote', async () => {
+  await server.db('invoice_lines').update({ toteId: null });
+
+  await followPortalInvoices(server.db);
+
+  expect((await shipments())[0].totes).toMatchObject([{ barcode: 'No tote' }]);
+});
+
+describe('a line that was invoiced while the clerk counted', () => {
+  let received;
+
+  beforeEach(async () => {
+    await givenInvoice(server, [
+      [atorvastatin, 10],
+      [lisinopril, 3],
+    ]);
+    received = await bodyOf(
+      server.north.post(`/totes/${tote.id}/receipt`, {
+        shown: [{ productId, expectedQty: 10 }],
+        lines: [{ productId, receivedQty: 10 }],
+      }),
+    );
+  });
+
+  test('is not claimed', () => {
+    expect(received.claim).toBeNull();
+  });
+
+  test('is listed with its tote', () => {
+    expect(received.addedLines).toMatchObject([
+      { productId: lisinopril.id, qty: 3 },
+    ]);
+  });
+
+  test('is a notification', async () => {
+    expect(
+      (await bodyOf(server.north.get('/notifications'))).items,
+    ).toMatchObject([
+      { toteId: tote.id, title: expect.stringContaining(lisinopril.name) },
+    ]);
   });
 });

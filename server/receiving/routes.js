@@ -1,9 +1,12 @@
+import { PACK_REASONS } from '@amberline/rules/claims';
 import { countInput, noteInput, textUpTo } from '@amberline/rules/inputs';
 import { MAX_CODE_LENGTH, MAX_LINES } from '@amberline/rules/limits';
+import { toteKey, totesWithLabel } from '@amberline/rules/receiving';
 import { Router } from 'express';
 import groupBy from 'lodash/groupBy.js';
 import { z } from 'zod';
 import { requireRole } from '../auth/guards.js';
+import { containing } from '../database.js';
 import { Refusal } from '../http/errors.js';
 import {
   clearable,
@@ -17,13 +20,13 @@ import {
 import { datedPage, pageByDate } from '../http/paging.js';
 import { answerWrite, newIdFor, writeOnce } from '../http/writeOnce.js';
 import {
-  touchInvoice,
-  summarizeTotes,
   completeTotes,
   findTote,
   loadTote,
   storeTotes,
+  summarizeTotes,
   TOTE_IS_IN_USE,
+  touchInvoice,
 } from './queries.js';
 import { saveReceipt } from './saveReceipt.js';
 
@@ -32,6 +35,7 @@ const unit = z.object({
   serial: textUpTo(MAX_CODE_LENGTH).nullable().default(null),
   expiry: dateInput.nullable().default(null),
   qty: countInput.min(1).default(1),
+  claimReason: z.enum(PACK_REASONS).nullable().default(null),
 });
 
 const receiptLine = z
@@ -47,15 +51,25 @@ const receiptLine = z
     'More are damaged than were received.',
   );
 
+const shownLine = z.object({ productId: idInput, expectedQty: countInput });
+
 const receiptBody = z.object({
   note: clearable(noteInput),
   receivedAt: instantInput.optional(),
   lines: eachOnce(z.array(receiptLine).max(2 * MAX_LINES), 'productId'),
+  shown: eachOnce(
+    z.array(shownLine).max(2 * MAX_LINES),
+    'productId',
+  ).optional(),
   unknownItems: z
     .array(z.object({ code: textUpTo(MAX_CODE_LENGTH), note: noteInput }))
     .max(MAX_LINES)
     .default([]),
 });
+
+const startBody = z.object({ deviceId: textUpTo(100).default('') });
+
+const labelQuery = z.object({ label: textUpTo(MAX_CODE_LENGTH).default('') });
 
 const shipmentsQuery = datedPage.extend({
   lines: z.stringbool().default(true),
@@ -100,17 +114,31 @@ export const receivingRoutes = ({ db }) => {
     });
   });
 
+  router.get('/totes', async (req, res) => {
+    const { label } = parse(labelQuery, req.query);
+    const alike = await storeTotes(db, req.store)
+      .where('barcode', 'like', containing(toteKey(label)))
+      .whereRaw(TOTE_IS_IN_USE)
+      .orderBy('date', 'desc');
+    res.json({ items: totesWithLabel(alike, label), nextCursor: null });
+  });
+
   router.get('/totes/:id', async (req, res) => {
     res.json(await loadTote(db, req.store, idOf(req, 'tote')));
   });
 
   router.post('/totes/:id/start', receiver, async (req, res) => {
+    const { deviceId } = parse(startBody, req.body);
     const { id, invoiceId } = await findTote(db, req.store, idOf(req, 'tote'));
     await writeOnce(db, req, async trx => {
       await touchInvoice(trx, invoiceId);
       await trx('totes')
         .where({ id, status: 'expected' })
         .update({ status: 'in_progress' });
+      await trx('tote_counters')
+        .insert({ toteId: id, deviceId, userId: req.user.id })
+        .onConflict()
+        .merge(['userId']);
     });
     await answerWrite(req, res, () => loadTote(db, req.store, id));
   });

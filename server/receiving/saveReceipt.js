@@ -1,11 +1,11 @@
-import { claimAmount, isOverage } from '@amberline/rules/receiving';
-import { NOT_COUNTED } from '@amberline/rules/toteCount';
+import { isOverage } from '@amberline/rules/receiving';
 import { min } from 'date-fns';
 import keyBy from 'lodash/keyBy.js';
 import { v7 as uuid } from 'uuid';
+import { followInvoice } from '../claims/followInvoice.js';
 import { insertAll } from '../database.js';
 import { badInput } from '../http/errors.js';
-import { touchInvoice, findTote, loadExpectedLines } from './queries.js';
+import { findTote, loadExpectedLines, touchInvoice } from './queries.js';
 
 const checkedUnits = (product, { units, receivedQty }) => {
   if (!product) {
@@ -24,10 +24,22 @@ const checkedUnits = (product, { units, receivedQty }) => {
   return units;
 };
 
+/** What the invoice lists, but no more than the clerk was `shown`: it may have grown since. */
+const loadSeenLines = async (trx, toteId, shown) => {
+  const invoiced = await loadExpectedLines(trx, [toteId]);
+  const seen = keyBy(shown ?? invoiced, 'productId');
+  return invoiced
+    .map(({ productId, expectedQty }) => ({
+      productId,
+      expectedQty: Math.min(expectedQty, seen[productId]?.expectedQty ?? 0),
+    }))
+    .filter(line => line.expectedQty > 0);
+};
+
 // An expected product that the receipt doesn't name was not received.
-const compareWithExpected = async (trx, toteId, countedLines) => {
-  const expected = keyBy(await loadExpectedLines(trx, [toteId]), 'productId');
-  const counted = keyBy(countedLines, 'productId');
+const compareWithExpected = async (trx, toteId, { lines, shown }) => {
+  const expected = keyBy(await loadSeenLines(trx, toteId, shown), 'productId');
+  const counted = keyBy(lines, 'productId');
   const ids = Object.keys({ ...expected, ...counted });
   const products = keyBy(
     await trx('products').select('id', 'name', 'serialized').whereIn('id', ids),
@@ -37,7 +49,9 @@ const compareWithExpected = async (trx, toteId, countedLines) => {
     const line = {
       productId,
       expectedQty: 0,
-      ...NOT_COUNTED,
+      receivedQty: 0,
+      damagedQty: 0,
+      units: [],
       ...expected[productId],
       ...counted[productId],
     };
@@ -53,12 +67,12 @@ export const saveReceipt = async (
 ) => {
   const { invoiceId } = await findTote(trx, store, toteId);
   await touchInvoice(trx, invoiceId);
-  const claimed = await trx('totes')
+  const changed = await trx('totes')
     .where({ id: toteId })
     .whereNot({ status: 'received' })
     .update({ status: 'received' });
-  const isRecount = claimed === 0;
-  const lines = await compareWithExpected(trx, toteId, receipt.lines);
+  const isRecount = changed === 0;
+  const lines = await compareWithExpected(trx, toteId, receipt);
 
   await trx('receipts').insert({
     id,
@@ -82,12 +96,20 @@ export const saveReceipt = async (
       damagedQty: line.damagedQty,
       overage: isOverage(line),
       note: line.note ?? null,
-      units: JSON.stringify(line.units),
     })),
   );
-
-  const amount = claimAmount(lines);
-  if (!isRecount && amount !== '0.00') {
-    await trx('claims').insert({ id: uuid(), receiptId: id, amount });
-  }
+  await insertAll(
+    trx,
+    'packs',
+    lines.flatMap(({ productId, units }) =>
+      units.map(unit => ({
+        ...unit,
+        storeId: store.id,
+        receiptId: id,
+        productId,
+        claimReason: isRecount ? null : unit.claimReason,
+      })),
+    ),
+  );
+  await followInvoice(trx, invoiceId);
 };

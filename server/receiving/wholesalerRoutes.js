@@ -1,11 +1,13 @@
 import { Router } from 'express';
 import keyBy from 'lodash/keyBy.js';
 import { z } from 'zod';
+import { loadClaims } from '../claims/queries.js';
 import { found } from '../http/errors.js';
 import { idOf, parse } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
 import { writeOnce } from '../http/writeOnce.js';
-import { touchInvoice, completeReceipts, selectReceipts } from './queries.js';
+import { touchInvoice } from './queries.js';
+import { completeReceipts, selectReceipts } from './receipts.js';
 
 const statusBody = z.object({ status: z.enum(['credited', 'declined']) });
 
@@ -27,11 +29,7 @@ const withItemNumbers = async (db, lines) => {
 
 const settleClaim = async (trx, id, status) => {
   const { invoiceId } = found(
-    await trx('claims')
-      .join('receipts', 'receipts.id', 'receiptId')
-      .join('totes', 'totes.id', 'toteId')
-      .where('claims.id', id)
-      .first('invoiceId'),
+    await trx('claims').where({ id }).first(),
     'claim',
   );
   await touchInvoice(trx, invoiceId);
@@ -75,7 +73,8 @@ export const receivingWholesalerRoutes = ({ db }) => {
     const id = idOf(req, 'claim');
     const { status } = parse(statusBody, req.body);
     await writeOnce(db, req, trx => settleClaim(trx, id, status));
-    res.json(found(await db('claims').where({ id }).first(), 'claim'));
+    const [claim] = await loadClaims(db, { 'claims.id': id });
+    res.json(found(claim, 'claim'));
   });
 
   return router;

@@ -34,6 +34,9 @@ const totes = async (db, store) =>
         checksum: db.raw(
           `(SELECT SUM(${INVOICE_LINE}) FROM invoice_lines WHERE toteId = totes.id)`,
         ),
+        counters: db.raw(
+          '(SELECT COUNT(*) FROM tote_counters WHERE toteId = totes.id)',
+        ),
       })
       .whereNot({ status: 'received' })
       .whereRaw(TOTE_IS_IN_USE)

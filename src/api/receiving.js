@@ -1,10 +1,19 @@
+import pick from 'lodash/pick';
 import { z } from 'zod';
 import { productSchema } from './products';
-import { EVERY_PAGE, keyword, listOf, money, textOrNull } from './query';
+import {
+  EVERY_PAGE,
+  keyword,
+  listOf,
+  money,
+  textOrNull,
+  withParams,
+} from './query';
 
 export const claimSchema = z.object({
   amount: money,
   status: keyword,
+  lines: z.array(z.object({ reason: keyword, qty: z.number() })),
 });
 
 const lineSchema = z.object({
@@ -21,6 +30,7 @@ const lineSchema = z.object({
         expiry: textOrNull,
         serial: textOrNull,
         qty: z.number(),
+        claimReason: keyword.optional(),
       }),
     )
     .optional(),
@@ -41,25 +51,33 @@ const headingSchema = z.object({
   status: keyword,
   invoiceId: z.string(),
   invoiceNumber: z.string(),
+  invoiceDate: z.string(),
 });
 
 const toteSchema = receiptSchema.extend({
   ...headingSchema.shape,
   claim: claimSchema.nullable(),
   recounts: z.array(receiptSchema),
+  counters: z.array(
+    z.object({ deviceId: z.string(), name: z.string(), startedAt: z.string() }),
+  ),
+  addedLines: z.array(z.object({ product: productSchema, qty: z.number() })),
+  sharedWith: z.array(headingSchema),
 });
 
 const shippedTotesSchema = listOf(
   z.object({
-    date: z.string(),
     totes: z.array(
-      headingSchema.extend({ lineCount: z.number(), itemCount: z.number() }),
+      headingSchema.extend({
+        lineCount: z.number(),
+        itemCount: z.number(),
+        hasRefrigerated: z.boolean(),
+        hasControlled: z.boolean(),
+      }),
     ),
   }),
 ).transform(({ items, nextCursor }) => ({
-  items: items.flatMap(({ date, totes }) =>
-    totes.map(tote => ({ ...tote, invoiceDate: date })),
-  ),
+  items: items.flatMap(shipment => shipment.totes),
   nextCursor,
 }));
 
@@ -82,8 +100,14 @@ export const toteQuery = id => ({
     ['expected', 'in_progress'].includes(status) && lines.length > 0,
 });
 
-export const startTote = (http, { id }) =>
-  http.post(`/totes/${id}/start`, {}, toteSchema);
+const headingsSchema = listOf(headingSchema);
+
+/** Every tote of the store's that has had this label, received or not. */
+export const fetchTotesWithLabel = async (http, label) =>
+  (await http.get(withParams('/totes', { label }), headingsSchema)).items;
+
+export const startTote = (http, { id, deviceId }) =>
+  http.post(`/totes/${id}/start`, { deviceId }, toteSchema);
 
 export const sendReceipt = (
   http,
@@ -95,12 +119,19 @@ export const sendReceipt = (
       note,
       receivedAt,
       unknownItems,
-      lines: lines.map(({ productId, receivedQty, damagedQty, units }) => ({
-        productId,
-        receivedQty,
-        damagedQty,
-        units,
-      })),
+      shown: lines.map(line => pick(line, 'productId', 'expectedQty')),
+      lines: lines.map(line =>
+        pick(line, 'productId', 'receivedQty', 'damagedQty', 'units'),
+      ),
     },
     toteSchema,
   );
+
+/** The server keeps a recount and refuses it as a receipt, which is no news to a clerk who knew. */
+export const sendRecount = (http, recount) =>
+  sendReceipt(http, recount).catch(error => {
+    if (error.code !== 'tote_received') {
+      throw error;
+    }
+    return toteSchema.parse(error.details.tote);
+  });

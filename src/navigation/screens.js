@@ -14,6 +14,7 @@ import ArticleScreen from '../screens/signedIn/news/ArticleScreen';
 import NewsScreen from '../screens/signedIn/news/NewsScreen';
 import OrderScreen from '../screens/signedIn/orders/OrderScreen';
 import OrdersScreen from '../screens/signedIn/orders/OrdersScreen';
+import PacksScreen from '../screens/signedIn/packs/PacksScreen';
 import ProductScreen from '../screens/signedIn/products/ProductScreen';
 import ProductsScreen from '../screens/signedIn/products/ProductsScreen';
 import PromotionScreen from '../screens/signedIn/promotions/PromotionScreen';
@@ -64,6 +65,7 @@ export const SCREENS = {
   }),
   Tote: fullWidth(ToteScreen),
   ToteChoice: detail(ToteChoiceScreen),
+  Packs: detail(PacksScreen),
   Invoices: list(InvoicesScreen, {
     icon: 'receipt-text-outline',
     title: 'Choose an invoice',

@@ -8,7 +8,7 @@ import { travelTo, until } from '../../test/time';
 import { draftsQuery, orderQuery } from '../api/orders';
 import { selectActiveDraft, selectData } from '../redux/slices/copiesSlice';
 import { selectEntries } from '../redux/slices/outboxSlice';
-import { finishTote } from '../redux/thunks/counts';
+import { finishCount } from '../redux/thunks/counts';
 import { chooseDraft, editLines } from '../redux/thunks/drafts';
 
 const server = setUpServer();
@@ -288,7 +288,9 @@ describe('a refused entry', () => {
 test('of a good edit, a refused edit and a receipt, the first and third land once and the second is kept', async () => {
   const [tote] = (await givenInvoice(server, [[lisinopril, 1]])).totes;
   await queueOffline({ add: 3 }, { add: 9990 });
-  await device.dispatch(finishTote({ ...tote, lines: [] }));
+  await device.dispatch(
+    finishCount({ totes: [tote] }, [{ ...tote, lines: [] }]),
+  );
   await server.colleague.patch(`/orders/${draft.id}`, {
     lines: [{ productId: atorvastatin.id, add: 100 }],
   });

@@ -8,6 +8,7 @@ import connection, {
 } from './slices/connectionSlice';
 import copies, { copiesChanged } from './slices/copiesSlice';
 import counts from './slices/countsSlice';
+import countSteps from './slices/countStepsSlice';
 import entries, { entriesChanged } from './slices/outboxSlice';
 import personal from './slices/personalSlice';
 import printJobs from './slices/printJobsSlice';
@@ -21,6 +22,7 @@ const reducer = combineSlices(
   connection,
   copies,
   counts,
+  countSteps,
   entries,
   personal,
   printJobs,

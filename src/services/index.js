@@ -15,7 +15,7 @@ import { keychain } from './keychain';
 import { createNetwork } from './network';
 import { pdf } from './pdf';
 import { createPush } from './push';
-import { sharePdf } from './share';
+import { sharePdf, shareText } from './share';
 import { createSound } from './sound';
 import { webView } from './webView';
 
@@ -35,6 +35,7 @@ export const createServices = () => ({
   datePicker,
   pdf,
   sharePdf,
+  shareText,
   pickFile,
   webView,
   push: createPush(),

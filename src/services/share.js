@@ -8,3 +8,6 @@ export const sharePdf = ({ uri, title }) =>
     subject: title,
     failOnCancel: false,
   });
+
+export const shareText = ({ text, title }) =>
+  Share.open({ message: text, title, subject: title, failOnCancel: false });

@@ -58,6 +58,19 @@ test('claims keep their amounts and outcomes', async () => {
   ]);
 });
 
+test('claims get their lines from their receipts', async () => {
+  expect(sortBy((await invoice('9000')).claims, 'amount')).toMatchObject([
+    { lines: [{ reason: 'damaged', qty: 1, amount: '3.10' }] },
+    { lines: [{ reason: 'short', qty: 1, amount: '4.50' }] },
+  ]);
+});
+
+test('a stored serial can be looked up', async () => {
+  expect((await get('/packs?q=S1')).items).toMatchObject([
+    { lot: 'AB17', expiry: '2035-05-31', invoiceNumber: '9000' },
+  ]);
+});
+
 test('a recall keeps its acknowledgement and the lot that was received', async () => {
   expect(
     await find('/articles?kind=recall', { lotNumbers: ['IB4'] }),

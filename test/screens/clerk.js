@@ -1,8 +1,11 @@
 // What a receiving clerk does first.
+import { waitFor } from '@testing-library/react-native';
+import sortBy from 'lodash/sortBy';
+import { bodyOf } from '../client';
 import { givenInvoice } from '../given';
 import { products } from '../products';
 import { openApp } from './device';
-import { openTab, scanWithKeyboard, tap, text } from './user';
+import { openTab, pressKeys, scanWithKeyboard, tap, text } from './user';
 
 const { atorvastatin, brandStatin, lisinopril, ibuprofen, blisters } = products;
 
@@ -27,3 +30,22 @@ export const openTote = async (server, lines = FIVE_LINES) => {
   await tap('Count item by item');
   return { device, tote: invoice.totes[0] };
 };
+
+export const finish = async () => {
+  await tap('Finish');
+  await tap('Save receipt');
+};
+
+export const markDamaged = async (product, qty) => {
+  await tap(`Mark damaged: ${product.name}`);
+  await pressKeys(qty);
+  await tap('Save');
+};
+
+/** The wholesaler's receipts by invoice number, once there are `count` of them. */
+export const receiptsOn = (server, count = 1) =>
+  waitFor(async () => {
+    const { items } = await bodyOf(server.wholesaler.get('/receipts'));
+    expect(items).toHaveLength(count);
+    return sortBy(items, 'invoiceNumber');
+  });

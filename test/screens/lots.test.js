@@ -64,7 +64,7 @@ describe('a code with two readings', () => {
 
     await scanWithKeyboard(withTwoReadings(EXPIRED));
 
-    expect(await text('This pack is already counted')).toBeOnTheScreen();
+    expect(await text('Already counted in TOTE-A')).toBeOnTheScreen();
   });
 
   test('sounds the alert if either lot is recalled', async () => {

@@ -1,16 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { bodyOf } from '../client';
-import { givenInvoice } from '../given';
+import { dateIn, givenInvoice } from '../given';
 import { dataMatrix, products, UNKNOWN_UPC } from '../products';
 import { setUpServer } from '../server';
-import { FIVE_LINES, openTote, scanToteLabel } from './clerk';
+import {
+  finish,
+  FIVE_LINES,
+  markDamaged,
+  openTote,
+  receiptsOn,
+  scanToteLabel,
+} from './clerk';
 import { openApp, signInAs } from './device';
 import {
   fill,
   lineOf,
   openFromMore,
   openTab,
-  pressKeys,
   quantity,
   scanWithKeyboard,
   tap,
@@ -28,18 +33,6 @@ const openToteInMode = async mode => {
   await tap(mode, 'radio');
   await scanToteLabel();
 };
-
-const finish = async () => {
-  await tap('Finish');
-  await tap('Save receipt');
-};
-
-const receipts = () =>
-  waitFor(async () => {
-    const { items } = await bodyOf(server.wholesaler.get('/receipts'));
-    expect(items).not.toEqual([]);
-    return items;
-  });
 
 test('acceptance 7: in container mode, "Receive entire container" receives all five lines in full', async () => {
   await openToteInMode('Whole container');
@@ -65,12 +58,12 @@ test('an unknown code goes to the wholesaler with its note', async () => {
   await openTote(server);
   await scanWithKeyboard(UNKNOWN_UPC);
 
-  await tap('Keep with a note');
+  await tap('Add a note');
   await fill('What is it, and how many?', 'Two boxes of gauze');
-  await tap('Keep it');
+  await tap('Save note');
   await finish();
 
-  expect((await receipts())[0].unknownItems).toEqual([
+  expect((await receiptsOn(server))[0].unknownItems).toEqual([
     { code: UNKNOWN_UPC, note: 'Two boxes of gauze' },
   ]);
 });
@@ -90,9 +83,7 @@ test('once counting has begun, receiving the whole container asks first and keep
 test('finishing shows the discrepancies and what will be claimed', async () => {
   await openTote(server, [[atorvastatin, 10]]);
   await typeQuantity(atorvastatin, '8');
-  await tap(`Mark damaged: ${atorvastatin.name}`);
-  await pressKeys(1);
-  await tap('Save');
+  await markDamaged(atorvastatin, 1);
 
   await tap('Finish');
 
@@ -108,7 +99,7 @@ test('the receipt carries the note, and the lot, expiry and serial of a scan', a
   await fill('Note for the wholesaler', 'Lid cracked');
   await tap('Save receipt');
 
-  expect(await receipts()).toMatchObject([
+  expect(await receiptsOn(server)).toMatchObject([
     {
       note: 'Lid cracked',
       lines: [{ units: [{ lot: 'AB17', expiry: '2035-05-31', serial: 'X9' }] }],
@@ -131,7 +122,7 @@ test('half a tote counted offline, a restart, the rest, and a reconnect make exa
   device.goOffline();
   await scanToteLabel();
   await scanWithKeyboard(atorvastatin.upc);
-  await device.untilStored('"receivedQty":1');
+  await device.untilStored('"packs":');
 
   await device.restart();
   await scanToteLabel();
@@ -140,7 +131,7 @@ test('half a tote counted offline, a restart, the rest, and a reconnect make exa
   await text(/^Received by/);
   device.goOnline();
 
-  expect(await receipts()).toMatchObject([
+  expect(await receiptsOn(server)).toMatchObject([
     { isRecount: false, lines: [{ receivedQty: 2 }] },
   ]);
 });
@@ -176,9 +167,12 @@ test('the second tablet to finish a tote is told that its counts are a recount',
   expect(await text('Recount 1')).toBeOnTheScreen();
 });
 
-test('a label that two open totes share asks which', async () => {
+test('a label that open totes of two days share asks which', async () => {
   await givenInvoice(server, [[atorvastatin, 1]], { number: '9001' });
-  await givenInvoice(server, [[lisinopril, 1]], { number: '9002' });
+  await givenInvoice(server, [[lisinopril, 1]], {
+    number: '9002',
+    date: dateIn(-2),
+  });
   await openApp(server);
 
   await scanToteLabel();

@@ -1,19 +1,42 @@
+import { isReceived } from '@amberline/rules/receiving';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { toteQuery } from '../../api/receiving';
 import usePane from '../../hooks/screen/usePane';
+import { selectData } from '../../redux/slices/copiesSlice';
 import { selectCount } from '../../redux/slices/countsSlice';
 import { colors } from '../../styles/colors';
 import { layout, radius, space } from '../../styles/layout';
 import Touchable from '../controls/Touchable';
+import Badge from '../display/Badge';
 import Icon from '../display/Icon';
 import StatusBadge from '../display/StatusBadge';
 import Text from '../display/Text';
+import { CONTROLLED, REFRIGERATED } from './handling';
 
-const TONES = { expected: 'info', in_progress: 'warning', received: 'good' };
+const TONES = {
+  expected: 'info',
+  in_progress: 'warning',
+  not_sent_yet: 'warning',
+  received: 'good',
+};
 
-const ToteLink = ({ tote: { id, barcode, status }, detail }) => {
+// The device may know more of the tote than the invoice or the list that names it.
+const selectStatus = (state, { id, status }) => {
+  const own = selectData(state, toteQuery(id));
+  if (own?.isUnsent) {
+    return 'not_sent_yet';
+  }
+  if (selectCount(state, id)) {
+    return 'in_progress';
+  }
+  return own && isReceived(own) ? own.status : status;
+};
+
+const ToteLink = ({ tote, detail }) => {
   const pane = usePane();
-  const isBeingCounted = useSelector(state => Boolean(selectCount(state, id)));
+  const { id, barcode, hasRefrigerated, hasControlled } = tote;
+  const status = useSelector(state => selectStatus(state, tote));
   const isOpen = pane.openRoute?.params?.id === id;
   return (
     <Touchable
@@ -25,11 +48,14 @@ const ToteLink = ({ tote: { id, barcode, status }, detail }) => {
       <View style={layout.fill}>
         <Text variant="label">{barcode}</Text>
         {detail && <Text variant="detail">{detail}</Text>}
+        {(hasRefrigerated || hasControlled) && (
+          <View style={styles.handling}>
+            {hasRefrigerated && <Badge {...REFRIGERATED} />}
+            {hasControlled && <Badge {...CONTROLLED} />}
+          </View>
+        )}
       </View>
-      <StatusBadge
-        status={isBeingCounted ? 'in_progress' : status}
-        tones={TONES}
-      />
+      <StatusBadge status={status} tones={TONES} />
     </Touchable>
   );
 };
@@ -44,5 +70,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.ground,
   },
+  handling: { ...layout.wrap, gap: space.xs, marginTop: space.xs },
   open: { backgroundColor: colors.tint },
 });

@@ -1,4 +1,10 @@
-import { sendReceipt, startTote, toteQuery } from '../../api/receiving';
+import { isReceived } from '@amberline/rules/receiving';
+import {
+  sendReceipt,
+  sendRecount,
+  startTote,
+  toteQuery,
+} from '../../api/receiving';
 
 export const toteChanges = {
   startTote: {
@@ -13,10 +19,16 @@ export const toteChanges = {
   // `received` is the tote as this clerk counted it.
   receiveTote: {
     query: toteQuery,
-    send: (http, { received }) => sendReceipt(http, received),
-    apply: (tote, { received }) =>
-      tote?.status === 'received' ? tote : received,
-    describe: () => 'Save the receipt',
+    send: (http, { received }) =>
+      (received.isRecount ? sendRecount : sendReceipt)(http, received),
+    apply: (tote, { received }) => {
+      const unsent = { ...received, isUnsent: true };
+      return tote && isReceived(tote)
+        ? { ...tote, recounts: [...tote.recounts, unsent] }
+        : unsent;
+    },
+    describe: ({ received }) =>
+      received.isRecount ? 'Save the recount' : 'Save the receipt',
     // The server keeps a second receipt as a recount.
     remedies: ({ code }) =>
       code === 'tote_received' ? ['accept'] : ['retry', 'discard'],

@@ -1,17 +1,20 @@
 // Format 1 kept one index of the read cache, a list's pages apart, totes inside their shipments,
-// and stock inside the pages of prices.
+// stock inside the pages of prices, and a count's totals beside its lots.
 import { packRows, packStock, unpackRows } from '@amberline/rules/catalogPages';
 import filter from 'lodash/filter';
+import groupBy from 'lodash/groupBy';
 import mapKeys from 'lodash/mapKeys';
 import mapValues from 'lodash/mapValues';
 import maxBy from 'lodash/maxBy';
 import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
+import some from 'lodash/some';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import { withParams } from '../../api/query';
 import { ExpectedError } from '../../utils/errors';
 import { createFolder, removalOf } from '../storage';
+import { convertCounts } from './countsToFormat2';
 
 const THINGS = {
   orders: { kind: 'order', isOpen: order => order.status === 'draft' },
@@ -137,21 +140,27 @@ const convertCatalog = async folder => {
   };
 };
 
-// Each is found by a key that its conversion removes, and is converted in one write.
+// Each is converted in one write, after which a second run finds nothing to convert.
 const FOLDERS = [
   { pattern: /^(.+\/sync)\/index$/, convert: convertCache },
   { pattern: /^(.+\/catalog)\/prices-\d+$/, convert: convertCatalog },
+  { pattern: /^(.+\/counts)\/[\w-]+$/, convert: convertCounts },
 ];
 
 export const toFormat2 = async storage => {
   const keys = await storage.getAllKeys();
   for (const { pattern, convert } of FOLDERS) {
-    const nameOf = key => pattern.exec(key)?.[1];
-    for (const key of uniqBy(keys.filter(nameOf), nameOf)) {
+    const keysByFolder = groupBy(
+      keys.filter(key => pattern.test(key)),
+      key => pattern.exec(key)[1],
+    );
+    for (const [name, ownKeys] of Object.entries(keysByFolder)) {
       // A removed key is first emptied, and may have got no further.
-      const { [key]: isUnconverted } = await storage.getMany([key]);
-      const folder = createFolder(storage, nameOf(key));
-      if (isUnconverted && !(await folder.write(await convert(folder)))) {
+      const hasValues = some(await storage.getMany(ownKeys));
+      const folder = createFolder(storage, name);
+      const beside = other =>
+        createFolder(storage, name.replace(/\w+$/, other));
+      if (hasValues && !(await folder.write(await convert(folder, beside)))) {
         throw new ExpectedError(
           'This device is full. Free up some space, then try again.',
         );

@@ -10,6 +10,8 @@ const slice = createValuesSlice('settings', {
   scannerDeviceId: null,
   printerDeviceId: null,
   printerName: null,
+  // Read from the device at each start, and never saved.
+  deviceId: null,
   pairedOn: null,
   labelSize: '2x1',
 });

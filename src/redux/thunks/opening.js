@@ -3,6 +3,7 @@ import { batchQuery } from '../../api/labels';
 import { orderQuery } from '../../api/orders';
 import { listUnreadableWork } from '../../offline/folders';
 import { removalOf } from '../../offline/storage';
+import settings from '../slices/settingsSlice';
 import { unreadableWorkFound } from '../slices/storageSlice';
 import { dropForeignPairings } from './pairing';
 import { loadSavedSlices } from './saved';
@@ -10,9 +11,12 @@ import { loadSavedSlices } from './saved';
 /** Reads what the first screen needs, and what a scan or an "Add" needs from any screen. */
 export const openSavedWork =
   () =>
-  async (dispatch, getState, { workspace }) => {
+  async (dispatch, getState, { services, workspace }) => {
     await workspace.open();
     await dispatch(loadSavedSlices());
+    dispatch(
+      settings.actions.changed({ deviceId: await services.deviceIdentity() }),
+    );
     await dispatch(dropForeignPairings());
 
     const { activeDraftId, activeBatchId } = getState().personal;

@@ -42,7 +42,7 @@ const useProductScanner = ({
     }
   });
 
-  const miss = code => ({
+  const miss = async code => ({
     ...FAILED,
     title: 'No product for this barcode',
     detail: readableCode(code),
@@ -50,7 +50,7 @@ const useProductScanner = ({
       label: 'Search by name',
       onPress: onSearch ?? (() => pane.openInTab('Products')),
     },
-    ...onUnknown?.(code),
+    ...(await onUnknown?.(code)),
   });
 
   const onCode = async code => {
@@ -62,14 +62,14 @@ const useProductScanner = ({
       if (products.length === 1) {
         accept({ ...match, product: products[0] });
       } else if (products.length === 0) {
-        report(miss(code));
+        report(await miss(code));
       } else {
         report({ signal: 'caution' });
         setChoices(waiting => [...waiting, { products, match }]);
       }
     } catch (error) {
       report({
-        ...miss(code),
+        ...(await miss(code)),
         title: 'This barcode could not be looked up',
         detail: toExpected(error, reportError).message,
       });
@@ -102,6 +102,7 @@ const useProductScanner = ({
     keepsCamera,
     accept,
     report,
+    whileLookingUp,
     candidates: choices[0]?.products,
     choose,
   };

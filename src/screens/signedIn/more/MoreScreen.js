@@ -45,6 +45,7 @@ const MoreScreen = () => {
               alert: recalls > 0 && `${recalls} to check`,
             },
             { screen: 'Promotions', icon: 'tag-outline', label: 'Promotions' },
+            { screen: 'Packs', icon: 'data-matrix-scan', label: 'Find a pack' },
             { screen: 'Community', icon: 'forum-outline', label: 'Community' },
             {
               screen: 'Notifications',

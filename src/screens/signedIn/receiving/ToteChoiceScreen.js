@@ -1,4 +1,4 @@
-import { totesWithLabel } from '@amberline/rules/receiving';
+import { isReceived, totesWithLabel } from '@amberline/rules/receiving';
 import Notice from '../../../components/feedback/Notice';
 import List from '../../../components/frame/List';
 import Screen from '../../../components/frame/Screen';
@@ -12,7 +12,11 @@ const ToteChoiceScreen = ({ code }) => {
   return (
     <Screen title="Which tote?" scanner={scanner}>
       <List
-        list={{ items: shipmentsOf(totesWithLabel(totes, code)) }}
+        list={{
+          items: shipmentsOf(
+            totesWithLabel(totes, code).filter(tote => !isReceived(tote)),
+          ),
+        }}
         header={
           <Notice
             tone="warning"

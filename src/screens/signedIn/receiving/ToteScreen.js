@@ -1,3 +1,4 @@
+import { isReceived } from '@amberline/rules/receiving';
 import { useSelector } from 'react-redux';
 import { toteQuery } from '../../../api/receiving';
 import PendingScreen from '../../../components/frame/PendingScreen';
@@ -5,12 +6,13 @@ import useQuery from '../../../hooks/data/useQuery';
 import { selectCount } from '../../../redux/slices/countsSlice';
 import ReceivedTote from './components/ReceivedTote';
 import ToteCounter from './components/ToteCounter';
+import useContainer from './components/useContainer';
 import useToteFinder from './components/useToteFinder';
 
 const ToteScreen = ({ id }) => {
-  const { totes, ...finder } = useToteFinder();
+  const { totes: shipped, ...finder } = useToteFinder();
   const query = useQuery(toteQuery(id));
-
+  const container = useContainer(id, shipped);
   const hasCount = useSelector(state => Boolean(selectCount(state, id)));
   const tote = query.data;
 
@@ -18,10 +20,10 @@ const ToteScreen = ({ id }) => {
     return <PendingScreen title="Tote" query={query} />;
   }
   // A count in hand is never taken away, even if another tablet has finished the tote.
-  return tote.status === 'received' && !hasCount ? (
+  return isReceived(tote) && !hasCount ? (
     <ReceivedTote tote={tote} scanner={finder} onRefresh={query.refresh} />
   ) : (
-    <ToteCounter tote={tote} allTotes={totes} hasCount={hasCount} />
+    <ToteCounter container={container} shipped={shipped} />
   );
 };
 

@@ -1,35 +1,47 @@
-import uniq from 'lodash/uniq';
-import { View } from 'react-native';
+import uniqBy from 'lodash/uniqBy';
+import { useSelector } from 'react-redux';
 import Badge from '../../../../components/display/Badge';
-import Card from '../../../../components/display/Card';
 import Text from '../../../../components/display/Text';
-import ProductTitle from '../../../../components/products/ProductTitle';
+import Line from '../../../../components/documents/Line';
+import { handlingOf } from '../../../../components/totes/handling';
+import { selectOpenRecalls } from '../../../../redux/slices/copiesSlice';
 import { describeLot } from '../../../../scanning/packWarnings';
-import { layout } from '../../../../styles/layout';
-import LineBadges from './LineBadges';
+import { dotted, unbroken } from '../../../../utils/text';
+import { lineProblems } from './lineProblems';
 
-const COMPLETE = { tone: 'good', icon: 'check' };
+const ALL_WELL = { tone: 'good', icon: 'check' };
 
-/** A tote's line with its count and lots. Its children are the controls that change it. */
-const CountedLine = ({ line, today, isFinal, style, children }) => (
-  <Card testID={`line-${line.product.itemNumber}`} style={style}>
-    <View style={layout.rowTop}>
-      <ProductTitle product={line.product} />
-      <Badge
-        label={`${line.receivedQty} of ${line.expectedQty}`}
-        {...(line.receivedQty === line.expectedQty && COMPLETE)}
-      />
-    </View>
-    {uniq(line.units.map(describeLot))
-      .filter(Boolean)
-      .map(lot => (
-        <Text key={lot} variant="label">
-          {lot}
-        </Text>
-      ))}
-    <LineBadges line={line} today={today} isFinal={isFinal} />
-    {children && <View style={layout.spread}>{children}</View>}
-  </Card>
-);
+/** A tote's line with its count, lots and problems, and the `controls` that change it. The rest are Line's props. */
+const CountedLine = ({ line, today, isFinal, controls, ...props }) => {
+  const openRecalls = useSelector(selectOpenRecalls);
+  const { product, receivedQty, expectedQty, units } = line;
+  const problems = lineProblems(line, { openRecalls, today }, isFinal);
+  const lots = uniqBy(units.filter(describeLot), describeLot);
+
+  return (
+    <Line
+      product={product}
+      badges={[...problems, ...handlingOf(product)]}
+      summary={dotted(...lots.map(({ lot }) => lot && unbroken(`Lot ${lot}`)))}
+      cells={{
+        lots: lots.map(({ lot, expiry }) => (
+          <Text key={[lot, expiry].join()} variant="detail">
+            {[lot, describeLot({ expiry })].filter(Boolean).join('\n')}
+          </Text>
+        )),
+        controls,
+        progress: (
+          <Badge
+            label={`${receivedQty} of ${expectedQty}`}
+            {...(receivedQty === expectedQty &&
+              problems.length === 0 &&
+              ALL_WELL)}
+          />
+        ),
+      }}
+      {...props}
+    />
+  );
+};
 
 export default CountedLine;

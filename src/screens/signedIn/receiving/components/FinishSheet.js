@@ -1,9 +1,16 @@
+import { claimAmount } from '@amberline/rules/claims';
 import { noteInput, problemWith } from '@amberline/rules/inputs';
 import { dollars } from '@amberline/rules/money';
+import {
+  chooseClaim,
+  countedLines,
+  problemLots,
+  receiptsOf,
+} from '@amberline/rules/receipts';
 import { hasDiscrepancy } from '@amberline/rules/receiving';
-import { asReceived, EMPTY_COUNT } from '@amberline/rules/toteCount';
+import { EMPTY_COUNT } from '@amberline/rules/toteCount';
 import { countOf } from '@amberline/rules/words';
-import { StyleSheet } from 'react-native';
+import sumBy from 'lodash/sumBy';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../../components/controls/Button';
 import Text from '../../../../components/display/Text';
@@ -11,35 +18,70 @@ import ErrorNotice from '../../../../components/feedback/ErrorNotice';
 import Notice from '../../../../components/feedback/Notice';
 import Field from '../../../../components/fields/Field';
 import Sheet from '../../../../components/sheets/Sheet';
+import { describeLosses } from '../../../../components/totes/claimWords';
 import useToday from '../../../../hooks/device/useToday';
+import useAttempt from '../../../../hooks/tasks/useAttempt';
 import useTask from '../../../../hooks/tasks/useTask';
-import { selectCount } from '../../../../redux/slices/countsSlice';
-import { changeCount, finishTote } from '../../../../redux/thunks/counts';
-import { colors } from '../../../../styles/colors';
+import { selectOpenRecalls } from '../../../../redux/slices/copiesSlice';
+import { changeCount, finishCount } from '../../../../redux/thunks/counts';
+import { dotted } from '../../../../utils/text';
 import CountedLine from './CountedLine';
-import UnknownItems from './UnknownItems';
+import { invoicesOf } from './invoicesOf';
+import OthersCounting from './OthersCounting';
+import ProblemLot from './ProblemLot';
 
 const LISTED = 50;
 
-const FinishSheet = ({ tote, onClose }) => {
-  const dispatch = useDispatch();
-  const today = useToday();
-  const count =
-    useSelector(state => selectCount(state, tote.id)) ?? EMPTY_COUNT;
-  const save = useTask(() => dispatch(finishTote(tote)));
+const COLUMNS = [{ key: 'progress', width: 0, corner: 'top' }];
 
-  const { lines, claim } = asReceived(count, tote);
-  const discrepancies = lines.filter(hasDiscrepancy);
+const describeSaving = receipts => {
+  const claimed = receipts.flatMap(({ claim }) => claim?.lines ?? []);
+  const recounts = receipts.filter(receipt => receipt.isRecount);
+  return [
+    receipts.length > 1 &&
+      `${invoicesOf({ totes: receipts })} each get a receipt.`,
+    recounts.length > 0 &&
+      `${invoicesOf({ totes: recounts })} already has this tote's receipt. Yours is a recount, and claims nothing.`,
+    claimed.length > 0 &&
+      `Saving claims ${dollars(claimAmount(claimed))} for ${describeLosses(claimed)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+};
+
+const anyOf = (count, ...nouns) => count > 0 && countOf(count, ...nouns);
+
+/** Shows all that is wrong, and saves exactly what it shows. Its children are the unknown codes. */
+const FinishSheet = ({ container, count = EMPTY_COUNT, onClose, children }) => {
+  const dispatch = useDispatch();
+  const attempt = useAttempt();
+  const checks = {
+    openRecalls: useSelector(selectOpenRecalls),
+    today: useToday(),
+  };
+  const receipts = receiptsOf(count, container, checks);
+  const save = useTask(() => dispatch(finishCount(container, receipts)));
+  const change = step => attempt(changeCount(container, step));
+
+  const problems = problemLots(count, checks);
+  const discrepancies = countedLines(count, container).filter(hasDiscrepancy);
+  const findings = dotted(
+    anyOf(sumBy(problems, 'qty'), 'pack to check', 'packs to check'),
+    anyOf(discrepancies.length, 'discrepancy', 'discrepancies'),
+    anyOf(count.unknownItems.length, 'unknown code'),
+  );
+  const saving = describeSaving(receipts);
+  const isRecount = receipts.every(receipt => receipt.isRecount);
   const noteProblem = problemWith(noteInput, count.note);
 
   return (
     <Sheet
-      title={`Finish ${tote.barcode}`}
+      title={`Finish ${container.barcode}`}
       onClose={onClose}
       actions={
         <>
           <Button
-            label="Save receipt"
+            label={isRecount ? 'Save recount' : 'Save receipt'}
             disabled={Boolean(noteProblem)}
             isBusy={save.isBusy}
             onPress={save.run}
@@ -49,46 +91,62 @@ const FinishSheet = ({ tote, onClose }) => {
       }
     >
       <ErrorNotice error={save.error} />
-      {discrepancies.length === 0 ? (
-        <Notice tone="good" title="Every line matches the invoice" />
-      ) : (
+      <OthersCounting container={container} />
+      {findings ? (
         <Notice
           tone="warning"
-          title={countOf(discrepancies.length, 'discrepancy', 'discrepancies')}
-          detail={
-            claim &&
-            `Saving claims ${dollars(claim.amount)} for what is short or damaged.`
-          }
+          title={findings}
+          detail={saving || 'Saving claims nothing.'}
+        />
+      ) : (
+        <Notice
+          tone="good"
+          title="Every line matches the invoice"
+          detail={saving}
         />
       )}
-      <Field
-        label="Note for the wholesaler"
-        value={count.note}
-        onChangeText={note =>
-          dispatch(changeCount(tote, before => ({ ...before, note })))
-        }
-        error={noteProblem}
-        multiline
-      />
-      <UnknownItems items={count.unknownItems} />
+      {!checks.openRecalls && (
+        <Notice
+          tone="warning"
+          title="Not checked for recalls"
+          detail="The list of recalls hasn't reached this device yet."
+        />
+      )}
+      {problems.map(problem => (
+        <ProblemLot
+          key={problem.key}
+          problem={problem}
+          checks={checks}
+          onChoose={
+            !isRecount &&
+            (isClaimed =>
+              change(before => chooseClaim(before, problem, isClaimed)))
+          }
+        />
+      ))}
+      {children}
       {discrepancies.slice(0, LISTED).map(line => (
         <CountedLine
           key={line.productId}
+          columns={COLUMNS}
           line={line}
-          today={today}
+          today={checks.today}
           isFinal
-          style={styles.outlined}
+          isInSheet
         />
       ))}
       {discrepancies.length > LISTED && (
         <Text variant="detail">{`and ${discrepancies.length - LISTED} more`}</Text>
       )}
+      <Field
+        label="Note for the wholesaler"
+        value={count.note}
+        onChangeText={note => change(before => ({ ...before, note }))}
+        error={noteProblem}
+        multiline
+      />
     </Sheet>
   );
 };
 
 export default FinishSheet;
-
-const styles = StyleSheet.create({
-  outlined: { borderColor: colors.line },
-});

@@ -1,64 +1,85 @@
+import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { toteQuery } from '../../../../api/receiving';
-import Button from '../../../../components/controls/Button';
 import Segments from '../../../../components/controls/Segments';
-import Card from '../../../../components/display/Card';
-import Facts from '../../../../components/display/Facts';
-import Text from '../../../../components/display/Text';
-import Notice from '../../../../components/feedback/Notice';
-import List from '../../../../components/frame/List';
+import Lines from '../../../../components/documents/Lines';
+import LinesBar from '../../../../components/documents/LinesBar';
+import { BY_NAME } from '../../../../components/documents/sorts';
+import useLines from '../../../../components/documents/useLines';
 import Screen from '../../../../components/frame/Screen';
 import SetAsideNotice from '../../../../components/sync/SetAsideNotice';
-import ClaimNotice from '../../../../components/totes/ClaimNotice';
 import useToday from '../../../../hooks/device/useToday';
-import usePane from '../../../../hooks/screen/usePane';
-import { layout } from '../../../../styles/layout';
-import { formatMoment } from '../../../../utils/time';
+import { selectOpenRecalls } from '../../../../redux/slices/copiesSlice';
 import CountedLine from './CountedLine';
+import { lineProblems } from './lineProblems';
+import ReceiptNotices from './ReceiptNotices';
+import StrandedCounts from './StrandedCounts';
 import UnknownItems from './UnknownItems';
 
+const COLUMNS = [
+  { key: 'lots', title: 'Lot', width: 200, align: 'flex-start' },
+  { key: 'progress', title: 'Received', width: 110, corner: 'top' },
+];
+
 const ReceivedTote = ({ tote, scanner, onRefresh }) => {
-  const pane = usePane();
-  const today = useToday();
-  const [shownId, setShownId] = useState(tote.id);
-  const recount = tote.recounts.find(({ id }) => id === shownId);
-  const { lines, receivedBy, receivedAt, note, unknownItems } = recount ?? tote;
-  const segments = Object.fromEntries([
-    [tote.id, 'Receipt'],
-    ...tote.recounts.map(({ id }, index) => [id, `Recount ${index + 1}`]),
-  ]);
+  const checks = {
+    openRecalls: useSelector(selectOpenRecalls),
+    today: useToday(),
+  };
+  const receipts = [tote, ...tote.recounts];
+  // A recount that was just saved is what its clerk expects to see.
+  const [shown, setShown] = useState(
+    String(
+      Math.max(
+        receipts.findIndex(({ isUnsent }) => isUnsent),
+        0,
+      ),
+    ),
+  );
+  const receipt = receipts[shown] ?? tote;
+
+  const isWell = line => lineProblems(line, checks, true).length === 0;
+  const view = useLines(receipt.lines, {
+    sorts: {
+      'Problems first': lines => sortBy(BY_NAME.Name(lines), isWell),
+      ...BY_NAME,
+    },
+  });
 
   return (
-    <Screen title="Tote" scanner={scanner}>
-      {tote.recounts.length > 0 && (
-        <Segments options={segments} value={shownId} onChange={setShownId} />
+    <Screen
+      title={tote.barcode}
+      subtitle="Scan the next tote's label"
+      hasCart={false}
+      scanner={scanner}
+    >
+      {receipts.length > 1 && (
+        <Segments
+          options={receipts.map((_, at) => (at ? `Recount ${at}` : 'Receipt'))}
+          value={shown}
+          onChange={setShown}
+        />
       )}
-      <List
-        list={{ items: lines, refresh: onRefresh }}
-        keyOf={line => line.productId}
-        renderItem={line => <CountedLine line={line} today={today} isFinal />}
+      <LinesBar view={view} />
+      <Lines
+        view={view}
+        columns={COLUMNS}
+        onRefresh={onRefresh}
+        renderLine={line => (
+          <CountedLine
+            columns={COLUMNS}
+            line={line}
+            today={checks.today}
+            isFinal
+          />
+        )}
         header={
           <>
             <SetAsideNotice query={toteQuery(tote.id)} />
-            <Card>
-              <View style={layout.spread}>
-                <Text variant="heading">{tote.barcode}</Text>
-                <Button
-                  kind="outline"
-                  isSmall
-                  label={`Invoice ${tote.invoiceNumber}`}
-                  onPress={() => pane.open('Invoice', { id: tote.invoiceId })}
-                />
-              </View>
-              <Notice
-                tone={recount ? 'info' : 'good'}
-                title={`${recount ? 'Recounted' : 'Received'} by ${receivedBy}, ${formatMoment(receivedAt)}`}
-              />
-              {tote.claim && !recount && <ClaimNotice claim={tote.claim} />}
-              {Boolean(note) && <Facts facts={{ Note: note }} />}
-            </Card>
-            <UnknownItems items={unknownItems} />
+            <StrandedCounts />
+            <ReceiptNotices tote={tote} receipt={receipt} />
+            <UnknownItems items={receipt.unknownItems} />
           </>
         }
       />

@@ -1,9 +1,7 @@
-import { noteInput, problemWith, qtyInput } from '@amberline/rules/inputs';
-import { useState } from 'react';
+import { qtyInput } from '@amberline/rules/inputs';
 import { View } from 'react-native';
 import Button from '../../../../components/controls/Button';
 import Text from '../../../../components/display/Text';
-import Field from '../../../../components/fields/Field';
 import ProductTitle from '../../../../components/products/ProductTitle';
 import NumberSheet from '../../../../components/sheets/NumberSheet';
 import Sheet from '../../../../components/sheets/Sheet';
@@ -33,7 +31,7 @@ const HowMany = ({ question: { item }, answer }) => (
   </NumberSheet>
 );
 
-const WhichTote = ({ question: { item, other }, answer, tote }) => (
+const WhichTote = ({ question: { item, other }, answer, container }) => (
   <Sheet
     title="Expected in another tote"
     onClose={answer.skip}
@@ -47,7 +45,7 @@ const WhichTote = ({ question: { item, other }, answer, tote }) => (
         <Button
           kind="outline"
           label="Keep it here as an overage"
-          onPress={() => answer.whichTote(tote)}
+          onPress={() => answer.whichTote(container)}
         />
       </>
     }
@@ -55,44 +53,14 @@ const WhichTote = ({ question: { item, other }, answer, tote }) => (
     <View style={layout.row}>
       <ProductTitle product={item.product} />
     </View>
-    <Text>{`Invoice ${other.invoiceNumber} has this in ${other.barcode}, where it is still to be counted.`}</Text>
+    <Text>{`The invoice has this in ${other.barcode}, where it is still to be counted.`}</Text>
   </Sheet>
 );
-
-const Unknown = ({ question: { code }, answer }) => {
-  const [note, setNote] = useState('');
-  const problem = problemWith(noteInput, note);
-  return (
-    <Sheet
-      title="Keep this code"
-      onClose={answer.skip}
-      passesScans
-      actions={
-        <Button
-          label="Keep it"
-          disabled={Boolean(problem)}
-          onPress={() => answer.unknown(note.trim())}
-        />
-      }
-    >
-      <Text>{`${code} goes to the wholesaler with the receipt.`}</Text>
-      <Field
-        label="What is it, and how many?"
-        value={note}
-        onChangeText={setNote}
-        error={problem}
-        multiline
-        autoFocus
-      />
-    </Sheet>
-  );
-};
 
 const SHEETS = {
   whichLot: WhichLotSheet,
   howMany: HowMany,
   whichTote: WhichTote,
-  unknown: Unknown,
 };
 
 const ScanQuestion = props => {

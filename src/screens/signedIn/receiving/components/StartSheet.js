@@ -2,11 +2,14 @@ import { countOf } from '@amberline/rules/words';
 import Button from '../../../../components/controls/Button';
 import Text from '../../../../components/display/Text';
 import Sheet from '../../../../components/sheets/Sheet';
+import HandlingNotices from './HandlingNotices';
+import { invoicesOf } from './invoicesOf';
+import OthersCounting from './OthersCounting';
 
 /** In 'container' mode the whole container is the main choice. In 'ask' mode the two are even. */
-const StartSheet = ({ tote, mode, onReceiveAll, onClose }) => (
+const StartSheet = ({ container, mode, onReceiveAll, onClose }) => (
   <Sheet
-    title={`Receive ${tote.barcode}`}
+    title={`Receive ${container.barcode}`}
     onClose={onClose}
     passesScans
     actions={
@@ -24,8 +27,10 @@ const StartSheet = ({ tote, mode, onReceiveAll, onClose }) => (
       </>
     }
   >
+    <OthersCounting container={container} />
+    <HandlingNotices lines={container.lines} />
     <Text>
-      {`Invoice ${tote.invoiceNumber} lists ${countOf(tote.lines.length, 'line')} in this tote. Scanning each item also checks its lot and expiry.`}
+      {`${invoicesOf(container)}: ${countOf(container.lines.length, 'line')}. Scanning each item also checks its lot and expiry.`}
     </Text>
   </Sheet>
 );

@@ -1,78 +1,111 @@
-import { receiveWholeTote } from '@amberline/rules/toteCount';
+import {
+  countedLine,
+  receiveWhole,
+  totalCounted,
+} from '@amberline/rules/toteCount';
 import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
+import { toteQuery } from '../../../../api/receiving';
 import Button from '../../../../components/controls/Button';
 import IconButton from '../../../../components/controls/IconButton';
+import Lines from '../../../../components/documents/Lines';
+import LinesBar from '../../../../components/documents/LinesBar';
+import Notice from '../../../../components/feedback/Notice';
 import Footer from '../../../../components/frame/Footer';
 import Screen from '../../../../components/frame/Screen';
 import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
+import SetAsideNotice from '../../../../components/sync/SetAsideNotice';
+import useToday from '../../../../hooks/device/useToday';
+import useAttempt from '../../../../hooks/tasks/useAttempt';
 import useMissingRole from '../../../../hooks/tasks/useMissingRole';
-import { selectCount } from '../../../../redux/slices/countsSlice';
+import { selectCountIn } from '../../../../redux/slices/countsSlice';
+import { selectLastStep } from '../../../../redux/slices/countStepsSlice';
 import { selectSettings } from '../../../../redux/slices/settingsSlice';
-import { discardCount } from '../../../../redux/thunks/counts';
+import { takeStep, undoStep } from '../../../../redux/thunks/counts';
 import { colors } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
+import ClosedNotice from './ClosedNotice';
 import FinishSheet from './FinishSheet';
+import { invoicesOf } from './invoicesOf';
+import OthersCounting from './OthersCounting';
+import ReceiveAllButton from './ReceiveAllButton';
 import ScanQuestion from './ScanQuestion';
 import StartSheet from './StartSheet';
-import ToteRows from './ToteRows';
-import useCountSteps from './useCountSteps';
+import ToteRow, { COUNTING_COLUMNS } from './ToteRow';
+import UnknownItems from './UnknownItems';
+import UnknownNoteSheet from './UnknownNoteSheet';
+import useToteLines from './useToteLines';
 import useToteScanner from './useToteScanner';
 
-const ToteCounter = ({ tote, allTotes, hasCount }) => {
+const ToteCounter = ({ container, shipped }) => {
   const dispatch = useDispatch();
+  const attempt = useAttempt();
+  const today = useToday();
   const missingRole = useMissingRole('receiver');
   const { receivePromptMode: mode } = useSelector(selectSettings);
-  const counted = useSelector(state =>
-    sumBy(
-      Object.values(selectCount(state, tote.id)?.lines ?? {}),
-      'receivedQty',
-    ),
+  const count = useSelector(state => selectCountIn(state, container));
+  const canUndo = useSelector(state =>
+    Boolean(selectLastStep(state, container)),
   );
-  const prompt = mode === 'item' || missingRole ? null : 'start';
-  const [sheet, setSheet] = useState(hasCount ? null : prompt);
-  const { change, undo, canUndo } = useCountSteps();
+  const view = useToteLines(container, count);
 
-  const changeHere = useLatestCallback(step => {
-    scanner.dismiss();
-    change(tote, step);
-  });
+  const prompt = mode === 'item' || missingRole ? null : 'start';
+  const [sheet, setSheet] = useState(count ? null : prompt);
+  const [notedCode, setNotedCode] = useState(null);
+  const close = () => setSheet(null);
 
   const scanner = useToteScanner({
-    tote,
-    allTotes,
+    container,
+    shipped,
     onOwnLabel: () => setSheet(prompt),
-    change: (...step) => {
+    onNote: setNotedCode,
+    change: (step, { where = container, productId = null } = {}) => {
       // Scanning an item answers the opening question.
       setSheet(open => (open === 'start' ? null : open));
-      return change(...step);
+      view.bringIntoView(productId);
+      return attempt(takeStep(where, step, container));
     },
   });
 
-  const receiveAll = () => changeHere(count => receiveWholeTote(count, tote));
+  const change = useLatestCallback(step => {
+    scanner.dismiss();
+    attempt(takeStep(container, step));
+  });
 
-  const askToReceiveAll = useLatestCallback(() => {
+  const counted = totalCounted(count);
+  const receiveAll = () => change(before => receiveWhole(before, container));
+  const askToReceiveAll = () => {
     setSheet(counted > 0 ? 'receiveAll' : null);
     if (counted === 0) {
       receiveAll();
     }
-  });
-  const askToDiscard = useLatestCallback(() => setSheet('discard'));
-  const close = () => setSheet(null);
+  };
+
+  const unknownItems = (
+    <UnknownItems
+      items={count?.unknownItems ?? []}
+      onNote={setNotedCode}
+      onChange={change}
+    />
+  );
 
   const sheets = {
     start: (
       <StartSheet
-        tote={tote}
+        container={container}
         mode={mode}
         onReceiveAll={askToReceiveAll}
         onClose={close}
       />
     ),
-    finish: <FinishSheet tote={tote} onClose={close} />,
+    finish: (
+      <FinishSheet container={container} count={count} onClose={close}>
+        {unknownItems}
+      </FinishSheet>
+    ),
     receiveAll: (
       <ConfirmSheet
         title="Replace your counts?"
@@ -82,28 +115,46 @@ const ToteCounter = ({ tote, allTotes, hasCount }) => {
         onClose={close}
       />
     ),
-    discard: (
-      <ConfirmSheet
-        title="Discard your count?"
-        message="The receipt that is already saved stands, and your count is not kept."
-        confirmLabel="Discard for good"
-        onConfirm={() => dispatch(discardCount(tote.id))}
-        onClose={close}
-      />
-    ),
   };
 
   return (
-    <Screen title="Tote" scanner={scanner}>
-      <ToteRows
-        tote={tote}
-        onChange={changeHere}
-        onReceiveAll={askToReceiveAll}
-        onDiscard={askToDiscard}
+    <Screen
+      title={container.barcode}
+      subtitle={invoicesOf(container)}
+      hasCart={false}
+      scanner={scanner}
+    >
+      <LinesBar
+        view={view}
+        action={!missingRole && <ReceiveAllButton onPress={askToReceiveAll} />}
+      />
+      <Lines
+        view={view}
+        columns={COUNTING_COLUMNS}
+        header={
+          <>
+            {missingRole && <Notice title={missingRole} />}
+            <ClosedNotice container={container} />
+            <OthersCounting container={container} />
+            {container.totes.map(({ id }) => (
+              <SetAsideNotice key={id} query={toteQuery(id)} />
+            ))}
+            {unknownItems}
+          </>
+        }
+        renderLine={({ product, expectedQty }) => (
+          <ToteRow
+            product={product}
+            expectedQty={expectedQty}
+            counted={countedLine(count, product.id)}
+            today={today}
+            onChange={change}
+          />
+        )}
       />
       <Footer
         caption="Items counted"
-        figure={`${counted} of ${sumBy(tote.lines, 'expectedQty')}`}
+        figure={`${counted} of ${sumBy(container.lines, 'expectedQty')}`}
       >
         <View style={layout.row}>
           <IconButton
@@ -113,7 +164,7 @@ const ToteCounter = ({ tote, allTotes, hasCount }) => {
             fill={colors.tint}
             disabled={!canUndo}
             onPress={() => {
-              undo();
+              dispatch(undoStep(container));
               scanner.report({ title: 'The last count was undone' });
             }}
           />
@@ -129,10 +180,18 @@ const ToteCounter = ({ tote, allTotes, hasCount }) => {
         <ScanQuestion
           question={scanner.question}
           answer={scanner.answer}
-          tote={tote}
+          container={container}
         />
       ) : (
         sheets[sheet]
+      )}
+      {notedCode !== null && (
+        <UnknownNoteSheet
+          code={notedCode}
+          count={count}
+          onChange={change}
+          onClose={() => setNotedCode(null)}
+        />
       )}
     </Screen>
   );

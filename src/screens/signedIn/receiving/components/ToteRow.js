@@ -1,64 +1,117 @@
 import { countInput } from '@amberline/rules/inputs';
+import { asCounted } from '@amberline/rules/receipts';
 import {
-  countedLine,
+  countedQty,
+  needsChoice,
   setDamaged,
   setReceived,
+  takeOut,
 } from '@amberline/rules/toteCount';
 import { memo, useState } from 'react';
-import { useSelector } from 'react-redux';
-import Button from '../../../../components/controls/Button';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../../../../components/controls/IconButton';
 import Stepper from '../../../../components/controls/Stepper';
 import Text from '../../../../components/display/Text';
 import NumberSheet from '../../../../components/sheets/NumberSheet';
-import { selectCount } from '../../../../redux/slices/countsSlice';
+import { colors } from '../../../../styles/colors';
 import CountedLine from './CountedLine';
+import TakeOutSheet from './TakeOutSheet';
 
-/** Reads its own count, so that a scan redraws this row and no other. */
-const ToteRow = ({ toteId, product, expectedQty, today, onChange }) => {
-  const counted = useSelector(state =>
-    countedLine(selectCount(state, toteId), product.id),
-  );
-  const [isAsking, setIsAsking] = useState(false);
+export const COUNTING_COLUMNS = [
+  { key: 'lots', title: 'Lot', width: 150, align: 'flex-start' },
+  { key: 'controls', title: 'Damaged · Count', width: 200, corner: 'bottom' },
+  { key: 'progress', title: 'Received', width: 110, corner: 'top' },
+];
+
+/** A scan changes one line's `counted`, and so redraws that row and no other. */
+const ToteRow = ({ product, expectedQty, counted, today, onChange }) => {
+  const [isAskingDamage, setIsAskingDamage] = useState(false);
+  const [lowerQty, setLowerQty] = useState(null);
+  const line = asCounted({ product, expectedQty }, counted);
 
   const saveDamage = qty => {
-    setIsAsking(false);
-    onChange(count => setDamaged(count, product.id, qty));
+    setIsAskingDamage(false);
+    onChange(count => setDamaged(count, product, qty));
   };
 
-  return (
-    <CountedLine line={{ ...counted, product, expectedQty }} today={today}>
-      <Button
-        kind="outline"
-        isSmall
-        label="Mark damaged"
-        aria-label={`Mark damaged: ${product.name}`}
-        onPress={() => setIsAsking(true)}
+  const changeBy = step => {
+    if (needsChoice(counted, line.receivedQty + step)) {
+      setLowerQty(line.receivedQty + step);
+    } else {
+      onChange(count =>
+        setReceived(
+          count,
+          product,
+          Math.max(countedQty(count, product.id) + step, 0),
+        ),
+      );
+    }
+  };
+
+  const takeOutPack = pack => {
+    if (line.receivedQty - 1 <= lowerQty) {
+      setLowerQty(null);
+    }
+    onChange(count => takeOut(count, product, pack));
+  };
+
+  const controls = (
+    <View style={styles.controls}>
+      <IconButton
+        icon="package-variant-remove"
+        label={`Mark damaged: ${product.name}`}
+        color={line.damagedQty > 0 ? colors.danger : colors.secondary}
+        onPress={() => setIsAskingDamage(true)}
       />
       <Stepper
         name={product.name}
-        value={counted.receivedQty}
+        value={line.receivedQty}
         input={countInput}
-        onChange={qty => onChange(count => setReceived(count, product.id, qty))}
+        onChange={qty => changeBy(qty - line.receivedQty)}
+        onStep={changeBy}
       />
-      {isAsking && (
+    </View>
+  );
+
+  return (
+    <CountedLine
+      columns={COUNTING_COLUMNS}
+      line={line}
+      today={today}
+      controls={controls}
+    >
+      {isAskingDamage && (
         <NumberSheet
           title="Damaged stock"
           label="How many are damaged?"
           input={countInput}
-          initial={counted.damagedQty || null}
+          initial={line.damagedQty || null}
           saveLabel="Save"
           onSave={saveDamage}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsAskingDamage(false)}
         >
           <Text variant="strong">{product.name}</Text>
           <Text>
-            Damaged packs count as received, and are claimed from the
-            wholesaler.
+            Count damaged packs with the rest. They are received, and claimed
+            from the wholesaler.
           </Text>
         </NumberSheet>
+      )}
+      {lowerQty !== null && (
+        <TakeOutSheet
+          product={product}
+          counted={counted}
+          qtyToGo={line.receivedQty - lowerQty}
+          onPick={takeOutPack}
+          onClose={() => setLowerQty(null)}
+        />
       )}
     </CountedLine>
   );
 };
 
 export default memo(ToteRow);
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center' },
+});

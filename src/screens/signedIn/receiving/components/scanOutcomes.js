@@ -1,5 +1,5 @@
 import { describeLot, PARTLY_READ } from '../../../../scanning/packWarnings';
-import { withWholeStrengths } from '../../../../utils/text';
+import { readableCode, withWholeStrengths } from '../../../../utils/text';
 
 /** What to tell the clerk about a pack that was just counted. */
 export const countedOutcome = ({
@@ -40,9 +40,16 @@ export const countedOutcome = ({
   };
 };
 
-export const repeatedSerialOutcome = ({ product, scan }) => ({
+export const repeatedSerialOutcome = (product, serial, { barcode }) => ({
   signal: 'caution',
   tone: 'warning',
-  title: 'This pack is already counted',
-  detail: `${product.name}, serial ${scan.serial}`,
+  title: barcode ? `Already counted in ${barcode}` : 'Already counted',
+  detail: `${product.name}, serial ${serial}`,
+});
+
+export const noSuchToteOutcome = code => ({
+  signal: 'unknown',
+  tone: 'danger',
+  title: 'No expected tote has this label',
+  detail: `${readableCode(code)}. Scan the tote's label first, then its items.`,
 });

@@ -1,0 +1,77 @@
+import groupBy from 'lodash/groupBy.js';
+import { loadClaims } from '../claims/queries.js';
+
+export const selectReceipts = db =>
+  db('receipts')
+    .select('receipts.*', { receivedBy: 'users.displayName' })
+    .join('users', 'users.id', 'receipts.userId');
+
+const lineKey = ({ receiptId, productId }) => `${receiptId} ${productId}`;
+
+const toUnit = ({ lot, serial, expiry, qty, claimReason }) => ({
+  lot,
+  serial,
+  expiry,
+  qty,
+  ...(claimReason && { claimReason }),
+});
+
+/** Gives rows of `selectReceipts` their lines. `describe` adds to each line what names its product. */
+export const withLines = async (db, rows, describe = lines => lines) => {
+  if (rows.length === 0) {
+    return [];
+  }
+  const ids = rows.map(row => row.id);
+  const ofReceipts = table => db(table).whereIn('receiptId', ids).orderBy('id');
+  const lines = groupBy(
+    await describe(await ofReceipts('receipt_lines')),
+    'receiptId',
+  );
+  const packs = groupBy(await ofReceipts('packs'), lineKey);
+  return rows.map(row => ({
+    ...row,
+    isRecount: Boolean(row.isRecount),
+    unknownItems: JSON.parse(row.unknownItems),
+    lines: (lines[row.id] ?? []).map(line => ({
+      ...line,
+      toteId: row.toteId,
+      overage: Boolean(line.overage),
+      units: (packs[lineKey(line)] ?? []).map(toUnit),
+    })),
+  }));
+};
+
+/** As `withLines`, and with each receipt's `claim`. */
+export const completeReceipts = async (db, rows, describe) => {
+  if (rows.length === 0) {
+    return [];
+  }
+  const ids = rows.map(row => row.id);
+  const claims = await loadClaims(db, all => all.whereIn('receiptId', ids));
+  return (await withLines(db, rows, describe)).map(receipt => ({
+    ...receipt,
+    claim: claims.find(claim => claim.receiptId === receipt.id) ?? null,
+  }));
+};
+
+/**
+ * What the store's invoices bill in a received tote beyond what its clerk was shown, a row for each
+ * tote and product. Nobody looked for it, so it is neither received nor claimed.
+ */
+export const selectAddedLines = (db, store) =>
+  db('invoices')
+    .select('invoice_lines.toteId', 'invoice_lines.productId', {
+      qty: db.raw(
+        'CAST(SUM(qtyShipped) - IFNULL(MAX(expectedQty), 0) AS SIGNED)',
+      ),
+    })
+    .joinRaw('STRAIGHT_JOIN totes ON totes.invoiceId = invoices.id')
+    .joinRaw('STRAIGHT_JOIN receipts ON receipts.toteId = totes.id')
+    .joinRaw('STRAIGHT_JOIN invoice_lines ON invoice_lines.toteId = totes.id')
+    .leftJoin('receipt_lines', {
+      'receipt_lines.receiptId': 'receipts.id',
+      'receipt_lines.productId': 'invoice_lines.productId',
+    })
+    .where({ storeId: store.id, isRecount: false })
+    .groupBy('invoice_lines.toteId', 'invoice_lines.productId')
+    .having('qty', '>', 0);

@@ -1,0 +1,148 @@
+// What Finish shows of a tote's problems, and what the app then says of its receipt.
+import { screen } from '@testing-library/react-native';
+import { givenInvoice, givenRecall } from '../given';
+import { dataMatrix, products } from '../products';
+import { setUpServer } from '../server';
+import { travelTo } from '../time';
+import { finish, openTote, receiptsOn } from './clerk';
+import { openApp } from './device';
+import {
+  lineOf,
+  openFromMore,
+  openTab,
+  scanWithKeyboard,
+  tap,
+  text,
+} from './user';
+
+const server = setUpServer();
+const { atorvastatin, scheduleTwo } = products;
+
+const ONE_PACK = [[atorvastatin, 1]];
+
+const claimSaved = async () => {
+  await tap('Save receipt');
+  return (await receiptsOn(server))[0].claim;
+};
+
+const finishWith = async fields => {
+  await openTote(server, ONE_PACK);
+  await scanWithKeyboard(dataMatrix(atorvastatin, fields));
+  await tap('Finish');
+};
+
+describe('a pack of a recalled lot', () => {
+  beforeEach(async () => {
+    await givenRecall(server, atorvastatin);
+    await finishWith({ serial: 'S1' });
+  });
+
+  test('is not said to match the invoice', async () => {
+    expect(await text('1 pack to check')).toBeOnTheScreen();
+    expect(screen.queryByText('Every line matches the invoice')).toBeNull();
+  });
+
+  test('is claimed with its reason, lot and serial', async () => {
+    expect(await claimSaved()).toMatchObject({
+      amount: '4.50',
+      lines: [{ reason: 'recalled', lot: 'AB17', serial: 'S1' }],
+    });
+  });
+
+  test('can be left out of the claim', async () => {
+    await tap('Claim 1 as recalled', 'switch');
+
+    expect(await claimSaved()).toBeNull();
+  });
+});
+
+test('an expired pack is claimed', async () => {
+  await finishWith({ expiry: '200131' });
+
+  expect((await claimSaved()).lines).toMatchObject([{ reason: 'expired' }]);
+});
+
+describe('a short-dated pack', () => {
+  beforeEach(async () => {
+    travelTo('2027-01-07T17:00Z');
+    await finishWith({ expiry: '270331' });
+  });
+
+  test('is kept unless the clerk says otherwise', async () => {
+    expect(await claimSaved()).toBeNull();
+  });
+
+  test('can be claimed', async () => {
+    await tap('Claim 1 as short-dated', 'switch');
+
+    expect((await claimSaved()).lines).toMatchObject([
+      { reason: 'short_dated' },
+    ]);
+  });
+});
+
+describe('a whole container with a recall of all lots', () => {
+  beforeEach(async () => {
+    await givenRecall(server, atorvastatin, { lotNumbers: [] });
+    await openTote(server, [[atorvastatin, 2]]);
+    await tap('Receive entire container');
+  });
+
+  test('shows the recall on its line', async () => {
+    expect((await lineOf(atorvastatin)).getByText(/recall/i)).toBeOnTheScreen();
+  });
+
+  test('can claim it with no lot scanned', async () => {
+    await tap('Finish');
+    await tap('Claim 2 as recalled', 'switch');
+
+    expect((await claimSaved()).amount).toBe('9.00');
+  });
+});
+
+test('a controlled item is marked', async () => {
+  await openTote(server, [[scheduleTwo, 1]]);
+
+  expect(
+    (await lineOf(scheduleTwo)).getByText('Controlled CII'),
+  ).toBeOnTheScreen();
+});
+
+describe('a receipt made offline', () => {
+  let device;
+
+  beforeEach(async () => {
+    await givenInvoice(server, ONE_PACK);
+    device = await openApp(server);
+    await openFromMore('Invoices');
+    await tap('Invoice 9001');
+    await tap('TOTE-A');
+    await tap('Count item by item');
+    device.goOffline();
+    await finish();
+  });
+
+  const toteLink = () => screen.findByRole('button', { name: 'TOTE-A' });
+
+  test('says that its claim is not sent yet', async () => {
+    expect(await text('A claim for $4.50 is not sent yet')).toBeOnTheScreen();
+  });
+
+  test('says so on its invoice', async () => {
+    await tap('Back');
+
+    expect(await toteLink()).toHaveTextContent(/Not sent yet/);
+  });
+
+  test('says so in Receiving', async () => {
+    await openTab('Receiving');
+
+    expect(await toteLink()).toHaveTextContent(/Not sent yet/);
+  });
+
+  test('waits for the wholesaler only once it has gone', async () => {
+    device.goOnline();
+
+    expect(await text(/is waiting for the wholesaler/)).toBeOnTheScreen();
+  });
+});
