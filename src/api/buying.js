@@ -11,6 +11,15 @@ const historySchema = z.object({
 
 const uploadSchema = z.object({
   titles: z.array(z.string()),
+  columns: z.array(
+    z.object({
+      index: z.number(),
+      heading: z.string(),
+      samples: z.array(z.string()),
+    }),
+  ),
+  codeColumn: z.number(),
+  qtyColumn: z.number(),
   rows: z.array(
     z.object({
       row: z.number(),
@@ -20,6 +29,7 @@ const uploadSchema = z.object({
       product: productSchema.nullable(),
       candidates: z.array(productSchema),
       problem: textOrNull,
+      isHidden: z.boolean(),
     }),
   ),
 });

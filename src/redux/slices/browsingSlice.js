@@ -11,6 +11,7 @@ const slice = createSlice({
     recallSearch: '',
     invoiceNumber: '',
     invoiceRange: { from: null, to: null },
+    upload: null,
   },
   reducers: {
     browsed: (state, { payload }) => ({ ...state, ...payload }),

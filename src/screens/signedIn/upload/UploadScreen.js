@@ -1,5 +1,6 @@
 import { MAX_UPLOAD_BYTES, UPLOAD_TOO_LARGE } from '@amberline/rules/limits';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { uploadOrderFile } from '../../../api/buying';
 import EmptyState from '../../../components/feedback/EmptyState';
 import Skeleton from '../../../components/feedback/Skeleton';
@@ -7,6 +8,7 @@ import Page from '../../../components/frame/Page';
 import Screen from '../../../components/frame/Screen';
 import useWorkspace from '../../../hooks/data/useWorkspace';
 import useServices from '../../../hooks/device/useServices';
+import useBrowsing from '../../../hooks/screen/useBrowsing';
 import useTask from '../../../hooks/tasks/useTask';
 import { ExpectedError } from '../../../utils/errors';
 import ColumnChooser from './components/ColumnChooser';
@@ -22,31 +24,40 @@ const INVITATION = {
 const UploadScreen = () => {
   const { http } = useWorkspace();
   const { pickFile } = useServices();
-  const [file, setFile] = useState(null);
-  const [result, setResult] = useState(null);
+  // In the store, so that the buyer's fixes outlive this screen.
+  const [upload, setUpload] = useBrowsing('upload');
+  const [file, setFile] = useState(upload?.file);
 
   // With `columns`, the same file is sent again.
   const {
-    run: upload,
+    run: read,
     isBusy,
     error,
   } = useTask(async columns => {
     const chosen = columns ? file : await pickFile();
-    if (chosen?.size > MAX_UPLOAD_BYTES) {
+    if (!chosen) {
+      return;
+    }
+    setFile(chosen);
+    setUpload(null);
+    if (chosen.size > MAX_UPLOAD_BYTES) {
       throw new ExpectedError(UPLOAD_TOO_LARGE);
     }
-    if (chosen) {
-      setFile(chosen);
-      setResult(await uploadOrderFile(http, chosen, columns));
-    }
+    const answer = await uploadOrderFile(http, chosen, columns);
+    const rows = answer.rows.map(row => ({ ...row, isLeftOut: row.isHidden }));
+    setUpload({ ...answer, rows, file: chosen, hasFixes: false });
   });
 
-  useEffect(() => {
-    upload();
-  }, [upload]);
+  const begin = useLatestCallback(() => {
+    if (!upload?.hasFixes) {
+      setUpload(null);
+      read();
+    }
+  });
+  useLayoutEffect(begin, [begin]);
 
-  if (result) {
-    return <UploadReview fileName={file.name} {...result} />;
+  if (upload) {
+    return <UploadReview upload={upload} onChange={setUpload} onRead={read} />;
   }
 
   const renderBody = () => {
@@ -54,9 +65,7 @@ const UploadScreen = () => {
       return <Skeleton />;
     }
     if (error?.code === 'columns_unclear') {
-      return (
-        <ColumnChooser columns={error.details.columns} onChoose={upload} />
-      );
+      return <ColumnChooser columns={error.details.columns} onChoose={read} />;
     }
     const words = error
       ? {
@@ -68,7 +77,7 @@ const UploadScreen = () => {
     return (
       <EmptyState
         {...words}
-        action={{ label: 'Choose a file', onPress: upload }}
+        action={{ label: 'Choose a file', onPress: read }}
       />
     );
   };

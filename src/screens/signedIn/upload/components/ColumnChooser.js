@@ -9,8 +9,11 @@ const QUESTIONS = {
   qtyColumn: 'Which has the quantity to order?',
 };
 
-const ColumnChooser = ({ columns, onChoose }) => {
-  const [chosen, setChosen] = useState({});
+export const columnName = ({ index, heading }) =>
+  heading || `Column ${index + 1}`;
+
+const ColumnChooser = ({ columns, initial = {}, onChoose }) => {
+  const [chosen, setChosen] = useState(initial);
   const isComplete =
     new Set(Object.values(chosen)).size === Object.keys(QUESTIONS).length;
   return (
@@ -22,7 +25,7 @@ const ColumnChooser = ({ columns, onChoose }) => {
             {columns.map(({ index, heading, samples }) => (
               <Option
                 key={index}
-                label={heading || `Column ${index + 1}`}
+                label={columnName({ index, heading })}
                 detail={samples.join(', ')}
                 isChosen={chosen[key] === index}
                 onPress={() => setChosen({ ...chosen, [key]: index })}

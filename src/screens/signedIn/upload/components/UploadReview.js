@@ -1,75 +1,87 @@
 import { countOf } from '@amberline/rules/words';
 import sortBy from 'lodash/sortBy';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
 import Button from '../../../../components/controls/Button';
-import Card from '../../../../components/display/Card';
-import Text from '../../../../components/display/Text';
-import Notice from '../../../../components/feedback/Notice';
+import { productText } from '../../../../components/documents/findLines';
+import Lines from '../../../../components/documents/Lines';
+import LinesBar from '../../../../components/documents/LinesBar';
+import useLines from '../../../../components/documents/useLines';
 import Footer from '../../../../components/frame/Footer';
-import List from '../../../../components/frame/List';
 import Screen from '../../../../components/frame/Screen';
 import DraftChooser from '../../../../components/orders/DraftChooser';
 import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
-import LeaveGuard from '../../../../components/sheets/LeaveGuard';
 import usePane from '../../../../hooks/screen/usePane';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
+import { selectActiveDraft } from '../../../../redux/slices/copiesSlice';
 import { addToActiveDraft } from '../../../../redux/thunks/drafts';
 import { layout } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
-import { nextFrame } from '../../../../utils/time';
-import UploadRow, { remedyFor } from './UploadRow';
+import UploadHeading from './UploadHeading';
+import UploadRow, { UPLOAD_COLUMNS } from './UploadRow';
+import { withNeeds } from './withNeeds';
 
-const UploadReview = ({ fileName, titles, rows: uploaded }) => {
+const NO_LINES = [];
+
+const VIEW = {
+  // A row stays in its place once it has had attention.
+  sorts: {
+    'Problems first': rows => sortBy(rows, row => !row.problem),
+    'As in the file': rows => rows,
+  },
+  keyOf: ({ row }) => row,
+  textOf: ({ code, description, product }) =>
+    [code, description, product && productText(product)].join(' '),
+};
+
+const UploadReview = ({ upload, onChange, onRead }) => {
   const attempt = useAttempt();
   const pane = usePane();
-  // Those that need attention come first, and stay in place once they have had it.
-  const [rows, setRows] = useState(() =>
-    sortBy(uploaded, row => !remedyFor(row)),
-  );
   const [isAsking, setIsAsking] = useState(false);
-  const [hasFixes, setHasFixes] = useState(false);
-  const ready = rows.filter(row => !remedyFor(row));
-  const unready = rows.length - ready.length;
+  const lines = useSelector(selectActiveDraft)?.lines ?? NO_LINES;
+  const rows = useMemo(
+    () => withNeeds(upload.rows, lines),
+    [upload.rows, lines],
+  );
+  const view = useLines(rows, VIEW);
+  const ready = rows.filter(row => !row.need && !row.isLeftOut);
+  const unready = rows.filter(row => row.need).length;
+  const leftOut = rows.length - ready.length - unready;
 
-  const fix = (fixed, changes) => {
-    setHasFixes(true);
-    setRows(all =>
-      all.map(row => (row === fixed ? { ...row, ...changes } : row)),
-    );
-  };
+  const fix = (fixed, changes) =>
+    onChange({
+      ...upload,
+      hasFixes: true,
+      rows: upload.rows.map(row =>
+        row.row === fixed.row ? { ...row, ...changes } : row,
+      ),
+    });
 
-  const add = async () => {
+  const add = () => {
     const draft = attempt(addToActiveDraft(ready));
     if (draft) {
-      setHasFixes(false);
-      await nextFrame();
       pane.openInTab('Orders', 'Order', { id: draft.id });
+      onChange(null);
     }
   };
 
   return (
-    <Screen title="Upload">
-      <List
-        list={{ items: rows }}
-        keyOf={({ row }) => String(row)}
-        renderItem={row => (
+    <Screen
+      title={upload.file.name}
+      subtitle={dotted(
+        `${countOf(ready.length, 'row')} matched`,
+        unready > 0 && `${unready} needing attention`,
+        leftOut > 0 && `${leftOut} left out`,
+      )}
+    >
+      <LinesBar view={view} label="Find a row" />
+      <Lines
+        view={view}
+        columns={UPLOAD_COLUMNS}
+        renderLine={row => (
           <UploadRow row={row} onFix={changes => fix(row, changes)} />
         )}
-        header={
-          <Card>
-            <Text variant="heading">{fileName}</Text>
-            {titles.length > 0 && (
-              <Text variant="detail">{`Taken as the title: ${dotted(...titles)}`}</Text>
-            )}
-            <Notice
-              tone={unready > 0 ? 'warning' : 'good'}
-              title={dotted(
-                `${countOf(ready.length, 'row')} matched`,
-                unready > 0 && `${unready} needing attention`,
-              )}
-            />
-          </Card>
-        }
+        header={<UploadHeading upload={upload} onRead={onRead} />}
       />
       <Footer>
         <DraftChooser />
@@ -81,9 +93,7 @@ const UploadReview = ({ fileName, titles, rows: uploaded }) => {
           style={layout.fill}
         />
       </Footer>
-      {hasFixes && (
-        <LeaveGuard message="The rows you fixed have not been added to an order." />
-      )}
+
       {isAsking && (
         <ConfirmSheet
           title={`Leave out ${countOf(unready, 'row')}?`}

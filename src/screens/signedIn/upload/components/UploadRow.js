@@ -1,17 +1,24 @@
 import { qtyInput } from '@amberline/rules/inputs';
-import { whyNotOrderable } from '@amberline/rules/orders';
 import { useState } from 'react';
-import { View } from 'react-native';
-import Badge from '../../../../components/display/Badge';
-import Card from '../../../../components/display/Card';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../../../components/controls/Button';
+import IconButton from '../../../../components/controls/IconButton';
+import Stepper from '../../../../components/controls/Stepper';
 import Text from '../../../../components/display/Text';
-import Notice from '../../../../components/feedback/Notice';
+import Line from '../../../../components/documents/Line';
 import ProductPicker from '../../../../components/products/ProductPicker';
 import ProductTitle from '../../../../components/products/ProductTitle';
 import NumberSheet from '../../../../components/sheets/NumberSheet';
 import CandidatesSheet from '../../../../scanning/components/CandidatesSheet';
-import { layout } from '../../../../styles/layout';
+import { colors, tones } from '../../../../styles/colors';
+import { layout, space } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
+
+export const UPLOAD_COLUMNS = [
+  { key: 'source', title: 'In the file', width: 190, align: 'flex-start' },
+  { key: 'qty', title: 'Qty', width: 160, align: 'center', corner: 'bottom' },
+  { key: 'actions', title: '', width: 96, corner: 'top' },
+];
 
 const REMEDIES = {
   choose: 'Choose the product',
@@ -19,59 +26,105 @@ const REMEDIES = {
   count: 'Enter the quantity',
 };
 
-/** What the buyer must do before the row can be ordered, or null. */
-export const remedyFor = ({ product, candidates, qty }) => {
-  if (!product || product.discontinued || whyNotOrderable(product)) {
-    return !product && candidates.length > 0 ? 'choose' : 'find';
-  }
-  return qty ? null : 'count';
-};
-
 const UploadRow = ({ row, onFix }) => {
-  const [isFixing, setIsFixing] = useState(false);
-  const remedy = remedyFor(row);
-  const close = () => setIsFixing(false);
-
+  const { product, qty, need, isLeftOut } = row;
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
   const fix = changes => {
     close();
     onFix(changes);
   };
-  const pick = product => fix({ product, problem: null });
+  const pick = picked => fix({ product: picked, hasNewProduct: true });
+
+  const actions = isLeftOut ? (
+    <Button
+      kind="quiet"
+      isSmall
+      label="Put back"
+      aria-label={`Put row ${row.row} back`}
+      onPress={() => fix({ isLeftOut: false })}
+    />
+  ) : (
+    <View style={styles.actions}>
+      <IconButton
+        icon="pencil-outline"
+        color={colors.secondary}
+        label={`Change the product of row ${row.row}`}
+        onPress={() => setSheet('find')}
+      />
+      <IconButton
+        icon="close"
+        color={colors.secondary}
+        label={`Leave row ${row.row} out`}
+        onPress={() => fix({ isLeftOut: true })}
+      />
+    </View>
+  );
 
   return (
-    <Card testID={`row-${row.row}`}>
-      <View style={layout.rowTop}>
-        <Text variant="detail" style={layout.fill}>
-          {dotted(`Row ${row.row}`, row.code, row.description)}
-        </Text>
-        {!remedy && <Badge tone="good" icon="check" label="Matched" />}
-      </View>
-      {row.product && (
-        <View style={layout.rowTop}>
-          <ProductTitle product={row.product} />
-          {row.qty && <Text variant="heading">{`× ${row.qty}`}</Text>}
+    <Line
+      testID={`row-${row.row}`}
+      columns={UPLOAD_COLUMNS}
+      {...(product
+        ? { product }
+        : { name: row.description || 'No product', detail: row.code })}
+      cells={{
+        source: (
+          <Text variant="detail" numberOfLines={2}>
+            {dotted(`Row ${row.row}`, row.description || row.code)}
+          </Text>
+        ),
+        qty: product && qty && !isLeftOut && (
+          <Stepper
+            name={product.name}
+            value={qty}
+            input={qtyInput}
+            onChange={count => fix({ qty: count })}
+          />
+        ),
+        actions,
+      }}
+      summary={`Row ${row.row}`}
+      badges={
+        isLeftOut
+          ? [
+              {
+                label: row.isHidden
+                  ? 'Hidden in the file, so left out'
+                  : 'Left out',
+              },
+            ]
+          : []
+      }
+      tone={need ? 'warning' : undefined}
+    >
+      {need && (
+        <View style={[layout.spread, styles.need]}>
+          <Text
+            variant="label"
+            color={tones.warning.text}
+            style={layout.shrink}
+          >
+            {need.reason}
+          </Text>
+          {need.remedy && (
+            <Button
+              kind="outline"
+              isSmall
+              label={REMEDIES[need.remedy]}
+              onPress={() => setSheet(need.remedy)}
+            />
+          )}
         </View>
       )}
-      {remedy && (
-        <Notice
-          tone="warning"
-          title={
-            row.problem ??
-            (remedy === 'count'
-              ? 'This row still needs a quantity.'
-              : "That product can't be ordered here.")
-          }
-          action={{ label: REMEDIES[remedy], onPress: () => setIsFixing(true) }}
-        />
-      )}
-      {isFixing && remedy === 'choose' && (
+      {sheet === 'choose' && (
         <CandidatesSheet
           products={row.candidates}
           onPick={pick}
           onClose={close}
         />
       )}
-      {isFixing && remedy === 'find' && (
+      {sheet === 'find' && (
         <ProductPicker
           title={`Product for row ${row.row}`}
           initialText={row.description}
@@ -79,20 +132,27 @@ const UploadRow = ({ row, onFix }) => {
           onClose={close}
         />
       )}
-      {isFixing && remedy === 'count' && (
+      {sheet === 'count' && (
         <NumberSheet
           title={`Row ${row.row}`}
-          label="Quantity"
+          label="Packages"
           input={qtyInput}
           saveLabel="Save"
-          onSave={qty => fix({ qty })}
+          onSave={count => fix({ qty: count })}
           onClose={close}
         >
-          <Text variant="strong">{row.product.name}</Text>
+          <View style={layout.row}>
+            <ProductTitle product={product} />
+          </View>
         </NumberSheet>
       )}
-    </Card>
+    </Line>
   );
 };
 
 export default UploadRow;
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+  need: { paddingBottom: space.xs },
+});
