@@ -5,12 +5,20 @@ const lotKey = lot =>
     .replace(/[^A-Z0-9]/g, '')
     .replace(/^0+/, '');
 
-export const namesLot = ({ lotNumbers }, lot) =>
-  Boolean(lot) && lotNumbers.some(listed => lotKey(listed) === lotKey(lot));
+// Whoever typed a notice may have misread a label: O for 0, or I or L for 1.
+const lookOf = lot => lotKey(lot.replace(/o/gi, '0').replace(/[il]/gi, '1'));
+
+const namesLotBy =
+  keyOf =>
+  ({ lotNumbers }, lot) =>
+    Boolean(lot) && lotNumbers.map(keyOf).includes(keyOf(lot));
+
+export const namesLot = namesLotBy(lotKey);
+const namesLookAlike = namesLotBy(lookOf);
 
 /**
  * What the open recalls mean for a pack: `{ recall, isCertain }`, or null if it is clear. It is
- * certain if a recall names the pack's lot, and needs checking if either lot is unknown.
+ * certain if a recall names the pack's lot, and needs checking if either lot is unknown or they look alike.
  * Without `openRecalls` no pack is clear, and the answer has no `recall`.
  */
 export const recallOfPack = (openRecalls, productId, lot) => {
@@ -22,9 +30,43 @@ export const recallOfPack = (openRecalls, productId, lot) => {
   );
   const certain = recalls.find(recall => namesLot(recall, lot));
   const recall =
-    certain ?? recalls.find(({ checkAllLots }) => checkAllLots || !lot);
+    certain ??
+    recalls.find(
+      open => open.checkAllLots || !lot || namesLookAlike(open, lot),
+    );
   return recall ? { recall, isCertain: Boolean(certain) } : null;
 };
 
 export const awaitsAcknowledgement = recall =>
   recall.affected && !recall.isTerminated && !recall.acknowledgement;
+
+/** The `{ lotNumbers, productIds, checkAllLots }` that a recall has gained over what it was `before`, or null. */
+export const gainedSince = (before, recall) => {
+  const knownLots = new Set(before.lotNumbers.map(lotKey));
+  const lotNumbers = recall.lotNumbers.filter(
+    lot => !knownLots.has(lotKey(lot)),
+  );
+  const productIds = recall.productIds.filter(
+    id => !before.productIds.includes(id),
+  );
+  const checkAllLots = recall.checkAllLots && !before.checkAllLots;
+  return lotNumbers.length > 0 || productIds.length > 0 || checkAllLots
+    ? { lotNumbers, productIds, checkAllLots }
+    : null;
+};
+
+/**
+ * Of a store's answers, newest first: each person's last one to the recall as it now is. The highest
+ * count leads, so that someone who finds none never hides what a colleague has already pulled.
+ */
+export const standingAnswers = answers =>
+  answers
+    .filter(answer => !answer.isOutdated)
+    .filter(
+      (answer, _at, current) =>
+        answer === current.find(({ userId }) => userId === answer.userId),
+    )
+    .sort((a, b) => b.qtyFound - a.qtyFound);
+
+export const answersDiffer = answers =>
+  new Set(standingAnswers(answers).map(answer => answer.qtyFound)).size > 1;

@@ -23,3 +23,10 @@ test('any lot needs checking when the recall is unclear about lots', () => {
     recallOfPack([{ ...recall, checkAllLots: true }], 'p', 'ZZ1').isCertain,
   ).toBe(false);
 });
+
+test.each(['AC-O16581', 'AC-0I658L'])(
+  'lot %s, which looks like a recalled one, needs checking',
+  lot => {
+    expect(recallOfPack([recall], 'p', lot).isCertain).toBe(false);
+  },
+);

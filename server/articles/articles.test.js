@@ -1,8 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { addDays } from 'date-fns';
-import { strToU8, zipSync } from 'fflate';
 import { bodyOf } from '../../test/client';
 import {
   dateIn,
@@ -13,7 +9,6 @@ import {
 } from '../../test/given';
 import { products } from '../../test/products';
 import { setUpServer } from '../../test/server';
-import { importRecalls } from './importRecalls.js';
 
 const server = setUpServer();
 const { atorvastatin, lisinopril } = products;
@@ -99,74 +94,90 @@ test('only running promotions are listed', async () => {
   ]);
 });
 
-describe('importing from openFDA', () => {
-  const folder = mkdtempSync(join(tmpdir(), 'amberline-'));
-  afterAll(() => rmSync(folder, { recursive: true }));
-
-  const download = fields =>
-    JSON.stringify({
-      results: [
-        {
-          recall_number: 'D-0001-2026',
-          status: 'Ongoing',
-          report_date: '20260114',
-          product_description: 'Atorvastatin <20 mg>, NDC 90117-326-01',
-          code_info: 'Lot #: AB17, Exp. 05/2028; AB',
-          more_code_info: '18, Exp. 06/2028',
-          openfda: { package_ndc: [lisinopril.ndc] },
-          ...fields,
-        },
-      ],
+describe('searching', () => {
+  beforeEach(async () => {
+    await givenRecall(server, atorvastatin, {
+      title: 'Statin tablets, USP, packaged in…',
+      body: '<p>Also NDC 90117-326-90</p>',
+      recallNumber: 'D-0615-2025',
+      lotNumbers: ['AM-240921', 'CZPKB', '1040'],
     });
+    await givenRecall(server, lisinopril);
+  });
 
-  const importFile = content => {
-    writeFileSync(join(folder, 'recalls'), content);
-    return importRecalls(server.db, join(folder, 'recalls'), {
-      report: () => {},
-    });
-  };
+  const found = async q =>
+    (await list(`kind=recall&q=${encodeURIComponent(q)}`)).map(
+      recall => recall.recallNumber,
+    );
 
   test.each([
-    ['plain', download()],
-    ['zipped', zipSync({ 'drug-enforcement.json': strToU8(download()) })],
-  ])(
-    'a %s download gives the NDCs and lots in its text',
-    async (_how, content) => {
-      await importFile(content);
+    'atorvastatin 20',
+    '20mg atorva',
+    'usp statin',
+    atorvastatin.ndc,
+    `NDC ${atorvastatin.ndc}`,
+    '90117032601',
+    atorvastatin.upc,
+    '90117032690',
+    'am240921',
+    'AM 240921',
+    'lot czpkb',
+    '1040',
+    'atorvastatin AM240921',
+    'd-0615',
+  ])('"%s" finds the recall', async q => {
+    expect(await found(q)).toEqual(['D-0615-2025']);
+  });
 
-      expect(await list('q=D-0001')).toMatchObject([
-        {
-          productIds: [atorvastatin.id],
-          lotNumbers: ['AB17', 'AB18'],
-          checkAllLots: false,
-        },
-      ]);
+  test.each(['atorvastatin 2', 'atorvastatin 40', '%', '(', ','.repeat(3)])(
+    '"%s" finds nothing',
+    async q => {
+      expect(await found(q)).toEqual([]);
     },
   );
+});
 
-  test('importing again updates the recall and adds no second', async () => {
-    await importFile(download());
-    await importFile(download({ status: 'Terminated' }));
+describe('a recall whose lots had expired 100 days ago', () => {
+  beforeEach(() =>
+    givenRecall(server, atorvastatin, { lastExpiry: dateIn(-100) }),
+  );
 
-    expect(await list()).toMatchObject([{ isTerminated: true }]);
+  const isSetApart = async () => (await list())[0].expiredBeforePurchase;
+
+  test('is set apart for a store that has only bought since', async () => {
+    await givenInvoice(server, [[atorvastatin, 3]], { date: dateIn(-99) });
+
+    expect(await isSetApart()).toBe(true);
   });
 
-  test("where lots can't be told, all are to be checked and FDA's wording is shown as text", async () => {
-    await importFile(
-      download({ code_info: 'Everything <sold> in May', more_code_info: '' }),
-    );
+  test('is not for a store that bought on their last day', async () => {
+    await givenInvoice(server, [[atorvastatin, 3]], { date: dateIn(-100) });
 
-    expect(await list()).toMatchObject([
-      {
-        checkAllLots: true,
-        body: expect.stringContaining('Everything &lt;sold&gt; in May'),
-      },
-    ]);
+    expect(await isSetApart()).toBe(false);
   });
 
-  test('another kind of JSON is refused by name', async () => {
-    await expect(importFile('{"rows":[]}')).rejects.toThrow(
-      "not openFDA's drug enforcement download",
+  test('is not for a store that scanned one of them in', async () => {
+    const { totes } = await givenInvoice(server, [[atorvastatin, 1]]);
+    await bodyOf(
+      server.north.post(`/totes/${totes[0].id}/receipt`, {
+        lines: [
+          {
+            productId: atorvastatin.id,
+            receivedQty: 1,
+            units: [{ lot: 'AB17', qty: 1 }],
+          },
+        ],
+      }),
     );
+
+    expect(await isSetApart()).toBe(false);
+  });
+
+  test('is not once the portal adds a lot', async () => {
+    await givenInvoice(server, [[atorvastatin, 3]]);
+
+    await server.db('articles').update({ lotNumbers: 'AB17\nCD20' });
+
+    expect(await isSetApart()).toBe(false);
   });
 });

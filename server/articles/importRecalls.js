@@ -1,20 +1,23 @@
 // Imports openFDA's drug enforcement download. A report always gets the same id, so the
 // import can be run again, and should be whenever the download or the catalog changes.
 import { readFile } from 'node:fs/promises';
+import { toNdc11 } from '@amberline/rules/ndc';
 import { unzipSync } from 'fflate';
 import chunk from 'lodash/chunk.js';
 import escape from 'lodash/escape.js';
+import groupBy from 'lodash/groupBy.js';
 import truncate from 'lodash/truncate.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { v5 as uuidFromName } from 'uuid';
 import { z } from 'zod';
 import { createLiveIndex } from '../catalog/liveIndex.js';
-import { insertAll, inTransaction } from '../database.js';
+import { inTransaction } from '../database.js';
 import { badFile } from '../files/errors.js';
 import { isOfType } from '../files/readTable.js';
 import { parse } from '../http/input.js';
 import { findLots } from './findLots.js';
-import { findNdcs } from './findNdcs.js';
+import { findNdcs, findNdcStarts } from './findNdcs.js';
+import { saveArticles } from './saveArticles.js';
 
 // Some reports pass 100,000 characters, so a batch is kept small.
 const REPORTS_PER_BATCH = 100;
@@ -63,10 +66,28 @@ const readJson = bytes => {
   }
 };
 
-const toArticle = report => {
+/** Answers with a function that gives the ids of the products that a text names. */
+const openProductFinder = async db => {
+  const catalog = createLiveIndex(db);
+  await catalog.refresh();
+  const packages = groupBy(
+    await db('products').select('id', 'ndc').whereNotNull('ndc'),
+    ({ ndc }) => toNdc11(ndc)?.slice(0, 9),
+  );
+  return words => {
+    const products = [
+      ...findNdcs(words).flatMap(ndc => catalog.match(ndc).products),
+      ...findNdcStarts(words).flatMap(start => packages[start] ?? []),
+    ];
+    return [...new Set(products.map(product => product.id))];
+  };
+};
+
+const toArticle = (report, productIdsIn) => {
   // FDA cuts long text in two at any character.
   const codeInfo = report.code_info + report.more_code_info;
-  const { lotNumbers, checkAllLots } = findLots(codeInfo);
+  const [lotsInDescription = ''] =
+    /\blots? ?[#:].*/is.exec(report.product_description) ?? [];
   const recallNumber = /\d/.test(report.recall_number)
     ? report.recall_number
     : null;
@@ -98,45 +119,32 @@ const toArticle = report => {
     recallNumber,
     classification: report.classification || null,
     isTerminated: report.status === 'Terminated',
-    lotNumbers: lotNumbers.join('\n'),
-    checkAllLots,
-    ndcs: findNdcs(`${report.product_description} ${codeInfo}`),
+    ...findLots(`${codeInfo}; ${lotsInDescription}`),
+    productIds: productIdsIn(`${report.product_description} ${codeInfo}`),
   };
 };
 
 export const importRecalls = async (db, path, { report }) => {
   const { results } = parse(downloadSchema, readJson(await readFile(path)));
-  const articles = uniqBy(results.map(toArticle), 'id');
-  const catalog = createLiveIndex(db);
-  await catalog.refresh();
+  const productIdsIn = await openProductFinder(db);
+  const articles = uniqBy(
+    results.map(result => toArticle(result, productIdsIn)),
+    'id',
+  );
 
-  const linksOf = ({ id, ndcs }) =>
-    [...new Set(ndcs.flatMap(ndc => catalog.match(ndc).products))].map(
-      product => ({ articleId: id, productId: product.id }),
-    );
-
-  return inTransaction(db, async trx => {
-    const linked = new Set();
+  await inTransaction(db, async trx => {
     let done = 0;
     for (const batch of chunk(articles, REPORTS_PER_BATCH)) {
-      const links = batch.flatMap(linksOf);
-      await trx('articles')
-        .insert(batch.map(({ ndcs, ...article }) => article))
-        .onConflict()
-        .merge();
-      await trx('article_products')
-        .whereIn(
-          'articleId',
-          batch.map(article => article.id),
-        )
-        .delete();
-      await insertAll(trx, 'article_products', links);
-      links.forEach(link => linked.add(link.articleId));
+      await saveArticles(trx, batch);
       done += batch.length;
       if (done % REPORTS_PER_PROGRESS === 0) {
         report(`Recalls: ${done} of ${articles.length}`);
       }
     }
-    return { recalls: articles.length, inCatalog: linked.size };
   });
+  return {
+    recalls: articles.length,
+    inCatalog: articles.filter(({ productIds }) => productIds.length > 0)
+      .length,
+  };
 };

@@ -1,7 +1,7 @@
 // What a store bought that recalls name. STRAIGHT_JOIN starts each query from the store's own
 // invoices, so its cost doesn't grow with the number of stores.
 import { namesLot } from '@amberline/rules/recalls';
-import { format, parseISO, subMonths } from 'date-fns';
+import { format, max, min, parseISO, subMonths } from 'date-fns';
 import uniqBy from 'lodash/uniqBy.js';
 import { storePacks } from '../packs/queries.js';
 
@@ -60,7 +60,7 @@ export const loadReceivedLots = async (db, store, productIds) => {
   return lots.map(lot => ({ ...lot, qty: Number(lot.qty) }));
 };
 
-export const recalledAmong = (receivedLots, recall) =>
+const recalledAmong = (receivedLots, recall) =>
   uniqBy(
     receivedLots.filter(
       ({ productId, lot }) =>
@@ -68,3 +68,36 @@ export const recalledAmong = (receivedLots, recall) =>
     ),
     ({ toteId, productId, lot }) => [toteId, productId, lot].join(),
   );
+
+/** What the store's invoices and receipts say about a recall. */
+export const weighPurchases = (recall, bought, received) => {
+  const purchases = bought.filter(
+    line =>
+      recall.kind === 'recall' && recall.productIds.includes(line.productId),
+  );
+  const boughtLinks = recall.links.filter(link =>
+    purchases.some(line => line.productId === link.productId),
+  );
+  const affected = purchases.length > 0;
+  const receivedLots = recalledAmong(received, recall);
+  return {
+    affected,
+    purchases,
+    receivedLots,
+    boughtProductIds: boughtLinks.map(link => link.productId),
+    expiredBeforePurchase:
+      affected &&
+      receivedLots.length === 0 &&
+      recall.lastExpiry !== null &&
+      !recall.checkAllLots &&
+      purchases.every(line => line.date > recall.lastExpiry),
+    // An old recall is news to a store when it first names something that the store bought.
+    announcedAt: affected
+      ? max([
+          recall.createdAt,
+          recall.publishedAt,
+          min(boughtLinks.map(link => link.addedAt)),
+        ])
+      : null,
+  };
+};

@@ -1,14 +1,15 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sanitizeHtml from 'sanitize-html';
-import { containing } from '../database.js';
 import { toOffsetPage } from '../http/paging.js';
+import { loadAnswers, scopeOf, weighAnswers } from './answers.js';
 import {
   loadBoughtByArticle,
   loadPurchases,
   loadReceivedLots,
-  recalledAmong,
+  weighPurchases,
 } from './purchases.js';
+import { matchingQuery } from './search.js';
 
 const SAFE_HTML = {
   allowedTags: [...sanitizeHtml.defaults.allowedTags, 'img'],
@@ -37,72 +38,70 @@ export const openRecalls = (db, productId) =>
         .where(productId ? { productId } : {}),
     );
 
+const allButBody = db => [
+  'id',
+  'kind',
+  'title',
+  'publishedAt',
+  'createdAt',
+  'updatedAt',
+  'recallNumber',
+  'classification',
+  'isTerminated',
+  'lotNumbers',
+  'checkAllLots',
+  // Nobody knows the expiry of a lot that the portal has added since.
+  db.raw(
+    'IF(datedLotsChecksum = CRC32(lotNumbers), lastExpiry, NULL) AS lastExpiry',
+  ),
+];
+
 /** Gives each row its products and lots, and what the store has to do with it. */
 const withRecallFacts = async (db, store, rows) => {
   const ids = rows.map(row => row.id);
-  const links = await db('article_products').whereIn('articleId', ids);
-  const products = groupBy(links, 'articleId');
-  const bought = await loadPurchases(
-    db,
-    store,
-    links.map(link => link.productId),
-  );
-  const boughtIds = new Set(bought.map(line => line.productId));
-  const acknowledgements = keyBy(
-    await db('recall_acknowledgements')
-      .select('articleId', 'qtyFound', 'acknowledgedAt', {
-        acknowledgedBy: 'displayName',
-      })
-      .join('users', 'users.id', 'userId')
-      .where('recall_acknowledgements.storeId', store.id),
-    'articleId',
-  );
+  const allLinks = await db('article_products')
+    .select('articleId', 'productId', 'addedAt')
+    .whereIn('articleId', ids);
+  const allProductIds = allLinks.map(link => link.productId);
+  const bought = await loadPurchases(db, store, allProductIds);
+  const received = await loadReceivedLots(db, store, allProductIds);
+  const linksOf = groupBy(allLinks, 'articleId');
+  const answersOf = groupBy(await loadAnswers(db, store, ids), 'articleId');
 
-  return rows.map(row => {
-    const lotNumbers =
-      row.lotNumbers
-        ?.split(/[\n,;]/)
-        .map(lot => lot.trim())
-        .filter(Boolean) ?? [];
-    // Someone may have written "All lots" or "4400 to 4419" where a lot belongs.
-    const areLotsUnclear =
-      lotNumbers.length === 0 || lotNumbers.some(lot => /\s|^all$/i.test(lot));
-    const isRecall = row.kind === 'recall';
-    const productIds = (products[row.id] ?? []).map(link => link.productId);
-    const affected = isRecall && productIds.some(id => boughtIds.has(id));
+  return rows.map(({ updatedAt, ...row }) => {
+    const links = linksOf[row.id] ?? [];
+    const scope = scopeOf(
+      row,
+      links.map(link => link.productId),
+    );
+    const recall = { ...row, ...scope, updatedAt, links };
     return {
       ...row,
-      lotNumbers,
-      productIds,
+      ...scope,
       isTerminated: Boolean(row.isTerminated),
-      checkAllLots: isRecall && (Boolean(row.checkAllLots) || areLotsUnclear),
-      affected,
-      purchases: affected
-        ? bought.filter(line => productIds.includes(line.productId))
-        : [],
-      acknowledgement: acknowledgements[row.id] ?? null,
+      checkAllLots: row.kind === 'recall' && scope.checkAllLots,
+      ...weighPurchases(recall, bought, received),
+      ...weighAnswers(recall, answersOf[row.id] ?? []),
     };
   });
 };
 
 // The portal may write a body straight to the table, so it is made safe on the way out.
 const loadArticles = async (db, store, ids) => {
-  const rows = keyBy(await published(db).whereIn('id', ids), 'id');
+  const rows = keyBy(
+    await published(db)
+      .select(...allButBody(db), 'body')
+      .whereIn('id', ids),
+    'id',
+  );
   const articles = await withRecallFacts(
     db,
     store,
     ids.map(id => rows[id]).filter(Boolean),
   );
-  const receivedLots = await loadReceivedLots(
-    db,
-    store,
-    articles.flatMap(article => article.productIds),
-  );
   return articles.map(article => ({
     ...article,
     body: sanitizeHtml(article.body, SAFE_HTML),
-
-    receivedLots: recalledAmong(receivedLots, article),
   }));
 };
 
@@ -111,7 +110,7 @@ export const loadArticle = async (db, store, id) =>
 
 /** Recalls that affect the store come first, the open before the terminated. Then the rest, newest first. */
 export const listArticles = async (
-  db,
+  { db, catalog },
   store,
   { kind, q, affected, ...page },
 ) => {
@@ -119,13 +118,7 @@ export const listArticles = async (
     kind && kind !== 'recall' ? [] : await loadBoughtByArticle(db, store);
   const matching = () => {
     const articles = published(db).where(kind ? { kind } : {});
-    return q
-      ? articles.where(either =>
-          either
-            .where('title', 'like', containing(q))
-            .orWhere('recallNumber', 'like', containing(q)),
-        )
-      : articles;
+    return q ? articles.where(matchingQuery({ db, catalog }, q)) : articles;
   };
   const newestFirst = [
     { column: 'publishedAt', order: 'desc' },
@@ -159,17 +152,7 @@ export const listArticles = async (
 /** Open recalls with no more than a scan needs. */
 export const listOpenRecalls = async (db, store, { productId, ids }) => {
   const rows = await openRecalls(db, productId)
-    .select(
-      'id',
-      'kind',
-      'title',
-      'publishedAt',
-      'recallNumber',
-      'classification',
-      'isTerminated',
-      'lotNumbers',
-      'checkAllLots',
-    )
+    .select(allButBody(db))
     .modify(recalls => ids && recalls.whereIn('id', ids));
   return (await withRecallFacts(db, store, rows)).map(
     ({ purchases, ...recall }) => recall,

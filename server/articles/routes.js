@@ -6,12 +6,8 @@ import { found } from '../http/errors.js';
 import { commaList, idInput, idOf, parse } from '../http/input.js';
 import { offsetPage } from '../http/paging.js';
 import { writeOnce } from '../http/writeOnce.js';
-import {
-  listArticles,
-  listOpenRecalls,
-  loadArticle,
-  published,
-} from './queries.js';
+import { saveAnswer } from './answers.js';
+import { listArticles, listOpenRecalls, loadArticle } from './queries.js';
 
 export const kindInput = z.enum(['news', 'recall', 'newsletter']);
 
@@ -24,13 +20,28 @@ const openRecallsQuery = z.object({
   productId: idInput.optional(),
   ids: commaList(idInput).optional(),
 });
-const acknowledgementBody = z.object({ qtyFound: countInput });
+const acknowledgementBody = z.object({
+  qtyFound: countInput,
+  shown: z
+    .object({
+      lotNumbers: z.array(z.string()),
+      productIds: z.array(idInput),
+      checkAllLots: z.boolean(),
+    })
+    .optional(),
+});
 
-export const articleRoutes = ({ db }) => {
+export const articleRoutes = ({ db, catalog }) => {
   const router = Router();
 
   router.get('/articles', async (req, res) => {
-    res.json(await listArticles(db, req.store, parse(listQuery, req.query)));
+    res.json(
+      await listArticles(
+        { db, catalog },
+        req.store,
+        parse(listQuery, req.query),
+      ),
+    );
   });
 
   router.get('/articles/:id', async (req, res) => {
@@ -40,24 +51,18 @@ export const articleRoutes = ({ db }) => {
   });
 
   router.put('/articles/:id/acknowledgement', async (req, res) => {
-    const { qtyFound } = parse(acknowledgementBody, req.body);
-    const { id } = found(
-      await published(db)
-        .where({ id: idOf(req, 'recall'), kind: 'recall' })
-        .first('id'),
-      'recall',
-    );
+    const { qtyFound, shown } = parse(acknowledgementBody, req.body);
+    const id = idOf(req, 'recall');
+    const article = await loadArticle(db, req.store, id);
+    const recall = found(article?.kind === 'recall' ? article : null, 'recall');
     await writeOnce(db, req, trx =>
-      trx('recall_acknowledgements')
-        .insert({
-          storeId: req.store.id,
-          articleId: id,
-          userId: req.user.id,
-          qtyFound,
-          acknowledgedAt: new Date(),
-        })
-        .onConflict()
-        .merge(),
+      saveAnswer(trx, {
+        storeId: req.store.id,
+        articleId: id,
+        userId: req.user.id,
+        qtyFound,
+        scope: shown ?? recall,
+      }),
     );
     res.json(await loadArticle(db, req.store, id));
   });

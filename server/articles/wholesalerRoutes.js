@@ -2,8 +2,8 @@ import { MAX_LINES } from '@amberline/rules/limits';
 import { Router } from 'express';
 import { z } from 'zod';
 import { withProductIds } from '../catalog/products.js';
-import { insertAll } from '../database.js';
 import {
+  dateInput,
   idInput,
   instantInput,
   itemNumberInput,
@@ -12,6 +12,7 @@ import {
 } from '../http/input.js';
 import { writeOnce } from '../http/writeOnce.js';
 import { kindInput } from './routes.js';
+import { saveArticles } from './saveArticles.js';
 
 const MAX_BODY_LENGTH = 200_000;
 
@@ -21,27 +22,21 @@ const articleBody = z.object({
   body: z.string().max(MAX_BODY_LENGTH),
   publishedAt: instantInput,
   lotNumbers: z.array(requiredText(60)).max(MAX_LINES).default([]),
+  lastExpiry: dateInput.nullable().default(null),
   itemNumbers: z.array(itemNumberInput).max(MAX_LINES).default([]),
   recallNumber: requiredText(40).nullish(),
   classification: requiredText(40).nullish(),
   isTerminated: z.boolean().default(false),
 });
 
-const saveArticle = async (trx, id, { itemNumbers, lotNumbers, ...fields }) => {
+const saveArticle = async (trx, id, { itemNumbers, ...fields }) => {
   const items = await withProductIds(
     trx,
     [...new Set(itemNumbers)].map(itemNumber => ({ itemNumber })),
   );
-  await trx('articles')
-    .insert({ id, ...fields, lotNumbers: lotNumbers.join('\n') })
-    .onConflict()
-    .merge();
-  await trx('article_products').where({ articleId: id }).delete();
-  await insertAll(
-    trx,
-    'article_products',
-    items.map(({ productId }) => ({ articleId: id, productId })),
-  );
+  await saveArticles(trx, [
+    { id, ...fields, productIds: items.map(item => item.productId) },
+  ]);
 };
 
 export const articleWholesalerRoutes = ({ db }) => {

@@ -10,6 +10,7 @@ import * as retailPrices from './008_retail_prices.js';
 import * as packs from './011_packs.js';
 import * as claims from './012_claims.js';
 import * as refrigerated from './013_refrigerated.js';
+import * as recallAnswers from './014_recall_answers.js';
 
 const MIGRATIONS = {
   '001_accounts': accounts,
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   '011_packs': packs,
   '012_claims': claims,
   '013_refrigerated': refrigerated,
+  '014_recall_answers': recallAnswers,
 };
 
 export const migrationSource = {

@@ -1,19 +1,22 @@
 // Notifications are read off the orders, recalls and promotions themselves, so a change that
 // the portal writes is announced like any other.
 import { formatDate } from '@amberline/rules/calendar';
+import {
+  NOTIFICATION_DAYS,
+  recallNotifications,
+} from '@amberline/rules/notifications';
 import { max, subDays } from 'date-fns';
 import { fromZonedTime } from 'date-fns-tz';
 import { Router } from 'express';
 import orderBy from 'lodash/orderBy.js';
+import { z } from 'zod';
 import { loadBoughtByArticle } from '../articles/purchases.js';
-import { published } from '../articles/queries.js';
-import { parse } from '../http/input.js';
+import { listOpenRecalls } from '../articles/queries.js';
+import { commaList, parse } from '../http/input.js';
 import { offsetPage, toOffsetPage } from '../http/paging.js';
 import { storeOrders } from '../orders/queries.js';
 import { activePromotions } from '../promotions/routes.js';
 import { aboutAddedLines } from './addedLines.js';
-
-export const DAYS_KEPT = 30;
 
 const STATUS_WORDS = {
   processing: 'is being prepared',
@@ -35,24 +38,9 @@ const aboutOrders = async (db, store, since) => {
   }));
 };
 
-const aboutRecalls = async (db, store, since) => {
-  const bought = await loadBoughtByArticle(db, store);
-  const recalls = await published(db)
-    .select('id', 'title', 'createdAt', 'publishedAt')
-    .where({ kind: 'recall', isTerminated: false })
-    .whereIn(
-      'id',
-      bought.map(row => row.articleId),
-    );
-  return recalls
-    .map(({ id, title, createdAt, publishedAt }) => ({
-      id,
-      topic: 'recalls',
-      subjectId: id,
-      title: `Recall: ${title}`,
-      createdAt: max([createdAt, publishedAt]),
-    }))
-    .filter(({ createdAt }) => createdAt > since);
+const aboutRecalls = async (db, store) => {
+  const ids = (await loadBoughtByArticle(db, store)).map(row => row.articleId);
+  return recallNotifications(await listOpenRecalls(db, store, { ids }));
 };
 
 const aboutPromotions = async (db, store) =>
@@ -66,16 +54,26 @@ const aboutPromotions = async (db, store) =>
     }),
   );
 
+const TOPICS = {
+  orderStatus: [aboutOrders, aboutAddedLines],
+  recalls: [aboutRecalls],
+  promotions: [aboutPromotions],
+};
+
+const listQuery = offsetPage.extend({
+  topics: commaList(z.enum(Object.keys(TOPICS))).default(Object.keys(TOPICS)),
+});
+
 export const notificationRoutes = ({ db }) => {
   const router = Router();
 
   router.get('/notifications', async (req, res) => {
-    const page = parse(offsetPage, req.query);
-    const since = subDays(Date.now(), DAYS_KEPT);
+    const { topics, ...page } = parse(listQuery, req.query);
+    const since = subDays(Date.now(), NOTIFICATION_DAYS);
     const lists = await Promise.all(
-      [aboutOrders, aboutAddedLines, aboutRecalls, aboutPromotions].map(about =>
-        about(db, req.store, since),
-      ),
+      [...new Set(topics)]
+        .flatMap(topic => TOPICS[topic])
+        .map(about => about(db, req.store, since)),
     );
     res.json(
       toOffsetPage(

@@ -1,9 +1,9 @@
 // The version of each area of what a store sees. A version is a checksum of rows, so it follows
 // the portal's writes too. Every device asks twice a minute, so these read little but indexes.
+import { NOTIFICATION_DAYS } from '@amberline/rules/notifications';
 import { subDays } from 'date-fns';
-import { DAYS_KEPT } from '../notifications/routes.js';
 import { sharedFor } from '../sharing.js';
-import { DRAFT, INVOICE_LINE, versionOf } from './checksums.js';
+import { DRAFT, EVERY_RECALL, INVOICE_LINE, versionOf } from './checksums.js';
 
 // Whoever changes an older invoice's lines, and not its total, must also set its updatedAt.
 const DAYS_OF_INVOICE_LINES = 7;
@@ -27,10 +27,7 @@ const OF_THE_STORE = {
 };
 
 const OF_EVERY_STORE = {
-  recalls: `SELECT SUM(checksum) FROM articles
-    WHERE kind = 'recall' AND isTerminated = FALSE AND publishedAt <= :now`,
-  recalledProducts:
-    'SELECT SUM(CRC32(CONCAT(articleId, productId))) FROM article_products',
+  recalls: EVERY_RECALL,
   articles: `SELECT SUM(checksum) FROM articles
     WHERE kind IN ('news', 'newsletter') AND publishedAt <= :now`,
   promotions: `SELECT SUM(CRC32(CONCAT_WS(' ', id, title, startsAt, endsAt,
@@ -55,7 +52,7 @@ export const areaVersionsLoader = ({ db, sharedMs }) => {
     const common = await readCommon(today);
     const own = await readSums(db, OF_THE_STORE, {
       storeId: store.id,
-      ordersSince: subDays(today, DAYS_KEPT),
+      ordersSince: subDays(today, NOTIFICATION_DAYS),
       linesSince: subDays(today, DAYS_OF_INVOICE_LINES),
     });
     return {
@@ -67,7 +64,7 @@ export const areaVersionsLoader = ({ db, sharedMs }) => {
       deliveries: versionOf(own.invoices, own.invoiceLines),
       recalls: versionOf(
         common.recalls,
-        common.recalledProducts,
+
         own.acknowledgements,
       ),
       articles: versionOf(common.articles),

@@ -8,6 +8,11 @@ export const DRAFT = `CRC32(CONCAT_WS(' ', orders.id, updatedAt,
 export const INVOICE_LINE =
   "CRC32(CONCAT_WS(' ', productId, qtyShipped, unitPrice, toteId))";
 
+/** Of all that are open `:now`, and their products. */
+export const EVERY_RECALL = `SELECT CONCAT_WS(' ',
+  (SELECT SUM(checksum) FROM articles WHERE kind = 'recall' AND isTerminated = FALSE AND publishedAt <= :now),
+  (SELECT SUM(CRC32(CONCAT(articleId, productId))) FROM article_products))`;
+
 /** A short text that changes when any of the parts does. */
 export const versionOf = (...parts) =>
   hash('sha1', JSON.stringify(parts), 'base64url').slice(0, 8);

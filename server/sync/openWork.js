@@ -1,8 +1,5 @@
 // The `{ id, version }` of everything that a store has not finished with. A device asks for
 // one of these when its area has changed, and then fetches only what it doesn't have.
-import keyBy from 'lodash/keyBy.js';
-import { loadBoughtByArticle } from '../articles/purchases.js';
-import { openRecalls } from '../articles/queries.js';
 import { storeBatches } from '../labels/batches.js';
 import { storeOrders } from '../orders/queries.js';
 import { storeTotes, TOTE_IS_IN_USE } from '../receiving/queries.js';
@@ -43,22 +40,4 @@ const totes = async (db, store) =>
       .orderBy('date', 'desc'),
   );
 
-const recalls = async (db, store) => {
-  const rows = await openRecalls(db).select('id', 'checksum', {
-    products: db.raw(
-      '(SELECT SUM(CRC32(productId)) FROM article_products WHERE articleId = articles.id)',
-    ),
-  });
-  const bought = keyBy(await loadBoughtByArticle(db, store), 'articleId');
-  const acknowledged = keyBy(
-    await db('recall_acknowledgements')
-      .select('articleId', 'acknowledgedAt')
-      .where({ storeId: store.id }),
-    'articleId',
-  );
-  return toVersions(
-    rows.map(row => ({ ...row, ...bought[row.id], ...acknowledged[row.id] })),
-  );
-};
-
-export const OPEN_WORK = { drafts, batches, totes, recalls };
+export const OPEN_WORK = { drafts, batches, totes };

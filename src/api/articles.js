@@ -2,35 +2,35 @@ import { awaitsAcknowledgement } from '@amberline/rules/recalls';
 import { z } from 'zod';
 import { keyword, listOf, textOrNull, withParams } from './query';
 
-const recallSchema = z.object({
+const answerSchema = z.object({
+  qtyFound: z.number(),
+  userId: z.string(),
+  acknowledgedBy: z.string(),
+  acknowledgedAt: z.string(),
+  isOutdated: z.boolean(),
+});
+
+const scopeSchema = z.object({
+  productIds: z.array(z.string()),
+  lotNumbers: z.array(z.string()),
+  checkAllLots: z.boolean(),
+});
+
+const onInvoice = z.object({ invoiceId: z.string(), number: z.string() });
+
+const recallSchema = scopeSchema.extend({
   id: z.string(),
   title: z.string(),
   publishedAt: z.string(),
   recallNumber: textOrNull,
   classification: textOrNull,
-  productIds: z.array(z.string()),
-  lotNumbers: z.array(z.string()),
-  checkAllLots: z.boolean(),
+  lastExpiry: textOrNull,
   isTerminated: z.boolean(),
+
   affected: z.boolean(),
-  acknowledgement: z
-    .object({
-      qtyFound: z.number(),
-      acknowledgedBy: z.string(),
-      acknowledgedAt: z.string(),
-    })
-    .nullable(),
-});
-
-const onInvoice = z.object({ invoiceId: z.string(), number: z.string() });
-
-const articleSchema = recallSchema.extend({
-  kind: keyword,
-  body: z.string(),
-
-  purchases: z.array(
-    onInvoice.extend({ date: z.string(), qtyShipped: z.number() }),
-  ),
+  announcedAt: textOrNull,
+  boughtProductIds: z.array(z.string()),
+  expiredBeforePurchase: z.boolean(),
   receivedLots: z.array(
     onInvoice.extend({
       lot: z.string(),
@@ -38,7 +38,24 @@ const articleSchema = recallSchema.extend({
       receivedAt: z.string(),
     }),
   ),
+  acknowledgement: answerSchema.nullable(),
+  acknowledgements: z.array(answerSchema),
+  gained: scopeSchema
+    .extend({ at: z.string(), version: z.string() })
+    .nullable(),
 });
+
+const articleSchema = recallSchema.extend({
+  kind: keyword,
+  body: z.string(),
+  purchases: z.array(
+    onInvoice.extend({ date: z.string(), qtyShipped: z.number() }),
+  ),
+});
+
+/** Every answer to a recall, newest first. A copy that 1.0 saved has only the one. */
+export const answersTo = ({ acknowledgements, acknowledgement }) =>
+  acknowledgements ?? [acknowledgement].filter(Boolean);
 
 const articlesSchema = listOf(articleSchema);
 const recallsSchema = listOf(recallSchema);
@@ -83,5 +100,14 @@ export const fetchOpenRecalls = async (http, ids) =>
     )
   ).items;
 
-export const putAcknowledgement = (http, id, qtyFound) =>
-  http.put(`/articles/${id}/acknowledgement`, { qtyFound }, articleSchema);
+/** The answer is to the recall as it was shown, which may have been widened since. */
+export const putAcknowledgement = (
+  http,
+  { id, lotNumbers, productIds, checkAllLots },
+  qtyFound,
+) =>
+  http.put(
+    `/articles/${id}/acknowledgement`,
+    { qtyFound, shown: { lotNumbers, productIds, checkAllLots } },
+    articleSchema,
+  );

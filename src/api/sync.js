@@ -20,7 +20,5 @@ const versionsOf = (name, changesWith) => () => ({
 export const draftVersionsQuery = versionsOf('drafts', ['drafts']);
 export const batchVersionsQuery = versionsOf('batches', ['batches']);
 export const toteVersionsQuery = versionsOf('totes', ['deliveries']);
-export const recallVersionsQuery = versionsOf('recalls', [
-  'recalls',
-  'deliveries',
-]);
+export const recallVersionsQuery = versionsOf('recalls', ['recalls']);
+export const purchaseVersionsQuery = versionsOf('purchases', ['deliveries']);

@@ -12,6 +12,7 @@ import SettingsScreen from '../screens/signedIn/more/SettingsScreen';
 import SyncScreen from '../screens/signedIn/more/SyncScreen';
 import ArticleScreen from '../screens/signedIn/news/ArticleScreen';
 import NewsScreen from '../screens/signedIn/news/NewsScreen';
+import RecallsToCheckScreen from '../screens/signedIn/news/RecallsToCheckScreen';
 import OrderScreen from '../screens/signedIn/orders/OrderScreen';
 import OrdersScreen from '../screens/signedIn/orders/OrdersScreen';
 import PacksScreen from '../screens/signedIn/packs/PacksScreen';
@@ -88,6 +89,11 @@ export const SCREENS = {
     icon: 'newspaper-variant-outline',
     title: 'Choose something to read',
     message: 'Recalls of what you bought come first.',
+  }),
+  RecallsToCheck: list(RecallsToCheckScreen, {
+    icon: 'alert-octagon-outline',
+    title: 'Choose a recall',
+    message: 'Its lots, your invoices and the notice open here.',
   }),
   Article: detail(ArticleScreen),
   Community: detail(CommunityScreen),

@@ -22,3 +22,9 @@ export const TOPICS = {
     screen: 'Promotion',
   },
 };
+
+/** The `{ tab, screen, id }` that a notification opens. */
+export const destinationOf = ({ topic, subjectId, toteId }) =>
+  toteId
+    ? { tab: 'Receiving', screen: 'Tote', id: toteId }
+    : { ...TOPICS[topic], id: subjectId };

@@ -85,3 +85,14 @@ test('a batch keeps its labels', async () => {
     6,
   );
 });
+
+test('an acknowledged recall comes back when it gains a lot', async () => {
+  const { id } = await find('/articles?kind=recall', { lotNumbers: ['IB4'] });
+
+  await server.db('articles').where({ id }).update({ lotNumbers: 'IB4\nIB5' });
+
+  expect(await get(`/articles/${id}`)).toMatchObject({
+    acknowledgement: null,
+    acknowledgements: [{ qtyFound: 3 }],
+  });
+});

@@ -96,15 +96,15 @@ describe('when a lot that North received is recalled', () => {
     await openFromMore('News and recalls');
 
     expect(
-      await screen.findByRole('button', { name: /^Recall of/ }),
-    ).toHaveTextContent(/Lot AB17You bought this/);
+      await screen.findByRole('button', { name: /^ATORVASTATIN/ }),
+    ).toHaveTextContent(/Lot AB17Received lot AB17/);
   });
 
   test('North is told that it received that very lot', async () => {
     await openApp(server);
     await openFromMore('News and recalls');
 
-    await tap(/^Recall of/);
+    await tap(/^ATORVASTATIN/);
 
     expect(await text('You received lot AB17')).toBeOnTheScreen();
   });
@@ -114,7 +114,7 @@ describe('when a lot that North received is recalled', () => {
     await openFromMore('News and recalls');
 
     await tap(/^Recall of/);
-    await text('Acknowledge');
+    await text('None found');
 
     expect(screen.queryByText(/You (bought|received)/)).toBeNull();
   });
@@ -122,10 +122,10 @@ describe('when a lot that North received is recalled', () => {
   test('the More tab counts it until it is acknowledged', async () => {
     await openApp(server);
     await screen.findByLabelText('More tab, 1 recall to check');
-    await openFromMore('News and recalls');
-    await tap(/^Recall of/);
+    await openFromMore('Recalls to check');
+    await tap(/^ATORVASTATIN/);
 
-    await tap('Acknowledge');
+    await tap('Enter a count');
     await pressKeys(2);
     await tap('Save');
 

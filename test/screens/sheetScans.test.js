@@ -73,7 +73,7 @@ describe('while a recall is being acknowledged', () => {
     device = await openApp(server);
     await openFromMore('News and recalls');
     await tap(/^Recall of/);
-    await tap('Acknowledge');
+    await tap('Enter a count');
     await text('Acknowledge this recall');
     await scanWithKeyboard(lisinopril.upc);
   });

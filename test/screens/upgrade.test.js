@@ -54,6 +54,18 @@ describe('still offline', () => {
     expect(await text('Recalled lot: set it aside')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['stored', ibuprofen, '3 found'],
+    ['waiting', atorvastatin, '2 found'],
+  ])('a recall opens with its %s answer', async (_which, product, answer) => {
+    await openFromMore('News and recalls');
+
+    await tap(`Recall of ${product.name}`);
+    await text('Bought in the last 12 months');
+
+    expect(await text(answer)).toBeOnTheScreen();
+  });
+
   test('the active draft shows its waiting edits', async () => {
     await tap('Active order: Restock, 2 lines');
 

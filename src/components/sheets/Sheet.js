@@ -18,6 +18,7 @@ import IconButton from '../controls/IconButton';
 import useSingleTap from '../controls/useSingleTap';
 import Text from '../display/Text';
 import Notice from '../feedback/Notice';
+import Toasts from '../feedback/Toasts';
 import useIsTopSheet from './useIsTopSheet';
 
 const RISE = 32;
@@ -122,6 +123,7 @@ const Sheet = ({
           {actions && <View style={styles.actions}>{actions}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
+      <Toasts onLeave={onClose} />
     </Modal>
   );
 };

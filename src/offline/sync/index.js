@@ -1,7 +1,7 @@
 // Keeps the device current. Twice a minute it asks the server one cheap question, and then
 // fetches only what has changed. The catalog follows at a pace of its own.
 import { openRecallsQuery } from '../../api/articles';
-import { recallVersionsQuery } from '../../api/sync';
+import { purchaseVersionsQuery, recallVersionsQuery } from '../../api/sync';
 import { toExpected } from '../../utils/errors';
 import { createReads } from '../reads';
 import { createRepeater } from '../repeater';
@@ -13,6 +13,7 @@ import { createRunner, stepsFor } from './round';
 export const KEPT_PATHS = [
   HEARD,
   recallVersionsQuery(),
+  purchaseVersionsQuery(),
   openRecallsQuery(),
   ...OPEN_WORK.map(work => work.versions),
   ...WORK_LISTS,

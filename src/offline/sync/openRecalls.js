@@ -5,8 +5,18 @@ import keyBy from 'lodash/keyBy';
 import omit from 'lodash/omit';
 import { fetchOpenRecalls, openRecallsQuery } from '../../api/articles';
 
-/** `wanted` is the `{ id, version }` of every open recall. */
-export const updateOpenRecalls = async ({ http, cache }, wanted, stamp) => {
+// A version has two halves, so that a new recall doesn't make the server go through every store's invoices.
+const joinVersions = ({ notices, purchases }) => {
+  const bought = keyBy(purchases, 'id');
+  return notices.map(({ id, version }) => ({
+    id,
+    version: [version, bought[id]?.version].join(),
+  }));
+};
+
+/** `versions` has the `{ id, version }` of every open recall twice: of its `notices`, and of the store's `purchases`. */
+export const updateOpenRecalls = async ({ http, cache }, versions, stamp) => {
+  const wanted = joinVersions(versions);
   const query = openRecallsQuery();
   const held = (await cache.restore(query.path))?.data.items;
   const heldById = keyBy(held, 'id');

@@ -3,7 +3,7 @@ import { awaitsAcknowledgement } from '@amberline/rules/recalls';
 import differenceBy from 'lodash/differenceBy';
 import sortBy from 'lodash/sortBy';
 import { articleQuery, openRecallsQuery } from '../../api/articles';
-import { recallVersionsQuery } from '../../api/sync';
+import { purchaseVersionsQuery, recallVersionsQuery } from '../../api/sync';
 import { OPEN_WORK, READING_LISTS, WORK_LISTS } from './kept';
 import { updateOpenRecalls } from './openRecalls';
 
@@ -60,9 +60,11 @@ export const stepsFor = (
   };
 
   const openRecalls = async () => {
-    const wanted = await itemsOf(recallVersionsQuery());
-    const run = () => updateOpenRecalls({ http, cache }, wanted, stamp);
-    return wanted ? [{ path: openRecallsQuery().path, run }] : [];
+    const notices = await itemsOf(recallVersionsQuery());
+    const purchases = await itemsOf(purchaseVersionsQuery());
+    const run = () =>
+      updateOpenRecalls({ http, cache }, { notices, purchases }, stamp);
+    return notices ? [{ path: openRecallsQuery().path, run }] : [];
   };
 
   const recallsToCheck = async () =>
@@ -73,7 +75,7 @@ export const stepsFor = (
     );
 
   return [
-    () => outdated([recallVersionsQuery()]),
+    () => outdated([recallVersionsQuery(), purchaseVersionsQuery()]),
     openRecalls,
     onScreen,
     () => outdated([...OPEN_WORK.map(work => work.versions), ...WORK_LISTS]),

@@ -121,10 +121,29 @@ describe('the open recalls', () => {
     await device.sync();
   });
 
-  test('gain a new one without the others being fetched', async () => {
+  test('gain a new one without the others, the purchases or the notifications being fetched', async () => {
     const { id } = await givenRecall(server, lisinopril);
 
-    expect(await requestsOfNextSync()).toContain(`GET /open-recalls?ids=${id}`);
+    expect(await requestsOfNextSync()).toEqual([
+      'GET /sync',
+      'GET /sync/recalls',
+      `GET /open-recalls?ids=${id}`,
+      'GET /articles?kind=recall',
+    ]);
+  });
+
+  test('stop affecting the store when a product that one gained leaves its invoice', async () => {
+    await givenInvoice(server, [[lisinopril, 1]]);
+    await device.sync();
+    await server
+      .db('article_products')
+      .insert({ articleId: recall.id, productId: lisinopril.id });
+    await device.sync();
+    await givenInvoice(server, [[products.ibuprofen, 1]]);
+
+    await device.sync();
+
+    expect(device.select(selectOpenRecalls)[0].affected).toBe(false);
   });
 
   test('gain a lot that the portal adds', async () => {

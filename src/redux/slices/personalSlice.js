@@ -6,4 +6,5 @@ export default createValuesSlice('personal', {
   activeDraftId: null,
   activeBatchId: null,
   topics: Object.keys(TOPICS),
+  readNotificationIds: [],
 });

@@ -6,6 +6,7 @@ import Card from '../../../components/display/Card';
 import Text from '../../../components/display/Text';
 import Page from '../../../components/frame/Page';
 import Screen from '../../../components/frame/Screen';
+import useNotifications from '../../../hooks/data/useNotifications';
 import useRecallsToCheck from '../../../hooks/data/useRecallsToCheck';
 import { selectStore, selectUser } from '../../../redux/slices/accountSlice';
 import { selectSetAsideCount } from '../../../redux/slices/outboxSlice';
@@ -17,6 +18,7 @@ const MoreScreen = () => {
   const store = useSelector(selectStore);
   const setAside = useSelector(selectSetAsideCount);
   const recalls = useRecallsToCheck().length;
+  const unread = useNotifications().unread.length;
 
   return (
     <Screen title="More">
@@ -39,10 +41,15 @@ const MoreScreen = () => {
               label: 'Invoices',
             },
             {
+              screen: 'RecallsToCheck',
+              icon: 'alert-octagon-outline',
+              label: 'Recalls to check',
+              alert: recalls > 0 && String(recalls),
+            },
+            {
               screen: 'News',
               icon: 'newspaper-variant-outline',
               label: 'News and recalls',
-              alert: recalls > 0 && `${recalls} to check`,
             },
             { screen: 'Promotions', icon: 'tag-outline', label: 'Promotions' },
             { screen: 'Packs', icon: 'data-matrix-scan', label: 'Find a pack' },
@@ -51,6 +58,7 @@ const MoreScreen = () => {
               screen: 'Notifications',
               icon: 'bell-outline',
               label: 'Notifications',
+              alert: unread > 0 && `${unread} unread`,
             },
           ]}
         />

@@ -1,48 +1,67 @@
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { notificationsQuery } from '../../../api/notifications';
+import Button from '../../../components/controls/Button';
+import Badge from '../../../components/display/Badge';
 import Card from '../../../components/display/Card';
 import Icon from '../../../components/display/Icon';
 import Text from '../../../components/display/Text';
 import List from '../../../components/frame/List';
 import Screen from '../../../components/frame/Screen';
 import useList from '../../../hooks/data/useList';
+import useNotifications from '../../../hooks/data/useNotifications';
 import usePane from '../../../hooks/screen/usePane';
 import { tones } from '../../../styles/colors';
 import { layout } from '../../../styles/layout';
 import { formatMoment } from '../../../utils/time';
-import { TOPICS } from '../../../utils/topics';
+import { destinationOf, TOPICS } from '../../../utils/topics';
 
-const NotificationRow = ({
-  message: { topic, subjectId, title, createdAt },
-}) => {
+const NotificationRow = ({ message, isUnread, onOpen }) => {
   const pane = usePane();
-  const { screen, icon, tone } = TOPICS[topic];
+  const { icon, tone } = TOPICS[message.topic];
+  const open = () => {
+    const { screen, id } = destinationOf(message);
+    onOpen();
+    pane.open(screen, { id });
+  };
   return (
-    <Card
-      onPress={() => pane.open(screen, { id: subjectId })}
-      style={layout.row}
-    >
+    <Card onPress={open} style={layout.row}>
       <Icon name={icon} color={tones[tone].text} />
       <View style={layout.fill}>
-        <Text variant="strong">{title}</Text>
-        <Text variant="detail">{formatMoment(createdAt)}</Text>
+        <Text variant={isUnread ? 'strong' : 'body'}>{message.title}</Text>
+        <Text variant="detail">{formatMoment(message.createdAt)}</Text>
       </View>
+      {isUnread && <Badge tone="accent" label="Unread" />}
     </Card>
   );
 };
 
 const NotificationsScreen = () => {
-  const topics = useSelector(state => state.personal.topics);
   const list = useList(notificationsQuery());
+  const { messages, unread, markRead } = useNotifications();
   return (
     <Screen title="Notifications">
       <List
-        list={{
-          ...list,
-          items: list.items?.filter(message => topics.includes(message.topic)),
-        }}
-        renderItem={message => <NotificationRow message={message} />}
+        list={{ ...list, items: list.items && messages }}
+        header={
+          unread.length > 0 && (
+            <View style={layout.spread}>
+              <Text variant="label">{unread.length} unread</Text>
+              <Button
+                kind="outline"
+                isSmall
+                label="Mark all read"
+                onPress={() => markRead(unread)}
+              />
+            </View>
+          )
+        }
+        renderItem={message => (
+          <NotificationRow
+            message={message}
+            isUnread={unread.includes(message)}
+            onOpen={() => markRead([message])}
+          />
+        )}
         empty={{
           icon: 'bell-outline',
           title: 'No notifications',

@@ -10,7 +10,8 @@ const ArticleScreen = ({ id }) => {
   const query = useQuery(articleQuery(id));
   const article = query.data;
 
-  if (!article) {
+  // An answer given from a list knows the recall, and not yet its notice.
+  if (article?.body === undefined) {
     return <PendingScreen title="Article" query={query} />;
   }
   return (

@@ -1,37 +1,46 @@
-import unionBy from 'lodash/unionBy';
+import { View } from 'react-native';
 import { articlesQuery } from '../../../api/articles';
 import Segments from '../../../components/controls/Segments';
+import Card from '../../../components/display/Card';
 import SummaryCard from '../../../components/display/SummaryCard';
 import SearchField from '../../../components/fields/SearchField';
 import List from '../../../components/frame/List';
 import Screen from '../../../components/frame/Screen';
 import Toolbar from '../../../components/frame/Toolbar';
 import useList from '../../../hooks/data/useList';
-import useRecallsToCheck from '../../../hooks/data/useRecallsToCheck';
 import useBrowsing from '../../../hooks/screen/useBrowsing';
+import usePane from '../../../hooks/screen/usePane';
 import useSearchText from '../../../hooks/screen/useSearchText';
-import { describeLots } from '../../../scanning/packWarnings';
-import { dotted } from '../../../utils/text';
+import { layout } from '../../../styles/layout';
 import { formatDay } from '../../../utils/time';
 import RecallBadges from './components/RecallBadges';
+import RecallSummary from './components/RecallSummary';
 
 const KINDS = { news: 'News', recall: 'Recalls', newsletter: 'Newsletter' };
-const LOTS_IN_A_ROW = 3;
 
-const ArticleRow = ({ article, kind }) => (
+const ArticleRow = ({ article }) => (
   <SummaryCard
     screen="Article"
     id={article.id}
     title={article.title}
-    detail={dotted(
-      article.publishedAt && formatDay(article.publishedAt),
-      article.classification,
-      kind === 'recall' && describeLots(article, LOTS_IN_A_ROW),
-    )}
-  >
-    <RecallBadges recall={article} />
-  </SummaryCard>
+    detail={formatDay(article.publishedAt)}
+  />
 );
+
+const RecallRow = ({ recall }) => {
+  const pane = usePane();
+  return (
+    <Card
+      onPress={() => pane.open('Article', { id: recall.id })}
+      isSelected={pane.openRoute?.params?.id === recall.id}
+    >
+      <RecallSummary recall={recall} />
+      <View style={layout.wrap}>
+        <RecallBadges recall={recall} />
+      </View>
+    </Card>
+  );
+};
 
 const NewsScreen = () => {
   const [kind, setKind] = useBrowsing('articleKind');
@@ -39,12 +48,6 @@ const NewsScreen = () => {
   const search = useSearchText(typed);
   const q = kind === 'recall' ? search : '';
   const list = useList(articlesQuery(kind, q));
-  // All of these are on the device, however few of the others are.
-  const toCheck = useRecallsToCheck();
-  const items =
-    kind === 'recall' && !q && toCheck.length > 0
-      ? unionBy(toCheck, list.items, 'id')
-      : list.items;
 
   return (
     <Screen title="News and recalls">
@@ -52,7 +55,7 @@ const NewsScreen = () => {
       {kind === 'recall' && (
         <Toolbar>
           <SearchField
-            label="Product or recall number"
+            label="Name, NDC, lot or recall number"
             value={typed}
             onChangeText={setTyped}
           />
@@ -60,14 +63,20 @@ const NewsScreen = () => {
       )}
       <List
         key={kind}
-        list={{ ...list, items }}
-        renderItem={article => <ArticleRow article={article} kind={kind} />}
+        list={list}
+        renderItem={article =>
+          kind === 'recall' ? (
+            <RecallRow recall={article} />
+          ) : (
+            <ArticleRow article={article} />
+          )
+        }
         empty={
           q
             ? {
                 icon: 'magnify-close',
                 title: `No recall matches “${q}”`,
-                message: 'Try one word of the name.',
+                message: 'Try fewer words, or the NDC.',
               }
             : {
                 icon: 'newspaper-variant-outline',

@@ -9,30 +9,34 @@ import Text from '../../../../components/display/Text';
 import Notice from '../../../../components/feedback/Notice';
 import Page from '../../../../components/frame/Page';
 import ProductLink from '../../../../components/products/ProductLink';
-import useDeviceCatalog from '../../../../hooks/data/useDeviceCatalog';
 import { describeLots } from '../../../../scanning/packWarnings';
 import { layout } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
-import { formatDay, formatMoment } from '../../../../utils/time';
+import { formatDay } from '../../../../utils/time';
+import RecallAnswers from './RecallAnswers';
 import RecallBadges from './RecallBadges';
+import useRecalledProducts from './useRecalledProducts';
 
 const LOTS_AT_FIRST = 30;
 
-const withIds = (catalog, ids) => catalog.withIds(ids);
-
 const RecallDetails = ({ recall, onRefresh, onReadNotice }) => {
-  const products = useDeviceCatalog(withIds, recall.productIds) ?? [];
+  const { bought, others } = useRecalledProducts(recall);
   const [lotsShown, setLotsShown] = useState(LOTS_AT_FIRST);
-  const { acknowledgement, purchases, receivedLots, isTerminated } = recall;
+  const { purchases, receivedLots, isTerminated } = recall;
 
   return (
     <Page onRefresh={onRefresh}>
       <Card>
-        <Text variant="heading">{recall.title}</Text>
+        {bought.map(product => (
+          <ProductLink key={product.id} product={product} />
+        ))}
+        <Text variant={bought.length > 0 ? 'detail' : 'heading'}>
+          {recall.title}
+        </Text>
         <Text variant="detail">
           {dotted(
             formatDay(recall.publishedAt),
-            recall.classification,
+
             recall.recallNumber,
           )}
         </Text>
@@ -59,6 +63,7 @@ const RecallDetails = ({ recall, onRefresh, onReadNotice }) => {
           />
         )}
       </Card>
+      <RecallAnswers recall={recall} />
       {receivedLots.map(({ lot, qty, receivedAt, number }, index) => (
         <Notice
           key={index}
@@ -67,13 +72,7 @@ const RecallDetails = ({ recall, onRefresh, onReadNotice }) => {
           detail={`${qty} on ${formatDay(receivedAt)}, invoice ${number}`}
         />
       ))}
-      {acknowledgement && (
-        <Notice
-          tone="good"
-          title={`${acknowledgement.qtyFound} found`}
-          detail={`${acknowledgement.acknowledgedBy}, ${formatMoment(acknowledgement.acknowledgedAt)}`}
-        />
-      )}
+
       {purchases.length > 0 && <Heading>Bought in the last 12 months</Heading>}
       {purchases.map(({ invoiceId, number, date, qtyShipped }, index) => (
         <SummaryCard
@@ -85,8 +84,12 @@ const RecallDetails = ({ recall, onRefresh, onReadNotice }) => {
           detail={formatDate(date)}
         />
       ))}
-      {products.length > 0 && <Heading>In the catalog</Heading>}
-      {products.map(product => (
+      {others.length > 0 && (
+        <Heading>
+          {bought.length > 0 ? 'Also recalled' : 'In the catalog'}
+        </Heading>
+      )}
+      {others.map(product => (
         <Card key={product.id}>
           <ProductLink product={product} />
         </Card>
