@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { addDays, formatISO, subDays } from 'date-fns';
 import { v7 as uuid } from 'uuid';
+import { importDrugNames } from '../server/catalog/importDrugNames.js';
 import { clientFor } from './client.js';
 import { ORIGIN } from './settings.js';
 import { invoiceOrder } from './warehouse.js';
@@ -132,6 +133,10 @@ const loadDeliveries = async (db, wholesaler) => {
 export const loadFixtures = async (db, wholesaler) => {
   await loadAccounts(wholesaler);
   await loadProducts(db);
+  await importDrugNames(
+    db,
+    new URL('./fixtures/drug-names.txt', import.meta.url),
+  );
   await loadPromotions(wholesaler);
   await loadArticles(wholesaler);
   await loadOrders(db);

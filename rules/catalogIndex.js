@@ -1,16 +1,44 @@
 // The catalog, searchable in memory. The server and the app each keep one, a page at a
 // time, which is why a search or a scan gives the same answer online and off.
+import groupBy from 'lodash/groupBy.js';
 import { codesOf, matchCode } from './barcodes.js';
-import { createNameIndex } from './nameIndex.js';
-import { createNdcIndex } from './ndcIndex.js';
+import { createDrugNames } from './search/drugNames.js';
+import { findNames } from './search/findNames.js';
+import { createNameIndex } from './search/nameIndex.js';
+import { createNdcIndex } from './search/ndcIndex.js';
 
+/**
+ * What a search finds. A group is the packages of one name, which `packages.js` makes rows of.
+ *
+ * @typedef {object} Found
+ * @property {object[]} groups - Best first. None contradicts what was typed.
+ * @property {object[]} closest - If there are no groups, the drug in other strengths or forms.
+ * @property {{ typed: string, meant: string }[]} corrections - Spellings that were put right.
+ * @property {{ typed: string, meant: string }[]} suggestions - Spellings that are only offered.
+ * @property {string[]} ignored - Words and sizes that were passed over.
+ */
+const NOTHING = {
+  groups: [],
+  closest: [],
+  corrections: [],
+  suggestions: [],
+  ignored: [],
+};
+
+const CODE_LABEL = /^(ndc|upc|item)[\s:#]*(?=\d)/i;
 const ONLY_DIGITS = /^\d[\d -]*$/;
+
+const byName = products =>
+  Object.values(groupBy(products, 'name')).map(packages => ({
+    products: packages,
+  }));
 
 export const createCatalogIndex = () => {
   const pages = new Map();
   const byCode = new Map();
   const names = createNameIndex();
   const ndcs = createNdcIndex();
+  const drugNames = createDrugNames();
 
   const productsWithCode = code => byCode.get(code) ?? [];
 
@@ -47,19 +75,45 @@ export const createCatalogIndex = () => {
 
   const match = code => matchCode(code, productsWithCode);
 
-  /** The best `count` products, and the `corrections` made to the spelling to find them. */
-  const search = (query, count) => {
-    const text = query.trim();
+  const find = (text, options) => {
     const isNumber = ONLY_DIGITS.test(text);
     const code = isNumber ? text.replace(/ +/g, '-') : text;
     const { products } = match(code);
     if (products.length > 0) {
-      return { products: products.slice(0, count), corrections: [] };
+      return { groups: byName(products).slice(0, options.count) };
     }
     return isNumber
-      ? { products: ndcs.search(code, count), corrections: [] }
-      : names.search(text, count);
+      ? { groups: byName(ndcs.search(code)).slice(0, options.count) }
+      : findNames({ index: names, drugNames }, text, options);
   };
 
-  return { setPage, match, search, withCode: productsWithCode };
+  /**
+   * Answers a Found, with the best `count` groups, or only the group that has a `name`.
+   * `timesBought` is the store's, by product id.
+   */
+  const search = (
+    typed,
+    { timesBought = new Map(), count = Infinity, name } = {},
+  ) => {
+    const text = typed.trim().replace(CODE_LABEL, '');
+    const found = {
+      ...NOTHING,
+      ...find(text, { timesBought, count: name ? Infinity : count }),
+    };
+    if (!name) {
+      return found;
+    }
+    const groups = [...found.groups, ...found.closest].filter(
+      ({ products }) => products[0].name === name,
+    );
+    return { ...found, groups, closest: [] };
+  };
+
+  return {
+    setPage,
+    setDrugNames: drugNames.setPage,
+    match,
+    search,
+    withCode: productsWithCode,
+  };
 };

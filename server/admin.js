@@ -1,6 +1,7 @@
 import { program } from 'commander';
 import { importRecalls } from './articles/importRecalls.js';
 import { importCatalog } from './catalog/importCatalog.js';
+import { importDrugNames } from './catalog/importDrugNames.js';
 import { connect, explainFailure, migrate } from './database.js';
 import { adminSettings, readSettings } from './settings.js';
 
@@ -49,6 +50,20 @@ program
         },
       );
       return `Read ${rows} rows: ${added} products added, ${changed} changed, ${restocked} stock figures and ${priced} ${tier} prices set.`;
+    }),
+  );
+
+program
+  .command('import-drug-names')
+  .description('replace the brand and ingredient names that search knows')
+  .argument(
+    '<file>',
+    "the Orange Book's products.txt: plain, gzipped or in FDA's zip",
+  )
+  .action(
+    withDatabase(async (db, file) => {
+      const { brands, ingredients } = await importDrugNames(db, file);
+      return `Imported ${brands} brand names and ${ingredients} ingredients.`;
     }),
   );
 

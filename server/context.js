@@ -1,5 +1,6 @@
 import { createSessions } from './auth/sessions.js';
 import { createThrottle } from './auth/throttle.js';
+import { createPurchases } from './buying/purchases.js';
 import { createLiveIndex } from './catalog/liveIndex.js';
 import { connect } from './database.js';
 import { createLogger } from './http/logging.js';
@@ -17,6 +18,7 @@ export const createContext = (
     sharedMs,
     db,
     catalog: createLiveIndex(db),
+    purchases: createPurchases(db),
     sessions: createSessions(db, settings),
     throttle: createThrottle(db, settings),
   };

@@ -56,7 +56,7 @@ test('any code gives a list of products', () => {
 test('any search gives a list of products', () => {
   fc.assert(
     fc.property(codes, query =>
-      expect(index.search(query, 5).products).toBeInstanceOf(Array),
+      expect(index.search(query).groups).toBeInstanceOf(Array),
     ),
     RUNS,
   );

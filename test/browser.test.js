@@ -71,7 +71,7 @@ test('on a tablet, a buyer goes from sign-in to a submitted order', async () => 
   const page = await signIn({ width: 1180, height: 820 });
 
   await page.getByLabel('Name, NDC or item number').fill('atorv 20');
-  await page.getByRole('button', { name: atorvastatin.name }).click();
+  await tap(page, atorvastatin.name);
   await tap(page, 'Add to order');
   await page.getByRole('button', { name: /^Active order/ }).click();
   await page.getByLabel('Subtotal, 1 line: $4.50').waitFor();

@@ -1,6 +1,10 @@
 // Sets the scene for a test, through the API.
 import { randomUUID } from 'node:crypto';
+import { rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { addDays, formatISO } from 'date-fns';
+import { importDrugNames } from '../server/catalog/importDrugNames.js';
 import { bodyOf } from './client';
 
 export const dateIn = days =>
@@ -114,3 +118,18 @@ export const quantitiesOn = async (client, { id }) =>
       line.qty,
     ]),
   );
+
+/** Imports `content` as the Orange Book's products.txt. */
+export const givenDrugNames = async (server, content) => {
+  const path = join(tmpdir(), `amberline-${randomUUID()}`);
+  await writeFile(path, content);
+  try {
+    await importDrugNames(server.db, path);
+  } finally {
+    await rm(path);
+  }
+  await server.catalog.refresh();
+};
+
+export const ZESTRIL =
+  'Ingredient~DF;Route~Trade_Name\nLISINOPRIL~TABLET;ORAL~ZESTRIL\n';

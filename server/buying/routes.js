@@ -4,11 +4,16 @@ import { idOf } from '../http/input.js';
 import { loadOrder } from '../orders/queries.js';
 import { loadMostOrdered, loadProductHistory } from './history.js';
 
-export const buyingRoutes = ({ db }) => {
+export const buyingRoutes = ({ db, purchases }) => {
   const router = Router();
 
   router.get('/most-ordered', async (req, res) => {
     res.json({ items: await loadMostOrdered(db, req.store), nextCursor: null });
+  });
+
+  router.get('/purchases', async (req, res) => {
+    const { items } = await purchases.of(req.store);
+    res.json({ items, nextCursor: null });
   });
 
   router.get('/products/:id/history', async (req, res) => {

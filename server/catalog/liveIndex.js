@@ -1,26 +1,32 @@
 // The server's search index. It never holds a price or stock, and
-// follows the products table by its page checksums.
+// follows the products and drug names by their page checksums.
 import { createCatalogIndex } from '@amberline/rules/catalogIndex';
 import { unpackRows } from '@amberline/rules/catalogPages';
 import { coalesce } from '@amberline/rules/coalesce';
 import { listPages, loadPage } from './pages.js';
 
-export const createLiveIndex = db => {
-  const index = createCatalogIndex();
+/** Answers a function that hands `setPage` each page of a kind that has changed since it last ran. */
+const follow = (db, kind, setPage) => {
   const checksums = new Map();
-
-  const refresh = coalesce(async () => {
-    const pages = await listPages(db, 'products');
+  return async () => {
+    const pages = await listPages(db, kind);
     const current = new Map(pages.map(page => [page.pageNo, page.checksum]));
     for (const pageNo of new Set([...current.keys(), ...checksums.keys()])) {
       if (current.get(pageNo) !== checksums.get(pageNo)) {
-        index.setPage(
-          pageNo,
-          unpackRows(await loadPage(db, `products-${pageNo}`)),
-        );
+        setPage(pageNo, unpackRows(await loadPage(db, `${kind}-${pageNo}`)));
         checksums.set(pageNo, current.get(pageNo));
       }
     }
+  };
+};
+
+export const createLiveIndex = db => {
+  const index = createCatalogIndex();
+  const followProducts = follow(db, 'products', index.setPage);
+  const followDrugNames = follow(db, 'names', index.setDrugNames);
+
+  const refresh = coalesce(async () => {
+    await Promise.all([followProducts(), followDrugNames()]);
   });
 
   const { match, search, withCode } = index;

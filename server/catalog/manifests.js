@@ -8,7 +8,7 @@ import { listPages } from './pages.js';
 
 // Products come after their offers and prices, so a half-made copy has no wrong price.
 const WITH_STOCK = ['offers', 'prices', 'products'];
-const WITHOUT_STOCK = ['offers', 'costs', 'products'];
+const WITHOUT_STOCK = ['offers', 'costs', 'names', 'products'];
 
 const listKinds = async (db, kinds, pricing) => {
   const items = [];
@@ -26,6 +26,7 @@ const readCatalogChecksum = async db => {
   const [[sums]] = await db.raw(
     `SELECT
     (SELECT SUM(CRC32(CONCAT(rowNo, ' ', checksum))) FROM products) AS products,
+    (SELECT SUM(CRC32(CONCAT(rowNo, ' ', checksum))) FROM drug_names) AS names,
     (SELECT SUM(CRC32(CONCAT(productId, tier, unitPrice))) FROM prices) AS prices,
     (SELECT SUM(CRC32(CONCAT(productId, promoPrice, startsAt, endsAt)))
       FROM promotions JOIN promotion_items ON promotionId = id

@@ -44,6 +44,13 @@ const KINDS = {
     fields: ['rowNo', 'promoPrice', 'promoEnds'],
     toRecord: row => row,
   },
+  names: {
+    from: 'drug_names WHERE TRUE',
+    columns: 'word, name, ingredients, forms',
+    rowChecksum: 'checksum',
+    fields: ['word', 'name', 'ingredients', 'forms'],
+    toRecord: row => row,
+  },
 };
 
 /** Each row is weighted by its place, so two rows that trade values still change the sum. */
@@ -64,7 +71,7 @@ export const listPages = async (db, kind, store = {}) => {
 /** Answers null for an id that names no kind of page. */
 export const loadPage = async (db, id, store = {}) => {
   const [, kind, pageNo] =
-    /^(products|prices|costs|offers)-(\d{1,7})$/.exec(id) ?? [];
+    /^(products|prices|costs|offers|names)-(\d{1,7})$/.exec(id) ?? [];
   if (!kind) {
     return null;
   }

@@ -128,6 +128,18 @@ export const loadProducts = async (db, store, ids) => {
   return new Map(products.map(product => [product.id, product]));
 };
 
+/** A Map by product id. A price is null where the store isn't offered the product. */
+export const loadPrices = async (db, store, ids) => {
+  const products =
+    ids.length > 0
+      ? await selectProducts(db, store, 'products.id IN (:ids)', { ids }, [
+          'id',
+          'discontinued',
+        ])
+      : [];
+  return new Map(products.map(({ id, price }) => [id, price]));
+};
+
 /** Those that the store is offered, in the order of `ids`. */
 export const loadOffered = async (db, store, ids) => {
   const products = await loadProducts(db, store, ids);

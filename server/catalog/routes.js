@@ -10,18 +10,21 @@ import { found, Refusal } from '../http/errors.js';
 import { idOf, parse, requiredText } from '../http/input.js';
 import { offsetPage, toOffsetPage } from '../http/paging.js';
 import { rankEquivalents } from './equivalents.js';
-import { findByCode, searchProducts } from './finding.js';
+import { findByCode } from './finding.js';
 import { loadOffered } from './products.js';
+import { searchProducts } from './search.js';
 
 const searchQuery = offsetPage.extend({
   q: textUpTo(MAX_SEARCH_LENGTH).min(
     MIN_SEARCH_LENGTH,
     `Type at least ${MIN_SEARCH_LENGTH} characters.`,
   ),
+  perName: z.coerce.number().int().min(1).optional(),
+  name: z.string().max(255).optional(),
 });
 const codeQuery = z.object({ code: requiredText(MAX_CODE_LENGTH) });
 
-export const catalogRoutes = ({ db, catalog }) => {
+export const catalogRoutes = ({ db, catalog, purchases }) => {
   const router = Router();
 
   const productIn = async req => {
@@ -32,7 +35,7 @@ export const catalogRoutes = ({ db, catalog }) => {
   router.get('/products', async (req, res) => {
     res.json(
       await searchProducts(
-        { db, catalog },
+        { db, catalog, purchases },
         req.store,
         parse(searchQuery, req.query),
       ),

@@ -8,7 +8,7 @@ import { badFile } from './errors.js';
 const notText = () =>
   badFile('This is not a CSV, TSV or xlsx file. Save it as one of those.');
 
-const decode = bytes => {
+export const decode = bytes => {
   const encoding = chardet.detect(bytes);
   if (!iconv.encodingExists(encoding)) {
     throw notText();

@@ -18,7 +18,7 @@ export const checkRowCount = (rows, limits) => {
   }
 };
 
-const gunzip = (bytes, { maxUnpackedMb }) => {
+export const gunzip = (bytes, { maxUnpackedMb }) => {
   try {
     return gunzipSync(bytes, { maxOutputLength: maxUnpackedMb * 2 ** 20 });
   } catch (error) {

@@ -7,6 +7,7 @@ import * as labels from './005_labels.js';
 import * as articles from './006_articles.js';
 import * as sync from './007_sync.js';
 import * as retailPrices from './008_retail_prices.js';
+import * as drugNames from './009_drug_names.js';
 import * as packs from './011_packs.js';
 import * as claims from './012_claims.js';
 import * as refrigerated from './013_refrigerated.js';
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '006_articles': articles,
   '007_sync': sync,
   '008_retail_prices': retailPrices,
+  '009_drug_names': drugNames,
   '011_packs': packs,
   '012_claims': claims,
   '013_refrigerated': refrigerated,

@@ -9,6 +9,15 @@ const historySchema = z.object({
   onOrderQty: z.number(),
 });
 
+const purchasesSchema = listOf(
+  z.object({
+    productId: z.string(),
+    times: z.number(),
+    usualQty: z.number(),
+    largestQty: z.number(),
+  }),
+);
+
 const uploadSchema = z.object({
   titles: z.array(z.string()),
   columns: z.array(
@@ -42,6 +51,13 @@ export const mostOrderedQuery = () => ({
   path: '/most-ordered',
   schema: productsSchema,
   changesWith: ['orders'],
+});
+
+/** Each product that the store has bought in the last year. */
+export const purchasesQuery = () => ({
+  path: '/purchases',
+  schema: purchasesSchema,
+  changesWith: ['orders', 'deliveries'],
 });
 
 export const productHistoryQuery = id => ({

@@ -37,12 +37,29 @@ export const productSchema = z.object({
 
 export const productsSchema = listOf(productSchema);
 
-const resultsSchema = productsSchema.extend({
-  corrections: z.array(z.object({ typed: z.string(), meant: z.string() })),
+const resultSchema = productSchema.extend({
+  match: z.object({
+    brand: z.object({ name: z.string(), genericName: z.string() }).nullable(),
+    differences: z.array(keyword),
+    unstated: z.array(keyword),
+    isCombination: z.boolean(),
+    timesBought: z.number(),
+    packageCount: z.number(),
+  }),
 });
 
-export const searchQuery = q => ({
-  path: withParams('/products', { q }),
+const spellings = z.array(z.object({ typed: z.string(), meant: z.string() }));
+
+const resultsSchema = listOf(resultSchema).extend({
+  closest: z.array(resultSchema),
+  corrections: spellings,
+  suggestions: spellings,
+  ignored: z.array(z.string()),
+});
+
+/** `scope` is the best packages `perName`, or all of one `name`. */
+export const searchQuery = (q, scope) => ({
+  path: withParams('/products', { q, ...scope }),
   schema: resultsSchema,
   isUnsaved: true,
 });

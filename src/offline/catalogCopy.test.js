@@ -30,7 +30,7 @@ test("the device's search gives the server's results", async () => {
 
   expect(
     catalog()
-      .search('tablet', 30)
+      .search('tablet', { limit: 30 })
       .items.map(({ id }) => id),
   ).toEqual(items.map(({ id }) => id));
 });
@@ -87,7 +87,7 @@ describe('once downloaded', () => {
 
     await catalog().sync();
 
-    expect(catalog().search('copper', 5).items).toHaveLength(1);
+    expect(catalog().search('copper', { limit: 5 }).items).toHaveLength(1);
   });
 
   test('a product deleted by the portal is gone', async () => {

@@ -5,6 +5,7 @@ import { createCatalogIndex } from '@amberline/rules/catalogIndex';
 import { pageNoOf, stockOf, unpackRows } from '@amberline/rules/catalogPages';
 import { cheapestFirst } from '@amberline/rules/equivalents';
 import { bestOffer, isAvailable, stockStatus } from '@amberline/rules/prices';
+import { rowsOf } from '@amberline/rules/search/packages';
 import groupBy from 'lodash/groupBy';
 
 export const createDeviceCatalog = timeZone => {
@@ -20,6 +21,8 @@ export const createDeviceCatalog = timeZone => {
     if (kind === 'products') {
       pages.products.set(pageNo, records);
       index.setPage(pageNo, records);
+    } else if (kind === 'names') {
+      index.setDrugNames(pageNo, records);
     } else {
       pages[kind]?.set(Number(pageNo), groupBy(records, 'rowNo'));
     }
@@ -28,10 +31,10 @@ export const createDeviceCatalog = timeZone => {
   const rowsFor = (kind, { rowNo }) =>
     pages[kind].get(pageNoOf(rowNo))?.[rowNo] ?? [];
 
-  const withPrice = (product, today) => {
+  const priceOf = (product, today) => {
     const [cost] = rowsFor('costs', product);
     if (!cost || !stock || !pricesAsOf) {
-      return { ...product, price: null };
+      return null;
     }
     const { unitPrice } = cost;
     const qtyAvailable = stockOf(stock.pages, product.rowNo);
@@ -45,22 +48,22 @@ export const createDeviceCatalog = timeZone => {
       qtyAvailable,
     });
     return {
-      ...product,
-      price: {
-        unitPrice,
-        promoPrice,
-        promoEnds,
-        qtyAvailable,
-        status,
-        fetchedAt: pricesAsOf,
-        stockAsOf: stock.asOf,
-      },
+      unitPrice,
+      promoPrice,
+      promoEnds,
+      qtyAvailable,
+      status,
+      fetchedAt: pricesAsOf,
+      stockAsOf: stock.asOf,
     };
   };
 
   const withPrices = products => {
     const today = todayIn(timeZone);
-    return products.map(product => withPrice(product, today));
+    return products.map(product => ({
+      ...product,
+      price: priceOf(product, today),
+    }));
   };
 
   const offered = products =>
@@ -75,13 +78,37 @@ export const createDeviceCatalog = timeZone => {
     );
   };
 
-  const search = (text, count) => {
+  /** Answers as `GET /products` does, with its first `limit` rows. */
+  const search = (
+    text,
+    { limit, perName = limit, name, timesBought = new Map() },
+  ) => {
+    const today = todayIn(timeZone);
+    const buyer = {
+      today,
+      timesBought,
+      priceOf: product => priceOf(product, today),
+    };
+
     // Look further while products that the store isn't offered leave the list short.
-    for (let reach = count; ; reach *= 4) {
-      const { products, corrections } = index.search(text, reach);
-      const items = offered(products);
-      if (items.length >= count || products.length < reach) {
-        return { items: items.slice(0, count), corrections };
+    for (let count = limit; ; count *= 4) {
+      const { groups, closest, ...notes } = index.search(text, {
+        timesBought,
+        count,
+        name,
+      });
+      const items = [];
+      for (const group of groups) {
+        if (items.length < limit) {
+          items.push(...rowsOf(group, buyer, perName));
+        }
+      }
+      if (items.length >= limit || groups.length < count) {
+        return {
+          ...notes,
+          items: items.slice(0, limit),
+          closest: closest.flatMap(group => rowsOf(group, buyer, 1)),
+        };
       }
     }
   };

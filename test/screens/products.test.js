@@ -16,7 +16,9 @@ test('a result shows the name, size, codes, price and availability', async () =>
 
   expect(
     await screen.findByRole('button', { name: lisinopril.name }),
-  ).toHaveTextContent(/100 EA.*NDC 91560-0570-1.*5000003.*\$4\.35.*In stock/);
+  ).toHaveTextContent(
+    /100 EA.*\$4\.35.*NDC 91560-0570-1.*5000003.*In stock.*\$0\.0435\/unit/,
+  );
 });
 
 test('one character is not searched for', async () => {
@@ -66,12 +68,12 @@ test('a product fetches its price again when it opens', async () => {
   expect(await text('$5.10')).toBeOnTheScreen();
 });
 
-test('a product with no picture has a placeholder', async () => {
+test('a product with no picture has a drawing of its form', async () => {
   await openApp(server);
 
   await scanWithKeyboard(lisinopril.upc);
 
-  expect(await screen.findByLabelText('No picture')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Drawing of tablets')).toBeOnTheScreen();
 });
 
 test('an out-of-stock product lists its substitutes', async () => {

@@ -45,7 +45,7 @@ describe('still offline', () => {
 
     expect(
       await screen.findByRole('button', { name: lisinopril.name }),
-    ).toHaveTextContent(/\$4\.35In stock/);
+    ).toHaveTextContent(/\$4\.35.*In stock/);
   });
 
   test('a recalled lot is caught', async () => {

@@ -4,8 +4,14 @@ import { layout, radius, space } from '../../styles/layout';
 import Icon from './Icon';
 import Text from './Text';
 
-const Badge = ({ label, tone = 'neutral', icon }) => (
-  <View style={[styles.badge, { backgroundColor: tones[tone].fill }]}>
+const Badge = ({ label, tone = 'neutral', icon, isSlim }) => (
+  <View
+    style={[
+      styles.badge,
+      isSlim && styles.slim,
+      { backgroundColor: tones[tone].fill },
+    ]}
+  >
     {icon && <Icon name={icon} size={14} color={tones[tone].text} />}
     <Text variant="caption" color={tones[tone].text} style={layout.shrink}>
       {label}
@@ -25,4 +31,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radius.badge,
   },
+  slim: { paddingHorizontal: space.xs, paddingVertical: 1 },
 });

@@ -6,7 +6,7 @@ import Icon from '../display/Icon';
 import Text from '../display/Text';
 
 /** Fills a screen that has nothing to show, and says what to do next. */
-const EmptyState = ({ icon, title, message, action }) => (
+const EmptyState = ({ icon, title, message, action, children }) => (
   <View style={styles.empty}>
     <View style={styles.disc}>
       <Icon name={icon} size={36} color={colors.orangeText} />
@@ -18,6 +18,7 @@ const EmptyState = ({ icon, title, message, action }) => (
       {message}
     </Text>
     {action && <Button {...action} />}
+    {children}
   </View>
 );
 

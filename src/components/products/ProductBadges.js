@@ -7,21 +7,38 @@ import StatusBadge from '../display/StatusBadge';
 
 const STOCK_TONES = { in_stock: 'good', low: 'warning', out: 'danger' };
 
-const ProductBadges = ({ product: { price, deaSchedule }, today }) => (
-  <View style={layout.wrap}>
-    {price ? (
-      <StatusBadge status={price.status} tones={STOCK_TONES} />
-    ) : (
-      <Badge label="Not offered" />
-    )}
+export const StockBadge = ({ price, ...badge }) =>
+  price ? (
+    <StatusBadge status={price.status} tones={STOCK_TONES} {...badge} />
+  ) : (
+    <Badge label="Not offered" {...badge} />
+  );
+
+/** A running promotion, and a controlled drug's schedule. */
+export const SaleBadges = ({
+  product: { price, deaSchedule },
+  today,
+  ...badge
+}) => (
+  <>
     {price && hasPromoOn(today, price) && (
       <Badge
         tone="accent"
         icon="tag"
         label={`Promo to ${formatDate(price.promoEnds, 'MMM d')}`}
+        {...badge}
       />
     )}
-    {Boolean(deaSchedule) && <Badge tone="info" label={deaSchedule} />}
+    {Boolean(deaSchedule) && (
+      <Badge tone="info" label={deaSchedule} {...badge} />
+    )}
+  </>
+);
+
+const ProductBadges = ({ product, today }) => (
+  <View style={layout.wrap}>
+    <StockBadge price={product.price} />
+    <SaleBadges product={product} today={today} />
   </View>
 );
 

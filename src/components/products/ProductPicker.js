@@ -49,7 +49,7 @@ const ProductPicker = ({ title, initialText = '', onPick, onClose }) => {
         <ScanOutcome scanner={scanner} />
         <View style={styles.results}>
           {search.text ? (
-            <SearchResults search={search} onPick={pick} />
+            <SearchResults search={search} onPick={pick} onRetype={setTyped} />
           ) : (
             <EmptyState {...SEARCH_HINT} />
           )}

@@ -1,45 +1,27 @@
-import useToday from '../../hooks/device/useToday';
-import Notice from '../feedback/Notice';
-import List from '../frame/List';
-import PricesAsOf from './PricesAsOf';
-import ProductRow from './ProductRow';
+import { useState } from 'react';
+import AllPackages from './results/AllPackages';
+import ResultList from './results/ResultList';
 
-const quoted = words => words.map(word => `“${word}”`).join(' and ');
+/**
+ * `search` is what useProductSearch answers. With `canAdd`, each row has a button that adds to the
+ * order. `onRetype` is given the text of a "Did you mean" that was taken.
+ */
+const SearchResults = ({ search, ...props }) => {
+  const [opened, setOpened] = useState(null);
+  const { text } = search;
+  if (opened && opened.text !== text) {
+    setOpened(null);
+  }
 
-/** `search` is what useProductSearch answers. */
-const SearchResults = ({ search, selectedId, onPick }) => {
-  const today = useToday();
-  const { items, corrections, isCurrent, text } = search;
-  return (
-    <List
-      list={search}
-      header={
-        items?.length > 0 && (
-          <>
-            {corrections.length > 0 && (
-              <Notice
-                tone="warning"
-                title={`Spelling corrected to ${quoted(corrections.map(({ meant }) => meant))}`}
-                detail={`Nothing matches ${quoted(corrections.map(({ typed }) => typed))}. Drug names look alike, so check this is the one.`}
-              />
-            )}
-            <PricesAsOf products={items} isCurrent={isCurrent} />
-          </>
-        )
-      }
-      renderItem={product => (
-        <ProductRow
-          product={product}
-          today={today}
-          isSelected={product.id === selectedId}
-          onPress={() => onPick(product)}
-        />
-      )}
-      empty={{
-        icon: 'magnify-close',
-        title: `Nothing matches “${text}”`,
-        message: 'Check the strength, use fewer words, or try the NDC.',
-      }}
+  // The key gives each query a list of its own, which starts at the top.
+  return opened ? (
+    <AllPackages {...opened} {...props} onClose={() => setOpened(null)} />
+  ) : (
+    <ResultList
+      key={text}
+      search={search}
+      {...props}
+      onOpenName={name => setOpened({ text, name })}
     />
   );
 };

@@ -1,5 +1,6 @@
 // What is fetched ahead, so that it is there when the Wi-Fi goes.
 import { LATEST_ARTICLES } from '../../api/articles';
+import { purchasesQuery } from '../../api/buying';
 import { invoicesQuery } from '../../api/invoices';
 import {
   batchQuery,
@@ -36,5 +37,6 @@ export const WORK_LISTS = [
 export const READING_LISTS = [
   invoicesQuery(),
   promotionsQuery(),
+  purchasesQuery(),
   ...LATEST_ARTICLES,
 ];

@@ -5,6 +5,7 @@ const slice = createSlice({
   name: 'browsing',
   initialState: {
     productSearch: '',
+    isSearchWanted: false,
     orderSegment: 'open',
     batchSegment: 'open',
     articleKind: 'recall',

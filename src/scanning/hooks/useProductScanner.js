@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import useServices from '../../hooks/device/useServices';
 import usePane from '../../hooks/screen/usePane';
+import { browsed } from '../../redux/slices/browsingSlice';
 import { lookUpCode } from '../../redux/thunks/lookup';
 import { toExpected } from '../../utils/errors';
 import { readableCode } from '../../utils/text';
@@ -42,13 +43,18 @@ const useProductScanner = ({
     }
   });
 
+  const searchProducts = () => {
+    dispatch(browsed({ productSearch: '', isSearchWanted: true }));
+    pane.openInTab('Products');
+  };
+
   const miss = async code => ({
     ...FAILED,
     title: 'No product for this barcode',
     detail: readableCode(code),
     action: {
       label: 'Search by name',
-      onPress: onSearch ?? (() => pane.openInTab('Products')),
+      onPress: onSearch ?? searchProducts,
     },
     ...(await onUnknown?.(code)),
   });

@@ -1,3 +1,4 @@
+import { isAvailable } from '@amberline/rules/prices';
 import { productQuery } from '../../../api/products';
 import Button from '../../../components/controls/Button';
 import Card from '../../../components/display/Card';
@@ -32,6 +33,8 @@ const ProductScreen = ({ id, scan }) => {
     return <PendingScreen title="Product" query={query} />;
   }
 
+  const canBeHad = isAvailable(product.price.status);
+  const equivalents = <Equivalents product={product} today={today} />;
   return (
     <Screen title="Product">
       <Page onRefresh={query.refresh}>
@@ -41,6 +44,7 @@ const ProductScreen = ({ id, scan }) => {
           today={today}
           isCurrent={query.isCurrent}
         />
+        {!canBeHad && equivalents}
         <PurchaseHistory productId={id} />
         <Card>
           <Facts
@@ -61,7 +65,7 @@ const ProductScreen = ({ id, scan }) => {
             onPress={() => addLabels([product])}
           />
         </Card>
-        <Equivalents product={product} today={today} />
+        {canBeHad && equivalents}
       </Page>
       <AddToOrderBar product={product} />
     </Screen>

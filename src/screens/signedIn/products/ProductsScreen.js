@@ -6,11 +6,13 @@ import useProductSearch from '../../../hooks/data/useProductSearch';
 import useBrowsing from '../../../hooks/screen/useBrowsing';
 import usePane from '../../../hooks/screen/usePane';
 import MostOrdered from './components/MostOrdered';
+import useFocusWhenWanted from './components/useFocusWhenWanted';
 
 const ProductsScreen = () => {
   const pane = usePane();
   const [typed, setTyped] = useBrowsing('productSearch');
   const search = useProductSearch(typed);
+  const field = useFocusWhenWanted();
   const selectedId = pane.openRoute?.params?.id;
 
   const open = product => pane.open('Product', { id: product.id });
@@ -19,13 +21,20 @@ const ProductsScreen = () => {
     <Screen title="Products">
       <Toolbar>
         <SearchField
+          ref={field}
           label="Name, NDC or item number"
           value={typed}
           onChangeText={setTyped}
         />
       </Toolbar>
       {search.text ? (
-        <SearchResults search={search} selectedId={selectedId} onPick={open} />
+        <SearchResults
+          search={search}
+          selectedId={selectedId}
+          canAdd
+          onPick={open}
+          onRetype={setTyped}
+        />
       ) : (
         <MostOrdered />
       )}

@@ -4,12 +4,12 @@ import { substitutesQuery } from '../../../../api/products';
 import Button from '../../../../components/controls/Button';
 import Heading from '../../../../components/display/Heading';
 import Text from '../../../../components/display/Text';
+import { perUnit } from '../../../../components/products/perUnit';
 import ProductRow from '../../../../components/products/ProductRow';
 import useDeviceCatalog from '../../../../hooks/data/useDeviceCatalog';
 import useQuery from '../../../../hooks/data/useQuery';
 import usePane from '../../../../hooks/screen/usePane';
 import { newestAnswer } from '../../../../offline/newest';
-import { perUnit } from './perUnit';
 
 const SHOWN_AT_FIRST = 5;
 

@@ -1,28 +1,20 @@
 import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import Icon from '../../../../components/display/Icon';
-import { colors } from '../../../../styles/colors';
+import { Image, StyleSheet } from 'react-native';
 import { radius } from '../../../../styles/layout';
+import FormDrawing from './FormDrawing';
 
-const ProductImage = ({ product: { imageUrl, name } }) => {
+const ProductImage = ({ product }) => {
   const [hasFailed, setHasFailed] = useState(false);
-  return imageUrl && !hasFailed ? (
+  return product.imageUrl && !hasFailed ? (
     <Image
-      source={{ uri: imageUrl }}
-      alt={`Picture of ${name}`}
+      source={{ uri: product.imageUrl }}
+      alt={`Picture of ${product.name}`}
       resizeMode="contain"
       onError={() => setHasFailed(true)}
       style={styles.frame}
     />
   ) : (
-    <View
-      accessible
-      role="img"
-      aria-label="No picture"
-      style={[styles.frame, styles.placeholder]}
-    >
-      <Icon name="image-off-outline" size={32} color={colors.fieldBorder} />
-    </View>
+    <FormDrawing product={product} style={styles.frame} />
   );
 };
 
@@ -30,9 +22,4 @@ export default ProductImage;
 
 const styles = StyleSheet.create({
   frame: { width: 88, height: 88, borderRadius: radius.card },
-  placeholder: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.ground,
-  },
 });

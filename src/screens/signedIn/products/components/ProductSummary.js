@@ -2,13 +2,13 @@ import { withCommas } from '@amberline/rules/words';
 import { View } from 'react-native';
 import Card from '../../../../components/display/Card';
 import Text from '../../../../components/display/Text';
+import { perUnit } from '../../../../components/products/perUnit';
 import Price from '../../../../components/products/Price';
 import PricesAsOf from '../../../../components/products/PricesAsOf';
 import ProductBadges from '../../../../components/products/ProductBadges';
 import ProductTitle from '../../../../components/products/ProductTitle';
 import { layout } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
-import { perUnit } from './perUnit';
 import ProductImage from './ProductImage';
 
 const ProductSummary = ({ product, today, isCurrent }) => (

@@ -1,5 +1,5 @@
 // Finds products by the start of their NDC, printed or padded, with or without hyphens.
-import { paddedSpellings, toNdc11 } from './ndc.js';
+import { paddedSpellings, toNdc11 } from '../ndc.js';
 
 const SHORTEST_START = 4;
 
@@ -30,7 +30,7 @@ export const createNdcIndex = () => {
     }
   };
 
-  const search = (start, count) => {
+  const search = start => {
     if (start.length < SHORTEST_START) {
       return [];
     }
@@ -42,8 +42,7 @@ export const createNdcIndex = () => {
       )
       .flatMap(labeler => [...byLabeler.get(labeler)])
       .filter(product => startsWith(product.ndc, start))
-      .sort((a, b) => (a.ndc < b.ndc ? -1 : 1))
-      .slice(0, count);
+      .sort((a, b) => (a.ndc < b.ndc ? -1 : 1));
   };
 
   return { add, remove, search };

@@ -1,0 +1,64 @@
+// What a brand is made of, so that it finds its generics.
+import { drugWordsOf, genericNameOf, ingredientsOf } from './family.js';
+import { ingredientWordsOf, isNameWord, traitsOf, wordsOf } from './words.js';
+
+/**
+ * @typedef {object} Brand
+ * @property {string[]} words - Of its name.
+ * @property {string} genericName
+ * @property {string[][]} ingredients - The words of each.
+ * @property {object} traits - The salts, forms and routes that it is sold in.
+ */
+
+export const isMadeLike = (brand, family) =>
+  brand.ingredients.every(words =>
+    words.every(word => drugWordsOf(family).includes(word)),
+  ) &&
+  ingredientsOf(family).every(words =>
+    brand.ingredients.some(own => own.some(word => words.includes(word))),
+  );
+
+const fromRecord = ({ word, name, ingredients, forms }) => ({
+  words: [word, ...wordsOf(name).slice(1).filter(isNameWord)],
+  genericName: ingredients.replace(/; /g, ' and '),
+  ingredients: ingredients.split(';').map(ingredientWordsOf),
+  traits: traitsOf(wordsOf(`${ingredients} ${forms}`)),
+});
+
+/** Of the drug names that start alike, those that the typed words spell out most fully. */
+export const brandsSpeltOut = (records, typedWords) => {
+  const brands = records
+    .map(fromRecord)
+    .filter(({ words }) => words.every(word => typedWords.includes(word)));
+  const longest = Math.max(...brands.map(({ words }) => words.length));
+  return brands.filter(({ words }) => words.length === longest);
+};
+
+/** For a brand's first word alone, provided that every name with it is the same drug. */
+export const brandsBegun = records =>
+  records.every(({ ingredients }) => ingredients === records[0].ingredients)
+    ? records.map(record => ({ ...fromRecord(record), words: [record.word] }))
+    : [];
+
+/** A word that the catalog gives to one drug only is its brand, even with no drug names loaded. */
+export const stockedBrands = (index, word) => {
+  if (
+    !index.isUsedIn('brandName', word) ||
+    index.isUsedIn('manufacturer', word)
+  ) {
+    return [];
+  }
+  const families = index.familiesWith([word]);
+  const first = families.find(family => family.words[0] === word);
+  if (!first || !genericNameOf(first)) {
+    return [];
+  }
+  const brand = {
+    words: [word],
+    genericName: genericNameOf(first).toLowerCase(),
+    ingredients: ingredientsOf(first),
+  };
+  return families.every(family => isMadeLike(brand, family))
+    ? [{ ...brand, traits: traitsOf(families.flatMap(drugWordsOf)) }]
+    : [];
+};

@@ -1,0 +1,61 @@
+// The order of the packages that share a name.
+import { pricePerUnit } from '../equivalents.js';
+import { isAvailable } from '../prices.js';
+
+const isAbout = (a, b) => Math.abs(a - b) <= 0.01 * b;
+
+/** Ten 2 mL vials have the size 20, and also 10 and 2. */
+export const hasSize = ({ units, packQty }, size) =>
+  isAbout(units, size) ||
+  (packQty > 1 && (packQty === size || isAbout(units / packQty, size)));
+
+const compare = (a, b) => (a < b ? -1 : Number(a > b));
+
+const bestFirst = (a, b) =>
+  b.isTypedSize - a.isTypedSize ||
+  b.timesBought - a.timesBought ||
+  b.isAvailable - a.isAvailable ||
+  a.product.discontinued - b.product.discontinued ||
+  compare(a.perUnit, b.perUnit) ||
+  compare(a.product.itemNumber, b.product.itemNumber);
+
+const NOTHING_TO_EXPLAIN = {
+  brand: null,
+  differences: [],
+  isCombination: false,
+  unstated: [],
+};
+
+/**
+ * The best `count` of a group's packages that the store is offered, each with its `price` and its
+ * `match`. `priceOf(product)` answers nothing for the others.
+ */
+export const rowsOf = (
+  { products, sizes = [], why = NOTHING_TO_EXPLAIN },
+  { today, timesBought, priceOf },
+  count,
+) => {
+  const offered = products
+    .map(product => ({ product, price: priceOf(product) }))
+    .filter(({ price }) => price)
+    .map(({ product, price }) => ({
+      product,
+      price,
+      isTypedSize: sizes.some(size => hasSize(product, size)),
+      timesBought: timesBought.get(product.id) ?? 0,
+      isAvailable: isAvailable(price.status),
+      perUnit: pricePerUnit(today, { units: product.units, price }) ?? Infinity,
+    }));
+  return offered
+    .sort(bestFirst)
+    .slice(0, count)
+    .map(each => ({
+      ...each.product,
+      price: each.price,
+      match: {
+        ...why,
+        timesBought: each.timesBought,
+        packageCount: offered.length,
+      },
+    }));
+};

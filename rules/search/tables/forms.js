@@ -1,0 +1,123 @@
+// How a drug is made up and given. Each entry lists the words that labels, prescriptions and
+// wholesalers' files use for it.
+
+export const FORMS = {
+  tablet: 'tablet tablets tab tabs tb caplet caplets cplt caplt chwtb',
+  capsule:
+    'capsule capsules cap caps cp softgel softgels sfgl sftgl sfg gelcap gc',
+  dosepak: 'dosepak dosepk dospak',
+  lozenge: 'lozenge lozenges loz troche',
+  gum: 'gum',
+  film: 'film films',
+  powder: 'powder powd powdr pwd pwdr pw granules granule',
+  packet: 'packet packets pkt sachet',
+
+  liquid: 'liquid liq lq',
+  solution: 'solution soln sol rinse',
+  suspension: 'suspension suspen susp sus',
+  syrup: 'syrup syrp elixir elix elx',
+  concentrate: 'concentrate conc',
+  drops: 'drops drop drp gtt gtts eyedrop eyedrops',
+  spray: 'spray spry spr',
+  inhaler: 'inhaler inhalr inhlr inh mdi hfa aerosol',
+
+  injection: 'injection injectable inject injec inj',
+  vial: 'vial vials vl sdv mdv sd md',
+  ampule: 'ampule ampules ampul amp',
+  syringe: 'syringe syringes syring syrg syrn syr sy pfs',
+  pen: 'pen pens auto autoinjector autoinject autoinj injector',
+  cartridge: 'cartridge cartridges crtg',
+
+  cream: 'cream crm',
+  ointment: 'ointment ointmnt ointm oint oin oi ung',
+  gel: 'gel gl jelly',
+  lotion: 'lotion lotn lot',
+  foam: 'foam',
+  shampoo: 'shampoo shmp sh',
+  patch: 'patch patches ptch',
+  suppository: 'suppository suppositories suppos supp',
+  enema: 'enema',
+  ring: 'ring',
+};
+
+/** A general word, and the forms that it takes in. */
+export const FORMS_WITHIN = {
+  injection: 'vial ampule syringe pen cartridge',
+  liquid: 'solution suspension syrup concentrate drops',
+};
+
+/** A typed form, and what else a catalog may call the same product. */
+export const FORMS_ALSO_CALLED = {
+  tablet: 'dosepak',
+  dosepak: 'tablet',
+  powder: 'packet suspension solution vial inhaler',
+  packet: 'powder suspension',
+  solution:
+    'liquid syrup concentrate drops spray packet injection vial ampule syringe pen',
+  suspension: 'liquid drops spray packet powder vial enema',
+  syrup: 'liquid solution',
+  concentrate: 'liquid solution',
+  drops: 'liquid solution suspension',
+  spray: 'liquid solution',
+  vial: 'injection suspension',
+  ampule: 'injection',
+  syringe: 'injection pen',
+  pen: 'injection syringe',
+  cartridge: 'injection',
+};
+
+export const ROUTES = {
+  mouth: 'oral orally po',
+  eye: 'eye ophthalmic opthalmic ophth opth oph eyedrop eyedrops',
+  ear: 'ear otic',
+  nose: 'nasal nose nsl',
+  lungs: 'inhalation inhal nebulizer neb nebs',
+  skin: 'topical top transdermal',
+  vagina: 'vaginal vag',
+  rectum: 'rectal',
+  needle:
+    'intravenous iv intramuscular im subcutaneous subq sq sc injection injectable inj',
+};
+
+/** The routes that a form can have, for a name that gives none. The first is taken for granted. */
+export const ROUTES_OF_FORM = {
+  tablet: 'mouth',
+  capsule: 'mouth lungs',
+  syrup: 'mouth',
+  solution: 'mouth eye ear nose lungs skin needle',
+  suspension: 'mouth eye ear lungs skin rectum needle',
+  drops: 'eye ear mouth nose',
+  spray: 'nose skin mouth',
+  inhaler: 'lungs mouth',
+  injection: 'needle',
+  vial: 'needle lungs eye',
+  ampule: 'needle lungs',
+  syringe: 'needle',
+  pen: 'needle',
+  cream: 'skin vagina rectum',
+  ointment: 'skin eye rectum',
+  gel: 'skin eye mouth vagina',
+  lotion: 'skin',
+  patch: 'skin',
+};
+
+export const RELEASES = {
+  immediate: 'ir immediate',
+  extended: 'er extended sustained controlled xr xl sr cr la cd xt sa',
+  delayed: 'dr delayed ec enteric',
+  disintegrating: 'odt disintegrating',
+  chewable: 'chewable chew chw cw chwtb',
+  sublingual: 'sublingual sl',
+};
+
+/** Any of these finds a plain ER, but not one of the others: bupropion XL is not bupropion SR. */
+export const RELEASE_MARKS = 'xr xl sr cr la cd xt';
+
+/** What these mean beside a percentage, millilitres or a tube's grams, where no tablet is meant. */
+export const WHEN_NO_TABLET = {
+  cr: 'cream',
+  dr: 'drops',
+  sl: 'solution',
+  sr: 'syrup',
+  ss: 'suspension',
+};

@@ -1,0 +1,109 @@
+// The words around an ingredient's name. Each entry is a word, and then its short forms.
+
+export const ABBREVIATIONS = {
+  acetaminophen: 'apap',
+  aspirin: 'asa',
+  child: 'children childrens chld',
+  hydrochlorothiazide: 'hctz hct',
+  hydrocortisone: 'hc',
+  hydroxychloroquine: 'hcq',
+  insulin: 'ins',
+  methotrexate: 'mtx',
+  nitroglycerin: 'ntg',
+  penicillin: 'pcn',
+  propylthiouracil: 'ptu',
+  sulfamethoxazole: 'smz smx',
+  trimethoprim: 'tmp',
+  vitamin: 'vit',
+};
+
+/** A salt after a drug's name (losartan potassium), but the drug itself when first (potassium chloride). */
+export const MINERALS = {
+  aluminum: '',
+  ammonium: '',
+  calcium: 'ca',
+  ferric: '',
+  ferrous: '',
+  magnesium: 'mag',
+  potassium: 'pot',
+  sodium: 'sod na disodium',
+  zinc: '',
+};
+
+/** Salts and esters. A name may leave its own out, but two different ones are two products. */
+export const SALTS = {
+  acetate: 'acet',
+  axetil: '',
+  benzoate: '',
+  besylate: 'bes',
+  bisulfate: '',
+  bromide: 'br',
+  butyrate: '',
+  carbonate: '',
+  chloride: 'cl',
+  cilexetil: '',
+  citrate: 'cit',
+  cypionate: 'cyp',
+  decanoate: 'dec',
+  dipropionate: 'dip dipro dp',
+  edisylate: '',
+  enanthate: '',
+  erbumine: '',
+  etabonate: '',
+  ethanolate: '',
+  fumarate: 'fum hemifumarate',
+  furoate: '',
+  gluconate: '',
+  hippurate: 'hipp',
+  hyclate: 'hyc',
+  hydrobromide: 'hbr',
+  hydrochloride: 'hcl hci dihydrochloride',
+  lactate: 'lac',
+  malate: '',
+  maleate: 'mal',
+  medoxomil: 'medox',
+  mesylate: 'mes dimesyl dimesylate',
+  monohydrate: 'mono',
+  nitrate: '',
+  olamine: '',
+  oxalate: '',
+  palmitate: '',
+  pamoate: 'pam',
+  phosphate: 'phos',
+  polacrilex: '',
+  propionate: 'prop',
+  proxetil: 'prox',
+  succinate: 'succ',
+  sulfate: 'sulf sulfates',
+  tartrate: 'tart bitartrate bit',
+  tosylate: '',
+  trifenatate: '',
+  tromethamine: '',
+  valerate: '',
+  xinafoate: '',
+};
+
+/** No name leaves these out: hydrocortisone valerate is not hydrocortisone. */
+export const SALTS_ALWAYS_NAMED =
+  'butyrate cypionate decanoate enanthate pamoate valerate';
+
+/** After a name, these add an ingredient, so they are never passed over: Claritin-D is not Claritin. */
+export const ADDED_INGREDIENT_MARKS = 'ac cf d dm fe pe plus pm';
+
+/** Makers put these in a generic name too, but they name no drug, and so may be passed over. */
+export const EVERYDAY_WORDS = `
+  adult child infant infants junior pediatric
+  berry cherry flavor flavored grape mint orange
+  extra free maximum original preservative regular strength sugar`;
+
+/** Words that tell no product from another. */
+export const FILLERS = `
+  and with w for of in per by the
+  usp nf tm rx only generic brand ndc
+  release coated dose single multi multiple use sterile prefilled metered system
+  acetonide anhydrous dihydrate trihydrate hemihydrate recombinant synthetic
+  bottle box carton tube ud uu bpk`;
+
+/** How a drug is milled. Such a word is found when typed whole, and never by its start. */
+export const GRADES =
+  'micronized microsize ultramicrosize ultramicrocrystalline';

@@ -1,0 +1,126 @@
+import { namesOf, searchWith } from '../../test/searching';
+
+const search = searchWith();
+const namesFor = text => namesOf(search(text).groups);
+
+test.each([
+  ['lisinopril 10mg', 'LISINOPRIL 10 MG TABLET'],
+  ['10 mg lisinopril', 'LISINOPRIL 10 MG TABLET'],
+  ['lisinopril 10 mg oral tablet', 'LISINOPRIL 10 MG TABLET'],
+  ['lisinopril 10/12.5', 'LISINOPRIL-HCTZ 10-12.5 MG TAB'],
+  ['Warfarin Sodium Tablets, USP .5 mg', 'WARFARIN 0.5 MG TABLET'],
+  ['metformin 1000 tablets', 'METFORMIN HCL 1,000 MG TAB'],
+  ['metformin extended-release', 'METFORMIN HCL ER 500 MG TABLET'],
+  ['metformin 500mg er 1/d', 'METFORMIN HCL ER 500 MG TABLET'],
+  ['amox 250/5', 'AMOXICILLIN 250 MG/5 ML SUSP'],
+  ['smz/tmp ds', 'SULFAMETHOXAZOLE-TMP DS TABLET'],
+  ['smz/tmp 400-80', 'SULFAMETHOXAZOLE-TMP SS TABLET'],
+  ['kcl 20 meq', 'POTASSIUM CL ER 20 MEQ TABLET'],
+  ['ondansetron 4 inj', 'ONDANSETRON HCL 4 MG/2 ML VIAL'],
+  ['TRIAMCIN CR 0.1% 80GM', 'TRIAMCINOLONE 0.1% CREAM'],
+])('"%s" is understood as %s', (text, name) => {
+  expect(namesFor(text)[0]).toBe(name);
+});
+
+test.each([
+  ['digoxin 0.125', 'DIGOXIN 125 MCG TABLET'],
+  ['valacyclovir 1000', 'VALACYCLOVIR HCL 1 GRAM TABLET'],
+  ['digoxin 125 mcg 0.125 mg', 'DIGOXIN 125 MCG TABLET'],
+  ['kcl 20 mEq (1500 mg)', 'POTASSIUM CL ER 20 MEQ TABLET'],
+  ['metformin 1g', 'METFORMIN HCL 1,000 MG TAB'],
+  ['ondansetron 2mg/ml', 'ONDANSETRON HCL 4 MG/2 ML VIAL'],
+  ['albuterol 0.083', 'ALBUTEROL SUL 2.5 MG/3 ML SOLN'],
+])('"%s" is the strength of %s', (text, name) => {
+  expect(namesFor(text)).toEqual([name]);
+});
+
+test.each([
+  ['amox 500', 'AMOXICILLIN 500 MG CAPSULE'],
+  ['acetaminophen', 'ACETAMINOPHEN 500 MG TABLET'],
+  ['carbidopa levodopa 25/100', 'CARBIDOPA-LEVODOPA 25-100 TAB'],
+  ['metformin xr 500', 'METFORMIN HCL ER 500 MG TABLET'],
+  ['hctz 25 100', 'HYDROCHLOROTHIAZIDE 25 MG TAB'],
+])('"%s" leads with %s, not with a combination', (text, name) => {
+  expect(namesFor(text)[0]).toBe(name);
+});
+
+test.each([
+  ['warfarin 5', 'WARFARIN 5 MG TABLET'],
+  ['amlodipine/atorvastatin 10/10', 'AMLODIPINE-ATORVAST 10-10 MG'],
+  ['morphine 10mg/ml', 'MORPHINE SULFATE 10 MG/ML VIAL'],
+  ['morphine 10 vial', 'MORPHINE SULFATE 10 MG/ML VIAL'],
+  ['bupropion xl', 'BUPROPION HCL XL 150 MG TABLET'],
+  ['metoprolol succinate', 'METOPROLOL SUCC ER 50 MG TAB'],
+  ['ofloxacin ophthalmic', 'OFLOXACIN 0.3% EYE DROPS'],
+  ['ondansetron iv', 'ONDANSETRON HCL 4 MG/2 ML VIAL'],
+  ['triamcinolone oint', 'TRIAMCINOLONE 0.1% OINTMENT'],
+])('"%s" lists nothing but %s', (text, name) => {
+  expect(namesFor(text)).toEqual([name]);
+});
+
+test.each([
+  ['5 is not the 5 mL that a strength is given in', 'amoxicillin 5'],
+  ['1 is not how often a patch is changed', 'estradiol 1'],
+  ['an ester is not the plain drug', 'estradiol valerate'],
+  ['mg is not mcg', 'digoxin 125 mg'],
+  ['a dose is not taken for a percentage', 'haloperidol 0.5'],
+  ['a second drug is not passed over', 'lisinopril warfarin'],
+  ['an unknown ingredient is not passed over', 'lisinopril/zedazide'],
+  ['a misspelt ingredient is not passed over', 'lisinopril atervastaten'],
+  ['the mark of an added ingredient is not passed over', 'loratadine d'],
+  ['half of an ingredient does not settle the drug', 'insulin icodec'],
+  ['a combination does not stand in for a missing strength', 'amox 600'],
+])('%s', (_rule, text) => {
+  expect(namesFor(text)).toEqual([]);
+});
+
+test('a second strength is not taken for the size of a bottle', () => {
+  expect(namesFor('carbidopa levodopa 25 100')).not.toContain(
+    'CARBIDOPA-LEVODOPA 25-250 TAB',
+  );
+});
+
+test('XR finds the generics that are called ER', () => {
+  expect(namesFor('venlafaxine xr 75')).toEqual([
+    'VENLAFAXINE HCL ER 75 MG CAP',
+    'VEXORA XR 75 MG CAPSULE',
+  ]);
+});
+
+test('a combination is marked as one', () => {
+  expect(search('amox 500').groups.map(({ why }) => why.isCombination)).toEqual(
+    [false, true],
+  );
+});
+
+test('what contradicts the query is set apart, with what differs', () => {
+  const { groups, closest } = search('digoxin 250 capsule');
+
+  expect([groups, closest[0].why.differences]).toEqual([
+    [],
+    ['strength', 'form'],
+  ]);
+});
+
+test('a typed form that the name leaves out is marked', () => {
+  expect(search('amlodipine 10/10 tab').groups[0].why.unstated).toEqual([
+    'form',
+  ]);
+});
+
+test('a word that was passed over is reported', () => {
+  expect(search('digoxin yellow').ignored).toEqual(['yellow']);
+});
+
+test('a size that no package has is reported', () => {
+  expect(search('digoxin 7ct').ignored).toEqual(['7']);
+});
+
+test('strengths are listed from weak to strong', () => {
+  expect(namesFor('warfarin').map(name => name.split(' ')[1])).toEqual([
+    '0.5',
+    '2.5',
+    '5',
+    '50',
+  ]);
+});

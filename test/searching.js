@@ -1,0 +1,79 @@
+// A small catalog for the tests of search. Each line is a name, then its generic name and brand.
+import { createCatalogIndex } from '@amberline/rules/catalogIndex';
+import { makeProduct } from './products';
+
+const SHELF = `
+  ACETAMINOPHEN 500 MG TABLET | acetaminophen
+  ACETAMINOPHEN PM CAPLET | acetaminophen, diphenhydramine HCl
+  ALBUTEROL SUL 2.5 MG/3 ML SOLN | albuterol sulfate
+  AMLODIPINE-ATORVAST 2.5-10 MG | amlodipine and atorvastatin
+  AMLODIPINE-ATORVAST 10-10 MG | amlodipine and atorvastatin
+  AMOX-CLAV 500-125 MG TABLET | amoxicillin and clavulanate potassium
+  AMOX-CLAV 600-42.9 MG/5 ML SUS | amoxicillin and clavulanate potassium
+  AMOXICILLIN 250 MG/5 ML SUSP | amoxicillin
+  AMOXICILLIN 500 MG CAPSULE | amoxicillin
+  AMPICILLIN 500 MG CAPSULE | ampicillin
+  BUPIVACAINE 0.5% VIAL | bupivacaine
+  BUPROPION HCL SR 150 MG TABLET | bupropion
+  BUPROPION HCL XL 150 MG TABLET | bupropion
+  CARBIDOPA-LEVODOPA 25-100 TAB | carbidopa and levodopa
+  CARBIDOPA-LEVODOPA 25-250 TAB | carbidopa and levodopa
+  CARBIDOPA-LEVODOPA-ENTA 25-100-200 MG | carbidopa, levodopa and entacapone
+  DIGOXIN 125 MCG TABLET | digoxin
+  ESTRADIOL 0.1 MG PATCH (1/WK) | estradiol
+  GRISEOFULVIN 125 MG TABLET | ultramicrosize griseofulvin
+  HALOPERIDOL LAC 5 MG/ML VIAL | haloperidol
+  HYDROCHLOROTHIAZIDE 25 MG TAB | hydrochlorothiazide
+  INSULIN GLARGINE 100 UNIT/ML VL | insulin glargine
+  LISINOPRIL 10 MG TABLET
+  LISINOPRIL-HCTZ 10-12.5 MG TAB
+  LORATADINE 10 MG TABLET | loratadine
+  LOSARTAN-HCTZ 100-25 MG TAB | losartan potassium and hydrochlorothiazide
+  METFORMIN HCL 1,000 MG TAB | metformin
+  METFORMIN HCL ER 500 MG TABLET | metformin
+  METOPROLOL SUCC ER 50 MG TAB | metoprolol succinate
+  METOPROLOL TARTRATE 50 MG TAB | metoprolol tartrate
+  MORPHINE SULFATE ER 10 MG CAP | morphine sulfate
+  MORPHINE SULFATE 10 MG/5 ML SOLN | morphine sulfate
+  MORPHINE SULFATE 10 MG/ML VIAL | morphine sulfate
+  OFLOXACIN 0.3% EAR DROPS | ofloxacin
+  OFLOXACIN 0.3% EYE DROPS | ofloxacin
+  ONDANSETRON HCL 4 MG TABLET | ondansetron
+  ONDANSETRON HCL 4 MG/2 ML VIAL | ondansetron
+  POTASSIUM CL ER 20 MEQ TABLET | potassium chloride
+  SOMATROPIN 5 MG VIAL | somatropin
+  SUGAMET XR 50-500 MG TABLET | canagliflozin and metformin | Sugamet XR
+  SULFAMETHOXAZOLE-TMP DS TABLET | sulfamethoxazole and trimethoprim
+  SULFAMETHOXAZOLE-TMP SS TABLET | sulfamethoxazole and trimethoprim
+  TRIAMCINOLONE 0.1% CREAM | triamcinolone acetonide
+  TRIAMCINOLONE 0.1% OINTMENT | triamcinolone acetonide
+  VALACYCLOVIR HCL 1 GRAM TABLET | valacyclovir
+  VENLAFAXINE HCL ER 75 MG CAP | venlafaxine
+  VEXORA XR 75 MG CAPSULE | venlafaxine hydrochloride | Vexora XR
+  WARFARIN 0.5 MG TABLET
+  WARFARIN 2.5 MG TABLET
+  WARFARIN 50 MG TABLET
+  WARFARIN 5 MG TABLET`;
+
+const toProduct = (line, at) => {
+  const [name, genericName, brandName] = line.trim().split(' | ');
+  return makeProduct(`M${at}`, name, null, { genericName, brandName });
+};
+
+/** `brands` gives the ingredients of each imported brand name. */
+export const searchWith = (brands = {}) => {
+  const index = createCatalogIndex();
+  index.setPage(0, SHELF.trim().split('\n').map(toProduct));
+  index.setDrugNames(
+    0,
+    Object.entries(brands).map(([name, ingredients]) => ({
+      word: name,
+      name,
+      ingredients,
+      forms: 'tablet;oral',
+    })),
+  );
+  return index.search;
+};
+
+export const namesOf = groups => groups.map(({ products }) => products[0].name);
