@@ -19,7 +19,7 @@ export const page = status => ({ page: status });
 /**
  * One device's way to the server. `link.fate(request)`, given a text such as "PATCH /orders/1",
  * decides what becomes of each request: 'lose request', 'lose reply', 'lose reply to a page',
- * 'hang', a status for our server to fail with, a proxy's `page(status)`, or nothing to let it through.
+ * 'hang', 'busy', a status for our server to fail with, a proxy's `page(status)`, or nothing to let it through.
  */
 export const openLink = async app => {
   const link = { requests: [], fate: () => null };
@@ -30,6 +30,10 @@ export const openLink = async app => {
     link.requests.push(request);
     if (fate === 'lose request') {
       res.destroy();
+    } else if (fate === 'busy') {
+      res
+        .writeHead(429)
+        .end(JSON.stringify({ code: 'busy', message: 'Busy.' }));
     } else if (typeof fate === 'number') {
       res.writeHead(fate, { 'Content-Type': 'application/json' });
       res.end(

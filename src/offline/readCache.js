@@ -132,8 +132,20 @@ export const createReadCache = ({ folder, pathsInUse, onChange }) => {
     return inMemory.get(path);
   };
 
+  /** Reads all that is never dropped, so that damage is found while it can still be fetched again. */
+  const dropDamaged = async () => {
+    const inUse = pathsInUse();
+    for (const { path, isOpenWork } of [...saved.values()]) {
+      const needsCheck = (isOpenWork || inUse.has(path)) && !inMemory.has(path);
+      if (needsCheck && !(await folder.read(dataKey(path)))) {
+        await restore(path);
+      }
+    }
+  };
+
   return {
     load,
+    dropDamaged,
     nextStamp,
     stampOf,
     put,

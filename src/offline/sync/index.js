@@ -1,5 +1,6 @@
 // Keeps the device current. Twice a minute it asks the server one cheap question, and then
 // fetches only what has changed. The catalog follows at a pace of its own.
+import once from 'lodash/once';
 import { openRecallsQuery } from '../../api/articles';
 import { purchaseVersionsQuery, recallVersionsQuery } from '../../api/sync';
 import { toExpected } from '../../utils/errors';
@@ -7,7 +8,8 @@ import { createReads } from '../reads';
 import { createRepeater } from '../repeater';
 import { createAreas, HEARD } from './areas';
 import { OPEN_WORK, READING_LISTS, WORK_LISTS } from './kept';
-import { createRunner, stepsFor } from './round';
+import { stepsFor } from './round';
+import { createRunner } from './runner';
 
 /** The lists that a sync keeps, none of which the read cache may drop. */
 export const KEPT_PATHS = [
@@ -19,6 +21,8 @@ export const KEPT_PATHS = [
   ...WORK_LISTS,
   ...READING_LISTS,
 ].map(query => query.path);
+
+const unlessBusy = failure => (failure?.code === 'busy' ? null : failure);
 
 /** `onOutcome({ part, failure })` hears how the 'question', the 'work' and the 'catalog' last went. */
 export const createSync = ({
@@ -35,16 +39,17 @@ export const createSync = ({
   const reads = createReads({ http: background, cache, outbox });
   const areas = createAreas({ http, cache });
   const runSteps = createRunner();
+  const checkStorage = once(cache.dropDamaged);
   let wasAnswered = true;
   let readingDueAt = 0;
 
-  /** Answers with the failure, or null. A server that is busy has not failed, and is left alone until the next round. */
+  /** Answers with the failure, or null. That the server is busy is nothing to tell the user. */
   const attempt = async (part, work) => {
     const failure = await work().then(
       () => null,
-      error => (error.code === 'busy' ? null : toExpected(error, reportError)),
+      error => toExpected(error, reportError),
     );
-    onOutcome({ part, failure });
+    onOutcome({ part, failure: unlessBusy(failure) });
     return failure;
   };
 
@@ -60,6 +65,7 @@ export const createSync = ({
     if (includesReading && !READING_LISTS.some(areas.isOutdated)) {
       readingDueAt = Date.now() + timings.catalogMs;
     }
+    await checkStorage();
   };
 
   const syncWork = async () => {
@@ -72,7 +78,11 @@ export const createSync = ({
       outbox.replay();
     }
     wasAnswered = !failure;
-    return failure ?? attempt('work', () => fetchChanges(stamp, deadline));
+    // A retry would ask the question again too, so a busy server is left until the next round.
+    return (
+      failure ??
+      unlessBusy(await attempt('work', () => fetchChanges(stamp, deadline)))
+    );
   };
 
   const syncCatalog = () =>

@@ -1,14 +1,10 @@
 // One round of fetching what has changed, the most needed first.
 import { awaitsAcknowledgement } from '@amberline/rules/recalls';
 import differenceBy from 'lodash/differenceBy';
-import sortBy from 'lodash/sortBy';
 import { articleQuery, openRecallsQuery } from '../../api/articles';
 import { purchaseVersionsQuery, recallVersionsQuery } from '../../api/sync';
 import { OPEN_WORK, READING_LISTS, WORK_LISTS } from './kept';
 import { updateOpenRecalls } from './openRecalls';
-
-// A route that is down costs a round this many requests, and not one for each tote.
-const FAILURES_PER_STEP = 3;
 
 /**
  * A step answers with its jobs, each `{ path, run }`, once the steps before it are done. All that
@@ -87,36 +83,4 @@ export const stepsFor = (
     recallsToCheck,
     () => outdated(includesReading ? READING_LISTS : []),
   ];
-};
-
-/** Answers with a function that runs a round's steps until `deadline`, and then throws its last failure. */
-export const createRunner = () => {
-  // What failed goes last the next time, so that it holds up nothing else.
-  const failedAt = new Map();
-
-  return async (steps, deadline) => {
-    let failure = null;
-    let isOver = false;
-    for (const step of steps) {
-      let failures = 0;
-      for (const { path, run } of isOver
-        ? []
-        : sortBy(await step(), job => failedAt.get(job.path) ?? 0)) {
-        try {
-          await run();
-        } catch (error) {
-          failure = error;
-          failures++;
-          failedAt.set(path, Date.now());
-        }
-        isOver = Date.now() > deadline || failure?.code === 'busy';
-        if (isOver || failures === FAILURES_PER_STEP) {
-          break;
-        }
-      }
-    }
-    if (failure) {
-      throw failure;
-    }
-  };
 };

@@ -1,20 +1,17 @@
 import times from 'lodash/times';
-import without from 'lodash/without';
 import { bodyOf } from '../../../test/client';
 import {
-  dateIn,
   givenBatch,
   givenDraft,
   givenInvoice,
   givenRecall,
 } from '../../../test/given';
 import { startHeadless } from '../../../test/headlessDevice';
-import { page } from '../../../test/link';
 import { priced, products } from '../../../test/products';
 import { setUpServer } from '../../../test/server';
-import { createMemoryStorage, cutShort } from '../../../test/storage';
+import { cutShort } from '../../../test/storage';
 import { articleQuery } from '../../api/articles';
-import { invoiceQuery, invoicesQuery } from '../../api/invoices';
+import { invoiceQuery } from '../../api/invoices';
 import { batchQuery } from '../../api/labels';
 import { notificationsQuery } from '../../api/notifications';
 import { orderQuery } from '../../api/orders';
@@ -201,69 +198,6 @@ describe('the open recalls', () => {
 
     expect(recalledLots()).toEqual(['AB17']);
   });
-});
-
-test('the app opens whichever stored value is cut short', async () => {
-  await givenInvoice(server, [[atorvastatin, 1]]);
-  await device.sync();
-  device.goOffline();
-  device.dispatch(addToNewDraft([{ product: priced(atorvastatin), qty: 1 }]));
-  await device.send();
-  const { texts } = device.services.storage;
-  const statuses = new Set();
-
-  for (const key of without([...texts.keys()], 'format')) {
-    const storage = createMemoryStorage(
-      new Map(texts).set(key, texts.get(key).slice(0, -2)),
-    );
-    Object.assign(device.services, { storage, reportError: () => {} });
-    await device.restart();
-    statuses.add(device.session.getState().status);
-  }
-
-  expect([...statuses]).toEqual(['signedIn']);
-});
-
-describe('when a proxy fails every request for a tote', () => {
-  beforeEach(async () => {
-    await givenInvoice(
-      server,
-      times(20, at => [atorvastatin, 1, `TOTE-${at}`]),
-    );
-    device.link.fate = request => request.includes('/totes/') && page(502);
-  });
-
-  test('a sync tries only a few of them', async () => {
-    await device.sync();
-
-    expect(device.link.count(/\/totes\//)).toBe(3);
-  });
-
-  test('what comes after them is still fetched', async () => {
-    await device.sync();
-
-    expect((await device.read(invoicesQuery())).items).toHaveLength(1);
-  });
-});
-
-test('totes that keep failing hold up no other', async () => {
-  await givenInvoice(
-    server,
-    times(3, at => [atorvastatin, 1, `TOTE-${at}`]),
-  );
-  const [good] = (
-    await givenInvoice(server, [[atorvastatin, 1]], {
-      number: 'older',
-      date: dateIn(-3),
-    })
-  ).totes;
-  device.link.fate = request =>
-    request.includes('/totes/') && !request.includes(good.id) && page(502);
-  await device.sync();
-
-  await device.sync();
-
-  expect(await device.read(toteQuery(good.id))).toBeDefined();
 });
 
 test('syncs that are asked for at once run as one', async () => {
