@@ -23,12 +23,36 @@ const isSamePackage = (a, b) =>
   a.size === b.size &&
   a.packQty === b.packQty;
 
+const firstWord = text => text?.toUpperCase().match(/[A-Z]+/)?.[0];
+
+// A generic has a `brandName` too, which is its ingredient's or a store's.
+const isBrand = ({ name, brandName, genericName }) =>
+  Boolean(brandName) &&
+  firstWord(name) === firstWord(brandName) &&
+  !genericName?.toUpperCase().includes(firstWord(name));
+
+/** "Brand to generic", "Generic to brand" or null, going by the products' names. */
+export const brandChange = (from, to) => {
+  if (
+    firstWord(from.name) === firstWord(to.name) ||
+    isBrand(from) === isBrand(to)
+  ) {
+    return null;
+  }
+  return isBrand(from) ? 'Brand to generic' : 'Generic to brand';
+};
+
+export const canBeFilled = ({ status, qty, product }) =>
+  isAvailable(status) && product.price.qtyAvailable >= qty;
+
 /**
- * The cheapest of `candidates` that can take a draft line's place, with the `saving` on the
- * line, or null. A line that can be filled gets a swap only if it saves money.
+ * The cheapest of `candidates` that can take a draft line's place, as `{ product, saving, isRecalled }`,
+ * or null. A line that can be filled gets a swap only to save money or to avoid a recall. A product
+ * under recall is offered only for a line that can't be filled in any other way.
  */
-export const swapFor = (today, line, candidates) => {
+export const swapFor = (today, line, candidates, recalledIds = new Set()) => {
   const cents = product => toCents(priceOn(today, product.price));
+  const isRecalled = product => recalledIds.has(product.id);
   const [product] = candidates
     .filter(
       other =>
@@ -36,12 +60,18 @@ export const swapFor = (today, line, candidates) => {
     )
     .filter(other => !whyNotOrderable(other) && isAvailable(other.price.status))
     .filter(other => other.price.qtyAvailable >= line.qty)
-    .sort((a, b) => cents(a) - cents(b));
+    .sort((a, b) => isRecalled(a) - isRecalled(b) || cents(a) - cents(b));
   if (!product) {
     return null;
   }
   const savedEach = toCents(line.unitPrice) - cents(product);
-  return savedEach > 0 || !isAvailable(line.status)
-    ? { product, saving: multiply(toMoney(savedEach), line.qty) }
+  const isBetter =
+    !isRecalled(product) && (savedEach > 0 || isRecalled(line.product));
+  return isBetter || !canBeFilled(line)
+    ? {
+        product,
+        saving: multiply(toMoney(savedEach), line.qty),
+        isRecalled: isRecalled(product),
+      }
     : null;
 };

@@ -34,6 +34,7 @@ export const textUpTo = max =>
     .max(max, `Use ${withCommas(max)} characters or fewer.`);
 
 export const qtyInput = wholeNumber(1, MAX_QTY);
+export const qtyToAddInput = wholeNumber(-MAX_QTY, MAX_QTY);
 export const countInput = wholeNumber(0, MAX_COUNT);
 export const shippedInput = wholeNumber(-MAX_COUNT, MAX_COUNT);
 export const copiesInput = wholeNumber(1, MAX_COPIES);

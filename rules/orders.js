@@ -11,6 +11,7 @@ export const ORDER_STEPS = [
   'invoiced',
 ];
 export const ORDER_STATUSES = [...ORDER_STEPS, 'cancelled'];
+export const ON_ORDER_STATUSES = ['submitted', 'processing', 'shipped'];
 
 /** The wholesaler moves a submitted order forward only, and may cancel it until it is invoiced. */
 export const canMove = (from, to) => {
@@ -39,14 +40,18 @@ export const whyNotOrderable = product => {
   return null;
 };
 
-/** The quantity of each product, by id, once the edits are made. A removed one is left out. */
+export const quantitiesOf = lines =>
+  new Map(lines.map(line => [line.productId, line.qty]));
+
+/** The quantity of each product, by id, once the edits are made. One with nothing left is left out. */
 export const quantitiesAfter = (lines, edits) => {
-  const quantities = new Map(lines.map(line => [line.productId, line.qty]));
+  const quantities = quantitiesOf(lines);
   for (const { productId, qty, add, remove } of edits) {
-    if (remove) {
-      quantities.delete(productId);
+    const after = remove ? 0 : (qty ?? (quantities.get(productId) ?? 0) + add);
+    if (after > 0) {
+      quantities.set(productId, after);
     } else {
-      quantities.set(productId, qty ?? (quantities.get(productId) ?? 0) + add);
+      quantities.delete(productId);
     }
   }
   return quantities;
@@ -69,11 +74,12 @@ export const orderLimitProblem = quantities => {
 };
 
 // A product that has lost its price counts as discontinued.
-const draftLine = (today, line) => {
+export const draftLine = (today, line) => {
   const { price } = line.product;
   const unitPrice = price ? priceOn(today, price) : line.unitPrice;
   return {
     ...line,
+    addedPrice: line.addedPrice ?? line.unitPrice,
     unitPrice,
     extendedPrice: multiply(unitPrice, line.qty),
     status: price?.status ?? 'discontinued',

@@ -38,9 +38,11 @@ export const GOOD_BODIES = {
     name: 'A',
     poNumber: 'B',
     note: 'C',
-    lines: [{ productId, qty: 1 }],
+    lines: [{ productId, qty: 1, seenQty: 1, seenPrice: '4.50' }],
   },
+  'POST /orders/:id/delete': { shown: { [productId]: 0 } },
   'POST /orders/:id/submit': {
+    shownDetails: { poNumber: 'B', note: 'C' },
     confirm: false,
     shown: [{ productId, qty: 7, unitPrice: '4.50', status: 'low' }],
   },

@@ -1,3 +1,4 @@
+import { ON_ORDER_STATUSES } from '@amberline/rules/orders';
 import { subDays } from 'date-fns';
 import { loadOffered } from '../catalog/products.js';
 
@@ -37,7 +38,7 @@ export const loadProductHistory = async (db, store, productId) => {
     .sum({ onOrderQty: 'qty' })
     .join('order_lines', 'orderId', 'orders.id')
     .where({ storeId: store.id, productId })
-    .whereIn('orders.status', ['submitted', 'processing', 'shipped'])
+    .whereIn('orders.status', ON_ORDER_STATUSES)
     .first();
   return { lastBought: lastBought ?? null, onOrderQty: Number(onOrderQty) };
 };

@@ -1,7 +1,9 @@
 // What a store has bought in the last year. Every search asks, and a year of lines is slow to add
 // up, so the sums are kept for as long as the store's orders and invoices stand as they were.
+import { ON_ORDER_STATUSES } from '@amberline/rules/orders';
 import { subDays } from 'date-fns';
 import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
 import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { LRUCache } from 'lru-cache';
@@ -19,6 +21,10 @@ const TIMES_BY_QUANTITY = `
     WHERE storeId = :storeId AND date >= :since AND orderId IS NULL AND qtyShipped > 0
     GROUP BY invoiceId, productId
   ) bought GROUP BY productId, qty ORDER BY productId, qty`;
+
+const ON_ORDER = `
+  SELECT productId, SUM(qty) AS qty FROM orders STRAIGHT_JOIN order_lines ON orderId = orders.id
+  WHERE storeId = :storeId AND orders.status IN (:onOrder) GROUP BY productId`;
 
 const VERSION = `
   SELECT COUNT(*) AS count, MAX(updatedAt) AS changedAt FROM orders USE INDEX (byChange)
@@ -38,7 +44,11 @@ export const createPurchases = db => {
 
   /** `{ items, timesBought }`, where the second is a Map by product id. */
   const of = async ({ id: storeId, today }) => {
-    const values = { storeId, since: subDays(today, DAYS_BACK) };
+    const values = {
+      storeId,
+      since: subDays(today, DAYS_BACK),
+      onOrder: ON_ORDER_STATUSES,
+    };
     const version = JSON.stringify([today, (await db.raw(VERSION, values))[0]]);
     const known = kept.get(storeId);
     if (known?.version === version) {
@@ -46,7 +56,13 @@ export const createPurchases = db => {
     }
 
     const [rows] = await db.raw(TIMES_BY_QUANTITY, values);
-    const items = Object.values(groupBy(rows, 'productId')).map(toPurchase);
+    const onOrder = keyBy((await db.raw(ON_ORDER, values))[0], 'productId');
+    const items = Object.values(groupBy(rows, 'productId'))
+      .map(toPurchase)
+      .map(item => ({
+        ...item,
+        onOrderQty: Number(onOrder[item.productId]?.qty ?? 0),
+      }));
     const timesBought = new Map(
       items.map(item => [item.productId, item.times]),
     );

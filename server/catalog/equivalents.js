@@ -31,16 +31,32 @@ const MAY_REPLACE_A_LINE = `products.id IN (
   JOIN products other USING (equivalenceGroup, size, packQty)
   WHERE orderId = :orderId)`;
 
+const loadRecalledIds = async (db, productIds) =>
+  new Set(
+    await db('article_products')
+      .join('articles', 'articles.id', 'articleId')
+      .where({ kind: 'recall', isTerminated: false })
+      .where('publishedAt', '<=', new Date())
+      .whereIn('productId', productIds)
+      .pluck('productId'),
+  );
+
 export const loadSwaps = async (db, store, { id, lines }) => {
-  const byGroup = groupBy(
-    await selectBuyable(db, store, MAY_REPLACE_A_LINE, { orderId: id }),
-    'equivalenceGroup',
+  const candidates = await selectBuyable(db, store, MAY_REPLACE_A_LINE, {
+    orderId: id,
+  });
+  const byGroup = groupBy(candidates, 'equivalenceGroup');
+  // A line's own product is among these, unless it needs a swap anyway.
+  const recalledIds = await loadRecalledIds(
+    db,
+    candidates.map(product => product.id),
   );
   return lines.flatMap(line => {
     const swap = swapFor(
       store.today,
       line,
       byGroup[line.product.equivalenceGroup] ?? [],
+      recalledIds,
     );
     return swap ? { productId: line.productId, ...swap } : [];
   });

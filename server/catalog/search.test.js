@@ -98,6 +98,12 @@ test('the purchases give the usual and the largest quantity', async () => {
   }
 
   expect((await bodyOf(server.north.get('/purchases'))).items).toEqual([
-    { productId: small.id, times: 3, usualQty: 2, largestQty: 12 },
+    {
+      productId: small.id,
+      times: 3,
+      usualQty: 2,
+      largestQty: 12,
+      onOrderQty: 16,
+    },
   ]);
 });

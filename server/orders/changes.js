@@ -28,11 +28,10 @@ const changeIn = ({ now, added, seen, confirm }) => {
     return { was, reasons: [...differences(was, now), ...shortage] };
   }
   // Confirming accepts all that the buyer was shown, and nothing else.
-  const hasStockFallen =
-    seen.qtyAvailable !== undefined && now.qtyAvailable < seen.qtyAvailable;
+  const isWorse = now.qty > seen.qty || now.qtyAvailable < seen.qtyAvailable;
   return {
     was: factsOf(seen),
-    reasons: [...differences(seen, now), ...(hasStockFallen ? shortage : [])],
+    reasons: [...differences(seen, now), ...(isWorse ? shortage : [])],
   };
 };
 
@@ -69,3 +68,9 @@ export const findChanges = ({ lines, stored, shown = lines, confirm }) => {
 
   return [...changed, ...removed].filter(change => change.reasons.length > 0);
 };
+
+/** Which of the PO number and the note are not as the buyer was shown them. */
+export const findChangedDetails = (order, shownDetails = {}) =>
+  Object.keys(shownDetails).filter(
+    field => (order[field] ?? '') !== (shownDetails[field] ?? ''),
+  );

@@ -1,10 +1,13 @@
 import {
-  productsPastMaxQty,
-  whyNotOrderable,
   orderLimitProblem,
+  productsPastMaxQty,
   quantitiesAfter,
+  quantitiesOf,
+  whyNotOrderable,
 } from '@amberline/rules/orders';
 import { priceOn } from '@amberline/rules/prices';
+import { findConflict } from '@amberline/rules/sharedDrafts';
+import minBy from 'lodash/minBy.js';
 import { v7 as uuid } from 'uuid';
 import { loadProducts, unknownProduct } from '../catalog/products.js';
 import { insertAll, upsertAll } from '../database.js';
@@ -25,7 +28,7 @@ const lockDraft = async (trx, store, id) => {
   }
 };
 
-const addLines = async (trx, store, orderId, quantities) => {
+const addLines = async (trx, store, orderId, quantities, seenPrices) => {
   const products = await loadProducts(
     trx,
     store,
@@ -42,7 +45,8 @@ const addLines = async (trx, store, orderId, quantities) => {
         productIds: [productId],
       });
     }
-    const unitPrice = priceOn(store.today, product.price);
+    const unitPrice =
+      seenPrices.get(productId) ?? priceOn(store.today, product.price);
     return {
       id: uuid(),
       orderId,
@@ -55,8 +59,28 @@ const addLines = async (trx, store, orderId, quantities) => {
   await insertAll(trx, 'order_lines', lines);
 };
 
+const draftChanged = (message, productIds) =>
+  new Refusal(409, 'draft_changed', message, { productIds });
+
+const checkConflicts = async (trx, lines, edits) => {
+  const quantities = quantitiesOf(lines);
+  const { productId } = findConflict(quantities, edits) ?? {};
+  if (productId) {
+    const { name } = (await trx('products')
+      .where({ id: productId })
+      .first('name')) ?? { name: 'this product' };
+    throw draftChanged(
+      quantities.has(productId)
+        ? `A colleague has changed ${name} to ${quantities.get(productId)}, so it was left as it is.`
+        : `A colleague has taken ${name} off this order.`,
+      [productId],
+    );
+  }
+};
+
 const editLines = async (trx, store, orderId, edits) => {
   const lines = await trx('order_lines').where({ orderId });
+  await checkConflicts(trx, lines, edits);
   const quantities = quantitiesAfter(lines, edits);
   const problem = orderLimitProblem(quantities);
   if (problem) {
@@ -75,14 +99,25 @@ const editLines = async (trx, store, orderId, edits) => {
       .delete();
   }
 
+  // A line keeps the lowest price that anyone added it at, so that submit reports a rise to all of them.
+  const seenPrices = new Map(
+    edits.map(edit => [edit.productId, edit.seenPrice]),
+  );
   const changed = lines
     .filter(
       line =>
         quantities.has(line.productId) &&
         quantities.get(line.productId) !== line.qty,
     )
-    .map(line => ({ ...line, qty: quantities.get(line.productId) }));
-  await upsertAll(trx, 'order_lines', changed, ['qty']);
+    .map(line => ({
+      ...line,
+      qty: quantities.get(line.productId),
+      unitPrice: minBy(
+        [line.unitPrice, seenPrices.get(line.productId)],
+        Number,
+      ),
+    }));
+  await upsertAll(trx, 'order_lines', changed, ['qty', 'unitPrice']);
 
   const present = new Set(lines.map(line => line.productId));
   await addLines(
@@ -90,6 +125,7 @@ const editLines = async (trx, store, orderId, edits) => {
     store,
     orderId,
     [...quantities].filter(([productId]) => !present.has(productId)),
+    seenPrices,
   );
 };
 
@@ -103,7 +139,18 @@ export const editDraft = async (trx, store, id, { lines, ...fields }) => {
     .update({ ...fields, updatedAt: new Date() });
 };
 
-export const deleteDraft = async (trx, store, id) => {
+/** With `shown`, the quantities that the user saw by product id, a draft that has gained any stays. */
+export const deleteDraft = async (trx, store, id, shown) => {
   await lockDraft(trx, store, id);
+  const lines = await trx('order_lines').where({ orderId: id });
+  const unseen = lines.filter(
+    line => shown && line.qty > (shown[line.productId] ?? 0),
+  );
+  if (unseen.length > 0) {
+    throw draftChanged(
+      'A colleague has added to this order, so it was not deleted.',
+      unseen.map(line => line.productId),
+    );
+  }
   await trx('orders').where({ id }).delete();
 };

@@ -109,7 +109,7 @@ test.each([
   { qty: 10_000 },
   { qty: 1.5 },
   { qty: '3' },
-  { add: -1 },
+  { add: 0 },
   { add: 9997 },
   { qty: 1, add: 1 },
   {},
@@ -131,6 +131,72 @@ test('a Schedule II product is refused with where to order it', async () => {
     (await edit([{ productId: scheduleTwo.id, qty: 1 }])).body.message,
   ).toMatch(/CSOS or with DEA Form 222/);
 });
+
+test('a negative add takes some off', async () => {
+  await edit([{ productId, add: -1 }]);
+
+  expect(await quantities()).toEqual({ [atorvastatin.name]: 2 });
+});
+
+test('a line goes when a negative add leaves nothing of it', async () => {
+  await edit([{ productId, add: -4 }]);
+
+  expect(await quantities()).toEqual({});
+});
+
+describe('an edit that says what its author saw', () => {
+  test('removes a line that has shrunk since', async () => {
+    await edit([{ productId, remove: true, seenQty: 5 }]);
+
+    expect(await quantities()).toEqual({});
+  });
+
+  test('does not remove a line that has grown since', async () => {
+    expect(await edit([{ productId, remove: true, seenQty: 2 }])).toMatchObject(
+      { status: 409, body: { code: 'draft_changed', productIds: [productId] } },
+    );
+  });
+
+  test('does not type a line back that has gone since', async () => {
+    await edit([{ productId, remove: true }]);
+
+    expect((await edit([{ productId, qty: 2, seenQty: 3 }])).status).toBe(409);
+  });
+
+  test('does not double a swap that a colleague has made too', async () => {
+    const swap = [
+      { productId, remove: true, seenQty: 3 },
+      { productId: brandStatin.id, add: 3 },
+    ];
+
+    await edit(swap);
+    await edit(swap);
+
+    expect(await quantities()).toEqual({ [brandStatin.name]: 3 });
+  });
+
+  test('keeps the lowest price that anyone added the line at', async () => {
+    const { lines } = await bodyOf(
+      edit([{ productId, add: 1, seenPrice: '0.45' }]),
+    );
+
+    expect(lines).toMatchObject([{ unitPrice: '4.50', addedPrice: '0.45' }]);
+  });
+});
+
+test.each([
+  [3, 204],
+  [2, 409],
+])(
+  'deleting a draft of 3 that was shown with %i is %i',
+  async (qty, status) => {
+    expect(
+      await server.north.post(`/orders/${draft.id}/delete`, {
+        shown: { [productId]: qty },
+      }),
+    ).toMatchObject({ status });
+  },
+);
 
 test('a deleted draft is gone', async () => {
   await server.north.delete(`/orders/${draft.id}`);

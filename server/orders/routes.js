@@ -3,6 +3,7 @@ import {
   noteInput,
   poNumberInput,
   qtyInput,
+  qtyToAddInput,
 } from '@amberline/rules/inputs';
 import { MAX_LINES } from '@amberline/rules/limits';
 import { ORDER_STATUSES } from '@amberline/rules/orders';
@@ -34,8 +35,10 @@ const lineEdit = z
   .object({
     productId: idInput,
     qty: qtyInput.optional(),
-    add: qtyInput.optional(),
+    add: qtyToAddInput.optional(),
     remove: z.literal(true).optional(),
+    seenPrice: moneyInput.optional(),
+    seenQty: z.int().min(0).optional(),
   })
   .refine(
     ({ qty, add, remove }) => [qty, add, remove].filter(Boolean).length === 1,
@@ -49,6 +52,8 @@ const editBody = z.object({
   lines: z.array(lineEdit).max(MAX_LINES).optional(),
 });
 
+const deleteBody = z.object({ shown: z.record(idInput, z.int()) });
+
 const shownLine = z.object({
   productId: idInput,
   qty: qtyInput,
@@ -60,6 +65,9 @@ const shownLine = z.object({
 const submitBody = z.object({
   confirm: z.boolean().optional(),
   shown: z.array(shownLine).max(MAX_LINES).optional(),
+  shownDetails: z
+    .object({ poNumber: z.string().nullable(), note: z.string().nullable() })
+    .optional(),
 });
 const submitQuery = z.object({ confirm: z.stringbool().optional() });
 
@@ -103,6 +111,13 @@ export const orderRoutes = ({ db }) => {
     await writeOnce(db, req, trx =>
       deleteDraft(trx, req.store, idOf(req, 'order')),
     );
+    res.status(204).end();
+  });
+
+  router.post('/orders/:id/delete', buyer, async (req, res) => {
+    const id = idOf(req, 'order');
+    const { shown } = parse(deleteBody, req.body);
+    await writeOnce(db, req, trx => deleteDraft(trx, req.store, id, shown));
     res.status(204).end();
   });
 

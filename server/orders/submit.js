@@ -5,7 +5,7 @@ import pick from 'lodash/pick.js';
 import { withProducts } from '../catalog/products.js';
 import { upsertAll } from '../database.js';
 import { Refusal } from '../http/errors.js';
-import { findChanges } from './changes.js';
+import { findChangedDetails, findChanges } from './changes.js';
 import { notDraft } from './drafts.js';
 import { loadStoredLines, lockOrder, toOrder } from './queries.js';
 
@@ -56,12 +56,22 @@ const freezePrices = (trx, lines, stored) => {
   return upsertAll(trx, 'order_lines', moved, ['unitPrice', 'status']);
 };
 
-export const submitOrder = async (trx, store, id, { confirm, shown }) => {
+export const submitOrder = async (
+  trx,
+  store,
+  id,
+  { confirm, shown, shownDetails },
+) => {
   const row = await lockOrder(trx, store, id);
   const stored = await loadStoredLines(trx, store, [id]);
+  const changedDetails = findChangedDetails(row, shownDetails);
   if (row.status !== 'draft') {
     // A second tap after a lost reply asks for what has already happened.
-    if (row.status !== 'cancelled' && holdsTheSame(stored, shown ?? stored)) {
+    if (
+      row.status !== 'cancelled' &&
+      changedDetails.length === 0 &&
+      holdsTheSame(stored, shown ?? stored)
+    ) {
       return;
     }
     throw notDraft(row);
@@ -70,13 +80,14 @@ export const submitOrder = async (trx, store, id, { confirm, shown }) => {
   const order = toOrder(row, stored, store);
   checkSubmittable(order);
   const changes = findChanges({ lines: order.lines, stored, shown, confirm });
-  if (changes.length > 0) {
+  if (changes.length > 0 || changedDetails.length > 0) {
     throw new Refusal(
       409,
       'order_changed',
-      'Some lines have changed. Review them before you submit.',
+      'The order has changed. Review it before you submit.',
       {
         changes: await withProducts(trx, store, changes),
+        changedDetails,
         order,
       },
     );

@@ -107,6 +107,23 @@ describe('confirming', () => {
   });
 });
 
+test("a colleague's raised quantity is reported with the shortage that it causes", async () => {
+  await colleagueEdits([{ productId: atorvastatin.id, qty: 901 }]);
+
+  expect(reasonsIn(await submit(draft, true))).toEqual(['qty', 'short']);
+});
+
+test('a note other than the one shown is 409', async () => {
+  await server.colleague.patch(`/orders/${draft.id}`, { note: 'Side door' });
+
+  expect(
+    await server.north.post(`/orders/${draft.id}/submit`, {
+      confirm: true,
+      shownDetails: { poNumber: null, note: null },
+    }),
+  ).toMatchObject({ status: 409, body: { changedDetails: ['note'] } });
+});
+
 test('a discontinued line blocks even a confirmed submit', async () => {
   await givenProductChange(server, atorvastatin, { discontinued: true });
 

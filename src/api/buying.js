@@ -15,6 +15,7 @@ const purchasesSchema = listOf(
     times: z.number(),
     usualQty: z.number(),
     largestQty: z.number(),
+    onOrderQty: z.number(),
   }),
 );
 

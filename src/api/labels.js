@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { nullIfGone } from './errors';
+import { deleteAt } from './http';
 import { productSchema } from './products';
 import { EVERY_PAGE, keyword, listOf, money } from './query';
 
@@ -72,14 +72,8 @@ export const putBatchItems = (http, { id, items, removed }) =>
     batchSchema,
   );
 
-/** A deletion that 1.0 left waiting has no `shown`. */
-export const removeBatch = async (http, { id, shown }) => {
-  const path = `/label-batches/${id}`;
-  await nullIfGone(
-    shown ? http.post(`${path}/delete`, { shown }) : http.delete(path),
-  );
-  return null;
-};
+export const removeBatch = (http, { id, shown }) =>
+  deleteAt(http, `/label-batches/${id}`, shown);
 
 const retailPricesSchema = listOf(
   z.object({ productId: z.string(), price: money }),

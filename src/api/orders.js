@@ -29,6 +29,7 @@ const orderSchema = summarySchema.extend({
       productId: z.string(),
       product: productSchema,
       extendedPrice: money,
+      addedPrice: money.optional(),
     }),
   ),
 });
@@ -36,6 +37,7 @@ const orderSchema = summarySchema.extend({
 /** What comes with the `order_changed` refusal. */
 export const reviewSchema = z.object({
   order: orderSchema,
+  changedDetails: z.array(z.string()),
   changes: z.array(
     z.object({
       productId: z.string(),
@@ -86,7 +88,8 @@ export const createOrder = (http, { id, name }) =>
 export const editOrder = (http, id, edit) =>
   http.patch(`/orders/${id}`, edit, orderSchema);
 
-export const deleteOrder = (http, { id }) => deleteAt(http, `/orders/${id}`);
+export const deleteOrder = (http, { id, shown }) =>
+  deleteAt(http, `/orders/${id}`, shown);
 
 /** `order` is the order as the buyer sees it. The server accepts nothing else. */
 export const submitOrder = (http, order, confirm) => {
@@ -101,7 +104,11 @@ export const submitOrder = (http, order, confirm) => {
   );
   return http.post(
     `/orders/${order.id}/submit`,
-    { confirm, shown },
+    {
+      confirm,
+      shown,
+      shownDetails: { poNumber: order.poNumber, note: order.note },
+    },
     orderSchema,
   );
 };

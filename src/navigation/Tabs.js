@@ -7,6 +7,7 @@ import { PlatformPressable } from '@react-navigation/elements';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useSingleTap from '../components/controls/useSingleTap';
 import Icon from '../components/display/Icon';
+import SubmitsInDoubt from '../components/orders/SubmitsInDoubt';
 import SyncBanner from '../components/sync/SyncBanner';
 import useBackgroundSync from '../hooks/data/useBackgroundSync';
 import usePushMessages from '../hooks/data/usePushMessages';
@@ -68,6 +69,7 @@ const Tabs = ({ navigation }) => {
 
   return (
     <ScansProvider>
+      <SubmitsInDoubt />
       <Tab.Navigator
         tabBar={renderTabBar}
         screenOptions={{

@@ -113,13 +113,14 @@ export const createCatalogCopy = ({
     return wasComplete && stale.length + gone.length > 0;
   });
 
-  const { search, equivalents, withCode, withIds } = catalog;
+  const { search, equivalents, inGroups, withCode, withIds } = catalog;
   return {
     load,
     sync,
     isComplete: () => isComplete,
     search,
     equivalents,
+    inGroups,
     withCode,
     withIds,
   };

@@ -132,6 +132,7 @@ export const createDeviceCatalog = timeZone => {
     search,
     equivalents,
     withCode: code => ifAnyOffered(withPrices(index.match(code).products)),
+    inGroups: groups => productsWith('equivalenceGroup', groups),
     withIds: ids => productsWith('id', ids),
   };
 };

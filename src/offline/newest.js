@@ -88,7 +88,7 @@ export const stockAsOf = price => price.stockAsOf ?? price.fetchedAt;
 export const withNewestPrice = (product, onDevice) => {
   if (
     !product.price ||
-    !onDevice ||
+    !onDevice?.price ||
     onDevice.price.fetchedAt <= product.price.fetchedAt
   ) {
     return product;
@@ -108,4 +108,11 @@ export const withNewestPrice = (product, onDevice) => {
       stockAsOf: stockAsOf(stock),
     },
   };
+};
+
+export const withNewestPrices = (catalog, products) => {
+  const onDevice = keyBy(catalog.withIds(products.map(({ id }) => id)), 'id');
+  return products.map(product =>
+    withNewestPrice(product, onDevice[product.id]),
+  );
 };

@@ -1,4 +1,5 @@
 // The queries that screens are showing. Their copies are not dropped, and a sync keeps those in front current.
+import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 
 export const createShown = () => {
@@ -21,7 +22,7 @@ export const createShown = () => {
     paths: () => all().map(({ query }) => query.path),
     inFront: () =>
       uniqBy(
-        all().filter(({ isInFront }) => isInFront),
+        orderBy(all(), 'since', 'desc').filter(({ isInFront }) => isInFront),
         'query.path',
       ),
     /** The list with as many pages as a screen shows of it. */

@@ -14,6 +14,7 @@ import personal from './slices/personalSlice';
 import printJobs from './slices/printJobsSlice';
 import settings from './slices/settingsSlice';
 import storage, { writeFinished } from './slices/storageSlice';
+import submits from './slices/submitsSlice';
 
 const reducer = combineSlices(
   account,
@@ -28,6 +29,7 @@ const reducer = combineSlices(
   printJobs,
   settings,
   storage,
+  submits,
 );
 
 const ACTION_FOR_EVENT = {

@@ -4,7 +4,7 @@ export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** Keeps "50 MG" on one line. */
 export const withWholeStrengths = name =>
-  name.replace(/(\d) (?=(MG|MCG|ML|GM?|MEQ|UNITS?)\b)/gi, '$1\u00a0');
+  name.replace(/(\d) (?=(MG|MCG|ML|GM?|GRAMS?|MEQ|UNITS?)\b)/gi, '$1\u00a0');
 
 export const unbroken = text => text.replace(/ /g, '\u00a0');
 

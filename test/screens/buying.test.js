@@ -7,7 +7,6 @@ import {
   givenPrice,
   givenPromotion,
   givenSubmitted,
-  quantitiesOn,
 } from '../given';
 import { products } from '../products';
 import { NORTH, setUpServer } from '../server';
@@ -24,7 +23,7 @@ import {
 } from './user';
 
 const server = setUpServer();
-const { atorvastatin, brandStatin, lisinopril, outOfStock } = products;
+const { atorvastatin, lisinopril } = products;
 
 describe('buying again', () => {
   test("a past order is copied into a draft at today's prices", async () => {
@@ -39,6 +38,33 @@ describe('buying again', () => {
 
     expect(
       await screen.findByLabelText('Subtotal, 1 line: $10.00'),
+    ).toBeOnTheScreen();
+  });
+
+  test("offline, it is copied at the catalog's prices and not the old order's", async () => {
+    await givenSubmitted(server.north, [[atorvastatin, 2]]);
+    const device = await openApp(server);
+    const openOrder = async () => {
+      await openTab('Orders');
+      await tap('Submitted', 'tab');
+      await tap('Restock');
+      await text('2 × $4.50');
+    };
+    await openOrder();
+    await givenPrice(server, atorvastatin, '5.77');
+    travelTo(addDays(Date.now(), 1));
+    await device.restart();
+    await device.untilStored('5.77');
+    await device.untilStored(
+      `"asOf":"${new Date(Date.now()).toISOString().slice(0, 10)}`,
+    );
+    device.goOffline();
+    await openOrder();
+
+    await tap('Buy again');
+
+    expect(
+      await screen.findByLabelText('Subtotal, 1 line: $11.54'),
     ).toBeOnTheScreen();
   });
 
@@ -76,30 +102,6 @@ describe('buying again', () => {
 });
 
 describe('in a draft', () => {
-  test('a dearer line offers a swap with its saving, and nothing is swapped unasked', async () => {
-    const draft = await givenDraft(server.north, [[brandStatin, 2]]);
-    await openApp(server);
-
-    await openDraft(draft);
-
-    expect(await text('Save $30.98 with an equivalent')).toBeOnTheScreen();
-    expect(await quantitiesOn(server.north, draft)).toEqual({
-      [brandStatin.name]: 2,
-    });
-  });
-
-  test('one tap swaps an out-of-stock line, keeping its quantity', async () => {
-    const draft = await givenDraft(server.north, [[outOfStock, 3]]);
-    await openApp(server);
-    await openDraft(draft);
-
-    await tap('Swap');
-
-    expect(
-      await screen.findByLabelText('Subtotal, 1 line: $13.05'),
-    ).toBeOnTheScreen();
-  });
-
   test("the time left and the delivery day follow the store's time zone", async () => {
     await server
       .db('stores')

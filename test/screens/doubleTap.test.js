@@ -2,7 +2,12 @@
 import { TIMINGS } from '@amberline/rules/timings';
 import { fireEvent, screen } from '@testing-library/react-native';
 import uniqueId from 'lodash/uniqueId';
-import { givenDraft, givenPrice, givenSubmitted } from '../given';
+import {
+  givenDraft,
+  givenPrice,
+  givenProductChange,
+  givenSubmitted,
+} from '../given';
 import { caseCode, products } from '../products';
 import { setUpServer } from '../server';
 import { openTote } from './clerk';
@@ -19,7 +24,7 @@ import {
 } from './user';
 
 const server = setUpServer();
-const { atorvastatin, brandStatin, lisinopril, outOfStock } = products;
+const { atorvastatin, brandStatin, outOfStock } = products;
 
 const openDraftOf = async (lines, services) => {
   const draft = await givenDraft(server.north, lines);
@@ -116,15 +121,16 @@ test("a row's Add to order is not undone by the bin that takes its place", async
 });
 
 test('Swap does not swap the next line too', async () => {
+  await givenProductChange(server, brandStatin, { qtyAvailable: 0 });
   await openDraftOf([
     [brandStatin, 1],
     [outOfStock, 1],
   ]);
+  await tap('To check 2', 'tab');
 
-  await tapInARow('Swap', 'Swap');
+  await tapInARow(/^Swap: /, /^Swap: /);
 
-  await quantity(lisinopril, 1);
-  expect(await quantity(brandStatin, 1)).toBeOnTheScreen();
+  expect(await text('To check 1')).toBeOnTheScreen();
 });
 
 test('"Count them" does not also change the tab', async () => {

@@ -5,6 +5,7 @@ import { products } from '../products';
 import { setUpServer } from '../server';
 import { openApp } from './device';
 import {
+  field,
   fill,
   lineOf,
   openFromMore,
@@ -30,7 +31,7 @@ const colleaguePuts = (batch, product, edit) =>
 const openBatch = async (name = 'Aisle 4') => {
   await openTab('Labels');
   await tap(name);
-  await text('Add product');
+  await field('Find or add');
 };
 
 describe('building a batch', () => {

@@ -143,10 +143,10 @@ describe('when a colleague submits the draft that was edited offline', () => {
     });
   });
 
-  test('the edits are offered as a new draft', async () => {
+  test('what was not ordered is offered as a new draft', async () => {
     await tap('Move to a new draft');
 
-    expect(await quantity(atorvastatin, 8)).toBeOnTheScreen();
+    expect(await quantity(atorvastatin, 5)).toBeOnTheScreen();
   });
 
   test('the edits can be discarded', async () => {

@@ -4,16 +4,20 @@ import { space } from '../../styles/layout';
 import Text from '../display/Text';
 import Touchable from './Touchable';
 
-/** `options` is labels by value. */
-const Segments = ({ options, value, onChange }) => (
-  <View role="tablist" style={styles.segments}>
+/** `options` is labels by value. Small ones share a row, as in LinesBar. */
+const Segments = ({ options, value, isSmall, onChange }) => (
+  <View role="tablist" style={[styles.segments, isSmall && styles.inRow]}>
     {Object.entries(options).map(([option, label]) => (
       <Touchable
         key={option}
         role="tab"
         aria-selected={option === value}
         onPress={() => onChange(option)}
-        style={[styles.segment, option === value && styles.chosen]}
+        style={[
+          styles.segment,
+          isSmall && styles.small,
+          option === value && styles.chosen,
+        ]}
       >
         <Text
           variant="strong"
@@ -39,5 +43,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: colors.white,
   },
+  inRow: { flexGrow: 1 },
+  small: { paddingVertical: space.sm, paddingHorizontal: space.lg },
   chosen: { borderBottomColor: colors.orange },
 });

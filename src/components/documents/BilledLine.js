@@ -1,7 +1,7 @@
 import { dollars } from '@amberline/rules/money';
-import { memo } from 'react';
 import Text from '../display/Text';
 import Line from './Line';
+import { memoLine } from './memoLine';
 
 export const BILLED_COLUMNS = [
   { key: 'each', title: 'Each', width: 110 },
@@ -23,4 +23,4 @@ const BilledLine = ({ line: { product, unitPrice, extendedPrice }, qty }) => (
   />
 );
 
-export default memo(BilledLine);
+export default memoLine(BilledLine);

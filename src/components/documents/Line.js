@@ -60,7 +60,7 @@ const Line = ({
 }) => {
   const laidOut = useColumns(columns);
   const code = product && printedCode(product);
-  // A long maker may be cut to keep a phone's rows low. A name never is.
+  // A long maker may be cut to keep the rows low. A name never is.
   const mayCutMaker =
     useWindowDimensions().fontScale <= 1 && product && !isInSheet;
   const link = { product: !isInSheet && product, onDelete };
@@ -77,16 +77,29 @@ const Line = ({
     </View>
   );
 
+  const packageAndMaker = (
+    <Text
+      variant="detail"
+      color={colors.ink}
+      numberOfLines={mayCutMaker ? 1 : undefined}
+      style={layout.shrink}
+    >
+      {detail}
+    </Text>
+  );
+
   const inColumns = () => (
     <View style={styles.columns}>
       <Link {...link} style={styles.product}>
         {title}
-        <Text variant="detail">
-          <Text variant="detail" color={colors.ink}>
-            {detail}
-          </Text>
-          {detail && code ? ` · ${code}` : code}
-        </Text>
+        <View style={styles.oneLine}>
+          {packageAndMaker}
+          {Boolean(code) && (
+            <Text variant="detail" style={styles.code}>
+              {code}
+            </Text>
+          )}
+        </View>
       </Link>
       {laidOut.map(({ key, style }) => (
         <View key={key} style={style}>
@@ -108,13 +121,7 @@ const Line = ({
       </View>
       <View style={styles.bottom}>
         <NameColumn style={styles.details}>
-          <Text
-            variant="detail"
-            color={colors.ink}
-            numberOfLines={mayCutMaker ? 1 : undefined}
-          >
-            {detail}
-          </Text>
+          {packageAndMaker}
           <View style={styles.wrap}>
             {Boolean(code) && (
               <Text variant="detail">{code.replace('NDC ', '')}</Text>
@@ -162,6 +169,8 @@ const styles = StyleSheet.create({
   },
   inSheet: { paddingHorizontal: 0 },
   wrap: { ...layout.wrap, rowGap: 0 },
+  oneLine: { flexDirection: 'row', gap: space.sm },
+  code: { flexShrink: 0 },
   columns: { flexDirection: 'row', alignItems: 'center' },
   product: { flex: 1, justifyContent: 'center', paddingRight: space.sm },
   top: { ...layout.rowTop, rowGap: 0, paddingTop: space.xs },

@@ -7,8 +7,17 @@ import Option from '../controls/Option';
 import SearchField from '../fields/SearchField';
 import Sheet from '../sheets/Sheet';
 
-/** Finds and sorts a `view`'s lines. `action` stays beside the field, and on a phone the children go under it. */
-const LinesBar = ({ view, label = 'Find a line', action, children }) => {
+/**
+ * Finds and sorts a `view`'s lines, and with `onAdd` adds to them. `action` stays beside the field,
+ * and on a phone the children go under it.
+ */
+const LinesBar = ({
+  view,
+  onAdd,
+  label = onAdd ? 'Find or add' : 'Find a line',
+  action,
+  children,
+}) => {
   const [isSorting, setIsSorting] = useState(false);
 
   const sortBy = sortLabel => {
@@ -33,6 +42,15 @@ const LinesBar = ({ view, label = 'Find a line', action, children }) => {
           onPress={() => setIsSorting(true)}
         />
         {action}
+        {onAdd && (
+          <IconButton
+            icon="plus"
+            label="Add product"
+            color={colors.orangeText}
+            fill={colors.tint}
+            onPress={onAdd}
+          />
+        )}
       </View>
       {children}
       {isSorting && (

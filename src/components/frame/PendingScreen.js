@@ -3,8 +3,8 @@ import Page from './Page';
 import Screen from './Screen';
 
 /** A detail screen whose query has no data. */
-const PendingScreen = ({ title, query }) => (
-  <Screen title={title}>
+const PendingScreen = ({ title, query, scanner }) => (
+  <Screen title={title} scanner={scanner}>
     <Page>
       <Pending query={query} />
     </Page>

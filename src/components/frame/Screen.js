@@ -18,6 +18,7 @@ import Header from './Header';
 /**
  * The frame of every screen: its header, and the camera and keyboard scanner, which both feed
  * `scanner.onCode`. On a tablet the detail pane does the scanning, and the list beside it none.
+ * What a scan did is shown just above the `footer` if there is one, where it moves no row.
  */
 const Screen = ({
   title,
@@ -25,6 +26,7 @@ const Screen = ({
   actions,
   hasCart = true,
   scanner: ownScanner,
+  footer,
   children,
 }) => {
   const { isSideList } = usePane();
@@ -53,6 +55,12 @@ const Screen = ({
   };
 
   const isCameraFull = isCameraOpen && !scanner.keepsCamera;
+  const outcome = (
+    <ScanOutcome
+      scanner={scanner}
+      onAction={() => setIsCameraOpen(isCameraOpen && !isCameraFull)}
+    />
+  );
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Header title={title} subtitle={subtitle}>
@@ -76,12 +84,11 @@ const Screen = ({
           onLateCode={onLateCode}
         />
       )}
-      <ScanOutcome
-        scanner={scanner}
-        onAction={() => setIsCameraOpen(isCameraOpen && !isCameraFull)}
-      />
+      {!footer && outcome}
       <CandidatesQuestion scanner={scanner} />
       <View style={isCameraFull ? styles.hidden : layout.fill}>{children}</View>
+      {footer && outcome}
+      {footer}
     </KeyboardAvoidingView>
   );
 };

@@ -2,7 +2,7 @@ import { whyNotOrderable } from '@amberline/rules/orders';
 import partition from 'lodash/partition';
 import usePane from '../../hooks/screen/usePane';
 import useAttempt from '../../hooks/tasks/useAttempt';
-import { addToNewDraft } from '../../redux/thunks/drafts';
+import { buyAgain } from '../../redux/thunks/drafts';
 import { showToast } from '../../utils/toast';
 import Button from '../controls/Button';
 
@@ -16,7 +16,7 @@ const BuyAgainButton = ({ items, ...look }) => {
       items.filter(item => item.qty > 0),
       item => whyNotOrderable(item.product),
     );
-    const draft = orderable.length > 0 && attempt(addToNewDraft(orderable));
+    const draft = orderable.length > 0 && attempt(buyAgain(orderable));
     if (draft) {
       pane.openInTab('Orders', 'Order', { id: draft.id });
     }

@@ -4,6 +4,8 @@ import { draftsQuery } from '../../api/orders';
 import useList from '../../hooks/data/useList';
 import useTask from '../../hooks/tasks/useTask';
 import { chooseDraft, switchDraft } from '../../redux/thunks/drafts';
+import { dotted } from '../../utils/text';
+import { formatMoment } from '../../utils/time';
 import Option from '../controls/Option';
 import ErrorNotice from '../feedback/ErrorNotice';
 import Sheet from '../sheets/Sheet';
@@ -19,11 +21,14 @@ const DraftSheet = ({ activeId, onClose }) => {
   return (
     <Sheet title="Add to which order?" onClose={onClose}>
       <ErrorNotice error={choice.error} />
-      {drafts.items?.map(({ id, name, lines, lineCount }) => (
+      {drafts.items?.map(({ id, name, lines, lineCount, createdAt }) => (
         <Option
           key={id}
           label={name}
-          detail={countOf(lines?.length ?? lineCount, 'line')}
+          detail={dotted(
+            countOf(lines?.length ?? lineCount, 'line'),
+            formatMoment(createdAt),
+          )}
           isChosen={id === activeId}
           onPress={() => choice.run(switchDraft(id))}
         />

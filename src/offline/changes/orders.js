@@ -1,4 +1,5 @@
 import { quantitiesAfter } from '@amberline/rules/orders';
+import { isSwap } from '@amberline/rules/sharedDrafts';
 import { countOf } from '@amberline/rules/words';
 import partition from 'lodash/partition';
 import {
@@ -9,10 +10,17 @@ import {
 } from '../../api/orders';
 
 const linesAfter = (lines, edits, products) => {
+  const seenPrices = new Map(
+    edits.map(edit => [edit.productId, edit.seenPrice]),
+  );
   const known = new Map(
     products.map(product => [
       product.id,
-      { product, unitPrice: product.price?.unitPrice ?? '0.00' },
+      {
+        product,
+        unitPrice:
+          seenPrices.get(product.id) ?? product.price?.unitPrice ?? '0.00',
+      },
     ]),
   );
   lines.forEach(line => known.set(line.productId, line));
@@ -24,7 +32,7 @@ const linesAfter = (lines, edits, products) => {
 
 const describeLine = ({ qty, add }, { name }) => {
   if (add) {
-    return `Add ${add} of ${name}`;
+    return add > 0 ? `Add ${add} of ${name}` : `Take off ${-add} of ${name}`;
   }
   return qty ? `Set ${name} to ${qty}` : `Remove ${name}`;
 };
@@ -41,7 +49,7 @@ const withLines = (payload, lines) => {
 const splitLines = (payload, productIds) => {
   const { lines } = payload.edit;
   // Half of a swap would take a line off the draft and put none in its place.
-  if (lines.some(line => line.remove)) {
+  if (isSwap(lines)) {
     return [payload];
   }
   return partition(lines, line => productIds.includes(line.productId))
@@ -50,6 +58,9 @@ const splitLines = (payload, productIds) => {
 };
 
 const isTooLate = ({ code }) => ['order_not_draft', 'not_found'].includes(code);
+
+const otherRemedies = ({ code }) =>
+  code === 'draft_changed' ? ['accept'] : ['retry', 'discard'];
 
 export const orderChanges = {
   startOrder: {
@@ -86,14 +97,15 @@ export const orderChanges = {
       if (!lines) {
         return 'Change the name, PO number or note';
       }
+      if (lines.length === 2 && isSwap(lines)) {
+        return `Swap ${products[0].name} for ${products[1].name}`;
+      }
       return lines.length === 1
         ? describeLine(lines[0], products[0])
         : `Change ${countOf(lines.length, 'line')}`;
     },
     remedies: refusal =>
-      isTooLate(refusal)
-        ? ['moveToNewDraft', 'discardAll']
-        : ['retry', 'discard'],
+      isTooLate(refusal) ? ['moveToNewDraft'] : otherRemedies(refusal),
     split: splitLines,
   },
 
@@ -103,6 +115,8 @@ export const orderChanges = {
     apply: order => (order?.status === 'draft' ? null : order),
     describe: () => 'Delete the order',
     remedies: refusal =>
-      isTooLate(refusal) ? ['accept'] : ['retry', 'discard'],
+      isTooLate(refusal) ? ['accept'] : otherRemedies(refusal),
+    // A draft that was kept for a colleague's lines can be edited again at once.
+    split: payload => [payload],
   },
 };

@@ -7,6 +7,7 @@ const slice = createSlice({
     productSearch: '',
     isSearchWanted: false,
     orderSegment: 'open',
+    keptLines: [],
     batchSegment: 'open',
     articleKind: 'recall',
     recallSearch: '',

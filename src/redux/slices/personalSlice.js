@@ -5,6 +5,7 @@ import { createValuesSlice } from '../valuesSlice';
 export default createValuesSlice('personal', {
   activeDraftId: null,
   activeBatchId: null,
+  unansweredOrderIds: [],
   topics: Object.keys(TOPICS),
   readNotificationIds: [],
 });

@@ -1,16 +1,22 @@
 // Edits to drafts. Each shows at once and goes through the outbox. One that the server is
 // sure to refuse throws the reason instead.
 import { datedName } from '@amberline/rules/calendar';
+import { checksOf } from '@amberline/rules/lineChecks';
 import {
+  draftLine,
   orderLimitProblem,
   quantitiesAfter,
+  quantitiesOf,
   whyNotOrderable,
 } from '@amberline/rules/orders';
+import { priceOn } from '@amberline/rules/prices';
 import { v4 as uuid } from 'uuid';
 import { orderQuery } from '../../api/orders';
+import { withNewestPrice, withNewestPrices } from '../../offline/newest';
 import { ExpectedError } from '../../utils/errors';
 import { checkRole, selectToday } from '../slices/accountSlice';
 import { selectActiveDraft, selectDraft } from '../slices/copiesSlice';
+import { selectCheckFacts, selectOrderNames } from '../slices/draftSelectors';
 import { queueChange } from './changes';
 import { savePersonal } from './saved';
 
@@ -26,6 +32,17 @@ export const switchDraft =
     dispatch(chooseDraft(id));
   };
 
+// The day's second is "Order Jan 8, 2027 (2)".
+const nextName = state => {
+  const first = datedName('Order', selectToday(state));
+  const taken = selectOrderNames(state);
+  let name = first;
+  for (let number = 2; taken.includes(name); number++) {
+    name = `${first} (${number})`;
+  }
+  return name;
+};
+
 /** Answers with the new draft, which becomes the active one. */
 export const startDraft = name => (dispatch, getState) => {
   checkRole(getState(), 'buyer');
@@ -33,7 +50,7 @@ export const startDraft = name => (dispatch, getState) => {
   dispatch(
     queueChange('startOrder', {
       id,
-      name: name ?? datedName('Order', selectToday(getState())),
+      name: name ?? nextName(getState()),
       createdAt: new Date().toISOString(),
     }),
   );
@@ -55,7 +72,7 @@ const toLineEdits = edits =>
 
 const checkEdits = (lines, edits) => {
   const notOrderable = edits
-    .filter(edit => edit.add)
+    .filter(edit => edit.add > 0)
     .map(edit => whyNotOrderable(edit.product))
     .find(Boolean);
   const reason =
@@ -66,20 +83,83 @@ const checkEdits = (lines, edits) => {
   }
 };
 
-/** An edit is `{ product }` with one of `qty`, `add` and `remove`. Answers with the draft. */
+// With what its author saw, so that the server can tell what has changed since.
+const queueLineEdits =
+  ({ id, name, lines }, edits) =>
+  (dispatch, getState) => {
+    const today = selectToday(getState());
+    const quantities = quantitiesOf(lines);
+    const seen = edits.map(({ product, ...edit }) => ({
+      productId: product.id,
+      seenQty: quantities.get(product.id) ?? 0,
+      seenPrice: product.price ? priceOn(today, product.price) : undefined,
+      ...edit,
+    }));
+    const products = edits.map(edit => edit.product);
+    dispatch(
+      queueChange('editOrder', { id, name, edit: { lines: seen }, products }),
+    );
+  };
+
+/** An edit is `{ product }` with one of `qty`, `add` and `remove`. `add` may be negative. Answers with the draft. */
 export const editLines = (id, edits) => (dispatch, getState) => {
-  const { name, lines } = draftToEdit(getState(), id);
-  checkEdits(lines, edits);
-  const products = edits.map(edit => edit.product);
-  dispatch(
-    queueChange('editOrder', {
-      id,
-      name,
-      edit: { lines: toLineEdits(edits) },
-      products,
-    }),
-  );
+  const draft = draftToEdit(getState(), id);
+  checkEdits(draft.lines, edits);
+  dispatch(queueLineEdits(draft, edits));
   return selectDraft(getState(), id);
+};
+
+/**
+ * Adds one, and answers with the draft. If that has just been submitted or deleted, the answer is
+ * null, and the scan is set aside with the others that came too late, for a new draft.
+ */
+export const addScan =
+  ({ id, name }, product) =>
+  (dispatch, getState) => {
+    const edits = [{ product, add: 1 }];
+    if (selectDraft(getState(), id)) {
+      return dispatch(editLines(id, edits));
+    }
+    checkRole(getState(), 'buyer');
+    checkEdits([], edits);
+    dispatch(queueLineEdits({ id, name, lines: [] }, edits));
+    return null;
+  };
+
+/** Moves each swap's `qty` `from` one product `to` another. Each is a change of its own, so a refusal undoes no other. */
+export const swapLines = (id, swaps) => (dispatch, getState) => {
+  const quantities = quantitiesOf(draftToEdit(getState(), id).lines);
+  if (!swaps.every(({ from, qty }) => quantities.get(from.id) >= qty)) {
+    throw new ExpectedError(
+      'A colleague has just changed this, so nothing was swapped.',
+    );
+  }
+  for (const { from, to, qty } of swaps) {
+    dispatch(
+      editLines(id, [
+        { product: from, add: -qty },
+        { product: to, add: qty },
+      ]),
+    );
+  }
+};
+
+/** Answers with the labels of what there is to check on a product's line, as things stand. */
+export const warningsFor = (id, product) => (_dispatch, getState) => {
+  const state = getState();
+  const line = selectDraft(state, id)?.lines.find(
+    each => each.productId === product.id,
+  );
+  if (!line) {
+    return [];
+  }
+  const priced = draftLine(selectToday(state), {
+    ...line,
+    product: withNewestPrice(line.product, product),
+  });
+  return checksOf(priced, selectCheckFacts(state, id)).map(
+    check => check.label,
+  );
 };
 
 export const editDetails = (id, fields) => (dispatch, getState) => {
@@ -88,8 +168,9 @@ export const editDetails = (id, fields) => (dispatch, getState) => {
 };
 
 export const deleteDraft = id => (dispatch, getState) => {
-  const { name } = draftToEdit(getState(), id);
-  dispatch(queueChange('deleteOrder', { id, name }));
+  const { name, lines } = draftToEdit(getState(), id);
+  const shown = Object.fromEntries(quantitiesOf(lines));
+  dispatch(queueChange('deleteOrder', { id, name, shown }));
 };
 
 const toAdditions = items =>
@@ -101,25 +182,24 @@ export const addToNewDraft = (items, name) => dispatch => {
   return dispatch(editLines(dispatch(startDraft(name)).id, toAdditions(items)));
 };
 
+/** As addToNewDraft, for items whose prices may be as old as the order or invoice that they come from. */
+export const buyAgain =
+  items =>
+  (dispatch, _getState, { workspace }) => {
+    const products = withNewestPrices(
+      workspace.catalog,
+      items.map(item => item.product),
+    );
+    return dispatch(
+      addToNewDraft(
+        items.map(({ qty }, at) => ({ product: products[at], qty })),
+      ),
+    );
+  };
+
 export const addToActiveDraft = items => (dispatch, getState) => {
   const draft = selectActiveDraft(getState());
   return dispatch(
     draft ? editLines(draft.id, toAdditions(items)) : addToNewDraft(items),
   );
 };
-
-/** Gives edits that came too late for their order a draft of their own, and answers with it. */
-export const moveToNewDraft =
-  entries =>
-  (dispatch, _getState, { workspace }) => {
-    const draft = dispatch(startDraft());
-    for (const { kind, payload } of entries.filter(
-      entry => entry.kind === 'editOrder',
-    )) {
-      dispatch(
-        queueChange(kind, { ...payload, id: draft.id, name: draft.name }),
-      );
-    }
-    workspace.outbox.discard(entries);
-    return draft;
-  };

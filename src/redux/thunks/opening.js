@@ -1,9 +1,11 @@
 import { openRecallsQuery } from '../../api/articles';
+import { purchasesQuery } from '../../api/buying';
 import { batchQuery } from '../../api/labels';
-import { orderQuery } from '../../api/orders';
+import { draftsQuery, orderQuery } from '../../api/orders';
 import { listUnreadableWork } from '../../offline/folders';
 import { removalOf } from '../../offline/storage';
 import settings from '../slices/settingsSlice';
+import { isInUse } from '../slices/draftSelectors';
 import { unreadableWorkFound } from '../slices/storageSlice';
 import { dropForeignPairings } from './pairing';
 import { loadSavedSlices } from './saved';
@@ -20,11 +22,15 @@ export const openSavedWork =
     await dispatch(dropForeignPairings());
 
     const { activeDraftId, activeBatchId } = getState().personal;
+    const drafts = await workspace.cache.restore(draftsQuery().path);
+    const draftsInUse = drafts?.data.items.filter(isInUse) ?? [];
     await Promise.all(
       [
         orderQuery(activeDraftId),
         batchQuery(activeBatchId),
         openRecallsQuery(),
+        purchasesQuery(),
+        ...draftsInUse.map(({ id }) => orderQuery(id)),
       ].map(({ path }) => workspace.cache.restore(path)),
     );
     dispatch(

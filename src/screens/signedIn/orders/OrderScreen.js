@@ -1,27 +1,36 @@
-import { pricedOn } from '@amberline/rules/orders';
-import { useMemo } from 'react';
-import { orderQuery } from '../../../api/orders';
+import { useState } from 'react';
 import PendingScreen from '../../../components/frame/PendingScreen';
-import useQuery from '../../../hooks/data/useQuery';
 import useToday from '../../../hooks/device/useToday';
 import DraftEditor from './components/DraftEditor';
 import SubmittedOrder from './components/SubmittedOrder';
+import useDraftScanner from './components/useDraftScanner';
+import usePricedOrder from './components/usePricedOrder';
 
 const OrderScreen = ({ id }) => {
   const today = useToday();
-  const query = useQuery(orderQuery(id));
-  const order = useMemo(
-    () => query.data && pricedOn(today, query.data),
-    [today, query.data],
-  );
+  const { order, query } = usePricedOrder(id, today);
+
+  // A buyer who is scanning a shelf may not see that a colleague has closed the draft.
+  const [draftSeen, setDraftSeen] = useState(null);
+  const [hasFinished, setHasFinished] = useState(false);
+  const lateScanner = useDraftScanner(draftSeen);
+  const scanner = draftSeen && !hasFinished ? lateScanner : undefined;
+  if (order?.status === 'draft' && order.name !== draftSeen?.name) {
+    setDraftSeen({ id, name: order.name });
+  }
 
   if (!order) {
-    return <PendingScreen title="Order" query={query} />;
+    return <PendingScreen title="Order" query={query} scanner={scanner} />;
   }
   return order.status === 'draft' ? (
-    <DraftEditor order={order} query={query} today={today} />
+    <DraftEditor
+      order={order}
+      query={query}
+      today={today}
+      onFinished={() => setHasFinished(true)}
+    />
   ) : (
-    <SubmittedOrder order={order} onRefresh={query.refresh} />
+    <SubmittedOrder order={order} scanner={scanner} onRefresh={query.refresh} />
   );
 };
 

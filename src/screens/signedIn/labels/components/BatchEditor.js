@@ -1,8 +1,13 @@
+import { nameInput } from '@amberline/rules/inputs';
 import { countOf } from '@amberline/rules/words';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
-import List from '../../../../components/frame/List';
+import DetailsButton from '../../../../components/documents/DetailsButton';
+import Lines from '../../../../components/documents/Lines';
+import LinesBar from '../../../../components/documents/LinesBar';
+import { BY_NAME } from '../../../../components/documents/sorts';
+import useLines from '../../../../components/documents/useLines';
 import Screen from '../../../../components/frame/Screen';
 import ProductPicker from '../../../../components/products/ProductPicker';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
@@ -13,15 +18,22 @@ import {
 } from '../../../../redux/slices/printJobsSlice';
 import {
   addCopies,
+  deleteBatch,
   removeCopies,
+  renameBatch,
   setCopies,
   setRetailPrice,
 } from '../../../../redux/thunks/batches';
 import useProductScanner from '../../../../scanning/hooks/useProductScanner';
+import { statusLabel } from '../../../../utils/text';
 import BatchHeading from './BatchHeading';
-import BatchItem from './BatchItem';
+import BatchItem, { BATCH_COLUMNS } from './BatchItem';
 import PrintFooter from './PrintFooter';
 import PrintSheet from './PrintSheet';
+
+const FIELDS = { name: { label: 'Name', input: nameInput } };
+
+const SORTS = { 'Newest first': items => [...items].reverse(), ...BY_NAME };
 
 const BatchEditor = ({ batch, onRefresh }) => {
   const dispatch = useDispatch();
@@ -31,12 +43,16 @@ const BatchEditor = ({ batch, onRefresh }) => {
   const prices = useSelector(state => selectLabelPrices(state, batch.id));
   const progress = useSelector(state => selectPrintProgress(state, batch.id));
 
+  const view = useLines(batch.items, { sorts: SORTS });
+  const search = () => setSheet('search');
+
   const scanner = useProductScanner({
-    onSearch: () => setSheet('search'),
+    onSearch: search,
     onProduct: ({ product }) => {
       const { copies } = dispatch(addCopies(batch.id, product, 1)).items.find(
         item => item.productId === product.id,
       );
+      view.bringIntoView(product.id);
       return {
         signal: 'counted',
         tone: 'good',
@@ -74,20 +90,47 @@ const BatchEditor = ({ batch, onRefresh }) => {
   });
 
   return (
-    <Screen title="Batch" scanner={scanner}>
-      <List
-        list={{ items: [...batch.items].reverse(), refresh: onRefresh }}
-        keyOf={item => item.productId}
+    <Screen
+      title={batch.name}
+      subtitle={statusLabel(batch.status)}
+      hasCart={false}
+      scanner={scanner}
+      actions={
+        !missingRole && (
+          <DetailsButton
+            label="Rename or delete"
+            noun="batch"
+            fields={FIELDS}
+            values={batch}
+            saving={({ name }) => renameBatch(batch.id, name)}
+            deletion={deleteBatch(batch.id)}
+          />
+        )
+      }
+      footer={
+        <PrintFooter
+          batch={batch}
+          progress={progress}
+          disabled={Boolean(missingRole)}
+          onPrint={() => setSheet('print')}
+        />
+      }
+    >
+      <LinesBar view={view} onAdd={!missingRole && search} />
+      <Lines
+        view={view}
+        columns={BATCH_COLUMNS}
+        onRefresh={onRefresh}
+        notFound={{ action: { label: 'Search the catalog', onPress: search } }}
         header={
           <BatchHeading
             batch={batch}
             prices={prices}
             outdated={progress.outdated}
             missingRole={missingRole}
-            onSearch={() => setSheet('search')}
           />
         }
-        renderItem={({ product, copies }) => (
+        renderLine={({ product, copies }) => (
           <BatchItem
             product={product}
             copies={copies}
@@ -106,15 +149,10 @@ const BatchEditor = ({ batch, onRefresh }) => {
             'Scan a product, or add one by name. Each scan adds a label.',
         }}
       />
-      <PrintFooter
-        batch={batch}
-        progress={progress}
-        disabled={Boolean(missingRole)}
-        onPrint={() => setSheet('print')}
-      />
       {sheet === 'search' && (
         <ProductPicker
           title="Add a label"
+          initialText={view.typed}
           onPick={product => scanner.accept({ product })}
           onClose={() => setSheet(null)}
         />

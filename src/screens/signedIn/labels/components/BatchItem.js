@@ -1,15 +1,19 @@
 import { copiesInput } from '@amberline/rules/inputs';
-import { memo } from 'react';
-import { View } from 'react-native';
 import Stepper from '../../../../components/controls/Stepper';
-import SwipeToDelete, {
-  deleteAction,
-} from '../../../../components/controls/SwipeToDelete';
-import Badge from '../../../../components/display/Badge';
-import Card from '../../../../components/display/Card';
-import ProductLink from '../../../../components/products/ProductLink';
-import { layout } from '../../../../styles/layout';
+import Line from '../../../../components/documents/Line';
+import { memoLine } from '../../../../components/documents/memoLine';
 import RetailPrice from './RetailPrice';
+
+export const BATCH_COLUMNS = [
+  { key: 'price', title: 'Price', width: 150, align: 'center', corner: 'top' },
+  {
+    key: 'copies',
+    title: 'Copies',
+    width: 132,
+    align: 'center',
+    corner: 'bottom',
+  },
+];
 
 const BatchItem = ({
   product,
@@ -22,24 +26,25 @@ const BatchItem = ({
   onPrice,
 }) => {
   const remove = () => onRemove(product, copies);
+  const printedBadge = {
+    tone: printed < copies ? 'warning' : 'good',
+    label: `${Math.min(printed, copies)} of ${copies} printed`,
+  };
   return (
-    <SwipeToDelete name={product.name} onDelete={remove}>
-      <Card testID={`line-${product.itemNumber}`}>
-        <ProductLink product={product} {...deleteAction(remove)} />
-        {printed > 0 && (
-          <View style={layout.wrap}>
-            <Badge
-              tone={printed < copies ? 'warning' : 'good'}
-              label={`${Math.min(printed, copies)} of ${copies} printed`}
-            />
-          </View>
-        )}
-        <View style={layout.spread}>
+    <Line
+      columns={BATCH_COLUMNS}
+      product={product}
+      badges={printed > 0 ? [printedBadge] : []}
+      onDelete={remove}
+      cells={{
+        price: (
           <RetailPrice
             product={product}
             price={retailPrice}
             onChange={price => onPrice(product, price)}
           />
+        ),
+        copies: (
           <Stepper
             name={product.name}
             value={copies}
@@ -48,10 +53,10 @@ const BatchItem = ({
             onStep={by => onStep(product, by)}
             onRemove={remove}
           />
-        </View>
-      </Card>
-    </SwipeToDelete>
+        ),
+      }}
+    />
   );
 };
 
-export default memo(BatchItem);
+export default memoLine(BatchItem);

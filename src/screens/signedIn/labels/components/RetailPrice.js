@@ -25,7 +25,7 @@ const RetailPrice = ({ product, price, onChange }) => {
     <>
       <Button
         isSmall
-        kind="outline"
+        kind="quiet"
         label={label}
         aria-label={`${label} for ${product.name}`}
         onPress={() => setIsTyping(true)}

@@ -2,6 +2,7 @@ import { countOf } from '@amberline/rules/words';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../../../components/controls/Button';
+import LateEdits from '../../../../components/orders/LateEdits';
 import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
 import useWorkspace from '../../../../hooks/data/useWorkspace';
 import usePane from '../../../../hooks/screen/usePane';
@@ -11,7 +12,6 @@ import {
   labelsAddedBy,
   moveToNewBatch,
 } from '../../../../redux/thunks/batches';
-import { moveToNewDraft } from '../../../../redux/thunks/drafts';
 import { layout } from '../../../../styles/layout';
 
 const Discard = ({
@@ -47,10 +47,10 @@ const Remedies = ({ entry, all }) => {
   const attempt = useAttempt();
   const pane = usePane();
 
-  const move = (moving, tab, screen) => {
-    const moved = attempt(moving);
-    if (moved) {
-      pane.openInTab(tab, screen, { id: moved.id });
+  const moveLabels = () => {
+    const batch = attempt(moveToNewBatch(all));
+    if (batch) {
+      pane.openInTab('Labels', 'Batch', { id: batch.id });
     }
   };
 
@@ -60,18 +60,12 @@ const Remedies = ({ entry, all }) => {
       <Button isSmall label="Got it" onPress={() => outbox.discard([entry])} />
     ),
     moveToNewDraft: (
-      <Button
-        isSmall
-        label="Move to a new draft"
-        onPress={() => move(moveToNewDraft(all), 'Orders', 'Order')}
-      />
+      <LateEdits entries={all}>
+        <Discard entries={all} />
+      </LateEdits>
     ),
     moveToNewBatch: labelsAddedBy(all).length > 0 && (
-      <Button
-        isSmall
-        label="Move to a new batch"
-        onPress={() => move(moveToNewBatch(all), 'Labels', 'Batch')}
-      />
+      <Button isSmall label="Move to a new batch" onPress={moveLabels} />
     ),
     discard: <Discard entries={[entry]} />,
     discardAll: <Discard entries={all} />,

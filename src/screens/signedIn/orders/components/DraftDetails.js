@@ -1,7 +1,5 @@
 import { nameInput, noteInput, poNumberInput } from '@amberline/rules/inputs';
-import { useState } from 'react';
-import IconButton from '../../../../components/controls/IconButton';
-import DetailsSheet from '../../../../components/sheets/DetailsSheet';
+import DetailsButton from '../../../../components/documents/DetailsButton';
 import { deleteDraft, editDetails } from '../../../../redux/thunks/drafts';
 
 const FIELDS = {
@@ -10,27 +8,15 @@ const FIELDS = {
   note: { label: 'Note for the wholesaler', input: noteInput, multiline: true },
 };
 
-const DraftDetails = ({ order }) => {
-  const [isEditing, setIsEditing] = useState(false);
-  return (
-    <>
-      <IconButton
-        icon="pencil-outline"
-        label="PO and note"
-        onPress={() => setIsEditing(true)}
-      />
-      {isEditing && (
-        <DetailsSheet
-          noun="order"
-          fields={FIELDS}
-          values={order}
-          saving={fields => editDetails(order.id, fields)}
-          deletion={deleteDraft(order.id)}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
-    </>
-  );
-};
+const DraftDetails = ({ order }) => (
+  <DetailsButton
+    label="PO and note"
+    noun="order"
+    fields={FIELDS}
+    values={order}
+    saving={fields => editDetails(order.id, fields)}
+    deletion={deleteDraft(order.id)}
+  />
+);
 
 export default DraftDetails;

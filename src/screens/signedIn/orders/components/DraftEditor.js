@@ -2,52 +2,70 @@ import { dollars } from '@amberline/rules/money';
 import { blocksSubmit } from '@amberline/rules/orders';
 import { countOf } from '@amberline/rules/words';
 import { useFocusEffect } from '@react-navigation/native';
-import partition from 'lodash/partition';
 import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import useLatestCallback from 'use-latest-callback';
-import { orderQuery } from '../../../../api/orders';
 import Button from '../../../../components/controls/Button';
-import IconButton from '../../../../components/controls/IconButton';
-import Text from '../../../../components/display/Text';
+import Segments from '../../../../components/controls/Segments';
 import Lines from '../../../../components/documents/Lines';
 import LinesBar from '../../../../components/documents/LinesBar';
-import { BY_NAME, BY_TOTAL } from '../../../../components/documents/sorts';
 import useLines from '../../../../components/documents/useLines';
-import Notice from '../../../../components/feedback/Notice';
 import Footer from '../../../../components/frame/Footer';
 import Screen from '../../../../components/frame/Screen';
 import PricesAsOf from '../../../../components/products/PricesAsOf';
 import ProductPicker from '../../../../components/products/ProductPicker';
-import SetAsideNotice from '../../../../components/sync/SetAsideNotice';
-import useAttempt from '../../../../hooks/tasks/useAttempt';
 import useMissingRole from '../../../../hooks/tasks/useMissingRole';
-import { chooseDraft, editLines } from '../../../../redux/thunks/drafts';
-import { colors } from '../../../../styles/colors';
-import { dotted } from '../../../../utils/text';
+import { chooseDraft } from '../../../../redux/thunks/drafts';
 import Cutoff from './Cutoff';
 import DraftDetails from './DraftDetails';
 import DraftLine, { DRAFT_COLUMNS } from './DraftLine';
+import DraftNotices from './DraftNotices';
+import { SORTS, SORTS_TO_CHECK } from './draftSorts';
 import SubmitSheet from './SubmitSheet';
+import SwapsButton from './SwapsButton';
+import useCheckedLines from './useCheckedLines';
 import useDraftScanner from './useDraftScanner';
-import useSwapCandidates from './useSwapCandidates';
+import useLineActions from './useLineActions';
+import useSubmitStatus from './useSubmitStatus';
 
-const SORTS = {
-  'Newest first': lines => partition([...lines].reverse(), blocksSubmit).flat(),
-  ...BY_NAME,
-  ...BY_TOTAL,
+const SEGMENTS = {
+  all: {
+    sorts: SORTS,
+    empty: {
+      icon: 'barcode-scan',
+      title: 'Nothing on this order yet',
+      message: 'Scan a product, or add one by name. Each scan adds one.',
+    },
+  },
+  toCheck: {
+    sorts: SORTS_TO_CHECK,
+    filter: line => line.isToCheck,
+    empty: {
+      icon: 'check-circle-outline',
+      title: 'Nothing to check',
+      message: 'A line that needs a decision shows here.',
+    },
+  },
 };
 
-const DraftEditor = ({ order, query, today }) => {
+const DraftEditor = ({ order, query, today, onFinished }) => {
   const dispatch = useDispatch();
-  const attempt = useAttempt();
   const missingRole = useMissingRole('buyer');
-  const swapCandidates = useSwapCandidates(order);
+  const submitStatus = useSubmitStatus(order.id);
   const [sheet, setSheet] = useState(null);
-  const view = useLines(order.lines, { sorts: SORTS });
-  const scanner = useDraftScanner(order.id, {
+  const [segment, setSegment] = useState('all');
+  const checked = useCheckedLines(order, today);
+  const view = useLines(checked.lines, SEGMENTS[segment]);
+  const search = () => setSheet('search');
+  const scanner = useDraftScanner(order, {
     onAdded: view.bringIntoView,
-    onSearch: () => setSheet('search'),
+    onSearch: search,
+  });
+  const actions = useLineActions(order.id, {
+    keep: checked.keep,
+    onDone: ({ isQuantity = false, notice = {} }) => {
+      view.holdStill(isQuantity);
+      scanner.report(notice);
+    },
   });
 
   useFocusEffect(
@@ -56,27 +74,20 @@ const DraftEditor = ({ order, query, today }) => {
     }, [dispatch, order.id]),
   );
 
-  const edit = useLatestCallback(edits => {
-    scanner.dismiss();
-    return attempt(editLines(order.id, edits));
-  });
-
-  const remove = useLatestCallback((product, qty) => {
-    if (edit([{ product, remove: true }])) {
-      scanner.report({
-        title: `Removed ${product.name}`,
-        action: { label: 'Undo', onPress: () => edit([{ product, add: qty }]) },
-      });
-    }
-  });
-
-  const details = dotted(order.poNumber && `PO ${order.poNumber}`, order.note);
-  const blocked = order.lines.filter(blocksSubmit);
+  const show = name => {
+    setSegment(name);
+    view.find('');
+  };
 
   const submit = () => {
+    const blocked = order.lines.filter(blocksSubmit);
     if (blocked.length === 0) {
+      submitStatus.forget();
+      scanner.dismiss();
       setSheet('submit');
     } else {
+      show('toCheck');
+      view.sortBy('Most pressing first');
       scanner.report({
         tone: 'danger',
         title: "This order can't be submitted yet",
@@ -85,83 +96,69 @@ const DraftEditor = ({ order, query, today }) => {
     }
   };
 
+  const footer = (
+    <Footer
+      caption={`Subtotal, ${countOf(order.lineCount, 'line')}`}
+      figure={dollars(order.total)}
+    >
+      {!missingRole && (
+        <SwapsButton
+          lines={checked.lines}
+          isForShortages={segment === 'toCheck'}
+          onSwap={actions.swap}
+        />
+      )}
+      <Button
+        label="Submit"
+        isBusy={submitStatus.isSending}
+        disabled={order.lineCount === 0 || Boolean(missingRole)}
+        onPress={submit}
+      />
+    </Footer>
+  );
+
   return (
     <Screen
       title={order.name}
       subtitle={<Cutoff />}
+      actions={!missingRole && <DraftDetails order={order} />}
       hasCart={false}
       scanner={scanner}
-      actions={!missingRole && <DraftDetails order={order} />}
+      footer={footer}
     >
-      <LinesBar
-        view={view}
-        label="Find or add"
-        action={
-          !missingRole && (
-            <IconButton
-              icon="plus"
-              label="Add product"
-              color={colors.orangeText}
-              fill={colors.tint}
-              onPress={() => setSheet('search')}
-            />
-          )
-        }
-      />
+      <LinesBar view={view} onAdd={!missingRole && search}>
+        <Segments
+          isSmall
+          options={{
+            all: `All ${order.lineCount}`,
+            toCheck: `To check ${checked.lines.filter(SEGMENTS.toCheck.filter).length}`,
+          }}
+          value={segment}
+          onChange={show}
+        />
+      </LinesBar>
       <Lines
         view={view}
         columns={DRAFT_COLUMNS}
         onRefresh={query.refresh}
-        header={
-          <>
-            <SetAsideNotice query={orderQuery(order.id)} />
-            {missingRole && <Notice title={missingRole} />}
-            {details !== '' && (
-              <Text variant="detail" numberOfLines={1}>
-                {details}
-              </Text>
-            )}
-          </>
-        }
+        header={<DraftNotices order={order} missingRole={missingRole} />}
         caption={
           <PricesAsOf
             products={order.lines.map(line => line.product)}
             isCurrent={query.isCurrent}
           />
         }
-        notFound={{
-          message: 'It is not on this order.',
-          action: {
-            label: 'Search the catalog',
-            onPress: () => setSheet('search'),
-          },
-        }}
         renderLine={line => (
           <DraftLine
-            {...line}
+            line={line}
             today={today}
-            equivalent={swapCandidates.get(line.productId)}
-            onEdit={edit}
-            onRemove={remove}
+            actions={actions}
+            offersFixes={segment === 'toCheck' && !missingRole}
           />
         )}
-        empty={{
-          icon: 'barcode-scan',
-          title: 'Nothing on this order yet',
-          message: 'Scan a product, or add one by name. Each scan adds one.',
-        }}
+        empty={SEGMENTS[segment].empty}
+        notFound={{ action: { label: 'Search the catalog', onPress: search } }}
       />
-      <Footer
-        caption={`Subtotal, ${countOf(order.lineCount, 'line')}`}
-        figure={dollars(order.total)}
-      >
-        <Button
-          label="Submit"
-          icon="send"
-          disabled={order.lineCount === 0 || Boolean(missingRole)}
-          onPress={submit}
-        />
-      </Footer>
       {sheet === 'search' && (
         <ProductPicker
           title="Add a product"
@@ -171,7 +168,13 @@ const DraftEditor = ({ order, query, today }) => {
         />
       )}
       {sheet === 'submit' && (
-        <SubmitSheet order={order} onClose={() => setSheet(null)} />
+        <SubmitSheet
+          draft={order}
+          checked={checked}
+          today={today}
+          onFinished={onFinished}
+          onClose={() => setSheet(null)}
+        />
       )}
     </Screen>
   );

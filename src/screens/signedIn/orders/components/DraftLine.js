@@ -1,94 +1,76 @@
-import { swapFor } from '@amberline/rules/equivalents';
 import { qtyInput } from '@amberline/rules/inputs';
-import { dollars } from '@amberline/rules/money';
-import { blocksSubmit, whyNotOrderable } from '@amberline/rules/orders';
-import { memo } from 'react';
+import { dollars, toCents } from '@amberline/rules/money';
+import { blocksSubmit } from '@amberline/rules/orders';
+import { hasPromoOn, isAvailable } from '@amberline/rules/prices';
 import Stepper from '../../../../components/controls/Stepper';
 import Text from '../../../../components/display/Text';
 import Line from '../../../../components/documents/Line';
-import Notice from '../../../../components/feedback/Notice';
-import { dotted, statusLabel, unbroken } from '../../../../utils/text';
-import SwapOffer from './SwapOffer';
+import { memoLine } from '../../../../components/documents/memoLine';
+import { dotted, statusLabel } from '../../../../utils/text';
+import LineFixes from './LineFixes';
 
 export const DRAFT_COLUMNS = [
-  { key: 'stock', title: 'Stock', width: 84, align: 'flex-start' },
-  { key: 'each', title: 'Each', width: 84 },
-  { key: 'qty', title: 'Qty', width: 160, align: 'center', corner: 'bottom' },
-  { key: 'total', title: 'Total', width: 96, corner: 'top' },
+  { key: 'stock', title: 'Stock', width: 64, align: 'flex-start' },
+  { key: 'each', title: 'Each', width: 90 },
+  { key: 'qty', title: 'Qty', width: 156, align: 'center', corner: 'bottom' },
+  { key: 'total', title: 'Total', width: 100, corner: 'top' },
 ];
 
+const goodNewsOf = (today, { product: { price }, unitPrice, addedPrice }) => {
+  if (price && hasPromoOn(today, price)) {
+    return [{ tone: 'accent', label: 'Promo' }];
+  }
+  return toCents(unitPrice) < toCents(addedPrice)
+    ? [{ label: `Down from ${dollars(addedPrice)}` }]
+    : [];
+};
+
+/** `line` is one of useCheckedLines', and `actions` are useLineActions'. `change` is what submit found, in words. */
 const DraftLine = ({
-  product,
-  qty,
-  unitPrice,
-  extendedPrice,
-  status,
+  line,
   today,
-  equivalent,
-  onEdit,
-  onRemove,
+  actions,
+  change,
+  offersFixes,
+  isInSheet,
 }) => {
-  const isBlocked = blocksSubmit({ product, status });
-  const swap =
-    equivalent &&
-    swapFor(today, { product, qty, unitPrice, status }, [equivalent]);
-  const remove = () => onRemove(product, qty);
+  const { product, qty, unitPrice, extendedPrice, status, checks } = line;
+  const remove = () => actions.remove(line);
 
   return (
     <Line
       columns={DRAFT_COLUMNS}
       product={product}
-      tone={isBlocked && 'danger'}
-      onDelete={remove}
-      summary={dotted(
-        unbroken(`${dollars(unitPrice)} each`),
-        status !== 'in_stock' && statusLabel(status),
-      )}
+      isInSheet={isInSheet}
+      tone={blocksSubmit(line) && 'danger'}
+      badges={[...checks, ...goodNewsOf(today, line)]}
+      onDelete={isInSheet ? undefined : remove}
+      summary={dotted(`${dollars(unitPrice)} each`, status === 'low' && 'Low')}
       cells={{
-        stock: <Text variant="detail">{statusLabel(status)}</Text>,
+        // Any other status has its badge.
+        stock: isAvailable(status) && (
+          <Text variant="detail">{statusLabel(status)}</Text>
+        ),
         each: dollars(unitPrice),
         qty: (
           <Stepper
             name={product.name}
             value={qty}
             input={qtyInput}
-            onChange={next => onEdit([{ product, qty: next }])}
-            onStep={step =>
-              onEdit([
-                step > 0
-                  ? { product, add: step }
-                  : { product, qty: qty + step },
-              ])
-            }
+            onChange={next => actions.edit({ product, qty: next })}
+            onStep={add => actions.edit({ product, add })}
             onRemove={remove}
           />
         ),
         total: <Text variant="strong">{dollars(extendedPrice)}</Text>,
       }}
     >
-      {isBlocked && (
-        <Notice
-          tone="danger"
-          title={
-            whyNotOrderable(product)?.message ??
-            "Discontinued, so it can't be ordered."
-          }
-          action={{ label: 'Remove', onPress: remove }}
-        />
-      )}
-      {swap && (
-        <SwapOffer
-          swap={swap}
-          onSwap={() =>
-            onEdit([
-              { product, remove: true },
-              { product: swap.product, add: qty },
-            ])
-          }
-        />
+      {change && <Text variant="label">{change}</Text>}
+      {offersFixes && line.isToCheck && (
+        <LineFixes line={line} actions={actions} />
       )}
     </Line>
   );
 };
 
-export default memo(DraftLine);
+export default memoLine(DraftLine);

@@ -18,6 +18,7 @@ const OrderRow = ({ order, today }) => {
       detail={dotted(
         countOf(lineCount, 'line'),
         formatMoment(order.submittedAt ?? order.createdAt),
+        order.poNumber && `PO ${order.poNumber}`,
       )}
     >
       <OrderStatusBadge status={order.status} />

@@ -1,6 +1,5 @@
 import { dollars } from '@amberline/rules/money';
 import { countOf } from '@amberline/rules/words';
-import { View } from 'react-native';
 import { orderQuery } from '../../../../api/orders';
 import Card from '../../../../components/display/Card';
 import Facts from '../../../../components/display/Facts';
@@ -18,16 +17,25 @@ import Screen from '../../../../components/frame/Screen';
 import BuyAgainButton from '../../../../components/orders/BuyAgainButton';
 import SetAsideNotice from '../../../../components/sync/SetAsideNotice';
 import { layout } from '../../../../styles/layout';
+import { statusLabel } from '../../../../utils/text';
 import { formatMoment } from '../../../../utils/time';
 import OrderProgress from './OrderProgress';
-import OrderStatusBadge from './OrderStatusBadge';
 
 const SORTS = { ...BY_NAME, 'As ordered': lines => lines, ...BY_TOTAL };
 
-const SubmittedOrder = ({ order, onRefresh }) => {
+const SubmittedOrder = ({ order, scanner, onRefresh }) => {
   const view = useLines(order.lines, { sorts: SORTS });
   return (
-    <Screen title="Order">
+    <Screen
+      title={order.name}
+      subtitle={
+        <>
+          <Text variant="label">{statusLabel(order.status)}</Text>
+          {order.submittedAt && ` · Sent ${formatMoment(order.submittedAt)}`}
+        </>
+      }
+      scanner={scanner}
+    >
       <LinesBar view={view} />
       <Lines
         view={view}
@@ -38,12 +46,6 @@ const SubmittedOrder = ({ order, onRefresh }) => {
           <>
             <SetAsideNotice query={orderQuery(order.id)} />
             <Card style={layout.stack}>
-              <View style={layout.rowTop}>
-                <Text variant="heading" style={layout.fill}>
-                  {order.name}
-                </Text>
-                <OrderStatusBadge status={order.status} />
-              </View>
               {order.status === 'cancelled' ? (
                 <Notice
                   tone="danger"
@@ -52,13 +54,11 @@ const SubmittedOrder = ({ order, onRefresh }) => {
               ) : (
                 <OrderProgress status={order.status} />
               )}
-              <Facts
-                facts={{
-                  Sent: order.submittedAt && formatMoment(order.submittedAt),
-                  'PO number': order.poNumber,
-                  Note: order.note,
-                }}
-              />
+              {Boolean(order.poNumber || order.note) && (
+                <Facts
+                  facts={{ 'PO number': order.poNumber, Note: order.note }}
+                />
+              )}
             </Card>
           </>
         }

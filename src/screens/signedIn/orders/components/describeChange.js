@@ -1,4 +1,4 @@
-import { dollars } from '@amberline/rules/money';
+import { dollars, toCents } from '@amberline/rules/money';
 import { statusLabel } from '../../../../utils/text';
 
 const SENTENCES = {
@@ -19,3 +19,12 @@ export const describeChange = change =>
   change.reasons
     .map(reason => SENTENCES[reason]?.(change) ?? `${statusLabel(reason)}.`)
     .join(' ');
+
+const HARMLESS = {
+  price: ({ was, now }) => toCents(now.unitPrice) < toCents(was.unitPrice),
+  status: ({ now }) => now.qtyAvailable >= now.qty,
+};
+
+/** Whether the line has only become cheaper, or its stock has moved and still covers it. */
+export const isHarmless = change =>
+  change.reasons.every(reason => HARMLESS[reason]?.(change));

@@ -1,8 +1,8 @@
-import { isAvailable } from '@amberline/rules/prices';
 import { useDispatch } from 'react-redux';
-import { editLines } from '../../../../redux/thunks/drafts';
+import usePane from '../../../../hooks/screen/usePane';
+import { addScan, warningsFor } from '../../../../redux/thunks/drafts';
 import useProductScanner from '../../../../scanning/hooks/useProductScanner';
-import { dotted, statusLabel } from '../../../../utils/text';
+import { dotted } from '../../../../utils/text';
 
 const PACK_NOTES = {
   case: 'That code is a case; one package was added',
@@ -10,17 +10,26 @@ const PACK_NOTES = {
 };
 
 /** Each scan adds one to the draft. */
-const useDraftScanner = (orderId, { onAdded, onSearch }) => {
+const useDraftScanner = (order, { onAdded, onSearch } = {}) => {
   const dispatch = useDispatch();
+  const pane = usePane();
   return useProductScanner({
     onSearch,
     onProduct: ({ product, pack }) => {
-      const { lines } = dispatch(editLines(orderId, [{ product, add: 1 }]));
+      const draft = dispatch(addScan(order, product));
+      if (!draft) {
+        return {
+          signal: 'alert',
+          tone: 'warning',
+          title: `Kept for a new draft: ${product.name}`,
+          detail: `${order.name} is no longer open.`,
+          action: { label: 'Review', onPress: () => pane.open('Sync') },
+        };
+      }
       onAdded(product.id);
-      const { qty } = lines.find(line => line.productId === product.id);
-      const { status } = product.price;
+      const { qty } = draft.lines.find(line => line.productId === product.id);
       const caution = dotted(
-        !isAvailable(status) && statusLabel(status),
+        ...dispatch(warningsFor(draft.id, product)),
         PACK_NOTES[pack],
       );
       return {

@@ -1,16 +1,30 @@
+import { canBeFilled } from '@amberline/rules/equivalents';
+import groupBy from 'lodash/groupBy';
 import { useEffect, useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { swapsQuery } from '../../../../api/buying';
+import useDeviceCatalog from '../../../../hooks/data/useDeviceCatalog';
 import useQuery from '../../../../hooks/data/useQuery';
 
 // So that a run of scans asks once, at its end.
 const SETTLE_MS = 1000;
 
-/** By a line's product id, the equivalent that the server suggests for it. */
-const useSwapCandidates = order => {
-  const { data, refresh } = useQuery(swapsQuery(order.id));
-  const [version] = useDebounce(order.updatedAt, SETTLE_MS);
+const equivalentsOnDevice = (catalog, lines) =>
+  catalog.inGroups(
+    lines.map(line => line.product.equivalenceGroup).filter(Boolean),
+  );
+
+/** By equivalence group, what may take a line's place: the server's suggestions, or without them the catalog copy's products. */
+const useSwapCandidates = ({ id, updatedAt, lines }) => {
+  const { data, error, refresh } = useQuery(swapsQuery(id));
+  const unfilled = lines.filter(line => !canBeFilled(line));
+  const [version] = useDebounce(
+    [updatedAt, ...unfilled.map(line => line.productId)].join(),
+    SETTLE_MS,
+  );
   const [versionAtOpening] = useState(version);
+  const [settledLines] = useDebounce(lines, SETTLE_MS);
+  const onDevice = useDeviceCatalog(equivalentsOnDevice, error && settledLines);
 
   useEffect(() => {
     if (version !== versionAtOpening) {
@@ -19,8 +33,12 @@ const useSwapCandidates = order => {
   }, [version, versionAtOpening, refresh]);
 
   return useMemo(
-    () => new Map(data?.items.map(swap => [swap.productId, swap.product])),
-    [data],
+    () =>
+      groupBy(
+        onDevice ?? data?.items.map(swap => swap.product),
+        'equivalenceGroup',
+      ),
+    [onDevice, data],
   );
 };
 

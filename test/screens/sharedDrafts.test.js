@@ -1,0 +1,163 @@
+// This tablet and a colleague work on one draft.
+import { waitFor } from '@testing-library/react-native';
+import { bodyOf } from '../client';
+import { givenDraft, quantitiesOn } from '../given';
+import { products } from '../products';
+import { setUpServer } from '../server';
+import { openApp } from './device';
+import {
+  openDraft,
+  quantity,
+  scanWithKeyboard,
+  tap,
+  text,
+  typeQuantity,
+  untilGone,
+} from './user';
+
+const server = setUpServer();
+const { atorvastatin, brandStatin, ibuprofen, lisinopril } = products;
+
+let device;
+let draft;
+
+beforeEach(async () => {
+  draft = await givenDraft(server.north, [
+    [atorvastatin, 5],
+    [ibuprofen, 1],
+  ]);
+  device = await openApp(server);
+  await openDraft(draft);
+  await text('Current prices and stock');
+});
+
+const colleagueEdits = (...lines) =>
+  bodyOf(server.colleague.patch(`/orders/${draft.id}`, { lines }));
+
+const colleagueSubmits = () =>
+  bodyOf(server.colleague.post(`/orders/${draft.id}/submit`));
+
+const sendEverything = async () => {
+  device.goOnline();
+  await untilGone(/^Offline/);
+  await waitFor(() =>
+    expect([...device.services.storage.texts.keys()].join()).not.toMatch(
+      'outbox/',
+    ),
+  );
+};
+
+const newDraftQuantities = () =>
+  waitFor(async () => {
+    const { items } = await bodyOf(server.north.get('/orders?status=draft'));
+    expect(items[0].lineCount).toBeGreaterThan(0);
+    return quantitiesOn(server.north, items[0]);
+  });
+
+describe('offline', () => {
+  beforeEach(() => device.goOffline());
+
+  test('minus takes one off what the colleague has scanned', async () => {
+    await colleagueEdits({ productId: atorvastatin.id, add: 10 });
+    await tap(`One fewer ${atorvastatin.name}`);
+
+    device.goOnline();
+
+    expect(await quantity(atorvastatin, 14)).toBeOnTheScreen();
+  });
+
+  test('minus does not bring back a line that the colleague swapped', async () => {
+    await colleagueEdits(
+      { productId: atorvastatin.id, remove: true },
+      { productId: brandStatin.id, add: 5 },
+    );
+    await tap(`One fewer ${atorvastatin.name}`);
+
+    await sendEverything();
+
+    expect(await quantitiesOn(server.north, draft)).toEqual({
+      [brandStatin.name]: 5,
+      [ibuprofen.name]: 1,
+    });
+  });
+
+  test('removing a line that the colleague has added to is set aside', async () => {
+    await colleagueEdits({ productId: ibuprofen.id, add: 10 });
+    await tap(`Remove ${ibuprofen.name}`);
+
+    device.goOnline();
+
+    expect(
+      await text(
+        `A colleague has changed ${ibuprofen.name} to 11, so it was left as it is.`,
+      ),
+    ).toBeOnTheScreen();
+    expect(await quantity(ibuprofen, 11)).toBeOnTheScreen();
+  });
+
+  test('deleting a draft that the colleague has added to is set aside', async () => {
+    await colleagueEdits({ productId: lisinopril.id, add: 2 });
+    await tap('PO and note');
+    await tap('Delete order');
+    await tap('Delete order');
+
+    device.goOnline();
+    await tap('1 change set aside');
+
+    expect(
+      await text('A colleague has added to this order, so it was not deleted.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('when the colleague submits before offline edits arrive', () => {
+  beforeEach(async () => {
+    device.goOffline();
+    await typeQuantity(atorvastatin, 4);
+    await tap(`Remove ${ibuprofen.name}`);
+    await scanWithKeyboard(lisinopril.upc);
+    await quantity(lisinopril, 1);
+    await colleagueSubmits();
+    device.goOnline();
+    await tap('3 changes set aside');
+  });
+
+  test('what came too late is named', async () => {
+    expect(
+      await text('Too late: 5 ordered, and you wanted 4.'),
+    ).toBeOnTheScreen();
+    expect(
+      await text('Too late: 1 ordered, and you wanted none.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('only what was not ordered moves to a new draft', async () => {
+    await tap('Move to a new draft');
+
+    expect(await newDraftQuantities()).toEqual({ [lisinopril.name]: 1 });
+  });
+});
+
+describe.each([
+  ['submits', colleagueSubmits],
+  ['deletes', () => server.colleague.delete(`/orders/${draft.id}`)],
+])('when the colleague %s the draft between two scans', (_verb, close) => {
+  beforeEach(async () => {
+    await close();
+    await scanWithKeyboard(lisinopril.upc);
+    await untilGone('Submit');
+    await scanWithKeyboard(lisinopril.upc);
+    await text(`Kept for a new draft: ${lisinopril.name}`);
+  });
+
+  test('the scan after it sounds different', () => {
+    expect(device.sounds).toEqual(['counted', 'alert']);
+  });
+
+  test('both scans move to a new draft', async () => {
+    await tap('2 changes set aside');
+    await tap('Move to a new draft');
+
+    expect(await newDraftQuantities()).toEqual({ [lisinopril.name]: 2 });
+  });
+});
