@@ -19,6 +19,9 @@ export const isAvailable = status => status === 'in_stock' || status === 'low';
 
 /** Of the promotions that have begun, the cheapest that still runs and beats the store's price. */
 export const bestOffer = (today, unitPrice, offers) => {
+  if (offers.length === 0) {
+    return NO_OFFER;
+  }
   const [best = NO_OFFER] = offers
     .filter(offer => offer.promoEnds >= today)
     .filter(offer => toCents(offer.promoPrice) < toCents(unitPrice))

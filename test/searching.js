@@ -13,6 +13,7 @@ const SHELF = `
   AMOXICILLIN 250 MG/5 ML SUSP | amoxicillin
   AMOXICILLIN 500 MG CAPSULE | amoxicillin
   AMPICILLIN 500 MG CAPSULE | ampicillin
+  BETADINE 10% SOLUTION | povidone-iodine | Betadine
   BUPIVACAINE 0.5% VIAL | bupivacaine
   BUPROPION HCL SR 150 MG TABLET | bupropion
   BUPROPION HCL XL 150 MG TABLET | bupropion
@@ -21,10 +22,15 @@ const SHELF = `
   CARBIDOPA-LEVODOPA-ENTA 25-100-200 MG | carbidopa, levodopa and entacapone
   DIGOXIN 125 MCG TABLET | digoxin
   ESTRADIOL 0.1 MG PATCH (1/WK) | estradiol
+  FERROUS SULFATE 325 MG TABLET | ferrous sulfate
+  FUROSEMIDE 40 MG/4 ML VIAL | furosemide
+  FUROSEMIDE 100 MG/10 ML VIAL | furosemide
   GRISEOFULVIN 125 MG TABLET | ultramicrosize griseofulvin
   HALOPERIDOL LAC 5 MG/ML VIAL | haloperidol
   HYDROCHLOROTHIAZIDE 25 MG TAB | hydrochlorothiazide
   INSULIN GLARGINE 100 UNIT/ML VL | insulin glargine
+  ISOSORBIDE DINITRATE 30 MG TAB | isosorbide dinitrate
+  ISOSORBIDE MONONIT ER 30 MG TB | isosorbide mononitrate
   LISINOPRIL 10 MG TABLET
   LISINOPRIL-HCTZ 10-12.5 MG TAB
   LORATADINE 10 MG TABLET | loratadine
@@ -45,6 +51,10 @@ const SHELF = `
   SUGAMET XR 50-500 MG TABLET | canagliflozin and metformin | Sugamet XR
   SULFAMETHOXAZOLE-TMP DS TABLET | sulfamethoxazole and trimethoprim
   SULFAMETHOXAZOLE-TMP SS TABLET | sulfamethoxazole and trimethoprim
+  TENOFOVIR DISOP FUM 300 MG TB | tenofovir disoproxil fumarate
+  THIAMINE 100 MG/ML VIAL | thiamine
+  TIMOLOL 0.5% GEL-SOLUTION | timolol maleate
+  TIMOLOL MALEATE 0.5% EYE DROPS | timolol maleate
   TRIAMCINOLONE 0.1% CREAM | triamcinolone acetonide
   TRIAMCINOLONE 0.1% OINTMENT | triamcinolone acetonide
   VALACYCLOVIR HCL 1 GRAM TABLET | valacyclovir

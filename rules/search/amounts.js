@@ -28,7 +28,7 @@ const NOT_PER = `(?! ?/ ?${NUMBER} ?${anyOf(PER_UNIT_OF)})`;
 
 // Numbers that are written together, and what they are per: "400-57 mg/5 ml".
 const RUN = new RegExp(
-  `(${PART}(?:${NOT_PER} ?[-/] ?${PART})*)(?:${PER})?`,
+  `(?=[\\d.])(${PART}(?:${NOT_PER} ?[-/] ?${PART})*)(?:${PER})?`,
   'g',
 );
 const PARTS = new RegExp(`(${NUMBER}) ?(${UNIT})?`, 'g');
@@ -53,7 +53,9 @@ const readRun = ([, run, perValue = '1', perUnit]) => {
 
 /** The Amounts in lower-case text. */
 export const amountsOf = text =>
-  [...text.replace(TIMING, ' ').matchAll(RUN)].flatMap(readRun);
+  /\d/.test(text)
+    ? [...text.replace(TIMING, ' ').matchAll(RUN)].flatMap(readRun)
+    : [];
 
 export const withoutAmounts = text =>
   text.replace(TIMING, ' ').replace(RUN, ' ');

@@ -1,5 +1,6 @@
 // What a brand is made of, so that it finds its generics.
 import { drugWordsOf, genericNameOf, ingredientsOf } from './family.js';
+import { DRUG_FIELDS, familiesOf } from './nameIndex.js';
 import { ingredientWordsOf, isNameWord, traitsOf, wordsOf } from './words.js';
 
 /**
@@ -48,7 +49,7 @@ export const stockedBrands = (index, word) => {
   ) {
     return [];
   }
-  const families = index.familiesWith([word]);
+  const families = familiesOf(index.phrasesWith(DRUG_FIELDS, [word]));
   const first = families.find(family => family.words[0] === word);
   if (!first || !genericNameOf(first)) {
     return [];

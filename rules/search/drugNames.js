@@ -1,6 +1,7 @@
 // The names of real drugs, stocked or not, as `admin import-drug-names` loaded them.
 // Each record is `{ word, name, ingredients, forms }`, where `word` is the name's first.
 import groupBy from 'lodash/groupBy.js';
+import isEmpty from 'lodash/isEmpty.js';
 
 export const createDrugNames = () => {
   const pages = new Map();
@@ -15,5 +16,7 @@ export const createDrugNames = () => {
       Object.hasOwn(page, word) ? page[word] : [],
     );
 
-  return { setPage, startingWith };
+  const areLoaded = () => ![...pages.values()].every(isEmpty);
+
+  return { setPage, startingWith, areLoaded };
 };

@@ -39,6 +39,10 @@ const remembered = (key, read) => family => {
 
 /** Makers word one drug differently, and some get it wrong, so the commonest wording stands. */
 const commonest = (products, field) => {
+  const first = products[0][field];
+  if (products.every(product => product[field] === first)) {
+    return first ?? '';
+  }
   const counts = new Map([['', 0]]);
   let best = '';
   for (const { [field]: text } of products) {

@@ -9,7 +9,7 @@ import uniq from 'lodash/uniq.js';
 import { matchFamilies } from './matchFamilies.js';
 import { hasSize } from './packages.js';
 import { readQuery } from './query.js';
-import { ranked } from './ranking.js';
+import { bestFit, ranked } from './ranking.js';
 import { readTerms } from './terms.js';
 import { UNSTATED } from './verdicts.js';
 
@@ -92,7 +92,7 @@ export const findNames = (sources, text, { timesBought, count }) => {
     };
   }
 
-  const [best] = ranked(matches, asked, 1);
+  const best = bestFit(matches, asked);
   const answers = answersAmong(matches, best);
   const closest = answers.length > 0 ? [] : closestAmong(matches, best, asked);
   return {

@@ -27,18 +27,19 @@ const compareLists = (typed, stated) => {
 };
 
 const compareForm = (typed, { forms, containers, isLiquid }) => {
-  const isKind = form => overlap(forms, WITHIN[form]);
-  const mayBe = form =>
-    overlap(forms, ALSO_CALLED[form]) || containers.includes(form);
-  const verdict = typed.forms.some(isKind)
-    ? SAME
-    : compareLists(typed.forms, forms);
-  if (verdict === UNSTATED && isLiquid && typed.forms.some(isPill)) {
-    return DIFFERENT;
+  if (forms.length === 0) {
+    return isLiquid && typed.forms.some(isPill) ? DIFFERENT : UNSTATED;
   }
-  return verdict === DIFFERENT && typed.forms.some(mayBe)
-    ? EQUIVALENT
-    : verdict;
+  // The first form in a name is what it is: a "GEL-SOLUTION" is a gel.
+  const is = form => form === forms[0] || overlap(forms, WITHIN[form]);
+  const mayBe = form =>
+    forms.includes(form) ||
+    overlap(forms, ALSO_CALLED[form]) ||
+    containers.includes(form);
+  if (typed.forms.some(is)) {
+    return SAME;
+  }
+  return typed.forms.some(mayBe) ? EQUIVALENT : DIFFERENT;
 };
 
 const compareRoute = (typed, { routes, forms }) => {

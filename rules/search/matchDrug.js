@@ -1,18 +1,14 @@
 // Is this family the drug that the terms name?
 import { isMadeLike } from './brands.js';
-import { drugWordsOf, ingredientsOf, nameWordsOf } from './family.js';
+import { genericNameOf, ingredientsOf, nameWordsOf } from './family.js';
 
-const isAmong = (words, term) => words.some(word => term.words.has(word));
+const isOnPackage = (product, { texts }) =>
+  texts.has(product.brandName) ||
+  texts.has(product.genericName) ||
+  texts.has(product.manufacturer);
 
-// "iron" is not the start of Ironshore, nor is the D of Claritin-D a maker's initial.
-const isMaker = (words, term) =>
-  !term.addsIngredient &&
-  (term.namesDrug ? words.includes(term.word) : isAmong(words, term));
-
-const isOnPackage = (index, product, term) =>
-  isAmong(index.wordsIn(product.brandName), term) ||
-  isAmong(index.wordsIn(product.genericName), term) ||
-  isMaker(index.wordsIn(product.manufacturer), term);
+const isOnEveryPackage = (family, { texts }) =>
+  texts.has(family.name) || texts.has(genericNameOf(family));
 
 /** A word is passed over only once the drug is settled: "insulin icodec" is not just any insulin. */
 const isSettled = ({ brands, isTyped }, family) => {
@@ -27,10 +23,11 @@ const isSettled = ({ brands, isTyped }, family) => {
 
 /** Whether it was asked for by some of its ingredients, and has others. */
 const hasOtherIngredients = ({ terms, isTyped }, family) => {
-  const typed = ingredientsOf(family).map(words => words.some(isTyped));
+  const ingredients = ingredientsOf(family);
+  const isAskedFor = words => words.some(isTyped);
   return (
-    typed.includes(true) &&
-    typed.includes(false) &&
+    !ingredients.every(isAskedFor) &&
+    ingredients.some(isAskedFor) &&
     !terms.some(term => term.addsIngredient) &&
     !nameWordsOf(family).every(isTyped)
   );
@@ -43,18 +40,16 @@ const hasOtherIngredients = ({ terms, isTyped }, family) => {
  *   ignored   the typed words that it lacks
  *   hasMore   whether it has an ingredient that no word asked for
  */
-export const matchDrug = (index, asked, family) => {
+export const matchDrug = (asked, family) => {
   const likeBrand = asked.brands.find(brand => isMadeLike(brand, family));
   const ignored = [];
   let { products } = family;
   let brand = null;
 
-  for (const term of asked.terms.filter(
-    each => !isAmong(drugWordsOf(family), each),
-  )) {
-    const having = products.filter(product =>
-      isOnPackage(index, product, term),
-    );
+  for (const term of asked.terms) {
+    const having = isOnEveryPackage(family, term)
+      ? products
+      : products.filter(product => isOnPackage(product, term));
     if (having.length > 0) {
       products = having;
     } else if (likeBrand?.words.includes(term.word)) {

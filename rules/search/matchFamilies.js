@@ -1,20 +1,30 @@
 // Finds every family of the drug that was asked for, and how well each fits.
+import minBy from 'lodash/minBy.js';
 import { matchDetails } from './matchDetails.js';
 import { matchDrug } from './matchDrug.js';
 import { hasEveryStrengthTyped, sizesTyped } from './matchStrength.js';
+import { familiesOf } from './nameIndex.js';
 import { DIFFERENT, UNSTATED } from './verdicts.js';
+
+// A generic has every word of the brand's ingredients, so the rarest will do to find it.
+const genericsOf = (index, brand) =>
+  minBy(
+    brand.ingredients
+      .flat()
+      .map(word => index.phrasesWith(['name', 'genericName'], [word])),
+    'length',
+  ) ?? [];
 
 const candidatesFor = (index, terms) => {
   const lead =
     terms.find(term => term.namesDrug && !term.addsIngredient) ?? terms[0];
-  const generics = lead.brands
-    .map(brand => brand.ingredients[0]?.[0])
-    .filter(Boolean);
-  return index.familiesWith([...lead.words, ...generics]);
+  return familiesOf(
+    lead.phrases.concat(...lead.brands.map(brand => genericsOf(index, brand))),
+  );
 };
 
-const matchFamily = (index, asked, family) => {
-  const drug = matchDrug(index, asked, family);
+const matchFamily = (asked, family) => {
+  const drug = matchDrug(asked, family);
   if (!drug) {
     return null;
   }
@@ -44,5 +54,5 @@ const saysEnough = match =>
 
 export const matchFamilies = (index, asked) =>
   (asked.terms.length > 0 ? candidatesFor(index, asked.terms) : [])
-    .map(family => matchFamily(index, asked, family))
+    .map(family => matchFamily(asked, family))
     .filter(match => match && saysEnough(match));

@@ -15,8 +15,12 @@ const isStrength = ({ unit, isAlone }) => Boolean(unit) || !isAlone;
 const isInName = (typed, family) =>
   strengthsOf(family).some(stated => isSameAmount(typed, stated));
 
+/** As "50 MG/5 ML" is given per 5. */
+export const isGivenPer = (volume, family) =>
+  strengthsOf(family).some(({ per }) => per?.value === volume);
+
 const isVolume = ({ value, unit }, family) =>
-  !unit && strengthsOf(family).some(({ per }) => per?.value === value);
+  !unit && isGivenPer(value, family);
 
 const isWeightOfPackage = ({ value }, family) =>
   family.products.some(

@@ -1,83 +1,91 @@
 // Finds families by the words of their packages' name, generic name, brand and manufacturer.
 //
 // A catalog repeats those texts many times, so each distinct one, a phrase, is indexed
-// once: word → phrases → families.
-import memoize from 'lodash/memoize.js';
+// once for its field: word → phrases → families.
 import SearchableMap from 'minisearch/SearchableMap';
 import { addPackage, createFamily, removePackage } from './family.js';
 import { wordsOf } from './words.js';
 
+export const DRUG_FIELDS = ['name', 'genericName', 'brandName'];
+
+const byField = create => ({
+  name: create(),
+  genericName: create(),
+  brandName: create(),
+  manufacturer: create(),
+});
+
+/** The families that some of the phrases belong to. */
+export const familiesOf = phrases => {
+  const found = new Set();
+  for (const { families } of phrases) {
+    for (const family of families) {
+      found.add(family);
+    }
+  }
+  return [...found].filter(family => family.products.length > 0);
+};
+
 export const createNameIndex = () => {
-  const vocabulary = new SearchableMap();
-  const phrases = new Map();
   const families = new Map();
+  const phrasesByText = byField(() => new Map());
+  const phrasesByWord = new Map();
+  // The same words as a tree, which finds them by their start or spelling.
+  const vocabulary = new SearchableMap();
 
-  // The vocabulary is a tree, which is slow to walk for each of a catalog's many repeated words.
-  const phrasesWith = memoize(word => vocabulary.fetch(word, () => []));
-
-  const addPhrase = text => {
-    const phrase = {
-      words: wordsOf(text),
-      families: new Set(),
-      name: false,
-      genericName: false,
-      brandName: false,
-      manufacturer: false,
-    };
-    phrase.words.forEach(word => phrasesWith(word).push(phrase));
-    phrases.set(text, phrase);
-    return phrase;
+  const addPhrase = (field, phrase, words) => {
+    for (const word of words) {
+      if (!phrasesByWord.has(word)) {
+        phrasesByWord.set(
+          word,
+          byField(() => []),
+        );
+        vocabulary.set(word, true);
+      }
+      phrasesByWord.get(word)[field].push(phrase);
+    }
   };
 
-  const phraseFor = text => phrases.get(text) ?? addPhrase(text);
-
-  const addFamily = name => {
-    const family = createFamily(name, phraseFor(name).words);
-    families.set(name, family);
+  const addFamily = text => {
+    const family = createFamily(text, wordsOf(text));
+    families.set(text, family);
+    addPhrase('name', { text, families: [family] }, family.words);
     return family;
   };
 
-  const link = (family, text, field) => {
-    if (text) {
-      const phrase = phraseFor(text);
-      phrase.families.add(family);
-      phrase[field] = true;
+  const link = (family, field, text) => {
+    const known = phrasesByText[field].get(text);
+    if (known) {
+      known.families.add(family);
+    } else if (text) {
+      const phrase = { text, families: new Set().add(family) };
+      phrasesByText[field].set(text, phrase);
+      addPhrase(field, phrase, wordsOf(text));
     }
   };
 
   const add = product => {
     const family = families.get(product.name) ?? addFamily(product.name);
     addPackage(family, product);
-    link(family, product.name, 'name');
-    link(family, product.genericName ?? product.name, 'genericName');
-    link(family, product.brandName, 'brandName');
-    link(family, product.manufacturer, 'manufacturer');
+    link(family, 'genericName', product.genericName ?? product.name);
+    link(family, 'brandName', product.brandName);
+    link(family, 'manufacturer', product.manufacturer);
   };
 
   // Its phrases stay. They only nominate families, and each product is checked again.
   const remove = product => removePackage(families.get(product.name), product);
 
-  const familiesWith = words => {
-    const found = new Set();
-    words.forEach(word =>
-      vocabulary
-        .get(word)
-        ?.forEach(phrase =>
-          phrase.families.forEach(family => found.add(family)),
-        ),
-    );
-    return [...found].filter(family => family.products.length > 0);
-  };
+  const phrasesIn = (field, word) => phrasesByWord.get(word)?.[field] ?? [];
 
   return {
     add,
     remove,
-    familiesWith,
-    has: word => vocabulary.has(word),
+    /** Each is `{ text, families }`. */
+    phrasesWith: (fields, words) =>
+      fields.flatMap(field => words.flatMap(word => phrasesIn(field, word))),
+    has: word => phrasesByWord.has(word),
     /** Whether any product has the word in that field. */
-    isUsedIn: (field, word) =>
-      Boolean(vocabulary.get(word)?.some(phrase => phrase[field])),
-    wordsIn: text => phrases.get(text)?.words ?? [],
+    isUsedIn: (field, word) => phrasesIn(field, word).length > 0,
     wordsStarting: start => [...vocabulary.atPrefix(start).keys()],
     wordsWithin: (edits, word) => [...vocabulary.fuzzyGet(word, edits).keys()],
   };

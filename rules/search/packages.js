@@ -19,6 +19,18 @@ const bestFirst = (a, b) =>
   compare(a.perUnit, b.perUnit) ||
   compare(a.product.itemNumber, b.product.itemNumber);
 
+/** A name may have thousands of packages, too many to sort for the sake of three. */
+const bestOf = (packages, count) => {
+  const best = packages.slice(0, count).sort(bestFirst);
+  for (const each of packages.slice(count)) {
+    if (bestFirst(each, best[count - 1]) < 0) {
+      best[count - 1] = each;
+      best.sort(bestFirst);
+    }
+  }
+  return best;
+};
+
 const NOTHING_TO_EXPLAIN = {
   brand: null,
   differences: [],
@@ -36,26 +48,28 @@ export const rowsOf = (
   count,
 ) => {
   const offered = products
-    .map(product => ({ product, price: priceOf(product) }))
-    .filter(({ price }) => price)
-    .map(({ product, price }) => ({
-      product,
-      price,
-      isTypedSize: sizes.some(size => hasSize(product, size)),
-      timesBought: timesBought.get(product.id) ?? 0,
-      isAvailable: isAvailable(price.status),
-      perUnit: pricePerUnit(today, { units: product.units, price }) ?? Infinity,
-    }));
-  return offered
-    .sort(bestFirst)
-    .slice(0, count)
-    .map(each => ({
-      ...each.product,
-      price: each.price,
-      match: {
-        ...why,
-        timesBought: each.timesBought,
-        packageCount: offered.length,
-      },
-    }));
+    .map(product => {
+      const price = priceOf(product);
+      return (
+        price && {
+          product,
+          price,
+          isTypedSize: sizes.some(size => hasSize(product, size)),
+          timesBought: timesBought.get(product.id) ?? 0,
+          isAvailable: isAvailable(price.status),
+          perUnit:
+            pricePerUnit(today, { units: product.units, price }) ?? Infinity,
+        }
+      );
+    })
+    .filter(Boolean);
+  return bestOf(offered, count).map(each => ({
+    ...each.product,
+    price: each.price,
+    match: {
+      ...why,
+      timesBought: each.timesBought,
+      packageCount: offered.length,
+    },
+  }));
 };

@@ -29,6 +29,7 @@ import {
  * @property {Amount[]} numbers - Each is a strength or a size, as the product decides: the 100 of
  *   "carbidopa levodopa 25 100" and of "hctz 25 100".
  * @property {number[]} sizes - In tablets, millilitres or grams.
+ * @property {number[]} volumes - Of one vial or bottle: the 5 of "10x5ml".
  * @property {object} traits - Forms, routes, releases and salts.
  */
 
@@ -131,6 +132,9 @@ export const readQuery = typed => {
       ...[...whole.matchAll(SIZE)].map(sizeOf),
       ...amounts.filter(isVolume).map(({ value }) => value),
     ],
+    volumes: amountsOf(whole)
+      .filter(isVolume)
+      .map(({ value }) => value),
     traits: traitsOf(
       words.filter(each => !names.includes(each)).map(({ word }) => word),
     ),

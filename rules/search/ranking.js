@@ -6,9 +6,10 @@ import {
   strengthsOf,
   traitsOfFamily,
 } from './family.js';
-import { startsWithTypedStrength } from './matchStrength.js';
+import { isGivenPer, startsWithTypedStrength } from './matchStrength.js';
 import { hasSize } from './packages.js';
 import { UNSTATED } from './verdicts.js';
+import { releaseOf } from './words.js';
 
 const hasOther = (kind, family, traits) =>
   traitsOfFamily(family)[kind].some(each => !traits[kind].includes(each));
@@ -17,8 +18,8 @@ const isMadeUpLike = ({ traits }, family) =>
   traitsOfFamily(family).forms.length > 0 &&
   !['forms', 'routes', 'releases'].some(kind => hasOther(kind, family, traits));
 
-const RULES = Object.values({
-  // Is it what was asked for?
+// Is it what was asked for?
+const FIT = Object.values({
   theDrugAlone: match => match.isCombination,
   contradictsLeast: match => match.differences.length,
   ignoresFewestWords: match => match.ignored.length,
@@ -29,8 +30,10 @@ const RULES = Object.values({
   surestStrength: match => match.details.strength,
   madeUpLikeTheBrand: ({ family, brand }) =>
     Boolean(brand) && !isMadeUpLike(brand, family),
+});
 
-  // Among names that all are, which is likeliest?
+// Among names that all are, which is likeliest?
+const LIKELIHOOD = Object.values({
   boughtByTheStore: ({ products }, { timesBought }) =>
     !products.some(product => timesBought.has(product.id)),
   namedAfterTheDrug: match => !match.isNamedAfterDrug,
@@ -39,9 +42,13 @@ const RULES = Object.values({
   aBareNumberIsNoPercentage: ({ family }, { query }) =>
     query.strengths[0]?.unit === null && strengthsOf(family)[0]?.unit === '%',
   noReleaseThatWasNotTyped: ({ family }, { query }) =>
-    hasOther('releases', family, query.traits),
+    family.words
+      .map(releaseOf)
+      .some(release => release && !query.traits.releases.includes(release)),
   strengthsInTheTypedOrder: ({ family }, { query }) =>
     !startsWithTypedStrength(query, family),
+  namesTheTypedVolume: ({ family }, { query }) =>
+    !query.volumes.some(volume => isGivenPer(volume, family)),
   hasTheOtherNumbersInItsName: match => match.sizes.length,
   comesInTheTypedSize: ({ products, sizes }) =>
     !sizes.some(size => products.some(product => hasSize(product, size))),
@@ -49,8 +56,10 @@ const RULES = Object.values({
   fewestIngredients: ({ family }) => ingredientsOf(family).length,
   fewestOtherWords: ({ family }, { isTyped }) =>
     nameWordsOf(family).filter(word => !isTyped(word)).length,
+});
 
-  // The rest reads like a shelf: each form together, from weak to strong.
+// The rest reads like a shelf: each form together, from weak to strong.
+const SHELF = Object.values({
   drug: ({ family }) => family.words[0] ?? '',
   tabletsFirst: ({ family }) => traitsOfFamily(family).forms[0] !== 'tablet',
   form: ({ family }) => traitsOfFamily(family).forms[0] ?? '',
@@ -59,29 +68,37 @@ const RULES = Object.values({
 });
 
 const tiesBy = (rule, matches, asked) => {
-  const ties = new Map();
-  for (const match of matches) {
-    const answer = rule(match, asked);
-    const tie = ties.get(answer);
-    if (tie) {
-      tie.push(match);
-    } else {
-      ties.set(answer, [match]);
-    }
+  const answers = matches.map(match => rule(match, asked));
+  const distinct = [...new Set(answers)].sort((a, b) => (a < b ? -1 : 1));
+  if (distinct.length === 1) {
+    return [matches];
   }
-  return [...ties.keys()]
-    .sort((a, b) => (a < b ? -1 : 1))
-    .map(answer => ties.get(answer));
+  const ties = new Map(distinct.map(answer => [answer, []]));
+  answers.forEach((answer, at) => ties.get(answer).push(matches[at]));
+  return ties.values();
 };
 
-/** The best `count` matches. A rule is asked only about those that are tied so far, and still in the running. */
-export const ranked = (matches, asked, count, ruleNo = 0) => {
-  if (matches.length < 2 || count === 0) {
-    return matches.slice(0, count);
-  }
-  return tiesBy(RULES[ruleNo], matches, asked).reduce(
-    (best, tie) =>
-      best.concat(ranked(tie, asked, count - best.length, ruleNo + 1)),
-    [],
-  );
+/** A rule is asked only about the matches that are tied so far, and still in the running. */
+const bestBy = (rules, matches, asked, count) => {
+  const best = [];
+  const place = (tied, ruleNo) => {
+    if (tied.length < 2 || ruleNo === rules.length) {
+      best.push(...tied.slice(0, count - best.length));
+      return;
+    }
+    for (const tie of tiesBy(rules[ruleNo], tied, asked)) {
+      if (best.length < count) {
+        place(tie, ruleNo + 1);
+      }
+    }
+  };
+  place(matches, 0);
+  return best;
 };
+
+/** One of the matches that fit best. */
+export const bestFit = (matches, asked) => bestBy(FIT, matches, asked, 1)[0];
+
+/** The best `count` matches, in order. */
+export const ranked = (matches, asked, count) =>
+  bestBy([...FIT, ...LIKELIHOOD, ...SHELF], matches, asked, count);

@@ -1,21 +1,23 @@
 // Drug names look alike, so little is put right unasked. These are for words that name nothing.
 import sortBy from 'lodash/sortBy.js';
+import union from 'lodash/union.js';
 import { isMineral, isNameWord } from './words.js';
 
 const SHORTEST_CORRECTION = 8;
-const SHORTEST_TO_SUGGEST = 4;
+const SHORTEST_FOR_ONE_SLIP = 4;
 const SHORTEST_FOR_TWO_SLIPS = 6;
 const SHORTEST_CONTRACTION = 3;
 const MAX_SUGGESTIONS = 3;
 
-const isDrugWord = (index, word) =>
-  (isNameWord(word) || isMineral(word)) &&
-  (index.isUsedIn('name', word) || index.isUsedIn('genericName', word));
-
 // Makers misspell their generic names, so the wholesaler's own spelling goes first.
-const bestSpelt = (index, words) => {
-  const inNames = words.filter(word => index.isUsedIn('name', word));
-  return inNames.length > 0 ? inNames : words;
+const drugWordsAmong = (index, words) => {
+  const usedIn = field =>
+    words.filter(
+      word =>
+        (isNameWord(word) || isMineral(word)) && index.isUsedIn(field, word),
+    );
+  const inNames = usedIn('name');
+  return inNames.length > 0 ? inNames : usedIn('genericName');
 };
 
 const swapsOf = word =>
@@ -24,12 +26,14 @@ const swapsOf = word =>
   );
 
 const oneSlipFrom = (index, typed) =>
-  bestSpelt(
-    index,
-    [...index.wordsWithin(1, typed), ...swapsOf(typed)].filter(word =>
-      isDrugWord(index, word),
-    ),
-  );
+  typed.length >= SHORTEST_FOR_ONE_SLIP
+    ? drugWordsAmong(index, union(index.wordsWithin(1, typed), swapsOf(typed)))
+    : [];
+
+const twoSlipsFrom = (index, typed) =>
+  typed.length >= SHORTEST_FOR_TWO_SLIPS
+    ? drugWordsAmong(index, index.wordsWithin(2, typed))
+    : [];
 
 /** Catalogs cut words short, so "famotidin" and "famotidine" are one answer. Two drugs are none. */
 const onlyOne = words => {
@@ -41,12 +45,19 @@ const onlyOne = words => {
 const differsAtAnEnd = (typed, word) =>
   word[0] !== typed[0] || word.slice(0, -1) === typed.slice(0, -1);
 
-/** The word meant, if `typed` is one slip from one long word only. */
-export const correctionOf = (index, typed) => {
-  const meant = onlyOne(
-    oneSlipFrom(index, typed).filter(word => !differsAtAnEnd(typed, word)),
-  );
+const correctionAmong = (words, typed) => {
+  const meant = onlyOne(words.filter(word => !differsAtAnEnd(typed, word)));
   return meant?.length >= SHORTEST_CORRECTION ? meant : undefined;
+};
+
+/** The `correction`, if `typed` is one slip from one long word only, and the nearest `suggestions`. */
+export const spellingsOf = (index, typed) => {
+  const near = oneSlipFrom(index, typed);
+  const nearest = near.length > 0 ? near : twoSlipsFrom(index, typed);
+  return {
+    correction: correctionAmong(near, typed),
+    suggestions: nearest.slice(0, MAX_SUGGESTIONS),
+  };
 };
 
 /** The ingredients that `typed` begins once vowels are dropped, as in a price file's "TELMISRTN". */
@@ -64,21 +75,3 @@ export const expansionsOf = (index, typed) => {
 
 export const expansionOf = (index, typed) =>
   onlyOne(expansionsOf(index, typed));
-
-/** For "Did you mean", likeliest first. */
-export const suggestionsFor = (index, typed) => {
-  if (typed.length < SHORTEST_TO_SUGGEST) {
-    return [];
-  }
-  const further =
-    typed.length >= SHORTEST_FOR_TWO_SLIPS
-      ? bestSpelt(
-          index,
-          index.wordsWithin(2, typed).filter(word => isDrugWord(index, word)),
-        )
-      : [];
-  return [...new Set([...oneSlipFrom(index, typed), ...further])].slice(
-    0,
-    MAX_SUGGESTIONS,
-  );
-};

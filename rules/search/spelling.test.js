@@ -1,6 +1,7 @@
 import { searchWith } from '../../test/searching';
 
 const search = searchWith();
+const searchWithNames = searchWith({ warferin: 'vorapaxar' });
 
 test('one slip in a long word is corrected, and reported', () => {
   expect(search('lisinorpil 10').corrections).toEqual([
@@ -28,7 +29,7 @@ test('a slip between two drugs is not corrected', () => {
 });
 
 test('a real name is neither corrected nor doubted', () => {
-  expect(searchWith({ warferin: 'vorapaxar' })('warferin')).toMatchObject({
+  expect(searchWithNames('warferin')).toMatchObject({
     groups: [],
     suggestions: [],
   });
@@ -38,12 +39,20 @@ test('"ultram" is not the start of "ultramicrosize"', () => {
   expect(search('ultram').groups).toEqual([]);
 });
 
+test('a real drug is not corrected before any names are imported', () => {
+  expect(search('betaine').groups).toEqual([]);
+});
+
+test('a real drug is not read as a contraction before any names are imported', () => {
+  expect(search('tham 100 mg/ml vial').groups).toEqual([]);
+});
+
 test("a price file's line may drop its vowels", () => {
-  expect(search('HALPRDL SD 5MG/ML').corrections).toEqual([
+  expect(searchWithNames('HALPRDL SD 5MG/ML').corrections).toEqual([
     { typed: 'halprdl', meant: 'haloperidol' },
   ]);
 });
 
 test('a word without its vowels finds nothing on its own', () => {
-  expect(search('halprdl').groups).toEqual([]);
+  expect(searchWithNames('halprdl').groups).toEqual([]);
 });

@@ -1,17 +1,15 @@
 // Decides what each name in a query stands for in this catalog.
 import { MIN_SEARCH_LENGTH } from '../limits.js';
 import { brandsBegun, brandsSpeltOut, stockedBrands } from './brands.js';
-import {
-  correctionOf,
-  expansionOf,
-  expansionsOf,
-  suggestionsFor,
-} from './spelling.js';
+import { DRUG_FIELDS } from './nameIndex.js';
+import { expansionOf, expansionsOf, spellingsOf } from './spelling.js';
 import {
   ADDED_INGREDIENT_MARKS,
   EVERYDAY_WORDS,
   GRADES,
+  OTHER_NAMES,
 } from './tables/ingredients.js';
+import { LOOK_ALIKES } from './tables/lookAlikes.js';
 import { fullWord, isSalt, listed } from './words.js';
 
 /**
@@ -23,8 +21,10 @@ import { fullWord, isSalt, listed } from './words.js';
  * @property {Set<string>} words - The catalog's words that it may stand for.
  * @property {Brand[]} brands - Those whose name it begins.
  * @property {boolean} addsIngredient - It is a mark such as DM.
- * @property {boolean} isRealName - It is among the drug names, stocked or not.
+ * @property {boolean} isRealName - It is known to name a drug, stocked or not.
  * @property {boolean} namesDrug - To pass over it would be to answer with another drug.
+ * @property {object[]} phrases - The names, generic names, brands and makers that have it.
+ * @property {Set<string>} texts - Those phrases' texts.
  */
 
 // Anything shorter is the start of too many drugs to be taken for one.
@@ -36,11 +36,13 @@ const SHORTEST_START = 3;
 const MARKS = listed(ADDED_INGREDIENT_MARKS);
 const EVERYDAY = listed(EVERYDAY_WORDS);
 const GRADE_WORDS = listed(GRADES);
+const LOOK_ALIKE_WORDS = listed(LOOK_ALIKES);
+const OTHER_NAMES_OF = new Map(Object.entries(OTHER_NAMES));
 
 const wordsFor = (index, typed, mayBeStart) => {
   const word = fullWord(typed);
   const isAbbreviation = word !== typed && !isSalt(word);
-  const whole = index.has(word) ? [word] : [];
+  const whole = [word, ...listed(OTHER_NAMES_OF.get(word))].filter(index.has);
   return mayBeStart && !isAbbreviation
     ? whole.concat(
         index
@@ -82,7 +84,7 @@ const readTerm = ({ index, drugNames }, query, { typed, isJoined }) => {
     words: new Set(words),
     brands: brands ?? [],
     addsIngredient: MARKS.includes(word),
-    isRealName: records.length > 0,
+    isRealName: records.length > 0 || LOOK_ALIKE_WORDS.includes(word),
     namesDrug:
       isJoined ||
       MARKS.includes(word) ||
@@ -93,17 +95,18 @@ const readTerm = ({ index, drugNames }, query, { typed, isJoined }) => {
 };
 
 const readUnknown = (sources, query, name, term) => {
-  const { index } = sources;
+  const { index, drugNames } = sources;
   const { typed, isJoined } = name;
 
-  // Only a whole line from a price file, with more than a strength, is read as contracted.
-  const startsWholeLine =
+  // Only a whole line from a price file, with more than a strength, is read as contracted. So
+  // many real names read that way (ACTH, Tham) that it takes the drug names to tell them apart.
+  const mayBeContracted =
+    drugNames.areLoaded() &&
     name === query.names[0] &&
     query.strengths.length > 0 &&
     query.traits.forms.length + query.sizes.length > 0;
-  const meant =
-    correctionOf(index, typed) ??
-    (startsWholeLine && expansionOf(index, typed));
+  const { correction, suggestions } = spellingsOf(index, typed);
+  const meant = correction ?? (mayBeContracted && expansionOf(index, typed));
   if (meant) {
     return {
       ...readTerm(sources, query, { isJoined, typed: meant }),
@@ -112,7 +115,6 @@ const readUnknown = (sources, query, name, term) => {
     };
   }
 
-  const suggestions = suggestionsFor(index, typed);
   const looksLikeDrug =
     typed.length >= SHORTEST_WHOLE_NAME &&
     suggestions.some(word => index.isUsedIn('genericName', word));
@@ -125,11 +127,31 @@ const readUnknown = (sources, query, name, term) => {
   };
 };
 
+// "iron" is not the start of Ironshore, nor is the D of Claritin-D a maker's initial.
+const makersWith = (index, term, mayBeStart) =>
+  term.addsIngredient
+    ? []
+    : index.phrasesWith(
+        ['manufacturer'],
+        mayBeStart && !term.namesDrug ? [...term.words] : [term.word],
+      );
+
+const withPhrases = (index, term, isAlone) => {
+  const drugs = index.phrasesWith(DRUG_FIELDS, [...term.words]);
+  // On its own, a word that begins a drug's name is not also the start of "Laboratories".
+  const phrases = drugs.concat(
+    makersWith(index, term, !isAlone || drugs.length === 0),
+  );
+  return { ...term, phrases, texts: new Set(phrases.map(({ text }) => text)) };
+};
+
 /** `sources` are the name `index` and the `drugNames`. A word that either knows is never corrected. */
 export const readTerms = (sources, query) =>
-  query.names.map(name => {
-    const term = readTerm(sources, query, name);
-    return term.words.size > 0 || term.isRealName
-      ? term
-      : readUnknown(sources, query, name, term);
-  });
+  query.names
+    .map(name => {
+      const term = readTerm(sources, query, name);
+      return term.words.size > 0 || term.isRealName
+        ? term
+        : readUnknown(sources, query, name, term);
+    })
+    .map(term => withPhrases(sources.index, term, query.names.length === 1));

@@ -17,6 +17,11 @@ test.each([
   ['smz/tmp 400-80', 'SULFAMETHOXAZOLE-TMP SS TABLET'],
   ['kcl 20 meq', 'POTASSIUM CL ER 20 MEQ TABLET'],
   ['ondansetron 4 inj', 'ONDANSETRON HCL 4 MG/2 ML VIAL'],
+  ['iron 325', 'FERROUS SULFATE 325 MG TABLET'],
+  ['tenofovir df', 'TENOFOVIR DISOP FUM 300 MG TB'],
+  ['isosorbide mono 30', 'ISOSORBIDE MONONIT ER 30 MG TB'],
+  ['furosemide 10mg/ml 25x10ml', 'FUROSEMIDE 100 MG/10 ML VIAL'],
+  ['timolol ophthalmic solution', 'TIMOLOL MALEATE 0.5% EYE DROPS'],
   ['TRIAMCIN CR 0.1% 80GM', 'TRIAMCINOLONE 0.1% CREAM'],
 ])('"%s" is understood as %s', (text, name) => {
   expect(namesFor(text)[0]).toBe(name);

@@ -24,10 +24,12 @@ const FULL_WORDS = byWord({ ...ABBREVIATIONS, ...MINERALS, ...SALTS });
 const MINERAL_WORDS = new Set(Object.keys(MINERALS));
 const FILLER_WORDS = new Set(listed(FILLERS));
 
+const RELEASE_OF = byWord(RELEASES);
+
 const TRAITS = Object.entries({
   forms: byWord(FORMS),
   routes: byWord(ROUTES),
-  releases: byWord(RELEASES),
+  releases: RELEASE_OF,
   releaseMarks: asThemselves(listed(RELEASE_MARKS)),
   salts: asThemselves(Object.keys({ ...MINERALS, ...SALTS })),
 });
@@ -45,16 +47,17 @@ export const wordsOf = text =>
       .match(/[a-z]+/g) ?? []
   ).map(fullWord);
 
-export const isMineral = word => MINERAL_WORDS.has(word);
+export const releaseOf = word => RELEASE_OF.get(word);
 
-export const isFiller = word => FILLER_WORDS.has(word);
+export const isMineral = word => MINERAL_WORDS.has(word);
 
 export const isSalt = word => isMineral(word) || Object.hasOwn(SALTS, word);
 
 export const isPill = form => form === 'tablet' || form === 'capsule';
 
 /** Whether a word says which drug it is, rather than how that drug is made up. */
-export const isNameWord = word => !TRAIT_WORDS.has(word) && !isFiller(word);
+export const isNameWord = word =>
+  !TRAIT_WORDS.has(word) && !FILLER_WORDS.has(word);
 
 /** The words that name one ingredient: "losartan" without its potassium, but "potassium chloride" whole. */
 export const ingredientWordsOf = text => {

@@ -33,6 +33,18 @@ test('a promotion counts towards the cheapest', async () => {
   expect((await itemsFor({ q: 'sertraline 50' }))[0]).toBe('small');
 });
 
+test('the very next search shows a change of price', async () => {
+  await find({ q: 'sertraline 50', perName: 1 });
+  await server
+    .db('prices')
+    .where({ productId: small.id })
+    .update({ unitPrice: '0.30' });
+
+  expect((await find({ q: 'sertraline 50', perName: 1 })).items).toMatchObject([
+    { itemNumber: 'small', price: { unitPrice: '0.30' } },
+  ]);
+});
+
 test('the bottle that the store has just ordered comes first, and is marked', async () => {
   await find({ q: 'sertraline 50' });
   await givenSubmitted(server.north, [[small, 2]]);

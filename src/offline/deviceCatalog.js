@@ -7,6 +7,7 @@ import { cheapestFirst } from '@amberline/rules/equivalents';
 import { bestOffer, isAvailable, stockStatus } from '@amberline/rules/prices';
 import { rowsOf } from '@amberline/rules/search/packages';
 import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
 
 export const createDeviceCatalog = timeZone => {
   const index = createCatalogIndex();
@@ -23,30 +24,23 @@ export const createDeviceCatalog = timeZone => {
       index.setPage(pageNo, records);
     } else if (kind === 'names') {
       index.setDrugNames(pageNo, records);
-    } else {
-      pages[kind]?.set(Number(pageNo), groupBy(records, 'rowNo'));
+    } else if (kind === 'costs') {
+      pages.costs.set(Number(pageNo), keyBy(records, 'rowNo'));
+    } else if (kind === 'offers') {
+      pages.offers.set(Number(pageNo), groupBy(records, 'rowNo'));
     }
   };
 
-  const rowsFor = (kind, { rowNo }) =>
-    pages[kind].get(pageNoOf(rowNo))?.[rowNo] ?? [];
-
-  const priceOf = (product, today) => {
-    const [cost] = rowsFor('costs', product);
-    if (!cost || !stock || !pricesAsOf) {
+  const priceOf = ({ rowNo, discontinued }, today) => {
+    const pageNo = pageNoOf(rowNo);
+    const unitPrice = pages.costs.get(pageNo)?.[rowNo]?.unitPrice;
+    if (!unitPrice || !stock || !pricesAsOf) {
       return null;
     }
-    const { unitPrice } = cost;
-    const qtyAvailable = stockOf(stock.pages, product.rowNo);
-    const { promoPrice, promoEnds } = bestOffer(
-      today,
-      unitPrice,
-      rowsFor('offers', product),
-    );
-    const status = stockStatus({
-      discontinued: product.discontinued,
-      qtyAvailable,
-    });
+    const offers = pages.offers.get(pageNo)?.[rowNo] ?? [];
+    const { promoPrice, promoEnds } = bestOffer(today, unitPrice, offers);
+    const qtyAvailable = stockOf(stock.pages, rowNo);
+    const status = stockStatus({ discontinued, qtyAvailable });
     return {
       unitPrice,
       promoPrice,

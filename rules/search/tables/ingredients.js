@@ -3,12 +3,14 @@
 export const ABBREVIATIONS = {
   acetaminophen: 'apap',
   aspirin: 'asa',
+  chlorhexidine: 'chg',
   child: 'children childrens chld',
   hydrochlorothiazide: 'hctz hct',
   hydrocortisone: 'hc',
   hydroxychloroquine: 'hcq',
   insulin: 'ins',
   methotrexate: 'mtx',
+  mycophenolate: 'mmf',
   nitroglycerin: 'ntg',
   penicillin: 'pcn',
   propylthiouracil: 'ptu',
@@ -17,15 +19,32 @@ export const ABBREVIATIONS = {
   vitamin: 'vit',
 };
 
+/** An everyday or a foreign name, and the catalog's words that it also finds. */
+export const OTHER_NAMES = {
+  aciclovir: 'acyclovir',
+  adrenaline: 'epinephrine',
+  cefalexin: 'cephalexin',
+  ciclosporin: 'cyclosporine',
+  frusemide: 'furosemide',
+  glibenclamide: 'glyburide',
+  iron: 'ferrous ferric',
+  lignocaine: 'lidocaine',
+  mesalazine: 'mesalamine',
+  paracetamol: 'acetaminophen',
+  rifampicin: 'rifampin',
+  salbutamol: 'albuterol',
+  thyroxine: 'levothyroxine',
+};
+
 /** A salt after a drug's name (losartan potassium), but the drug itself when first (potassium chloride). */
 export const MINERALS = {
-  aluminum: '',
+  aluminum: 'aluminium',
   ammonium: '',
   calcium: 'ca',
   ferric: '',
   ferrous: '',
   magnesium: 'mag',
-  potassium: 'pot',
+  potassium: 'pot dipotassium',
   sodium: 'sod na disodium',
   zinc: '',
 };
@@ -35,7 +54,7 @@ export const SALTS = {
   acetate: 'acet',
   axetil: '',
   benzoate: '',
-  besylate: 'bes',
+  besylate: 'bes besilate',
   bisulfate: '',
   bromide: 'br',
   butyrate: '',
@@ -45,11 +64,14 @@ export const SALTS = {
   citrate: 'cit',
   cypionate: 'cyp',
   decanoate: 'dec',
+  diacetate: '',
   dipropionate: 'dip dipro dp',
   edisylate: '',
   enanthate: '',
   erbumine: '',
+  esylate: '',
   etabonate: '',
+  etexilate: '',
   ethanolate: '',
   fumarate: 'fum hemifumarate',
   furoate: '',
@@ -61,6 +83,7 @@ export const SALTS = {
   lactate: 'lac',
   malate: '',
   maleate: 'mal',
+  marboxil: '',
   medoxomil: 'medox',
   mesylate: 'mes dimesyl dimesylate',
   monohydrate: 'mono',
@@ -73,19 +96,20 @@ export const SALTS = {
   polacrilex: '',
   propionate: 'prop',
   proxetil: 'prox',
-  succinate: 'succ',
-  sulfate: 'sulf sulfates',
+  succinate: 'succ succnt',
+  sulfate: 'sulf sulfates sulphate',
   tartrate: 'tart bitartrate bit',
   tosylate: '',
   trifenatate: '',
   tromethamine: '',
+  undecanoate: '',
   valerate: '',
   xinafoate: '',
 };
 
 /** No name leaves these out: hydrocortisone valerate is not hydrocortisone. */
 export const SALTS_ALWAYS_NAMED =
-  'butyrate cypionate decanoate enanthate pamoate valerate';
+  'butyrate cypionate decanoate enanthate pamoate undecanoate valerate';
 
 /** After a name, these add an ingredient, so they are never passed over: Claritin-D is not Claritin. */
 export const ADDED_INGREDIENT_MARKS = 'ac cf d dm fe pe plus pm';
@@ -100,9 +124,9 @@ export const EVERYDAY_WORDS = `
 export const FILLERS = `
   and with w for of in per by the
   usp nf tm rx only generic brand ndc
-  release coated dose single multi multiple use sterile prefilled metered system
+  release rel coated dose single multi multiple use sterile prefilled metered system
   acetonide anhydrous dihydrate trihydrate hemihydrate recombinant synthetic
-  bottle box carton tube ud uu bpk`;
+  bottle box carton tube ud uu bpk ppn`;
 
 /** How a drug is milled. Such a word is found when typed whole, and never by its start. */
 export const GRADES =
