@@ -5,6 +5,7 @@ import { makeProduct } from './products';
 const SHELF = `
   ACETAMINOPHEN 500 MG TABLET | acetaminophen
   ACETAMINOPHEN PM CAPLET | acetaminophen, diphenhydramine HCl
+  ALBUTEROL HFA 90 MCG INHALER | albuterol sulfate
   ALBUTEROL SUL 2.5 MG/3 ML SOLN | albuterol sulfate
   AMLODIPINE-ATORVAST 2.5-10 MG | amlodipine and atorvastatin
   AMLODIPINE-ATORVAST 10-10 MG | amlodipine and atorvastatin
@@ -60,6 +61,7 @@ const SHELF = `
   VALACYCLOVIR HCL 1 GRAM TABLET | valacyclovir
   VENLAFAXINE HCL ER 75 MG CAP | venlafaxine
   VEXORA XR 75 MG CAPSULE | venlafaxine hydrochloride | Vexora XR
+  VITAMIN A AND D OINTMENT | lanolin and petrolatum
   WARFARIN 0.5 MG TABLET
   WARFARIN 2.5 MG TABLET
   WARFARIN 50 MG TABLET
@@ -77,7 +79,7 @@ export const searchWith = (brands = {}) => {
   index.setDrugNames(
     0,
     Object.entries(brands).map(([name, ingredients]) => ({
-      word: name,
+      word: name.split(' ')[0],
       name,
       ingredients,
       forms: 'tablet;oral',

@@ -1,6 +1,7 @@
 // What a brand is made of, so that it finds its generics.
 import { drugWordsOf, genericNameOf, ingredientsOf } from './family.js';
 import { DRUG_FIELDS, familiesOf } from './nameIndex.js';
+import { LETTERED_STRENGTHS } from './tables/phrases.js';
 import { ingredientWordsOf, isNameWord, traitsOf, wordsOf } from './words.js';
 
 /**
@@ -19,8 +20,13 @@ export const isMadeLike = (brand, family) =>
     brand.ingredients.some(own => own.some(word => words.includes(word))),
   );
 
+// The DS of Bactrim DS is a strength, which a generic must have too.
+const isBrandWord = word =>
+  isNameWord(word) &&
+  !LETTERED_STRENGTHS.some(({ letters }) => letters === word);
+
 const fromRecord = ({ word, name, ingredients, forms }) => ({
-  words: [word, ...wordsOf(name).slice(1).filter(isNameWord)],
+  words: [word, ...wordsOf(name).slice(1).filter(isBrandWord)],
   genericName: ingredients.replace(/; /g, ' and '),
   ingredients: ingredients.split(';').map(ingredientWordsOf),
   traits: traitsOf(wordsOf(`${ingredients} ${forms}`)),

@@ -33,3 +33,11 @@ test('a stocked brand comes before its generics, even with no names imported', (
     'VENLAFAXINE HCL ER 75 MG CAP',
   ]);
 });
+
+test('the DS of a brand is asked of its generics', () => {
+  const find = searchWith({ 'sulfex ds': 'sulfamethoxazole; trimethoprim' });
+
+  expect(namesOf(find('sulfex ds').groups)).toEqual([
+    'SULFAMETHOXAZOLE-TMP DS TABLET',
+  ]);
+});

@@ -84,8 +84,9 @@ export const nameWordsOf = remembered('nameWords', family =>
 );
 
 export const strengthsOf = remembered('strengths', family => {
-  const lettered = LETTERED_STRENGTHS.find(({ words }) =>
-    words.every(word => family.words.includes(word)),
+  const lettered = LETTERED_STRENGTHS.find(
+    ({ drug, letters }) =>
+      family.words.includes(drug) && family.words.includes(letters),
   );
   return amountsOf(lettered?.strength ?? plainText(family.name));
 });

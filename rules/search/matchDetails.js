@@ -1,5 +1,6 @@
 // Does a family of the right drug have the typed strength, form, route, release and salt?
 import mapValues from 'lodash/mapValues.js';
+import without from 'lodash/without.js';
 import { ingredientsOf, traitsOfFamily } from './family.js';
 import { compareStrength } from './matchStrength.js';
 import {
@@ -30,12 +31,13 @@ const compareForm = (typed, { forms, containers, isLiquid }) => {
   if (forms.length === 0) {
     return isLiquid && typed.forms.some(isPill) ? DIFFERENT : UNSTATED;
   }
-  // The first form in a name is what it is: a "GEL-SOLUTION" is a gel.
-  const is = form => form === forms[0] || overlap(forms, WITHIN[form]);
+  // A "GEL-SOLUTION" is sooner a gel than a solution.
+  const main = forms.includes('gel') ? without(forms, 'solution') : forms;
+  const is = form => main.includes(form) || overlap(main, WITHIN[form]);
   const mayBe = form =>
     forms.includes(form) ||
-    overlap(forms, ALSO_CALLED[form]) ||
-    containers.includes(form);
+    containers.includes(form) ||
+    overlap(forms, ALSO_CALLED[form]);
   if (typed.forms.some(is)) {
     return SAME;
   }

@@ -24,12 +24,12 @@ import {
 /**
  * @typedef {object} Query
  * @property {{ typed: string, isJoined: boolean }[]} names - The words that may name a drug or its
- *   maker. One that follows a slash or an "and" is joined.
+ *   maker. One that follows a slash, an "and" or the first word's hyphen is joined.
  * @property {Amount[]} strengths
  * @property {Amount[]} numbers - Each is a strength or a size, as the product decides: the 100 of
  *   "carbidopa levodopa 25 100" and of "hctz 25 100".
  * @property {number[]} sizes - In tablets, millilitres or grams.
- * @property {number[]} volumes - Of one vial or bottle: the 5 of "10x5ml".
+ * @property {number[]} volumes - Of one vial or bottle: the 5 of "10x5ml" and of "50 mg/5 ml".
  * @property {object} traits - Forms, routes, releases and salts.
  */
 
@@ -44,6 +44,7 @@ const PHRASE = new RegExp(
   'g',
 );
 const POSSESSIVE = /([a-z])['’]s\b/g;
+const GLUED_FORM = /\B(?=(tablet|capsule)s?\b)/g;
 // Labels say a strength twice: "10 mEq (750 mg)".
 const STRENGTH_AGAIN = /(mg|mcg|meq|ml|units|%) ?\([\d.][^)]*\)?/g;
 const DEA_SCHEDULE = /\bc-?([2-5]|ii|iii|iv|v)\b/g;
@@ -56,7 +57,7 @@ const SIZE = new RegExp(
   ].join('|'),
   'g',
 );
-const WORD = /([/+&] ?|\b(?:and|with) )?([a-z]+)/g;
+const WORD = /(\b-|[/+&] ?|\b(?:and|with) )?([a-z]+)/g;
 
 const sizeOf = ([, packs = '1', ...contents]) =>
   toNumber(packs) * toNumber(contents.find(Boolean));
@@ -85,6 +86,12 @@ const strengthsAmong = amounts =>
     amounts.slice(0, 1).filter(({ unit }) => !unit),
   ].find(found => found.length > 0) ?? [];
 
+// A hyphen joins "Tri-Norinyl", but not a later "once-daily". Initials, as in "s/f", join nothing.
+const joins = (joint, before) =>
+  joint === '-'
+    ? before.length === 1
+    : Boolean(joint) && before.at(-1)?.[2].length > 1;
+
 const readWords = (text, isNoTablet) =>
   [...withoutAmounts(text).matchAll(WORD)].map(([, joint, typed], at, all) => ({
     typed,
@@ -92,8 +99,7 @@ const readWords = (text, isNoTablet) =>
       isNoTablet && Object.hasOwn(WHEN_NO_TABLET, typed)
         ? WHEN_NO_TABLET[typed]
         : fullWord(typed),
-    // Initials, such as the "s/f" of sugar-free, join nothing.
-    isJoined: Boolean(joint) && all[at - 1]?.[2].length > 1,
+    isJoined: joins(joint, all.slice(0, at)),
   }));
 
 const namesAmong = words => {
@@ -112,6 +118,7 @@ export const readQuery = typed => {
   const whole = plainText(typed)
     .replace(/\s+/g, ' ')
     .replace(POSSESSIVE, '$1')
+    .replace(GLUED_FORM, ' ')
     .replace(PHRASE, phrase => MEANINGS.get(squeezed(phrase)))
     .replace(STRENGTH_AGAIN, '$1 ')
     .replace(DEA_SCHEDULE, ' ');
@@ -133,6 +140,7 @@ export const readQuery = typed => {
       ...amounts.filter(isVolume).map(({ value }) => value),
     ],
     volumes: amountsOf(whole)
+      .map(amount => amount.per ?? amount)
       .filter(isVolume)
       .map(({ value }) => value),
     traits: traitsOf(

@@ -8,8 +8,12 @@ import {
 } from './family.js';
 import { isGivenPer, startsWithTypedStrength } from './matchStrength.js';
 import { hasSize } from './packages.js';
+import { FORMS } from './tables/forms.js';
 import { UNSTATED } from './verdicts.js';
 import { releaseOf } from './words.js';
+
+// A name that gives no form comes last.
+const FORM_ORDER = [...Object.keys(FORMS), undefined];
 
 const hasOther = (kind, family, traits) =>
   traitsOfFamily(family)[kind].some(each => !traits[kind].includes(each));
@@ -61,9 +65,9 @@ const LIKELIHOOD = Object.values({
 // The rest reads like a shelf: each form together, from weak to strong.
 const SHELF = Object.values({
   drug: ({ family }) => family.words[0] ?? '',
-  tabletsFirst: ({ family }) => traitsOfFamily(family).forms[0] !== 'tablet',
-  form: ({ family }) => traitsOfFamily(family).forms[0] ?? '',
+  form: ({ family }) => FORM_ORDER.indexOf(traitsOfFamily(family).forms[0]),
   strength: ({ family }) => strengthsOf(family)[0]?.value ?? 0,
+  mostPackages: ({ products }) => -products.length,
   name: ({ family }) => family.name,
 });
 

@@ -17,6 +17,8 @@ test.each([
   ['smz/tmp 400-80', 'SULFAMETHOXAZOLE-TMP SS TABLET'],
   ['kcl 20 meq', 'POTASSIUM CL ER 20 MEQ TABLET'],
   ['ondansetron 4 inj', 'ONDANSETRON HCL 4 MG/2 ML VIAL'],
+  ['LisinoprilTablets 10 mg', 'LISINOPRIL 10 MG TABLET'],
+  ['furosemide 1% 100 mg/10 ml', 'FUROSEMIDE 100 MG/10 ML VIAL'],
   ['iron 325', 'FERROUS SULFATE 325 MG TABLET'],
   ['tenofovir df', 'TENOFOVIR DISOP FUM 300 MG TB'],
   ['isosorbide mono 30', 'ISOSORBIDE MONONIT ER 30 MG TB'],
@@ -58,6 +60,7 @@ test.each([
   ['metoprolol succinate', 'METOPROLOL SUCC ER 50 MG TAB'],
   ['ofloxacin ophthalmic', 'OFLOXACIN 0.3% EYE DROPS'],
   ['ondansetron iv', 'ONDANSETRON HCL 4 MG/2 ML VIAL'],
+  ['albuterol neb', 'ALBUTEROL SUL 2.5 MG/3 ML SOLN'],
   ['triamcinolone oint', 'TRIAMCINOLONE 0.1% OINTMENT'],
 ])('"%s" lists nothing but %s', (text, name) => {
   expect(namesFor(text)).toEqual([name]);
@@ -74,6 +77,8 @@ test.each([
   ['a misspelt ingredient is not passed over', 'lisinopril atervastaten'],
   ['the mark of an added ingredient is not passed over', 'loratadine d'],
   ['half of an ingredient does not settle the drug', 'insulin icodec'],
+  ['half of a brand does not settle the drug', 'tri-norinyl'],
+  ['the 3 of D3 is not a strength', 'vit d3'],
   ['a combination does not stand in for a missing strength', 'amox 600'],
 ])('%s', (_rule, text) => {
   expect(namesFor(text)).toEqual([]);

@@ -1,6 +1,7 @@
 // How a drug is made up and given. Each entry lists the words that labels, prescriptions and
 // wholesalers' files use for it.
 
+/** In the order that a drug's forms are listed. */
 export const FORMS = {
   tablet:
     'tablet tablets tab tabs tb caplet caplets cplt caplt chwtb geltab minitab',
@@ -21,6 +22,7 @@ export const FORMS = {
   drops: 'drops drop drp gtt gtts eyedrop eyedrops',
   spray: 'spray sprays spry spr',
   inhaler: 'inhaler inhalers inhalr inhlr inh mdi hfa aerosol',
+  nebulizer: 'nebulizer neb nebs nebules',
 
   injection: 'injection injectable inject injct injec inj',
   vial: 'vial vials vl sdv mdv sd md',
@@ -64,6 +66,7 @@ export const FORMS_ALSO_CALLED = {
   concentrate: 'liquid solution',
   drops: 'liquid solution suspension',
   spray: 'liquid solution',
+  nebulizer: 'solution suspension concentrate vial ampule',
   vial: 'injection suspension',
   ampule: 'injection',
   syringe: 'injection pen',
@@ -77,7 +80,7 @@ export const ROUTES = {
   eye: 'eye ophthalmic ophthalmc opthalmic ophth opth oph eyedrop eyedrops',
   ear: 'ear otic',
   nose: 'intranasal nasal nose nsl',
-  lungs: 'inhalation inhal nebulizer neb nebs',
+  lungs: 'inhalation inhal nebulizer neb nebs nebules',
   skin: 'topical top transdermal',
   vagina: 'vaginal vag',
   rectum: 'rectal',

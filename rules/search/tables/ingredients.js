@@ -92,12 +92,12 @@ export const SALTS = {
   oxalate: '',
   palmitate: '',
   pamoate: 'pam',
-  phosphate: 'phos',
+  phosphate: 'phos ph',
   polacrilex: '',
   propionate: 'prop',
   proxetil: 'prox',
   succinate: 'succ succnt',
-  sulfate: 'sulf sulfates sulphate',
+  sulfate: 'sul sulf sulfates sulphate',
   tartrate: 'tart bitartrate bit',
   tosylate: '',
   trifenatate: '',
@@ -118,13 +118,16 @@ export const ADDED_INGREDIENT_MARKS = 'ac cf d dm fe pe plus pm';
 export const EVERYDAY_WORDS = `
   adult child infant infants junior pediatric
   berry cherry flavor flavored grape mint orange
-  extra free maximum original preservative regular strength sugar`;
+  extra free maximum original preservative regular strength sugar low natural
+  analgesic antibiotic antifungal antihistamine antiseptic antispasmodic antitussive emollient
+  laxative lubricant protectant relief skin supplement`;
 
 /** Words that tell no product from another. */
 export const FILLERS = `
   and with w for of in per by the
   usp nf tm rx only generic brand ndc
   release rel coated dose single multi multiple use sterile prefilled metered system
+  lyophilized therapeutic
   acetonide anhydrous dihydrate trihydrate hemihydrate recombinant synthetic
   bottle box carton tube ud uu bpk ppn`;
 

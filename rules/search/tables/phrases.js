@@ -19,6 +19,8 @@ export const PHRASES = {
   'isosorbide dn': 'isosorbide dinitrate',
   'isosorbide mn': 'isosorbide mononitrate',
   'isosorbide mono': 'isosorbide mononitrate',
+  'k dur': 'potassium chloride er',
+  'k tab': 'potassium chloride er tablet',
   kcl: 'potassium chloride',
   nacl: 'sodium chloride',
   nahco3: 'sodium bicarbonate',
@@ -32,13 +34,19 @@ export const PHRASES = {
   'tenofovir df': 'tenofovir disoproxil',
   'usp units': 'units',
   'vit b12': 'cyanocobalamin',
+  'vit b6': 'pyridoxine',
+  'vit d3': 'cholecalciferol',
+  'vit k': 'phytonadione',
   'vitamin b12': 'cyanocobalamin',
+  'vitamin b6': 'pyridoxine',
+  'vitamin d3': 'cholecalciferol',
+  'vitamin k': 'phytonadione',
   'z pack': 'azithromycin 250 mg tablet',
   'z pak': 'azithromycin 250 mg tablet',
 };
 
 /** Strengths that a catalog's name gives in letters. */
 export const LETTERED_STRENGTHS = [
-  { words: ['sulfamethoxazole', 'ds'], strength: '800-160 mg' },
-  { words: ['sulfamethoxazole', 'ss'], strength: '400-80 mg' },
+  { drug: 'sulfamethoxazole', letters: 'ds', strength: '800-160 mg' },
+  { drug: 'sulfamethoxazole', letters: 'ss', strength: '400-80 mg' },
 ];
