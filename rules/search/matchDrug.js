@@ -11,13 +11,15 @@ const isOnEveryPackage = (family, { texts }) =>
   texts.has(family.name) || texts.has(genericNameOf(family));
 
 /** A word is passed over only once the drug is settled: "insulin icodec" is not just any insulin. */
-const isSettled = ({ brands, isTyped }, family) => {
+const isSettled = ({ terms, brands, isTyped }, family) => {
   const typed = ingredientsOf(family).filter(words => words.some(isTyped));
   return (
     brands.some(
       brand => brand.words[0] === family.words[0] || isMadeLike(brand, family),
     ) ||
-    (typed.length > 0 && typed.every(words => words.every(isTyped)))
+    (terms.some(term => term.namesDrug) &&
+      typed.length > 0 &&
+      typed.every(words => words.every(isTyped)))
   );
 };
 

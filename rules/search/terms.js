@@ -52,6 +52,9 @@ const wordsFor = (index, typed, mayBeStart) => {
     : whole;
 };
 
+const startsCombination = ({ names: [first, second] }, typed) =>
+  first.typed === typed && Boolean(second?.isJoined);
+
 const readTerm = ({ index, drugNames }, query, { typed, isJoined }) => {
   const word = fullWord(typed);
   const records = isSalt(word) ? [] : drugNames.startingWith(word);
@@ -87,6 +90,7 @@ const readTerm = ({ index, drugNames }, query, { typed, isJoined }) => {
     isRealName: records.length > 0 || LOOK_ALIKE_WORDS.includes(word),
     namesDrug:
       isJoined ||
+      startsCombination(query, typed) ||
       MARKS.includes(word) ||
       (word.length >= SHORTEST_DRUG_WORD &&
         !EVERYDAY.includes(word) &&

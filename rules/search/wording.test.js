@@ -74,10 +74,12 @@ test.each([
   ['a dose is not taken for a percentage', 'haloperidol 0.5'],
   ['a second drug is not passed over', 'lisinopril warfarin'],
   ['an unknown ingredient is not passed over', 'lisinopril/zedazide'],
+  ['nor is one that comes first', 'zedazide/lisinopril'],
+  ['three letters do not settle the drug', 'tri norinyl'],
   ['a misspelt ingredient is not passed over', 'lisinopril atervastaten'],
   ['the mark of an added ingredient is not passed over', 'loratadine d'],
   ['half of an ingredient does not settle the drug', 'insulin icodec'],
-  ['half of a brand does not settle the drug', 'tri-norinyl'],
+  ['half of a brand does not settle the drug', 'estra-zed'],
   ['the 3 of D3 is not a strength', 'vit d3'],
   ['a combination does not stand in for a missing strength', 'amox 600'],
 ])('%s', (_rule, text) => {

@@ -3,8 +3,10 @@
 export const ABBREVIATIONS = {
   acetaminophen: 'apap',
   aspirin: 'asa',
-  chlorhexidine: 'chg',
+  brompheniramine: 'bpm',
   child: 'children childrens chld',
+  chlorhexidine: 'chg',
+  chlorpheniramine: 'cpm',
   hydrochlorothiazide: 'hctz hct',
   hydrocortisone: 'hc',
   hydroxychloroquine: 'hcq',
@@ -14,6 +16,7 @@ export const ABBREVIATIONS = {
   nitroglycerin: 'ntg',
   penicillin: 'pcn',
   propylthiouracil: 'ptu',
+  pseudoephedrine: 'pse',
   sulfamethoxazole: 'smz smx',
   trimethoprim: 'tmp',
   vitamin: 'vit',
@@ -27,6 +30,7 @@ export const OTHER_NAMES = {
   ciclosporin: 'cyclosporine',
   frusemide: 'furosemide',
   glibenclamide: 'glyburide',
+  ibu: 'ibuprofen',
   iron: 'ferrous ferric',
   lignocaine: 'lidocaine',
   mesalazine: 'mesalamine',
@@ -120,7 +124,7 @@ export const EVERYDAY_WORDS = `
   berry cherry flavor flavored grape mint orange
   extra free maximum original preservative regular strength sugar low natural
   analgesic antibiotic antifungal antihistamine antiseptic antispasmodic antitussive emollient
-  laxative lubricant protectant relief skin supplement`;
+  laxative lubricant protectant relief skin supplement water`;
 
 /** Words that tell no product from another. */
 export const FILLERS = `

@@ -41,6 +41,7 @@ export const PHRASES = {
   'vitamin b6': 'pyridoxine',
   'vitamin d3': 'cholecalciferol',
   'vitamin k': 'phytonadione',
+  'vitamin k1': 'phytonadione',
   'z pack': 'azithromycin 250 mg tablet',
   'z pak': 'azithromycin 250 mg tablet',
 };
