@@ -18,8 +18,20 @@ export const storePacks = (db, store) =>
     .joinRaw('STRAIGHT_JOIN invoices ON invoices.id = totes.invoiceId')
     .where('packs.storeId', store.id);
 
-/** The packs with this lot or serial, newest first. A lot is found without its case, spaces or hyphens. */
-export const selectPacksMarked = (db, store, text) =>
+/** A lot is found without its case, spaces or hyphens. With an OR, MySQL would read all of the store's packs. */
+export const findPackIds = async (db, store, text) => {
+  const idsWith = mark =>
+    db('packs')
+      .where({ storeId: store.id, ...mark })
+      .pluck('id');
+  return [
+    ...(await idsWith({ bareLot: text.replace(/[- ]/g, '') })),
+    ...(await idsWith({ serial: text })),
+  ];
+};
+
+/** These packs with how they came to the store, newest first. */
+export const selectPacks = (db, store, ids) =>
   storePacks(db, store)
     .join('users', 'users.id', 'receipts.userId')
     .select('packs.productId', 'lot', 'serial', 'expiry', 'qty', 'claimReason')
@@ -31,11 +43,7 @@ export const selectPacksMarked = (db, store, text) =>
       receivedBy: 'users.displayName',
       unitPrice: db.raw(PRICE_PAID),
     })
-    .where(either =>
-      either
-        .where({ bareLot: text.replace(/[- ]/g, '') })
-        .orWhere({ serial: text }),
-    )
+    .whereIn('packs.id', ids)
     .whereRaw(IS_FIRST_SIGHTING)
     .orderBy('receivedAt', 'desc')
     .orderBy('packs.id');

@@ -5,7 +5,7 @@ import { Router } from 'express';
 import { withProducts } from '../catalog/products.js';
 import { idInput, parse } from '../http/input.js';
 import { offsetPage, toOffsetPage } from '../http/paging.js';
-import { loadSerialsByTote, selectPacksMarked } from './queries.js';
+import { findPackIds, loadSerialsByTote, selectPacks } from './queries.js';
 
 const packsQuery = offsetPage.extend({
   q: textUpTo(MAX_CODE_LENGTH).default(''),
@@ -17,7 +17,8 @@ export const packRoutes = ({ db }) => {
 
   router.get('/packs', async (req, res) => {
     const { q, productId, ...page } = parse(packsQuery, req.query);
-    const rows = await selectPacksMarked(db, req.store, q)
+    const ids = await findPackIds(db, req.store, q);
+    const rows = await selectPacks(db, req.store, ids)
       .where(productId ? { 'packs.productId': productId } : {})
       .offset(page.cursor)
       .limit(page.limit + 1);

@@ -2,7 +2,6 @@ import { isReceived, shareContainer } from '@amberline/rules/receiving';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
-import uniq from 'lodash/uniq.js';
 import { withProducts } from '../catalog/products.js';
 import { found } from '../http/errors.js';
 import {
@@ -93,7 +92,10 @@ export const summarizeTotes = async (db, totes) => {
   const lines = db('invoice_lines')
     .select('toteId', 'productId')
     .sum({ qty: 'qtyShipped' })
-    .whereIn('invoiceId', uniq(totes.map(tote => tote.invoiceId)))
+    .whereIn(
+      'toteId',
+      totes.map(tote => tote.id),
+    )
     .groupBy('toteId', 'productId')
     .having('qty', '>', 0);
   const sums = keyBy(

@@ -1,7 +1,12 @@
 import { PACK_REASONS } from '@amberline/rules/claims';
 import { countInput, noteInput, textUpTo } from '@amberline/rules/inputs';
 import { MAX_CODE_LENGTH, MAX_LINES } from '@amberline/rules/limits';
-import { toteKey, totesWithLabel } from '@amberline/rules/receiving';
+import {
+  isReceived,
+  recentSince,
+  toteKey,
+  totesWithLabel,
+} from '@amberline/rules/receiving';
 import { Router } from 'express';
 import groupBy from 'lodash/groupBy.js';
 import { z } from 'zod';
@@ -99,10 +104,12 @@ export const receivingRoutes = ({ db }) => {
         'invoiceId',
         items.map(invoice => invoice.id),
       );
+    const since = recentSince(req.store.today);
+    const isOfInterest = tote => !isReceived(tote) || tote.invoiceDate >= since;
     const totes = groupBy(
       await (lines
         ? completeTotes(db, req.store, rows)
-        : summarizeTotes(db, rows)),
+        : summarizeTotes(db, rows.filter(isOfInterest))),
       'invoiceId',
     );
     res.json({
