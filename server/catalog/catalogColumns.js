@@ -118,6 +118,7 @@ export const COLUMNS = {
   rx: flag,
   deaSchedule: blankAs(null, schedule),
   serialized: flag,
+  refrigerated: flag,
   discontinued: flag,
   equivalenceGroup: blankAs(null, text(40)),
   qtyAvailable: required(wholeNumber(0)),

@@ -126,3 +126,9 @@ test('in a file with semicolons, 12,345 is not taken for twelve thousand', async
     importFile('item_number;name;unit_price\n700;ZINC;12,345'),
   ).rejects.toThrow('up to two decimals');
 });
+
+test('a file can mark products as refrigerated', async () => {
+  await importFile(`item_number,refrigerated\n${atorvastatin.itemNumber},Y\n`);
+
+  expect((await lookUp(atorvastatin.itemNumber)).refrigerated).toBe(true);
+});

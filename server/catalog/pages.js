@@ -15,7 +15,7 @@ import {
 const KINDS = {
   products: {
     from: 'products WHERE TRUE',
-    columns: 'products.*',
+    columns: ['rowNo', ...PRODUCT_FIELDS].join(),
     rowChecksum: 'checksum',
     fields: ['rowNo', ...PRODUCT_FIELDS],
     toRecord: row => ({ rowNo: row.rowNo, ...toProduct(row) }),

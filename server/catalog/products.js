@@ -24,6 +24,7 @@ export const PRODUCT_FIELDS = [
   'rx',
   'deaSchedule',
   'serialized',
+  'refrigerated',
   'equivalenceGroup',
 ];
 
@@ -71,6 +72,7 @@ export const toProduct = row => ({
   rx: Boolean(row.rx),
   deaSchedule: row.deaSchedule,
   serialized: Boolean(row.serialized),
+  refrigerated: Boolean(row.refrigerated),
   discontinued: Boolean(row.discontinued),
   equivalenceGroup: row.equivalenceGroup,
 });

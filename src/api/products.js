@@ -30,6 +30,7 @@ export const productSchema = z.object({
   rx: z.boolean(),
   deaSchedule: textOrNull,
   serialized: z.boolean(),
+  refrigerated: z.boolean(),
   discontinued: z.boolean(),
   equivalenceGroup: textOrNull,
   price: priceSchema.nullable(),

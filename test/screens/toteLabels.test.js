@@ -60,6 +60,37 @@ test('lines with no tote can be received', async () => {
   ]);
 });
 
+describe('a refrigerated item', () => {
+  beforeEach(async () => {
+    await server
+      .db('products')
+      .where({ id: lisinopril.id })
+      .update({ refrigerated: true });
+    await givenInvoice(server, [
+      [atorvastatin, 1],
+      [atorvastatin, 1, 'TOTE-B'],
+      [lisinopril, 1, 'TOTE-B'],
+    ]);
+    await openApp(server);
+    await openTab('Receiving');
+  });
+
+  test('puts its tote first, which says why', async () => {
+    const [first] = await screen.findAllByRole('button', { name: /^TOTE-/ });
+
+    expect(first).toHaveTextContent(/TOTE-B.*Refrigerated/);
+  });
+
+  test('comes first in its tote', async () => {
+    await tap('TOTE-B');
+    await tap('Count item by item');
+
+    const [first] = await screen.findAllByTestId(/^line-/);
+
+    expect(first).toHaveTextContent(/LISINOPRIL.*Refrigerated/);
+  });
+});
+
 describe('a tote that nobody scanned weeks ago', () => {
   beforeEach(async () => {
     await givenInvoice(server, ONE_PACK);

@@ -36,7 +36,8 @@ export const factsOf = record => ({
   Expires: record.expiry && formatDate(record.expiry),
   [record.serials.length > 1 ? 'Serials' : 'Serial']: record.serials.join(', '),
   Quantity: String(record.qty),
-  Invoice: `${record.invoiceNumber}, ${formatDate(record.invoiceDate)}`,
+  Invoice: record.invoiceNumber,
+  'Invoice date': formatDate(record.invoiceDate),
   'Price paid': record.unitPrice
     ? `${dollars(record.unitPrice)} each`
     : 'Not on the invoice',

@@ -6,6 +6,7 @@ import Facts from '../../../components/display/Facts';
 import Page from '../../../components/frame/Page';
 import PendingScreen from '../../../components/frame/PendingScreen';
 import Screen from '../../../components/frame/Screen';
+import PackStory from '../../../components/packs/PackStory';
 import { packageOf } from '../../../components/products/ProductTitle';
 import useDeviceCatalog from '../../../hooks/data/useDeviceCatalog';
 import useQuery from '../../../hooks/data/useQuery';
@@ -45,6 +46,7 @@ const ProductScreen = ({ id, scan }) => {
           isCurrent={query.isCurrent}
         />
         {!canBeHad && equivalents}
+        <PackStory product={product} readings={scan?.readings} />
         <PurchaseHistory productId={id} />
         <Card>
           <Facts
@@ -53,6 +55,7 @@ const ProductScreen = ({ id, scan }) => {
               'Pack size': packageOf(product),
               'Generic name': product.genericName,
               Brand: product.brandName,
+              Storage: product.refrigerated && 'Refrigerated',
               UPC: product.upc,
               Sale: product.rx ? 'Prescription only' : 'Over the counter',
             }}

@@ -1,6 +1,7 @@
 import SearchField from '../../../components/fields/SearchField';
 import Screen from '../../../components/frame/Screen';
 import Toolbar from '../../../components/frame/Toolbar';
+import PackMatch from '../../../components/packs/PackMatch';
 import SearchResults from '../../../components/products/SearchResults';
 import useProductSearch from '../../../hooks/data/useProductSearch';
 import useBrowsing from '../../../hooks/screen/useBrowsing';
@@ -26,6 +27,7 @@ const ProductsScreen = () => {
           value={typed}
           onChangeText={setTyped}
         />
+        <PackMatch text={search.text} />
       </Toolbar>
       {search.text ? (
         <SearchResults

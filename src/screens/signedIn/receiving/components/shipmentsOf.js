@@ -2,11 +2,13 @@ import { isReceived } from '@amberline/rules/receiving';
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
 
-/** Those still to be received first: the cold ones, and then the latest. */
+const isDone = tote => isReceived(tote) && !tote.isUnsent;
+
+/** Those still to be received or sent first: the cold ones, and then the latest. */
 export const inWorkingOrder = totes =>
   orderBy(
     totes,
-    [isReceived, tote => Boolean(tote.hasRefrigerated), 'invoiceDate'],
+    [isDone, tote => Boolean(tote.hasRefrigerated), 'invoiceDate'],
     ['asc', 'desc', 'desc'],
   );
 
