@@ -5,6 +5,8 @@ import { makeProduct } from './products';
 const SHELF = `
   ACETAMINOPHEN 500 MG TABLET | acetaminophen
   ACETAMINOPHEN PM CAPLET | acetaminophen, diphenhydramine HCl
+  ACETAMINOPHEN-COD #2 TABLET | acetaminophen and codeine phosphate
+  ACETAMINOPHEN-COD #4 TABLET | acetaminophen and codeine phosphate
   ALBUTEROL HFA 90 MCG INHALER | albuterol sulfate
   ALBUTEROL SUL 2.5 MG/3 ML SOLN | albuterol sulfate
   AMLODIPINE-ATORVAST 2.5-10 MG | amlodipine and atorvastatin

@@ -1,7 +1,7 @@
 // What a brand is made of, so that it finds its generics.
 import { drugWordsOf, genericNameOf, ingredientsOf } from './family.js';
 import { DRUG_FIELDS, familiesOf } from './nameIndex.js';
-import { LETTERED_STRENGTHS } from './tables/phrases.js';
+import { MARKED_STRENGTHS } from './tables/phrases.js';
 import { ingredientWordsOf, isNameWord, traitsOf, wordsOf } from './words.js';
 
 /**
@@ -22,8 +22,7 @@ export const isMadeLike = (brand, family) =>
 
 // The DS of Bactrim DS is a strength, which a generic must have too.
 const isBrandWord = word =>
-  isNameWord(word) &&
-  !LETTERED_STRENGTHS.some(({ letters }) => letters === word);
+  isNameWord(word) && !MARKED_STRENGTHS.some(({ mark }) => mark === word);
 
 const fromRecord = ({ word, name, ingredients, forms }) => ({
   words: [word, ...wordsOf(name).slice(1).filter(isBrandWord)],

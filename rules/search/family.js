@@ -2,7 +2,7 @@
 // made of is read on first use, and kept until its packages change.
 import memoize from 'lodash/memoize.js';
 import { amountsOf } from './amounts.js';
-import { LETTERED_STRENGTHS } from './tables/phrases.js';
+import { MARKED_STRENGTHS } from './tables/phrases.js';
 import {
   ingredientWordsOf,
   isNameWord,
@@ -84,11 +84,12 @@ export const nameWordsOf = remembered('nameWords', family =>
 );
 
 export const strengthsOf = remembered('strengths', family => {
-  const lettered = LETTERED_STRENGTHS.find(
-    ({ drug, letters }) =>
-      family.words.includes(drug) && family.words.includes(letters),
+  const name = plainText(family.name);
+  const marked = MARKED_STRENGTHS.find(
+    ({ drug, mark }) =>
+      family.words.includes(drug) && name.split(/[ -]/).includes(mark),
   );
-  return amountsOf(lettered?.strength ?? plainText(family.name));
+  return amountsOf(marked?.strength ?? name);
 });
 
 /** A name is often cut short before its form or release, which the description then supplies. */

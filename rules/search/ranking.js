@@ -1,5 +1,6 @@
 // The order of the names that a search finds. The first rule that tells two matches apart decides,
 // and the lower answer comes first: false before true.
+import { isConcentration } from './amounts.js';
 import {
   ingredientsOf,
   nameWordsOf,
@@ -43,8 +44,9 @@ const LIKELIHOOD = Object.values({
   namedAfterTheDrug: match => !match.isNamedAfterDrug,
   hasTheTypedReleaseMark: ({ family }, { query }) =>
     !query.traits.releaseMarks.every(mark => family.words.includes(mark)),
-  aBareNumberIsNoPercentage: ({ family }, { query }) =>
-    query.strengths[0]?.unit === null && strengthsOf(family)[0]?.unit === '%',
+  aDoseIsNoConcentration: ({ family }, { query }) =>
+    !query.strengths.every(isConcentration) &&
+    strengthsOf(family).some(isConcentration),
   noReleaseThatWasNotTyped: ({ family }, { query }) =>
     family.words
       .map(releaseOf)

@@ -34,6 +34,8 @@ test.each([
   ['valacyclovir 1000', 'VALACYCLOVIR HCL 1 GRAM TABLET'],
   ['digoxin 125 mcg 0.125 mg', 'DIGOXIN 125 MCG TABLET'],
   ['kcl 20 mEq (1500 mg)', 'POTASSIUM CL ER 20 MEQ TABLET'],
+  ['apap/codeine 300/60', 'ACETAMINOPHEN-COD #4 TABLET'],
+  ['apap/codeine #4', 'ACETAMINOPHEN-COD #4 TABLET'],
   ['metformin 1g', 'METFORMIN HCL 1,000 MG TAB'],
   ['ondansetron 2mg/ml', 'ONDANSETRON HCL 4 MG/2 ML VIAL'],
   ['albuterol 0.083', 'ALBUTEROL SUL 2.5 MG/3 ML SOLN'],

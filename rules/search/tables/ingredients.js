@@ -26,6 +26,7 @@ export const ABBREVIATIONS = {
 export const OTHER_NAMES = {
   aciclovir: 'acyclovir',
   adrenaline: 'epinephrine',
+  augmented: 'aug',
   cefalexin: 'cephalexin',
   ciclosporin: 'cyclosporine',
   frusemide: 'furosemide',
@@ -122,6 +123,7 @@ export const ADDED_INGREDIENT_MARKS = 'ac cf d dm fe pe plus pm';
 export const EVERYDAY_WORDS = `
   adult child infant infants junior pediatric
   berry cherry flavor flavored grape mint orange
+  blue brown green pink red white yellow
   extra free maximum original preservative regular strength sugar low natural
   analgesic antibiotic antifungal antihistamine antiseptic antispasmodic antitussive emollient
   laxative lubricant protectant relief skin supplement water`;

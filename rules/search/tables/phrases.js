@@ -5,6 +5,12 @@ export const PHRASES = {
   b12: 'cyanocobalamin',
   caco3: 'calcium carbonate',
   'co trimoxazole': 'sulfamethoxazole/trimethoprim',
+  'cod #2': 'codeine 300-15 mg',
+  'cod #3': 'codeine 300-30 mg',
+  'cod #4': 'codeine 300-60 mg',
+  'codeine #2': 'codeine 300-15 mg',
+  'codeine #3': 'codeine 300-30 mg',
+  'codeine #4': 'codeine 300-60 mg',
   'dose pack': 'dosepak',
   'dose pak': 'dosepak',
   'double strength': 'ds',
@@ -32,6 +38,8 @@ export const PHRASES = {
   tdf: 'tenofovir disoproxil',
   'tenofovir af': 'tenofovir alafenamide',
   'tenofovir df': 'tenofovir disoproxil',
+  'tylenol #3': 'acetaminophen/codeine 300-30 mg',
+  'tylenol #4': 'acetaminophen/codeine 300-60 mg',
   'usp units': 'units',
   'vit b12': 'cyanocobalamin',
   'vit b6': 'pyridoxine',
@@ -46,8 +54,11 @@ export const PHRASES = {
   'z pak': 'azithromycin 250 mg tablet',
 };
 
-/** Strengths that a catalog's name gives in letters. */
-export const LETTERED_STRENGTHS = [
-  { drug: 'sulfamethoxazole', letters: 'ds', strength: '800-160 mg' },
-  { drug: 'sulfamethoxazole', letters: 'ss', strength: '400-80 mg' },
+/** Strengths that a catalog's name gives by a mark. */
+export const MARKED_STRENGTHS = [
+  { drug: 'cod', mark: '#2', strength: '300-15 mg' },
+  { drug: 'cod', mark: '#3', strength: '300-30 mg' },
+  { drug: 'cod', mark: '#4', strength: '300-60 mg' },
+  { drug: 'sulfamethoxazole', mark: 'ds', strength: '800-160 mg' },
+  { drug: 'sulfamethoxazole', mark: 'ss', strength: '400-80 mg' },
 ];
