@@ -41,32 +41,45 @@ describe('buying again', () => {
     ).toBeOnTheScreen();
   });
 
-  test("offline, it is copied at the catalog's prices and not the old order's", async () => {
-    await givenSubmitted(server.north, [[atorvastatin, 2]]);
-    const device = await openApp(server);
-    const openOrder = async () => {
-      await openTab('Orders');
-      await tap('Submitted', 'tab');
-      await tap('Restock');
+  const openOrder = async () => {
+    await openTab('Orders');
+    await tap('Submitted', 'tab');
+    await tap('Restock');
+  };
+
+  const openInvoice = async () => {
+    await openFromMore('Invoices');
+    await tap('Invoice 9001');
+  };
+
+  test.each([
+    ['an order', openOrder],
+    ['an invoice', openInvoice],
+  ])(
+    "offline, %s is copied at the catalog's prices and not its own",
+    async (_what, open) => {
+      await givenSubmitted(server.north, [[atorvastatin, 2]]);
+      await givenInvoice(server, [[atorvastatin, 2]]);
+      const device = await openApp(server);
+      await open();
       await text('2 × $4.50');
-    };
-    await openOrder();
-    await givenPrice(server, atorvastatin, '5.77');
-    travelTo(addDays(Date.now(), 1));
-    await device.restart();
-    await device.untilStored('5.77');
-    await device.untilStored(
-      `"asOf":"${new Date(Date.now()).toISOString().slice(0, 10)}`,
-    );
-    device.goOffline();
-    await openOrder();
+      await givenPrice(server, atorvastatin, '5.77');
+      travelTo(addDays(Date.now(), 1));
+      await device.restart();
+      await device.untilStored('5.77');
+      await device.untilStored(
+        `"asOf":"${new Date(Date.now()).toISOString().slice(0, 10)}`,
+      );
+      device.goOffline();
+      await open();
 
-    await tap('Buy again');
+      await tap('Buy again');
 
-    expect(
-      await screen.findByLabelText('Subtotal, 1 line: $11.54'),
-    ).toBeOnTheScreen();
-  });
+      expect(
+        await screen.findByLabelText('Subtotal, 1 line: $11.54'),
+      ).toBeOnTheScreen();
+    },
+  );
 
   test('an invoice is copied into a draft', async () => {
     await givenInvoice(server, [[lisinopril, 4]]);
