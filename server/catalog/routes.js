@@ -12,7 +12,7 @@ import { offsetPage, toOffsetPage } from '../http/paging.js';
 import { rankEquivalents } from './equivalents.js';
 import { findByCode } from './finding.js';
 import { loadOffered } from './products.js';
-import { createProductSearch } from './search.js';
+import { searchProducts } from './search.js';
 
 const searchQuery = offsetPage.extend({
   q: textUpTo(MAX_SEARCH_LENGTH).min(
@@ -26,7 +26,6 @@ const codeQuery = z.object({ code: requiredText(MAX_CODE_LENGTH) });
 
 export const catalogRoutes = ({ db, catalog, purchases }) => {
   const router = Router();
-  const search = createProductSearch({ db, catalog, purchases });
 
   const productIn = async req => {
     const [product] = await loadOffered(db, req.store, [idOf(req, 'product')]);
@@ -34,7 +33,13 @@ export const catalogRoutes = ({ db, catalog, purchases }) => {
   };
 
   router.get('/products', async (req, res) => {
-    res.json(await search(req.store, parse(searchQuery, req.query)));
+    res.json(
+      await searchProducts(
+        { db, catalog, purchases },
+        req.store,
+        parse(searchQuery, req.query),
+      ),
+    );
   });
 
   router.get('/products/by-code', async (req, res) => {

@@ -1,10 +1,7 @@
 // The index ranks names. Which packages of each come first depends on the store, and on live
 // prices and stock, so those are read for just the names that a page reaches.
 import { rowsOf } from '@amberline/rules/search/packages';
-import { LRUCache } from 'lru-cache';
 import { loadPrices } from './products.js';
-
-const STORES_KEPT = 200;
 
 /** Gives each group the places that its rows take in the whole list. A cursor is such a place. */
 const withPlaces = (groups, perName) => {
@@ -40,12 +37,12 @@ const loadRows = async (db, store, timesBought, placed) => {
 
 const itemsOf = rows => rows.map(({ item }) => item);
 
-const searchPage = async (
-  { db, catalog },
+export const searchProducts = async (
+  { db, catalog, purchases },
   store,
-  timesBought,
   { q, name, perName = Infinity, cursor, limit },
 ) => {
+  const { timesBought } = await purchases.of(store);
   const rowsFor = placed => loadRows(db, store, timesBought, placed);
 
   // Look further while products that the store isn't offered leave the page short.
@@ -71,23 +68,4 @@ const searchPage = async (
       };
     }
   }
-};
-
-/**
- * What a store buys seldom changes. So a search goes ahead with what it was last time while that is
- * checked, and is done again if it has changed.
- */
-export const createProductSearch = ({ db, catalog, purchases }) => {
-  const lastBought = new LRUCache({ max: STORES_KEPT });
-
-  return async (store, query) => {
-    const pageFor = bought => searchPage({ db, catalog }, store, bought, query);
-    const last = lastBought.get(store.id);
-    const [{ timesBought }, page] = await Promise.all([
-      purchases.of(store),
-      last && pageFor(last),
-    ]);
-    lastBought.set(store.id, timesBought);
-    return timesBought === last ? page : pageFor(timesBought);
-  };
 };
