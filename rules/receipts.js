@@ -5,7 +5,13 @@ import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { claimAmount, lossesOf, priceLosses, upToQty } from './claims.js';
+import {
+  claimAmount,
+  lossesOf,
+  PACK_REASONS,
+  priceLosses,
+  upToQty,
+} from './claims.js';
 import { isReceived, problemOfPack } from './receiving.js';
 import { countedLine, isMarked, packsOf, receivedQtyOf } from './toteCount.js';
 
@@ -96,6 +102,28 @@ export const chooseClaim = (count, { key }, isClaimed) => ({
   ...count,
   claimChoices: { ...count.claimChoices, [key]: isClaimed },
 });
+
+/**
+ * Damage is counted by line, so where `receipts` claim a product both as damaged and for its lot, one
+ * pack may be in both. Each such line that the clerk has yet to settle is `{ product, damagedQty, lotLosses }`.
+ */
+export const doubtfulDamage = (count, receipts) => {
+  const claimed = groupBy(
+    receipts.flatMap(({ claim }) => claim?.lines ?? []),
+    'productId',
+  );
+  return Object.values(count.lines).flatMap(line => {
+    const { product, damagedQty } = line;
+    const losses = claimed[product.id] ?? [];
+    const lotLosses = losses.filter(loss => PACK_REASONS.includes(loss.reason));
+    const isInDoubt =
+      lotLosses.length > 0 &&
+      damagedQty < receivedQtyOf(line) &&
+      losses.some(loss => loss.reason === 'damaged') &&
+      line.damagedApartQty !== damagedQty;
+    return isInDoubt ? [{ product, damagedQty, lotLosses }] : [];
+  });
+};
 
 const afterQty = (packs, qty) =>
   upToQty([...packs].reverse(), sumBy(packs, 'qty') - qty).reverse();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy.js';
 import { multiply, sum } from './money.js';
-import { containerOf, receiptsOf } from './receipts.js';
+import { containerOf, doubtfulDamage, receiptsOf } from './receipts.js';
 import { addScan, countedQty, EMPTY_COUNT, setDamaged } from './toteCount.js';
 
 const product = { id: 'p', serialized: false };
@@ -71,4 +71,10 @@ describe('the receipts of invoices that share a container', () => {
       );
     });
   });
+});
+
+test('when every pack is damaged, nobody is asked which', () => {
+  const count = countOf({ expiries: ['2020-01-31'], damagedQty: 2 });
+
+  expect(doubtfulDamage(count, receive(count, [2]))).toEqual([]);
 });

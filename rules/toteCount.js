@@ -13,6 +13,7 @@
  * @property {{ lot, expiry, serial, qty }[]} packs - Counted one by one. Those that are alike share an item.
  * @property {number} trustedQty - Taken on the invoice's word. A scan takes the place of one of these.
  * @property {number} damagedQty - How many of them all are damaged.
+ * @property {number} [damagedApartQty] - How many of those the clerk has said are not claimed for their lot too.
  */
 import pick from 'lodash/pick.js';
 import sumBy from 'lodash/sumBy.js';
@@ -115,6 +116,9 @@ export const addScan = (count, { product, scan, qty }) =>
 
 export const setDamaged = (count, product, damagedQty) =>
   changeLine(count, product, () => ({ damagedQty }));
+
+export const setDamagedApart = (count, product) =>
+  changeLine(count, product, line => ({ damagedApartQty: line.damagedQty }));
 
 // What is least known goes first: the trusted, then the unmarked, then the latest scans.
 const cutTo = ({ packs, trustedQty, damagedQty }, qty) => {

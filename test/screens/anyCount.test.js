@@ -152,6 +152,10 @@ test.each(SEEDS)(
     }
     const lines = DRUGS.map(shownFor);
     await tap('Finish');
+    await text('Save receipt');
+    while (screen.queryAllByText('No, another pack').length > 0) {
+      await tap('No, another pack');
+    }
     const claim = await shownClaim();
     await tap('Save receipt');
 

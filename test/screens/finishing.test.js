@@ -4,7 +4,7 @@ import { givenInvoice, givenRecall } from '../given';
 import { dataMatrix, products } from '../products';
 import { setUpServer } from '../server';
 import { travelTo } from '../time';
-import { finish, openTote, receiptsOn } from './clerk';
+import { finish, markDamaged, openTote, receiptsOn } from './clerk';
 import { openApp } from './device';
 import {
   lineOf,
@@ -53,6 +53,37 @@ describe('a pack of a recalled lot', () => {
     await tap('Claim 1 as recalled', 'switch');
 
     expect(await claimSaved()).toBeNull();
+  });
+});
+
+describe('a recalled pack and a good one, of which one is damaged', () => {
+  beforeEach(async () => {
+    await givenRecall(server, atorvastatin);
+    await openTote(server, [[atorvastatin, 2]]);
+    await scanWithKeyboard(dataMatrix(atorvastatin, { serial: 'S1' }));
+    await scanWithKeyboard(
+      dataMatrix(atorvastatin, { lot: 'GOOD', serial: 'S2' }),
+    );
+    await markDamaged(atorvastatin, 1);
+    await tap('Finish');
+  });
+
+  test("can't be saved until the clerk says which", async () => {
+    expect(
+      await screen.findByRole('button', { name: 'Save receipt' }),
+    ).toBeDisabled();
+  });
+
+  test('are one loss if it is the recalled pack', async () => {
+    await tap('Yes, the same pack');
+
+    expect((await claimSaved()).lines).toMatchObject([{ reason: 'recalled' }]);
+  });
+
+  test('are two losses if it is the other', async () => {
+    await tap('No, another pack');
+
+    expect((await claimSaved()).amount).toBe('9.00');
   });
 });
 

@@ -4,6 +4,7 @@ import { dollars } from '@amberline/rules/money';
 import {
   chooseClaim,
   countedLines,
+  doubtfulDamage,
   problemLots,
   receiptsOf,
 } from '@amberline/rules/receipts';
@@ -23,9 +24,14 @@ import useToday from '../../../../hooks/device/useToday';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
 import useTask from '../../../../hooks/tasks/useTask';
 import { selectOpenRecalls } from '../../../../redux/slices/copiesSlice';
-import { changeCount, finishCount } from '../../../../redux/thunks/counts';
+import {
+  changeCount,
+  finishCount,
+  takeStep,
+} from '../../../../redux/thunks/counts';
 import { dotted } from '../../../../utils/text';
 import CountedLine from './CountedLine';
+import DamageQuestion from './DamageQuestion';
 import { invoicesOf } from './invoicesOf';
 import OthersCounting from './OthersCounting';
 import ProblemLot from './ProblemLot';
@@ -64,6 +70,7 @@ const FinishSheet = ({ container, count = EMPTY_COUNT, onClose, children }) => {
   const change = step => attempt(changeCount(container, step));
 
   const problems = problemLots(count, checks);
+  const doubts = doubtfulDamage(count, receipts);
   const discrepancies = countedLines(count, container).filter(hasDiscrepancy);
   const findings = dotted(
     anyOf(sumBy(problems, 'qty'), 'pack to check', 'packs to check'),
@@ -82,7 +89,7 @@ const FinishSheet = ({ container, count = EMPTY_COUNT, onClose, children }) => {
         <>
           <Button
             label={isRecount ? 'Save recount' : 'Save receipt'}
-            disabled={Boolean(noteProblem)}
+            disabled={Boolean(noteProblem) || doubts.length > 0}
             isBusy={save.isBusy}
             onPress={save.run}
           />
@@ -112,6 +119,13 @@ const FinishSheet = ({ container, count = EMPTY_COUNT, onClose, children }) => {
           detail="The list of recalls hasn't reached this device yet."
         />
       )}
+      {doubts.map(doubt => (
+        <DamageQuestion
+          key={doubt.product.id}
+          doubt={doubt}
+          onChange={step => attempt(takeStep(container, step))}
+        />
+      ))}
       {problems.map(problem => (
         <ProblemLot
           key={problem.key}
