@@ -113,6 +113,17 @@ describe('with 3 of 10 received, and $700 claimed', () => {
     expect(await server.db('claims').pluck('amount')).toEqual(['200.00']);
   });
 
+  test('two servers that follow one correction claim it once', async () => {
+    await server.db('invoice_lines').update({ qtyShipped: 5 });
+
+    await Promise.all([
+      followPortalInvoices(server.db),
+      followPortalInvoices(server.db),
+    ]);
+
+    expect(await server.db('claim_lines').pluck('amount')).toEqual(['200.00']);
+  });
+
   test('once credited, it no longer follows', async () => {
     await credit();
 

@@ -2,8 +2,8 @@ import { countOf } from '@amberline/rules/words';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { withProducts } from '../catalog/products.js';
+import { findAddedLines } from '../receiving/addedLines.js';
 import { storeTotes } from '../receiving/queries.js';
-import { selectAddedLines } from '../receiving/receipts.js';
 import { versionOf } from '../sync/checksums.js';
 
 const nameLines = lines =>
@@ -13,7 +13,9 @@ const nameLines = lines =>
 
 /** Tells of what an invoice bills in a tote that was counted without it. It opens the `toteId`. */
 export const aboutAddedLines = async (db, store, since) => {
-  const added = await selectAddedLines(db, store).where('date', '>=', since);
+  const added = await findAddedLines(db, store, all =>
+    all.where('date', '>=', since),
+  );
   if (added.length === 0) {
     return [];
   }

@@ -4,11 +4,8 @@ import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { withProducts } from '../catalog/products.js';
 import { found } from '../http/errors.js';
-import {
-  completeReceipts,
-  selectAddedLines,
-  selectReceipts,
-} from './receipts.js';
+import { findAddedLines } from './addedLines.js';
+import { completeReceipts, selectReceipts } from './receipts.js';
 
 const NOT_RECEIVED = {
   receivedBy: null,
@@ -30,9 +27,12 @@ export const loadExpectedLines = async (db, toteIds) => {
   return rows.map(row => ({ ...row, expectedQty: Number(row.expectedQty) }));
 };
 
-/** A condition that leaves out the totes that an invoice was emptied of before they were received. */
+/**
+ * A condition that leaves out the totes that an invoice was emptied of before they were received.
+ * Left to choose an index, MySQL may read every store's lines in product order for each tote.
+ */
 export const TOTE_IS_IN_USE = `(totes.status = 'received'
-  OR EXISTS (SELECT 1 FROM invoice_lines WHERE toteId = totes.id
+  OR EXISTS (SELECT 1 FROM invoice_lines FORCE INDEX (toteId) WHERE toteId = totes.id
     GROUP BY productId HAVING SUM(qtyShipped) > 0))`;
 
 export const storeTotes = (db, store) =>
@@ -131,7 +131,7 @@ const loadAddedLines = async (db, store, { id, invoiceId }) =>
   withProducts(
     db,
     store,
-    await selectAddedLines(db, store).where({
+    await findAddedLines(db, store, {
       'invoices.id': invoiceId,
       'totes.id': id,
     }),

@@ -53,25 +53,3 @@ export const completeReceipts = async (db, rows, describe) => {
     claim: claims.find(claim => claim.receiptId === receipt.id) ?? null,
   }));
 };
-
-/**
- * What the store's invoices bill in a received tote beyond what its clerk was shown, a row for each
- * tote and product. Nobody looked for it, so it is neither received nor claimed.
- */
-export const selectAddedLines = (db, store) =>
-  db('invoices')
-    .select('invoice_lines.toteId', 'invoice_lines.productId', {
-      qty: db.raw(
-        'CAST(SUM(qtyShipped) - IFNULL(MAX(expectedQty), 0) AS SIGNED)',
-      ),
-    })
-    .joinRaw('STRAIGHT_JOIN totes ON totes.invoiceId = invoices.id')
-    .joinRaw('STRAIGHT_JOIN receipts ON receipts.toteId = totes.id')
-    .joinRaw('STRAIGHT_JOIN invoice_lines ON invoice_lines.toteId = totes.id')
-    .leftJoin('receipt_lines', {
-      'receipt_lines.receiptId': 'receipts.id',
-      'receipt_lines.productId': 'invoice_lines.productId',
-    })
-    .where({ storeId: store.id, isRecount: false })
-    .groupBy('invoice_lines.toteId', 'invoice_lines.productId')
-    .having('qty', '>', 0);

@@ -260,3 +260,34 @@ describe('a line that was invoiced while the clerk counted', () => {
     ]);
   });
 });
+
+describe('what is invoiced after the count', () => {
+  const addedLines = async () =>
+    (await bodyOf(server.north.get(`/totes/${tote.id}`))).addedLines;
+
+  test('leaves out an overage that the clerk counted', async () => {
+    await receive([{ productId, receivedQty: 12 }]);
+
+    await givenInvoice(server, [[atorvastatin, 13]]);
+
+    expect(await addedLines()).toMatchObject([{ productId, qty: 1 }]);
+  });
+
+  test('leaves out a line that was counted in another tote', async () => {
+    const { totes } = await givenInvoice(server, [
+      [atorvastatin, 10],
+      [lisinopril, 3, 'TOTE-B'],
+    ]);
+    await receive([{ productId, receivedQty: 10 }]);
+    await server.north.post(`/totes/${totes[1].id}/receipt`, {
+      lines: [{ productId: lisinopril.id, receivedQty: 3 }],
+    });
+
+    await givenInvoice(server, [
+      [atorvastatin, 10],
+      [lisinopril, 3],
+    ]);
+
+    expect(await addedLines()).toEqual([]);
+  });
+});

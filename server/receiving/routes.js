@@ -2,7 +2,6 @@ import { PACK_REASONS } from '@amberline/rules/claims';
 import { countInput, noteInput, textUpTo } from '@amberline/rules/inputs';
 import { MAX_CODE_LENGTH, MAX_LINES } from '@amberline/rules/limits';
 import {
-  isReceived,
   recentSince,
   toteKey,
   totesWithLabel,
@@ -80,6 +79,10 @@ const shipmentsQuery = datedPage.extend({
   lines: z.stringbool().default(true),
 });
 
+// Written with EXISTS, MySQL would work this out for every store's totes first.
+const HAS_TOTE_TO_RECEIVE = `(SELECT TRUE FROM totes
+  WHERE invoiceId = invoices.id AND status <> 'received' AND ${TOTE_IS_IN_USE} LIMIT 1)`;
+
 export const receivingRoutes = ({ db }) => {
   const router = Router();
   const receiver = requireRole('receiver');
@@ -88,28 +91,27 @@ export const receivingRoutes = ({ db }) => {
     const { lines, ...page } = parse(shipmentsQuery, req.query);
     const unfinished = db('invoices')
       .where({ storeId: req.store.id })
-      .whereExists(
-        db('totes')
-          .where('invoiceId', db.ref('invoices.id'))
-          .whereNot({ status: 'received' })
-          .whereRaw(TOTE_IS_IN_USE),
-      );
+      .whereRaw(HAS_TOTE_TO_RECEIVE);
     const { items, nextCursor } = await pageByDate(unfinished, page, {
       table: 'invoices',
       column: 'date',
     });
-    const rows = await storeTotes(db, req.store)
+    const shipped = storeTotes(db, req.store)
       .whereRaw(TOTE_IS_IN_USE)
       .whereIn(
         'invoiceId',
         items.map(invoice => invoice.id),
       );
-    const since = recentSince(req.store.today);
-    const isOfInterest = tote => !isReceived(tote) || tote.invoiceDate >= since;
+    if (!lines) {
+      shipped.whereRaw("(status <> 'received' OR date >= ?)", [
+        recentSince(req.store.today),
+      ]);
+    }
+    const rows = await shipped;
     const totes = groupBy(
       await (lines
         ? completeTotes(db, req.store, rows)
-        : summarizeTotes(db, rows.filter(isOfInterest))),
+        : summarizeTotes(db, rows)),
       'invoiceId',
     );
     res.json({
