@@ -89,10 +89,10 @@ export const draftLine = (today, line) => {
 const totalOf = lines => sum(lines.map(line => line.extendedPrice));
 
 /** The order with its totals. A draft follows today's prices, and any other keeps its own. */
-export const pricedOn = (today, order) => {
+export const pricedOn = (today, order, priceLine = draftLine) => {
   const lines =
     order.status === 'draft'
-      ? order.lines.map(line => draftLine(today, line))
+      ? order.lines.map(line => priceLine(today, line))
       : order.lines;
   return { ...order, lineCount: lines.length, total: totalOf(lines), lines };
 };

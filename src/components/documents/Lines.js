@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { layout, radius, space } from '../../styles/layout';
@@ -47,6 +47,18 @@ const Lines = ({
     list.current.scrollToOffset({ offset, animated: false });
   }, [current]);
 
+  const startsWithCurrent = items.length > 0 && keyOf(items[0]) === current.key;
+  const renderItem = useCallback(
+    ({ item, index }) => (
+      <View>
+        {renderLine(item)}
+        {/* Over the row, so that the row that loses it is not drawn again. */}
+        {startsWithCurrent && index === 0 && <View style={styles.current} />}
+      </View>
+    ),
+    [renderLine, startsWithCurrent],
+  );
+
   const nothing = typed.trim()
     ? {
         icon: 'magnify-close',
@@ -61,13 +73,9 @@ const Lines = ({
       ref={list}
       data={items}
       keyExtractor={line => String(keyOf(line))}
-      renderItem={({ item }) => (
-        <View>
-          {renderLine(item)}
-          {/* Over the row, so that the row that loses it is not drawn again. */}
-          {keyOf(item) === current.key && <View style={styles.current} />}
-        </View>
-      )}
+      renderItem={renderItem}
+      // Leaves a cell alone while its line and `renderItem` stay the same.
+      strictMode
       ListHeaderComponent={
         <>
           <View

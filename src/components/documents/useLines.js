@@ -37,7 +37,10 @@ const useLines = (
   const others = found
     .filter(line => !isCurrent(line))
     .filter(line => !filter || filter(line) || heldPlaceOf(line) >= 0);
-  const items = [...lines.filter(isCurrent), ...sortBy(others, heldPlaceOf)];
+  const items = [
+    ...lines.filter(isCurrent),
+    ...(heldPlaces ? sortBy(others, heldPlaceOf) : others),
+  ];
 
   const startWith = key => {
     setCurrent({ key });

@@ -96,6 +96,19 @@ const DraftEditor = ({ order, query, today, onFinished }) => {
     }
   };
 
+  const offersFixes = segment === 'toCheck' && !missingRole;
+  const renderLine = useCallback(
+    line => (
+      <DraftLine
+        line={line}
+        today={today}
+        actions={actions}
+        offersFixes={offersFixes}
+      />
+    ),
+    [today, actions, offersFixes],
+  );
+
   const footer = (
     <Footer
       caption={`Subtotal, ${countOf(order.lineCount, 'line')}`}
@@ -148,14 +161,7 @@ const DraftEditor = ({ order, query, today, onFinished }) => {
             isCurrent={query.isCurrent}
           />
         }
-        renderLine={line => (
-          <DraftLine
-            line={line}
-            today={today}
-            actions={actions}
-            offersFixes={segment === 'toCheck' && !missingRole}
-          />
-        )}
+        renderLine={renderLine}
         empty={SEGMENTS[segment].empty}
         notFound={{ action: { label: 'Search the catalog', onPress: search } }}
       />

@@ -1,5 +1,6 @@
 import { swapFor } from '@amberline/rules/equivalents';
 import { checksOf } from '@amberline/rules/lineChecks';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
@@ -32,9 +33,10 @@ const useCheckedLines = (order, today) => {
   const candidates = useSwapCandidates(order);
   const [kept, setKept] = useBrowsing('keptLines');
 
-  const lines = useMemo(
+  // A scan changes one line, and only that one is checked again.
+  const check = useMemo(
     () =>
-      order.lines.map(line => {
+      weakMapMemoize(line => {
         const checks = checksOf(line, facts);
         const equivalents = candidates[line.product.equivalenceGroup] ?? [];
         return {
@@ -46,7 +48,11 @@ const useCheckedLines = (order, today) => {
             !kept.includes(decisionOn(order.id, line, checks)),
         };
       }),
-    [order, today, facts, candidates, kept],
+    [order.id, today, facts, candidates, kept],
+  );
+  const lines = useMemo(
+    () => order.lines.map(line => check(line)),
+    [order.lines, check],
   );
 
   const keep = useLatestCallback(line =>

@@ -1,11 +1,10 @@
-import { pricedOn } from '@amberline/rules/orders';
 import keyBy from 'lodash/keyBy';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { orderQuery } from '../../../../api/orders';
 import useDeviceCatalog from '../../../../hooks/data/useDeviceCatalog';
 import useQuery from '../../../../hooks/data/useQuery';
-import { withNewestPrice } from '../../../../offline/newest';
+import { priceOrder } from './priceOrder';
 
 const productsOnDevice = (catalog, { lines }) =>
   keyBy(catalog.withIds(lines.map(line => line.productId)), 'id');
@@ -16,13 +15,10 @@ const usePricedOrder = (id, today) => {
   const fetched = useSelector(state => state.copies[orderQuery(id).path]?.data);
   const onDevice = useDeviceCatalog(productsOnDevice, query.error && fetched);
 
-  const order = useMemo(() => {
-    const lines = query.data?.lines.map(line => ({
-      ...line,
-      product: withNewestPrice(line.product, onDevice?.[line.productId]),
-    }));
-    return query.data && pricedOn(today, { ...query.data, lines });
-  }, [today, query.data, onDevice]);
+  const order = useMemo(
+    () => query.data && priceOrder(today, query.data, onDevice),
+    [today, query.data, onDevice],
+  );
   return { order, query };
 };
 

@@ -1,0 +1,19 @@
+import { draftLine, pricedOn } from '@amberline/rules/orders';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { withNewestPrice } from '../../../../offline/newest';
+
+const priceLine = weakMapMemoize((line, onDevice, today) =>
+  draftLine(today, {
+    ...line,
+    product: withNewestPrice(line.product, onDevice),
+  }),
+);
+
+/**
+ * As `pricedOn`, but a line is priced once, and stays the same object until it is edited.
+ * `onDevice` is the catalog copy's products by id, which a draft follows where they are newer.
+ */
+export const priceOrder = (today, order, onDevice) =>
+  pricedOn(today, order, (day, line) =>
+    priceLine(line, onDevice?.[line.productId], day),
+  );
