@@ -1,6 +1,6 @@
 // Finds the code columns and the quantity column of an order file.
-import { min } from 'date-fns';
 import compact from 'lodash/compact.js';
+import min from 'lodash/min.js';
 import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';

@@ -6,6 +6,9 @@ const PACKAGE = /^(pk|pkg|pack|package)?s?$/i;
 const BOTTLE = /^(bt|btl|bottle)s?$/i;
 const EACH = /^(ea|each)$/i;
 
+// Ten days of tablets. From there on, "30 EA" of a bottle of 1,000 is as likely to be tablets as bottles.
+const SHORT_COURSE = 10;
+
 /** "2 BT" as `{ number, unit }`. The number is null if there is none. */
 export const readQuantity = cell => {
   const [unit = ''] = /[a-z]{1,10}$/i.exec(cell) ?? [];
@@ -20,7 +23,9 @@ const meansPackages = ({ number, unit }, { packQty, units }) => {
     return packQty === 1;
   }
   // Wholesalers call a package "each", and dispensing systems a tablet.
-  return EACH.test(unit) ? units <= 1 || number < units : PACKAGE.test(unit);
+  return EACH.test(unit)
+    ? units <= 1 || number < Math.min(units, SHORT_COURSE)
+    : PACKAGE.test(unit);
 };
 
 /** Why the quantity can't be ordered as it stands, or null. Without the `product`, only a plain count will do. */

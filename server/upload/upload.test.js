@@ -184,6 +184,11 @@ describe('a quantity that the file may not mean is never ordered', () => {
       `NDC,Qty,Unit\n${first},2,EA\n${second},200,EA`,
       /200 EA/,
     ],
+    [
+      'as many "each" as a month of tablets',
+      `NDC,Qty,Unit\n${first},2,EA\n${second},30,EA`,
+      /30 EA/,
+    ],
   ])('with %s', async (_name, content, problem) => {
     expect(await rowsOf(content)).toMatchObject([
       { qty: 2, problem: null },
