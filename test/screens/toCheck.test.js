@@ -222,6 +222,16 @@ test('a swap to a product under recall says so', async () => {
   expect(await text('This one is under recall')).toBeOnTheScreen();
 });
 
+test('among many swaps, one to a product under recall is not chosen for the buyer', async () => {
+  await givenRecall(server, lisinopril);
+  await openDraftOf([[outOfStock, 1]]);
+  await showToCheck(1);
+
+  await tap('Review 1 swap');
+
+  expect(await screen.findByRole('checkbox')).not.toBeChecked();
+});
+
 test('the server suggests no product under recall to save money', async () => {
   await givenRecall(server, atorvastatin);
   const { id } = await givenDraft(server.north, [[brandStatin, 1]]);

@@ -54,7 +54,9 @@ const SwapsSheet = ({ title, lines, onSwap, onClose }) => {
   const [offered] = useState(() =>
     orderBy(lines, line => Math.abs(line.swap.saving), 'desc'),
   );
-  const [chosen, setChosen] = useState(offered);
+  const [chosen, setChosen] = useState(() =>
+    offered.filter(line => !line.swap.isRecalled),
+  );
 
   const swap = () => {
     onClose();
