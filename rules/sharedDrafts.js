@@ -26,10 +26,37 @@ export const findConflict = (quantities, edits) => {
     });
 };
 
-/** For edits that reached their order too late: each product whose `wanted` quantity is not what was `ordered`. */
-export const missedBy = (lines, edits) => {
+const isSwappedAlready = (quantities, edits) =>
+  isSwap(edits) &&
+  edits.every(edit =>
+    takesAway(edit)
+      ? !quantities.has(edit.productId)
+      : quantities.get(edit.productId) > (edit.seenQty ?? 0),
+  );
+
+// Whoever typed 9 over 10 asked for fewer, even where a colleague has left 5 or none.
+const isLoweredAlready = (quantities, { productId, qty, seenQty }) =>
+  qty < seenQty && (quantities.get(productId) ?? 0) <= qty;
+
+const withLateChange = (lines, edits) => {
+  const quantities = quantitiesOf(lines);
+  if (isSwappedAlready(quantities, edits)) {
+    return lines;
+  }
+  const toMake = edits.filter(edit => !isLoweredAlready(quantities, edit));
+  return [...quantitiesAfter(lines, toMake)].map(([productId, qty]) => ({
+    productId,
+    qty,
+  }));
+};
+
+/**
+ * For `changes` that reached their order too late, each a list of edits: every product whose
+ * `wanted` quantity is not what was `ordered`.
+ */
+export const missedBy = (lines, changes) => {
   const ordered = quantitiesOf(lines);
-  const wanted = quantitiesAfter(lines, edits);
+  const wanted = quantitiesOf(changes.reduce(withLateChange, lines));
   return union([...ordered.keys()], [...wanted.keys()])
     .map(productId => ({
       productId,

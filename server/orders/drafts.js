@@ -12,6 +12,7 @@ import { v7 as uuid } from 'uuid';
 import { loadProducts, unknownProduct } from '../catalog/products.js';
 import { insertAll, upsertAll } from '../database.js';
 import { Refusal } from '../http/errors.js';
+import { findChangedDetails } from './changes.js';
 import { lockOrder } from './queries.js';
 
 export const notDraft = order =>
@@ -26,6 +27,7 @@ const lockDraft = async (trx, store, id) => {
   if (order.status !== 'draft') {
     throw notDraft(order);
   }
+  return order;
 };
 
 const addLines = async (trx, store, orderId, quantities, seenPrices) => {
@@ -139,9 +141,14 @@ export const editDraft = async (trx, store, id, { lines, ...fields }) => {
     .update({ ...fields, updatedAt: new Date() });
 };
 
-/** With `shown`, the quantities that the user saw by product id, a draft that has gained any stays. */
-export const deleteDraft = async (trx, store, id, shown) => {
-  await lockDraft(trx, store, id);
+/** A draft stays if it holds more than was `shown`, by product id, or its PO number or note is not as in `shownDetails`. */
+export const deleteDraft = async (
+  trx,
+  store,
+  id,
+  { shown, shownDetails } = {},
+) => {
+  const order = await lockDraft(trx, store, id);
   const lines = await trx('order_lines').where({ orderId: id });
   const unseen = lines.filter(
     line => shown && line.qty > (shown[line.productId] ?? 0),
@@ -150,6 +157,11 @@ export const deleteDraft = async (trx, store, id, shown) => {
     throw draftChanged(
       'A colleague has added to this order, so it was not deleted.',
       unseen.map(line => line.productId),
+    );
+  }
+  if (findChangedDetails(order, shownDetails).length > 0) {
+    throw draftChanged(
+      "A colleague has changed this order's PO number or note, so it was not deleted.",
     );
   }
   await trx('orders').where({ id }).delete();

@@ -52,7 +52,14 @@ const editBody = z.object({
   lines: z.array(lineEdit).max(MAX_LINES).optional(),
 });
 
-const deleteBody = z.object({ shown: z.record(idInput, z.int()) });
+const shownDetails = z
+  .object({ poNumber: z.string().nullable(), note: z.string().nullable() })
+  .optional();
+
+const deleteBody = z.object({
+  shown: z.record(idInput, z.int()),
+  shownDetails,
+});
 
 const shownLine = z.object({
   productId: idInput,
@@ -65,9 +72,7 @@ const shownLine = z.object({
 const submitBody = z.object({
   confirm: z.boolean().optional(),
   shown: z.array(shownLine).max(MAX_LINES).optional(),
-  shownDetails: z
-    .object({ poNumber: z.string().nullable(), note: z.string().nullable() })
-    .optional(),
+  shownDetails,
 });
 const submitQuery = z.object({ confirm: z.stringbool().optional() });
 
@@ -116,8 +121,8 @@ export const orderRoutes = ({ db }) => {
 
   router.post('/orders/:id/delete', buyer, async (req, res) => {
     const id = idOf(req, 'order');
-    const { shown } = parse(deleteBody, req.body);
-    await writeOnce(db, req, trx => deleteDraft(trx, req.store, id, shown));
+    const seen = parse(deleteBody, req.body);
+    await writeOnce(db, req, trx => deleteDraft(trx, req.store, id, seen));
     res.status(204).end();
   });
 

@@ -71,9 +71,11 @@ export const createHttp = ({ apiUrl, timings }, onReachable = () => {}) => {
  * Answers null once the thing is gone. That a colleague got there first is no failure. It is kept if
  * it holds more than was `shown`, which a deletion that 1.0 left waiting doesn't say.
  */
-export const deleteAt = async (http, url, shown) => {
+export const deleteAt = async (http, url, shown, shownDetails) => {
   await nullIfGone(
-    shown ? http.post(`${url}/delete`, { shown }) : http.delete(url),
+    shown
+      ? http.post(`${url}/delete`, { shown, shownDetails })
+      : http.delete(url),
   );
   return null;
 };

@@ -88,8 +88,8 @@ export const createOrder = (http, { id, name }) =>
 export const editOrder = (http, id, edit) =>
   http.patch(`/orders/${id}`, edit, orderSchema);
 
-export const deleteOrder = (http, { id, shown }) =>
-  deleteAt(http, `/orders/${id}`, shown);
+export const deleteOrder = (http, { id, shown, shownDetails }) =>
+  deleteAt(http, `/orders/${id}`, shown, shownDetails);
 
 /** `order` is the order as the buyer sees it. The server accepts nothing else. */
 export const submitOrder = (http, order, confirm) => {

@@ -37,6 +37,12 @@ const colleagueEdits = (...lines) =>
 const colleagueSubmits = () =>
   bodyOf(server.colleague.post(`/orders/${draft.id}/submit`));
 
+const deleteDraft = async () => {
+  await tap('PO and note');
+  await tap('Delete order');
+  await tap('Delete order');
+};
+
 const sendEverything = async () => {
   device.goOnline();
   await untilGone(/^Offline/);
@@ -97,9 +103,7 @@ describe('offline', () => {
 
   test('deleting a draft that the colleague has added to is set aside', async () => {
     await colleagueEdits({ productId: lisinopril.id, add: 2 });
-    await tap('PO and note');
-    await tap('Delete order');
-    await tap('Delete order');
+    await deleteDraft();
 
     device.goOnline();
     await tap('1 change set aside');
@@ -108,6 +112,28 @@ describe('offline', () => {
       await text('A colleague has added to this order, so it was not deleted.'),
     ).toBeOnTheScreen();
   });
+
+  test('deleting a draft whose note the colleague has changed is set aside', async () => {
+    await server.colleague.patch(`/orders/${draft.id}`, { note: 'Side door' });
+    await deleteDraft();
+
+    device.goOnline();
+    await tap('1 change set aside');
+
+    expect(
+      await text(/changed this order's PO number or note/),
+    ).toBeOnTheScreen();
+  });
+});
+
+test("undoing a removal that was set aside leaves the colleague's quantity", async () => {
+  await colleagueEdits({ productId: ibuprofen.id, add: 10 });
+  await tap(`Remove ${ibuprofen.name}`);
+  await quantity(ibuprofen, 11);
+
+  await tap('Undo');
+
+  expect(await quantity(ibuprofen, 11)).toBeOnTheScreen();
 });
 
 describe('when the colleague submits before offline edits arrive', () => {

@@ -109,6 +109,16 @@ export const editLines = (id, edits) => (dispatch, getState) => {
   return selectDraft(getState(), id);
 };
 
+/** Undoes a line's removal. One that is on the draft again holds newer work, and stays as it is. */
+export const restoreLine =
+  (id, { product, qty, addedPrice }) =>
+  (dispatch, getState) => {
+    if (quantitiesOf(draftToEdit(getState(), id).lines).has(product.id)) {
+      throw new ExpectedError(`${product.name} is already back on this order.`);
+    }
+    dispatch(editLines(id, [{ product, qty, seenPrice: addedPrice }]));
+  };
+
 /**
  * Adds one, and answers with the draft. If that has just been submitted or deleted, the answer is
  * null, and the scan is set aside with the others that came too late, for a new draft.
@@ -168,9 +178,10 @@ export const editDetails = (id, fields) => (dispatch, getState) => {
 };
 
 export const deleteDraft = id => (dispatch, getState) => {
-  const { name, lines } = draftToEdit(getState(), id);
+  const { name, lines, poNumber, note } = draftToEdit(getState(), id);
   const shown = Object.fromEntries(quantitiesOf(lines));
-  dispatch(queueChange('deleteOrder', { id, name, shown }));
+  const shownDetails = { poNumber, note };
+  dispatch(queueChange('deleteOrder', { id, name, shown, shownDetails }));
 };
 
 const toAdditions = items =>

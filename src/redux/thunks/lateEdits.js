@@ -19,7 +19,7 @@ export const sortLateEdits = (order, entries) => {
   );
   const missed = missedBy(
     order?.lines ?? [],
-    payloads.flatMap(({ edit }) => edit.lines ?? []),
+    payloads.map(({ edit }) => edit.lines ?? []),
   ).map(line => ({ ...line, product: products[line.productId] }));
 
   const [notOrdered, tooLate] = partition(

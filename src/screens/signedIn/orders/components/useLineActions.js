@@ -2,7 +2,11 @@ import { countOf } from '@amberline/rules/words';
 import { useMemo } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
-import { editLines, swapLines } from '../../../../redux/thunks/drafts';
+import {
+  editLines,
+  restoreLine,
+  swapLines,
+} from '../../../../redux/thunks/drafts';
 
 /**
  * What can be done to a draft's lines, as one object that stays the same. `onDone` hears of each with
@@ -21,16 +25,16 @@ const useLineActions = (orderId, { keep, onDone }) => {
       attempt(swapLines(orderId, swaps)) &&
       done({ products: swaps.flatMap(({ from, to }) => [from, to]), notice });
 
-    const remove = ({ product, qty, addedPrice }) =>
+    const restore = line =>
+      attempt(restoreLine(orderId, line)) && done({ products: [line.product] });
+
+    const remove = line =>
       edit(
-        { product, remove: true },
+        { product: line.product, remove: true },
         {
           notice: {
-            title: `Removed ${product.name}`,
-            action: {
-              label: 'Undo',
-              onPress: () => edit({ product, qty, seenPrice: addedPrice }),
-            },
+            title: `Removed ${line.product.name}`,
+            action: { label: 'Undo', onPress: () => restore(line) },
           },
         },
       );
