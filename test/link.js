@@ -22,12 +22,14 @@ export const page = status => ({ page: status });
  * 'hang', 'busy', a status for our server to fail with, a proxy's `page(status)`, or nothing to let it through.
  */
 export const openLink = async app => {
-  const link = { requests: [], fate: () => null };
+  const link = { requests: [], unanswered: 0, fate: () => null };
 
   const listener = createServer((req, res) => {
     const request = `${req.method} ${req.url}`;
     const fate = link.fate(request);
     link.requests.push(request);
+    link.unanswered++;
+    res.once('close', () => link.unanswered--);
     if (fate === 'lose request') {
       res.destroy();
     } else if (fate === 'busy') {

@@ -128,5 +128,7 @@ export const openApp = async (
   await signInAs(username);
   await device.untilStored('"pageIds":[');
   await device.untilStored(READING_LISTS.at(-1).path);
+  // A reply that came after `goOffline` would put the app back online.
+  await waitFor(() => expect(device.link.unanswered).toBe(0));
   return device;
 };
