@@ -123,7 +123,7 @@ describe('with no answer', () => {
     device.goOnline();
 
     expect(
-      await text("It didn't reach the wholesaler. Submit it again."),
+      await text('The wholesaler still has it as a draft. Submit it again.'),
     ).toBeOnTheScreen();
   });
 

@@ -6,7 +6,8 @@ import { selectIdsInDoubt } from '../../redux/slices/submitsSlice';
 import { endDoubt } from '../../redux/thunks/submit';
 import { toastOutcome } from './toastOutcome';
 
-const NEVER_ARRIVED = "It didn't reach the wholesaler. Submit it again.";
+const STILL_A_DRAFT =
+  'The wholesaler still has it as a draft. Submit it again.';
 
 const SubmitInDoubt = ({ id }) => {
   const dispatch = useDispatch();
@@ -19,8 +20,8 @@ const SubmitInDoubt = ({ id }) => {
       dispatch(endDoubt(id));
       toastOutcome(order, { submitted: order });
     } else if (isFresh) {
-      dispatch(endDoubt(id, NEVER_ARRIVED));
-      toastOutcome(order, { failure: NEVER_ARRIVED });
+      dispatch(endDoubt(id, STILL_A_DRAFT));
+      toastOutcome(order, { failure: STILL_A_DRAFT });
     }
   }, [dispatch, id, order, isFresh]);
 
