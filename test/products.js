@@ -92,6 +92,18 @@ export const products = {
   ),
 };
 
+/** A brand with a narrow therapeutic index, and its cheaper generic. */
+export const WARFARINS = [
+  makeProduct('5000011', 'COAGRA 5 MG TABLET', '0982-2011-01', {
+    genericName: 'Warfarin Sodium',
+    unitPrice: '20.00',
+    equivalenceGroup: 'WARF',
+  }),
+  makeProduct('5000012', 'WARFARIN SODIUM 5 MG TABLET', '90117-512-01', {
+    equivalenceGroup: 'WARF',
+  }),
+];
+
 /** The product as a screen would hand it to an action. */
 export const priced = product => ({
   ...product,

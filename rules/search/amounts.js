@@ -1,4 +1,5 @@
 // Reads the numbers in a name or a query, and tells whether two of them are the same strength.
+import { withoutDosing } from './dosing.js';
 import { MG_IN, PER_UNITS, STRENGTH_UNITS } from './tables/units.js';
 import { byWord } from './words.js';
 
@@ -13,15 +14,15 @@ import { byWord } from './words.js';
 const UNIT_OF = byWord(STRENGTH_UNITS);
 const PER_UNIT_OF = byWord(PER_UNITS);
 const MG_PER_ML_IN_ONE_PERCENT = 10;
-// Labels round: 2.5 mg/3 mL is sold as 0.083%.
-const ROUNDING = 0.005;
+// Labels round: 2.5 mg/3 mL is sold as 0.083%, and 1.25 mg/3 mL as 0.42 mg/mL.
+const ROUNDING = 0.01;
 // Above this, a bare number is too easily a dose: "haloperidol 0.5" must not find 5 mg/mL.
 const LARGEST_BARE_PERCENT = 0.09;
 
 const anyOf = table => `(?:${[...table.keys()].join('|')})(?![a-z])`;
 
 export const NUMBER = '(?:\\d{1,3}(?:,\\d{3})+(?:\\.\\d+)?|\\d*\\.\\d+|\\d+)';
-const UNIT = anyOf(UNIT_OF);
+export const UNIT = anyOf(UNIT_OF);
 const PER = ` ?(?:/|per) ?(${NUMBER})? ?(${anyOf(PER_UNIT_OF)})`;
 const PART = `${NUMBER}(?: ?${UNIT})?`;
 const NOT_PER = `(?! ?/ ?${NUMBER} ?${anyOf(PER_UNIT_OF)})`;
@@ -31,9 +32,8 @@ const RUN = new RegExp(
   `(?=[\\d.])(${PART}(?:${NOT_PER} ?[-/] ?${PART})*)(?:${PER})?`,
   'g',
 );
+const NUMERAL = new RegExp(NUMBER, 'g');
 const PARTS = new RegExp(`(${NUMBER}) ?(${UNIT})?`, 'g');
-// Neither a patch's "(2/wk)" nor the "12 hour" of a tablet is a strength.
-const TIMING = /[ (]\d\/(wk|week|day|d)\b|(^|[ (])\d+[ -]?(hr|hour|h)\b/g;
 
 export const toNumber = text => Number(text.replace(/,/g, ''));
 
@@ -54,11 +54,13 @@ const readRun = ([, run, perValue = '1', perUnit]) => {
 /** The Amounts in lower-case text. */
 export const amountsOf = text =>
   /\d/.test(text)
-    ? [...text.replace(TIMING, ' ').matchAll(RUN)].flatMap(readRun)
+    ? [...withoutDosing(text).matchAll(RUN)].flatMap(readRun)
     : [];
 
-export const withoutAmounts = text =>
-  text.replace(TIMING, ' ').replace(RUN, ' ');
+/** Every number in the text, whatever it counts. */
+export const numeralsOf = text => (text.match(NUMERAL) ?? []).map(toNumber);
+
+export const withoutAmounts = text => withoutDosing(text).replace(RUN, ' ');
 
 const isClose = (a, b) => Math.abs(a - b) <= ROUNDING * b;
 

@@ -1,4 +1,5 @@
 // What a brand is made of, so that it finds its generics.
+import intersection from 'lodash/intersection.js';
 import { drugWordsOf, genericNameOf, ingredientsOf } from './family.js';
 import { DRUG_FIELDS, familiesOf } from './nameIndex.js';
 import { MARKED_STRENGTHS } from './tables/phrases.js';
@@ -10,6 +11,7 @@ import { ingredientWordsOf, isNameWord, traitsOf, wordsOf } from './words.js';
  * @property {string} genericName
  * @property {string[][]} ingredients - The words of each.
  * @property {object} traits - The salts, forms and routes that it is sold in.
+ * @property {string[]} constantReleases - Those of every form, which its name needn't give.
  */
 
 export const isMadeLike = (brand, family) =>
@@ -29,6 +31,9 @@ const fromRecord = ({ word, name, ingredients, forms }) => ({
   genericName: ingredients.replace(/; /g, ' and '),
   ingredients: ingredients.split(';').map(ingredientWordsOf),
   traits: traitsOf(wordsOf(`${ingredients} ${forms}`)),
+  constantReleases: intersection(
+    ...forms.split('; ').map(form => traitsOf(wordsOf(form)).releases),
+  ),
 });
 
 /** Of the drug names that start alike, those that the typed words spell out most fully. */
@@ -39,6 +44,14 @@ export const brandsSpeltOut = (records, typedWords) => {
   const longest = Math.max(...brands.map(({ words }) => words.length));
   return brands.filter(({ words }) => words.length === longest);
 };
+
+/** Pentasa is only ever extended-release, so its name doesn't say so. Seroquel is not. */
+export const releasesImplied = (drugNames, { words }) =>
+  intersection(
+    ...brandsSpeltOut(drugNames.brandsStartingWith(words[0]), words).map(
+      brand => brand.constantReleases,
+    ),
+  );
 
 /** For a brand's first word alone, provided that every name with it is the same drug. */
 export const brandsBegun = records =>
@@ -63,6 +76,7 @@ export const stockedBrands = (index, word) => {
     words: [word],
     genericName: genericNameOf(first).toLowerCase(),
     ingredients: ingredientsOf(first),
+    constantReleases: [],
   };
   return families.every(family => isMadeLike(brand, family))
     ? [{ ...brand, traits: traitsOf(families.flatMap(drugWordsOf)) }]

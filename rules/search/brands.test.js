@@ -41,3 +41,59 @@ test('the DS of a brand is asked of its generics', () => {
     'SULFAMETHOXAZOLE-TMP DS TABLET',
   ]);
 });
+
+test("another salt does not stand in for a brand's missing release", () => {
+  expect(namesFor('lopressor er')).toEqual([]);
+});
+
+test("where a brand's salt is not stocked, another is listed as such", () => {
+  const find = searchWith({ zedpro: 'bupropion hydrobromide' });
+
+  expect(find('zedpro').groups[0].why.differences).toEqual(['salt']);
+});
+
+test.each(['colasa er', 'mesalamine er'])(
+  '%s finds a brand that is only ever extended-release, and so need not say so',
+  text => {
+    const find = searchWith(
+      { colasa: 'mesalamine' },
+      'capsule, extended release;oral',
+    );
+
+    expect(namesOf(find(text).groups)).toEqual(['COLASA 250 MG CAPSULE']);
+  },
+);
+
+test('a brand that is sold both ways must say so', () => {
+  const find = searchWith(
+    { colasa: 'mesalamine' },
+    'capsule, extended release;oral; capsule;oral',
+  );
+
+  expect(find('colasa er').groups).toEqual([]);
+});
+
+test('a brand may begin its own ingredient', () => {
+  const find = searchWith({ amlodip: 'amlodipine' });
+
+  expect(find('amlodip/atorv 10/10').groups).toHaveLength(1);
+});
+
+test('a brand that is only ever extended-release leads with such a generic', () => {
+  const find = searchWith(
+    { naprola: 'naproxen' },
+    'tablet, extended release;oral',
+  );
+
+  expect(namesOf(find('naprola 500').groups)[0]).toBe(
+    'NAPROXEN CR 500 MG TABLET',
+  );
+});
+
+test('a stocked brand comes before a generic that has more of the typed words', () => {
+  const find = searchWith({ heplex: 'heparin' });
+
+  expect(namesOf(find('heplex porcine').groups)[0]).toBe(
+    'HEPLEX 1,000 UNIT/ML VIAL',
+  );
+});

@@ -1,14 +1,17 @@
 // The names of real drugs, stocked or not, as `admin import-drug-names` loaded them.
 // Each record is `{ word, name, ingredients, forms }`, where `word` is the name's first.
 import groupBy from 'lodash/groupBy.js';
-import isEmpty from 'lodash/isEmpty.js';
 
 export const createDrugNames = () => {
   const pages = new Map();
 
   /** Replaces whatever the page held before. */
   const setPage = (pageId, records) => {
-    pages.set(pageId, groupBy(records, 'word'));
+    if (records.length > 0) {
+      pages.set(pageId, groupBy(records, 'word'));
+    } else {
+      pages.delete(pageId);
+    }
   };
 
   const startingWith = word =>
@@ -16,7 +19,11 @@ export const createDrugNames = () => {
       Object.hasOwn(page, word) ? page[word] : [],
     );
 
-  const areLoaded = () => ![...pages.values()].every(isEmpty);
+  // An ingredient's own name has no ingredients.
+  const brandsStartingWith = word =>
+    startingWith(word).filter(({ ingredients }) => ingredients);
 
-  return { setPage, startingWith, areLoaded };
+  const areLoaded = () => pages.size > 0;
+
+  return { setPage, startingWith, brandsStartingWith, areLoaded };
 };

@@ -1,11 +1,14 @@
 // A family is the packages that share a name. Most are never searched for, so what a family is
 // made of is read on first use, and kept until its packages change.
 import memoize from 'lodash/memoize.js';
-import { amountsOf } from './amounts.js';
+import { amountsOf, numeralsOf } from './amounts.js';
+import { DEVICES } from './tables/forms.js';
 import { MARKED_STRENGTHS } from './tables/phrases.js';
 import {
+  byWord,
   ingredientWordsOf,
   isNameWord,
+  NOT_FOR,
   plainText,
   traitsOf,
   wordsOf,
@@ -13,6 +16,10 @@ import {
 
 // Four letters after a hyphen are a biologic's suffix, as in "adalimumab-adbm".
 const BETWEEN_INGREDIENTS = /[,;/&+]|\b(?:and|with)\b|-(?![a-z]{4}\b)/i;
+
+const FROM_FIRST_NUMBER = /.?\d.*/;
+const DOSE_PACK = /\bdose pa/i;
+const FORM_OF_DEVICE = byWord(DEVICES);
 
 export const createFamily = (name, words) => ({
   name,
@@ -31,11 +38,19 @@ export const removePackage = (family, product) => {
   family.known = null;
 };
 
-const remembered = (key, read) => family => {
-  family.known ??= {};
-  family.known[key] ??= read(family);
-  return family.known[key];
+let slotCount = 0;
+
+/** Gives `read` a slot of its own in what is known of each family. */
+const remembered = read => {
+  const slot = slotCount++;
+  return family => {
+    family.known ??= Array(slotCount);
+    return (family.known[slot] ??= read(family));
+  };
 };
+
+/** Thousands of families share their generic name, their description, or "10 MG TABLET". */
+const shared = read => Object.assign(memoize(read), { cache: new Map() });
 
 /** Makers word one drug differently, and some get it wrong, so the commonest wording stands. */
 const commonest = (products, field) => {
@@ -54,55 +69,73 @@ const commonest = (products, field) => {
   return best;
 };
 
-// Thousands of families share their generic name or description.
-const wordsOfShared = memoize(wordsOf);
-const traitsOfDescription = memoize(text => traitsOf(wordsOf(text)));
+const wordsOfShared = shared(wordsOf);
+const traitsOfShared = shared(text => traitsOf(wordsOf(text)));
+const amountsOfEnding = shared(text => amountsOf(plainText(text)));
 const ingredientsIn = parts =>
   parts.map(ingredientWordsOf).filter(words => words.length > 0);
-const ingredientsOfGeneric = memoize(text =>
+const ingredientsOfGeneric = shared(text =>
   ingredientsIn(text.split(BETWEEN_INGREDIENTS)),
 );
 
-export const genericNameOf = remembered('genericName', family =>
+export const genericNameOf = remembered(family =>
   commonest(family.products, 'genericName'),
 );
 
 /** The words of each ingredient. Without a generic name, the start of the name has to do. */
-export const ingredientsOf = remembered('ingredients', family =>
+export const ingredientsOf = remembered(family =>
   genericNameOf(family)
     ? ingredientsOfGeneric(genericNameOf(family))
     : ingredientsIn(family.name.replace(/ \d.*/, '').split(/[-/]/)),
 );
 
 /** The words that hold for every package. */
-export const drugWordsOf = remembered('drugWords', family =>
+export const drugWordsOf = remembered(family =>
   family.words.concat(wordsOfShared(genericNameOf(family))),
 );
 
-export const nameWordsOf = remembered('nameWords', family =>
+export const nameWordsOf = remembered(family =>
   family.words.filter(isNameWord),
 );
 
-export const strengthsOf = remembered('strengths', family => {
-  const name = plainText(family.name);
+export const strengthsOf = remembered(family => {
   const marked = MARKED_STRENGTHS.find(
     ({ drug, mark }) =>
-      family.words.includes(drug) && name.split(/[ -]/).includes(mark),
+      family.words.includes(drug) &&
+      plainText(family.name).split(/[ -]/).includes(mark),
   );
-  return amountsOf(marked?.strength ?? name);
+  return amountsOfEnding(
+    marked?.strength ?? FROM_FIRST_NUMBER.exec(family.name)?.[0] ?? '',
+  );
 });
 
-/** A name is often cut short before its form or release, which the description then supplies. */
-export const traitsOfFamily = remembered('traits', family => {
-  const named = traitsOf(drugWordsOf(family));
-  const described = traitsOfDescription(
-    commonest(family.products, 'description'),
+export const numeralsOfFamily = remembered(family => numeralsOf(family.name));
+
+/**
+ * A name is often cut short before its form or release, which the generic name or description then
+ * supplies. But only some makers put those there, so they never make a family a surer fit.
+ */
+export const traitsOfFamily = remembered(family => {
+  const barred = NOT_FOR.exec(family.name)?.[1].toLowerCase() ?? '';
+  const named = traitsOf(
+    family.words
+      .filter(word => word !== barred)
+      .map(word => FORM_OF_DEVICE.get(word) ?? word)
+      .concat(DOSE_PACK.test(family.name) ? 'dosepak' : []),
   );
+  const generic = traitsOfShared(genericNameOf(family));
+  const described = traitsOfShared(commonest(family.products, 'description'));
+  const { forms } =
+    [named, generic].find(traits => traits.forms.length > 0) ?? described;
   return {
-    ...named,
-    forms: named.forms.length > 0 ? named.forms : described.forms,
+    forms,
+    otherForms: generic.forms.concat(described.forms),
+    routes: named.routes,
+    otherRoutes: generic.routes,
+    barredRoutes: traitsOfShared(barred).routes,
     isLiquid: family.products[0].unit === 'ML',
-    containers: described.forms,
-    releases: named.releases.concat(described.releases),
+    releases: named.releases.concat(generic.releases, described.releases),
+    releaseMarks: named.releaseMarks,
+    salts: named.salts.concat(generic.salts),
   };
 });

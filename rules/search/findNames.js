@@ -5,13 +5,15 @@
 //   matchFamilies.js keeps the names that are that drug, and compares their details
 //   ranking.js       puts them in order
 //   packages.js      then orders each name's packages, for one store
+import union from 'lodash/union.js';
 import uniq from 'lodash/uniq.js';
 import { matchFamilies } from './matchFamilies.js';
 import { hasSize } from './packages.js';
 import { readQuery } from './query.js';
 import { bestFit, ranked } from './ranking.js';
 import { readTerms } from './terms.js';
-import { UNSTATED } from './verdicts.js';
+import { DIFFERENT, UNSTATED } from './verdicts.js';
+import { isAlwaysNamed } from './words.js';
 
 const MAX_CLOSEST = 10;
 
@@ -19,15 +21,29 @@ const fits = match => match.differences.length === 0;
 
 const lacksStrength = match => match.details.strength === UNSTATED;
 
-/** What fits as well as the best does. If the drug itself doesn't fit, its combinations don't stand in. */
-const answersAmong = (matches, best) =>
-  matches.filter(
+// Aplenzin is bupropion, even where only another salt of that is stocked.
+const differsOnlyFromBrand = ({ brand, differences }) =>
+  differences.length === 1 && !brand.traits.salts.some(isAlwaysNamed);
+
+/**
+ * What fits as well as the best does. Combinations don't stand in for the drug itself, unless one
+ * is named after it: "piperacillin" may be half of a name, but "vitamin d3" is not Fosamax Plus D.
+ */
+const answersAmong = (matches, best, { query }) => {
+  const lacksBrandsSalt =
+    query.traits.salts.length === 0 &&
+    matches.every(match => match.details.salt === DIFFERENT);
+  const willDo = lacksBrandsSalt ? differsOnlyFromBrand : fits;
+  const answers = matches.filter(
     match =>
-      fits(best) &&
-      fits(match) &&
+      willDo(match) &&
       match.ignored.length <= best.ignored.length &&
       (!lacksStrength(match) || lacksStrength(best)),
   );
+  const hasTheDrug =
+    !best.isCombination || answers.some(match => match.isNamedAfterDrug);
+  return willDo(best) && hasTheDrug ? answers : [];
+};
 
 const closestAmong = (matches, best, asked) => {
   const madeOtherwise = matches.filter(
@@ -36,10 +52,10 @@ const closestAmong = (matches, best, asked) => {
   const combinations = matches.filter(
     match => fits(match) && !lacksStrength(match),
   );
-  return [
-    ...ranked(madeOtherwise, asked, MAX_CLOSEST),
-    ...ranked(combinations, asked, MAX_CLOSEST),
-  ];
+  return union(
+    ranked(madeOtherwise, asked, MAX_CLOSEST),
+    ranked(combinations, asked, MAX_CLOSEST),
+  );
 };
 
 // The salt is worth naming only where the row has another.
@@ -80,6 +96,7 @@ export const findNames = (sources, text, { timesBought, count }) => {
     query,
     terms,
     timesBought,
+    drugNames: sources.drugNames,
     brands: terms.flatMap(term => term.brands),
     isTyped: word => typedWords.has(word),
   };
@@ -93,16 +110,17 @@ export const findNames = (sources, text, { timesBought, count }) => {
   }
 
   const best = bestFit(matches, asked);
-  const answers = answersAmong(matches, best);
+  const answers = answersAmong(matches, best, asked);
   const closest = answers.length > 0 ? [] : closestAmong(matches, best, asked);
+  const groups = ranked(answers, asked, count);
   return {
-    groups: ranked(answers, asked, count).map(toGroup),
+    groups: groups.map(toGroup),
     closest: closest.map(toGroup),
     corrections: terms
       .filter(term => term.isCorrected)
       .map(({ typed, word }) => ({ typed, meant: word })),
     ignored: uniq([
-      ...[...answers, ...closest].flatMap(match => match.ignored),
+      ...[...groups, ...closest].flatMap(match => match.ignored),
       ...sizesLacking(answers).map(String),
     ]),
   };

@@ -1,6 +1,8 @@
 // Does a family of the right drug have the typed strength, form, route, release and salt?
 import mapValues from 'lodash/mapValues.js';
 import without from 'lodash/without.js';
+import { releasesImplied } from './brands.js';
+import { dosingHoursOf } from './dosing.js';
 import { ingredientsOf, traitsOfFamily } from './family.js';
 import { compareStrength } from './matchStrength.js';
 import {
@@ -8,14 +10,12 @@ import {
   FORMS_WITHIN,
   ROUTES_OF_FORM,
 } from './tables/forms.js';
-import { SALTS_ALWAYS_NAMED } from './tables/ingredients.js';
 import { DIFFERENT, EQUIVALENT, SAME, UNSTATED } from './verdicts.js';
-import { isPill, listed } from './words.js';
+import { isAlwaysNamed, isPill, listed } from './words.js';
 
 const WITHIN = mapValues(FORMS_WITHIN, listed);
 const ALSO_CALLED = mapValues(FORMS_ALSO_CALLED, listed);
 const ROUTES_OF = mapValues(ROUTES_OF_FORM, listed);
-const ALWAYS_NAMED = listed(SALTS_ALWAYS_NAMED);
 const SLOW_RELEASES = ['extended', 'delayed'];
 
 const overlap = (some, others = []) => some.some(each => others.includes(each));
@@ -27,7 +27,7 @@ const compareLists = (typed, stated) => {
   return stated.length === 0 ? UNSTATED : DIFFERENT;
 };
 
-const compareForm = (typed, { forms, containers, isLiquid }) => {
+const compareForm = (typed, { forms, otherForms, isLiquid }) => {
   if (forms.length === 0) {
     return isLiquid && typed.forms.some(isPill) ? DIFFERENT : UNSTATED;
   }
@@ -36,7 +36,7 @@ const compareForm = (typed, { forms, containers, isLiquid }) => {
   const is = form => main.includes(form) || overlap(main, WITHIN[form]);
   const mayBe = form =>
     forms.includes(form) ||
-    containers.includes(form) ||
+    otherForms.includes(form) ||
     overlap(forms, ALSO_CALLED[form]);
   if (typed.forms.some(is)) {
     return SAME;
@@ -44,31 +44,55 @@ const compareForm = (typed, { forms, containers, isLiquid }) => {
   return typed.forms.some(mayBe) ? EQUIVALENT : DIFFERENT;
 };
 
-const compareRoute = (typed, { routes, forms }) => {
+export const compareRoute = (
+  typed,
+  { routes, otherRoutes, barredRoutes, forms },
+) => {
+  if (overlap(typed.routes, barredRoutes)) {
+    return DIFFERENT;
+  }
   if (routes.length > 0) {
     return compareLists(typed.routes, routes);
   }
-  const possible = forms.flatMap(form => ROUTES_OF[form] ?? []);
-  if (typed.routes.includes(possible[0])) {
+  const ofForm = forms.flatMap(form => ROUTES_OF[form] ?? []);
+  const possible = otherRoutes.length > 0 ? otherRoutes : ofForm;
+  if (typed.routes.includes(ofForm[0]) && possible.includes(ofForm[0])) {
     return SAME;
   }
   return Math.max(UNSTATED, compareLists(typed.routes, possible));
 };
 
-const compareRelease = (typed, { releases, releaseMarks }) => {
+/** A gel is for the skin unless it says otherwise. */
+export const hasUsualRoute = ({ routes, forms }) =>
+  routes.length === 0 || routes.includes(ROUTES_OF[forms[0]]?.[0]);
+
+const hasRelease = ({ query: { traits: typed }, drugNames }, family) => {
+  const { releases: stated, releaseMarks, forms } = traitsOfFamily(family);
+  const releases = stated.concat(releasesImplied(drugNames, family));
   const has = release =>
-    release === 'immediate'
-      ? !overlap(releases, SLOW_RELEASES)
-      : releases.includes(release);
-  return typed.releases.every(has) &&
+    releases.includes(release) ||
+    (release === 'extended' && forms.includes('patch')) ||
+    (release === 'immediate' && !overlap(releases, SLOW_RELEASES));
+  return (
+    typed.releases.every(has) &&
     compareLists(typed.releaseMarks, releaseMarks) !== DIFFERENT
-    ? SAME
-    : DIFFERENT;
+  );
+};
+
+const isDosedOtherwise = (hours, { name }) =>
+  (dosingHoursOf(name.toLowerCase()) ?? hours) !== hours;
+
+const compareRelease = (asked, family) => {
+  const { traits, dosingHours } = asked.query;
+  return (traits.releases.length > 0 && !hasRelease(asked, family)) ||
+    (dosingHours && isDosedOtherwise(dosingHours, family))
+    ? DIFFERENT
+    : SAME;
 };
 
 const compareSalt = (salts, family) => {
   const verdict = compareLists(salts, traitsOfFamily(family).salts);
-  if (verdict !== SAME && overlap(salts, ALWAYS_NAMED)) {
+  if (verdict !== SAME && salts.some(isAlwaysNamed)) {
     return DIFFERENT;
   }
   // The salt that a combination gives may be its other ingredient's.
@@ -77,10 +101,13 @@ const compareSalt = (salts, family) => {
     : verdict;
 };
 
+export const DETAILS = ['strength', 'form', 'route', 'release', 'salt'];
+
 /** A verdict for each detail. A generic is held to the salt of the `brand` that found it. */
-export const matchDetails = (query, family, brand) => {
+export const matchDetails = (asked, family, brand) => {
+  const { query } = asked;
   const typed = query.traits;
-  const salts = brand?.traits.salts ?? typed.salts;
+  const { salts } = brand && typed.salts.length === 0 ? brand.traits : typed;
   // Most queries give only a strength, and then the family's traits need never be read.
   return {
     strength: compareStrength(query, family),
@@ -90,9 +117,7 @@ export const matchDetails = (query, family, brand) => {
     route: typed.routes.length
       ? compareRoute(typed, traitsOfFamily(family))
       : SAME,
-    release: typed.releases.length
-      ? compareRelease(typed, traitsOfFamily(family))
-      : SAME,
+    release: compareRelease(asked, family),
     salt: salts.length ? compareSalt(salts, family) : SAME,
   };
 };

@@ -1,37 +1,95 @@
 // Is this family the drug that the terms name?
 import { isMadeLike } from './brands.js';
-import { genericNameOf, ingredientsOf, nameWordsOf } from './family.js';
+import {
+  drugWordsOf,
+  genericNameOf,
+  ingredientsOf,
+  nameWordsOf,
+  strengthsOf,
+  traitsOfFamily,
+} from './family.js';
+import { mayPassOver } from './passingOver.js';
+import { PARTS_OF_OTHER_DRUGS } from './tables/ingredients.js';
+import { isInNameOf } from './terms.js';
+import { isMineral, isQualifier, isSalt, wordsOf } from './words.js';
+
+const HOST_OF = new Map(Object.entries(PARTS_OF_OTHER_DRUGS));
 
 const isOnPackage = (product, { texts }) =>
   texts.has(product.brandName) ||
   texts.has(product.genericName) ||
   texts.has(product.manufacturer);
 
-const isOnEveryPackage = (family, { texts }) =>
-  texts.has(family.name) || texts.has(genericNameOf(family));
+const isOnEveryPackage = (family, term) =>
+  isInNameOf(family, term) || term.texts.has(genericNameOf(family));
 
-/** A word is passed over only once the drug is settled: "insulin icodec" is not just any insulin. */
-const isSettled = ({ terms, brands, isTyped }, family) => {
-  const typed = ingredientsOf(family).filter(words => words.some(isTyped));
+const hasCodedForm = (family, { codedForms }) =>
+  codedForms.some(
+    form =>
+      family.words.includes(form) ||
+      traitsOfFamily(family).forms.includes(form) ||
+      traitsOfFamily(family).releases.includes(form),
+  );
+
+// "Procrit (epoetin alfa)" is Procrit, whatever the catalog calls its ingredient.
+const explainsBrand = ({ brands }, family, term) =>
+  term.isAside && brands.some(({ words }) => words[0] === family.words[0]);
+
+/** As the protamine of "insulin lispro protamine" is. */
+const isPartOfOtherDrug = ({ terms }, family) =>
+  HOST_OF.has(terms[0].word) &&
+  drugWordsOf(family).includes(HOST_OF.get(terms[0].word)) &&
+  !terms.slice(1).some(term => term.namesDrug);
+
+/** As a store's "Foster and Thrive" nasal spray does Thrive, the nicotine gum. */
+const onlyMentionsBrand = ({ terms: [{ isTradeName, brands }] }, family) => {
+  const isBegunByBrand = words =>
+    brands.some(brand => brand.words.every((word, at) => words[at] === word));
   return (
-    brands.some(
-      brand => brand.words[0] === family.words[0] || isMadeLike(brand, family),
-    ) ||
-    (terms.some(term => term.namesDrug) &&
-      typed.length > 0 &&
-      typed.every(words => words.every(isTyped)))
+    isTradeName &&
+    ![
+      family.name,
+      genericNameOf(family),
+      family.products[0].brandName ?? '',
+    ].some(text => isBegunByBrand(wordsOf(text)))
   );
 };
 
+/** Magnesium oxide with tocopherol acetate has no magnesium acetate in it. */
+const splitsTheSalt = ({ terms: [mineral, salt] }, family) =>
+  Boolean(salt) &&
+  isMineral(mineral.word) &&
+  isSalt(salt.word) &&
+  !salt.isJoined &&
+  !ingredientsOf(family).some(
+    words =>
+      words.includes(mineral.word) && words.some(word => salt.words.has(word)),
+  );
+
+// A strength too many gives away an ingredient that the name leaves out.
+const isCalledJustThat = (isTyped, family) =>
+  nameWordsOf(family).every(isTyped) &&
+  strengthsOf(family).length <= nameWordsOf(family).length;
+
 /** Whether it was asked for by some of its ingredients, and has others. */
 const hasOtherIngredients = ({ terms, isTyped }, family) => {
-  const ingredients = ingredientsOf(family);
-  const isAskedFor = words => words.some(isTyped);
+  const ingredients = ingredientsOf(family).filter(
+    words => !words.every(isQualifier),
+  );
+  // Whoever typed potassium phosphate did not ask for sodium phosphate.
+  const isAskedFor = words =>
+    words.some(
+      word =>
+        isTyped(word) &&
+        !isQualifier(word) &&
+        (isMineral(word) || !isSalt(word)),
+    );
   return (
-    !ingredients.every(isAskedFor) &&
-    ingredients.some(isAskedFor) &&
+    ingredients.length > 1 &&
+    ingredients.some(words => !isAskedFor(words)) &&
+    ingredients.some(words => words.some(isTyped)) &&
     !terms.some(term => term.addsIngredient) &&
-    !nameWordsOf(family).every(isTyped)
+    !isCalledJustThat(isTyped, family)
   );
 };
 
@@ -44,7 +102,14 @@ const hasOtherIngredients = ({ terms, isTyped }, family) => {
  */
 export const matchDrug = (asked, family) => {
   const likeBrand = asked.brands.find(brand => isMadeLike(brand, family));
-  const ignored = [];
+  if (
+    isPartOfOtherDrug(asked, family) ||
+    (!likeBrand && onlyMentionsBrand(asked, family))
+  ) {
+    return null;
+  }
+
+  const lacking = [];
   let { products } = family;
   let brand = null;
 
@@ -56,20 +121,19 @@ export const matchDrug = (asked, family) => {
       products = having;
     } else if (likeBrand?.words.includes(term.word)) {
       brand = likeBrand;
-    } else if (term.namesDrug) {
+    } else if (term.namesDrug && !explainsBrand(asked, family, term)) {
       return null;
-    } else {
-      ignored.push(term.typed);
+    } else if (!hasCodedForm(family, term)) {
+      lacking.push(term);
     }
   }
 
-  if (ignored.length > 0 && !isSettled(asked, family)) {
+  const hasMore = !likeBrand && hasOtherIngredients(asked, family);
+  if (
+    (hasMore && splitsTheSalt(asked, family)) ||
+    (lacking.length > 0 && !mayPassOver(asked, { family, lacking, hasMore }))
+  ) {
     return null;
   }
-  return {
-    products,
-    brand,
-    ignored,
-    hasMore: !likeBrand && hasOtherIngredients(asked, family),
-  };
+  return { products, brand, ignored: lacking.map(term => term.typed), hasMore };
 };

@@ -1,8 +1,13 @@
 // Finds every family of the drug that was asked for, and how well each fits.
 import minBy from 'lodash/minBy.js';
-import { matchDetails } from './matchDetails.js';
+import partition from 'lodash/partition.js';
+import { DETAILS, matchDetails } from './matchDetails.js';
 import { matchDrug } from './matchDrug.js';
-import { hasEveryStrengthTyped, sizesTyped } from './matchStrength.js';
+import {
+  compareStrength,
+  hasEveryStrengthTyped,
+  sizesTyped,
+} from './matchStrength.js';
 import { familiesOf } from './nameIndex.js';
 import { DIFFERENT, UNSTATED } from './verdicts.js';
 
@@ -23,28 +28,32 @@ const candidatesFor = (index, terms) => {
   );
 };
 
+const SHORTEST_CUT_WORD = 5;
+
+// A catalog may cut the word short: DEXTROAMP.
+const isNamedAfter = ({ isTyped, terms }, [firstWord = ''], brand) =>
+  isTyped(firstWord) ||
+  (firstWord.length >= SHORTEST_CUT_WORD &&
+    terms.some(({ word }) => word.startsWith(firstWord))) ||
+  Boolean(brand?.ingredients.some(words => words.includes(firstWord)));
+
 const matchFamily = (asked, family) => {
   const drug = matchDrug(asked, family);
   if (!drug) {
     return null;
   }
   const { products, brand, ignored } = drug;
-  const details = matchDetails(asked.query, family, brand);
-  const firstWord = family.words[0];
+  const details = matchDetails(asked, family, brand);
   return {
     family,
     products,
     brand,
     ignored,
     details,
-    differences: Object.keys(details).filter(
-      detail => details[detail] === DIFFERENT,
-    ),
+    differences: DETAILS.filter(detail => details[detail] === DIFFERENT),
     sizes: sizesTyped(asked.query, family),
     isCombination: drug.hasMore && !hasEveryStrengthTyped(asked.query, family),
-    isNamedAfterDrug:
-      asked.isTyped(firstWord) ||
-      Boolean(brand?.ingredients.some(words => words.includes(firstWord))),
+    isNamedAfterDrug: isNamedAfter(asked, family.words, brand),
   };
 };
 
@@ -52,7 +61,32 @@ const matchFamily = (asked, family) => {
 const saysEnough = match =>
   match.isNamedAfterDrug || match.details.strength !== UNSTATED;
 
-export const matchFamilies = (index, asked) =>
-  (asked.terms.length > 0 ? candidatesFor(index, asked.terms) : [])
-    .map(family => matchFamily(asked, family))
-    .filter(match => match && saysEnough(match));
+const matchAll = (asked, families) =>
+  families.map(family => matchFamily(asked, family)).filter(Boolean);
+
+const isTheDrugAsTyped = ({ isCombination, differences }) =>
+  !isCombination && differences.length === 0;
+
+const isOnlyAnotherStrength = ({ isCombination, differences }) =>
+  !isCombination && differences.join() === 'strength';
+
+/** Other strengths matter only where the typed one isn't stocked, and they are most of the work. */
+export const matchFamilies = (index, asked) => {
+  const { query, terms } = asked;
+  const candidates = terms.length > 0 ? candidatesFor(index, terms) : [];
+  const [others, likely] = partition(
+    candidates,
+    family => compareStrength(query, family) === DIFFERENT,
+  );
+  const likelyMatches = matchAll(asked, likely);
+  const sureMatches = likelyMatches.filter(saysEnough);
+  if (sureMatches.some(isTheDrugAsTyped)) {
+    return sureMatches;
+  }
+  // Where no name of the drug gives a strength, as with some contraceptives, those will have to do.
+  const matches = likelyMatches.concat(matchAll(asked, others));
+  const givesStrengths = matches.some(isOnlyAnotherStrength);
+  return matches.filter(
+    match => saysEnough(match) || (!givesStrengths && isTheDrugAsTyped(match)),
+  );
+};

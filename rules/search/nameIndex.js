@@ -82,7 +82,9 @@ export const createNameIndex = () => {
     remove,
     /** Each is `{ text, families }`. */
     phrasesWith: (fields, words) =>
-      fields.flatMap(field => words.flatMap(word => phrasesIn(field, word))),
+      [].concat(
+        ...fields.flatMap(field => words.map(word => phrasesIn(field, word))),
+      ),
     has: word => phrasesByWord.has(word),
     /** Whether any product has the word in that field. */
     isUsedIn: (field, word) => phrasesIn(field, word).length > 0,

@@ -64,12 +64,12 @@ export const rowsOf = (
     })
     .filter(Boolean);
   return bestOf(offered, count).map(each => ({
-    ...each.product,
     price: each.price,
     match: {
       ...why,
       timesBought: each.timesBought,
       packageCount: offered.length,
     },
+    ...each.product,
   }));
 };

@@ -1,4 +1,4 @@
-import { namesOf, searchWith } from '../../test/searching';
+import { NAMES, namesOf, searchWith } from '../../test/searching';
 
 const search = searchWith();
 const namesFor = text => namesOf(search(text).groups);
@@ -24,7 +24,40 @@ test.each([
   ['isosorbide mono 30', 'ISOSORBIDE MONONIT ER 30 MG TB'],
   ['furosemide 10mg/ml 25x10ml', 'FUROSEMIDE 100 MG/10 ML VIAL'],
   ['timolol ophthalmic solution', 'TIMOLOL MALEATE 0.5% EYE DROPS'],
+  ['cyanocobalamin 1000', 'VITAMIN B-12 1,000 MCG TABLET'],
+  ['vit b12', 'VITAMIN B-12 1,000 MCG TABLET'],
+  ['vit d2 50k', 'VITAMIN D2 50,000 UNIT CAPSULE'],
+  ['KETOROLAC TROM SD 30MG/ML', 'KETOROLAC 30 MG/ML VIAL'],
+  ['SUNITINIB MAL CP 25MG', 'SUNITINIB MALATE 25 MG CAPSULE'],
+  ['DERMIZI SY 150MG/ML PPN', 'DERMIZI 150 MG/ML PEN'],
+  ['dermizi pen injection', 'DERMIZI 150 MG/ML PEN'],
+  ['Dermizi (human zedakizumab) 150 mg syringe', 'DERMIZI 150 MG/ML SYRINGE'],
+  ['prednisone 5 tab dosepak', 'PREDNISONE 5 MG TAB DOSE PACK'],
+  ['meclizine tablets', 'MECLIZINE 25 MG TABLET'],
+  ['nitrofurantoin mono 100', 'NITROFURANTOIN MONO-MCR 100 MG CAP'],
+  ['ampicillin blue/white capsules', 'AMPICILLIN 500 MG CAPSULE'],
+  ['femora 7/7/7 0.5-0.035mg', 'FEMORA 7-7-7 TABLET'],
+  ['estradiol extended-release film 1/wk', 'ESTRADIOL 0.1 MG PATCH (1/WK)'],
+  ['femora 1.5-0.03-75mg', 'FEMORA 1.5 MG-30 MCG TABLET'],
   ['TRIAMCIN CR 0.1% 80GM', 'TRIAMCINOLONE 0.1% CREAM'],
+  ['insulin regular human 100 unt/ml', 'GLYCOLIN R 100 UNIT/ML VIAL'],
+  [
+    'insulin nph & regular human 100 unit/ml (70-30)',
+    'GLYCOLIN 70-30 100 UNIT/ML VIAL',
+  ],
+  ['morphine sust rel 15', 'MORPHINE SULFATE ER 15 MG TAB'],
+  ['triamcinolone top cr', 'TRIAMCINOLONE 0.1% CREAM'],
+  ['MORPHINE 15MG TAB 15MG TER', 'MORPHINE SULFATE ER 15 MG TAB'],
+  ['insulin nph pen', 'GLYCOLIN N 100 UNIT/ML KWIKPEN'],
+  ['morphine tab 15 mg', 'MORPHINE SULFATE IR 15 MG TAB'],
+  ['bupropion 150 mg 24hr', 'BUPROPION HCL XL 150 MG TABLET'],
+  ['nystatin topical powder', 'NYSTATIN 100,000 UNIT/GM POWD'],
+  ['amphetamine 10 mg / dextroamphetamine 10 mg', 'DEXTROAMP-AMPHET 20 MG TAB'],
+  ['metronidazole gel', 'METRONIDAZOLE TOPICAL 0.75% GEL'],
+  ['amphetamine-dextroamphetamine 20', 'DEXTROAMP-AMPHET 20 MG TAB'],
+  ['Amoxicillin & K Clavulanate 500-125', 'AMOX-CLAV 500-125 MG TABLET'],
+  ['enoxaparin 100 mg/ml 0.4 ml', 'ENOXAPARIN 40 MG/0.4 ML SYR'],
+  ['estradiol semiwkly transderm', 'ESTRADIOL 0.1 MG PATCH (2/WK)'],
 ])('"%s" is understood as %s', (text, name) => {
   expect(namesFor(text)[0]).toBe(name);
 });
@@ -36,6 +69,14 @@ test.each([
   ['kcl 20 mEq (1500 mg)', 'POTASSIUM CL ER 20 MEQ TABLET'],
   ['apap/codeine 300/60', 'ACETAMINOPHEN-COD #4 TABLET'],
   ['apap/codeine #4', 'ACETAMINOPHEN-COD #4 TABLET'],
+  ['femora 1.5-30 mg-mcg', 'FEMORA 1.5 MG-30 MCG TABLET'],
+  ['triamcinolone 10 mg/ml inj', 'CORTILOG-10 50 MG/5 ML VIAL'],
+  ['triamcinolone 0.001 mg/mg ointment', 'TRIAMCINOLONE 0.1% OINTMENT'],
+  [
+    'lipase-protease-amylase 12,000-38,000-60,000 unit',
+    'PANCREZA DR 12,000 UNIT CAPSULE',
+  ],
+  ['thiamine 100mg/ml vial 100mg', 'THIAMINE 100 MG/ML VIAL'],
   ['metformin 1g', 'METFORMIN HCL 1,000 MG TAB'],
   ['ondansetron 2mg/ml', 'ONDANSETRON HCL 4 MG/2 ML VIAL'],
   ['albuterol 0.083', 'ALBUTEROL SUL 2.5 MG/3 ML SOLN'],
@@ -63,6 +104,9 @@ test.each([
   ['ofloxacin ophthalmic', 'OFLOXACIN 0.3% EYE DROPS'],
   ['ondansetron iv', 'ONDANSETRON HCL 4 MG/2 ML VIAL'],
   ['albuterol neb', 'ALBUTEROL SUL 2.5 MG/3 ML SOLN'],
+  ['glycolin 70/30 100u/ml', 'GLYCOLIN 70-30 100 UNIT/ML VIAL'],
+  ['estradiol 0.1% (0.75 mg)', 'ESTRADIOL 0.1% (0.75 MG) GEL'],
+  ['estradiol patch twice weekly', 'ESTRADIOL 0.1 MG PATCH (2/WK)'],
   ['triamcinolone oint', 'TRIAMCINOLONE 0.1% OINTMENT'],
 ])('"%s" lists nothing but %s', (text, name) => {
   expect(namesFor(text)).toEqual([name]);
@@ -86,6 +130,10 @@ test.each([
   ['a combination does not stand in for a missing strength', 'amox 600'],
 ])('%s', (_rule, text) => {
   expect(namesFor(text)).toEqual([]);
+});
+
+test('every name in the catalog finds itself first', () => {
+  expect(NAMES.map(name => namesFor(name)[0])).toEqual(NAMES);
 });
 
 test('a second strength is not taken for the size of a bottle', () => {
@@ -137,4 +185,17 @@ test('strengths are listed from weak to strong', () => {
     '5',
     '50',
   ]);
+});
+
+test('where no name of a drug gives its strength, they are listed to be checked', () => {
+  const [group] = search('norgestrel/ethinyl estradiol 0.3-0.03 mg').groups;
+
+  expect([group.products[0].name, group.why.unstated]).toEqual([
+    'LORELLE-28 TABLET',
+    ['strength'],
+  ]);
+});
+
+test('a product that says "not for injection" is not listed as an injection', () => {
+  expect(namesFor('acetylcysteine 20% injection')).toEqual([]);
 });

@@ -1,11 +1,15 @@
 // Splits text into words, and looks them up in the tables.
 import deburr from 'lodash/deburr.js';
+import union from 'lodash/union.js';
 import { FORMS, RELEASE_MARKS, RELEASES, ROUTES } from './tables/forms.js';
 import {
   ABBREVIATIONS,
   FILLERS,
   MINERALS,
+  QUALIFIERS,
   SALTS,
+  SALTS_ALWAYS_NAMED,
+  VITAMINS,
 } from './tables/ingredients.js';
 
 export const listed = words => words?.match(/\S+/g) ?? [];
@@ -24,6 +28,11 @@ const FULL_WORDS = byWord({ ...ABBREVIATIONS, ...MINERALS, ...SALTS });
 const MINERAL_WORDS = new Set(Object.keys(MINERALS));
 const FILLER_WORDS = new Set(listed(FILLERS));
 
+const QUALIFIER_WORDS = new Set(listed(QUALIFIERS));
+const ALWAYS_NAMED = listed(SALTS_ALWAYS_NAMED);
+const SALT_WORDS = Object.keys({ ...MINERALS, ...SALTS });
+const VITAMIN = /\b(?:vit(?:amin)?\.? ?)?([bdk])-?(\d+)\b(?![.,]\d)/g;
+
 const RELEASE_OF = byWord(RELEASES);
 
 const TRAITS = Object.entries({
@@ -31,27 +40,45 @@ const TRAITS = Object.entries({
   routes: byWord(ROUTES),
   releases: RELEASE_OF,
   releaseMarks: asThemselves(listed(RELEASE_MARKS)),
-  salts: asThemselves(Object.keys({ ...MINERALS, ...SALTS })),
+  salts: asThemselves(SALT_WORDS),
 });
 const TRAIT_WORDS = new Set(TRAITS.flatMap(([, table]) => [...table.keys()]));
+
+/** "Not for injection" names a route only to bar it. */
+export const NOT_FOR = /\bnot for (\w+)/i;
 
 export const fullWord = word => FULL_WORDS.get(word) ?? word;
 
 export const plainText = text =>
   deburr(text).toLowerCase().replace(/[µμ]g/g, 'mcg');
 
-export const wordsOf = text =>
-  (
-    deburr(text)
-      .toLowerCase()
-      .match(/[a-z]+/g) ?? []
-  ).map(fullWord);
+export const withVitaminsNamed = text =>
+  text.replace(VITAMIN, (all, letter, no) => VITAMINS[letter + no] ?? all);
+
+const split = text => (text.match(/[a-z]+/g) ?? []).map(fullWord);
+
+/** "Vitamin D3" also has the word cholecalciferol. */
+export const wordsOf = text => {
+  const plain = deburr(text).toLowerCase();
+  const words = split(plain);
+  return words.includes('vitamin')
+    ? union(words, split(withVitaminsNamed(plain)))
+    : words;
+};
 
 export const releaseOf = word => RELEASE_OF.get(word);
 
 export const isMineral = word => MINERAL_WORDS.has(word);
 
 export const isSalt = word => isMineral(word) || Object.hasOwn(SALTS, word);
+
+/** "mal" may be malate or maleate. */
+export const saltsStarting = start =>
+  SALT_WORDS.filter(salt => salt.startsWith(start));
+
+export const isAlwaysNamed = salt => ALWAYS_NAMED.includes(salt);
+
+export const isQualifier = word => QUALIFIER_WORDS.has(word);
 
 export const isPill = form => form === 'tablet' || form === 'capsule';
 
@@ -62,8 +89,9 @@ export const isNameWord = word =>
 /** The words that name one ingredient: "losartan" without its potassium, but "potassium chloride" whole. */
 export const ingredientWordsOf = text => {
   const words = wordsOf(text);
+  const isOfMineral = isMineral(words.find(word => !isQualifier(word)));
   return words.filter(
-    word => isNameWord(word) || (isMineral(words[0]) && isSalt(word)),
+    word => isNameWord(word) || (isOfMineral && isSalt(word)),
   );
 };
 

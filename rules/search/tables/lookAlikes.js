@@ -9,3 +9,8 @@ export const LOOK_ALIKES = `
   methadose minirin optimine osmolex phenazine pherazine pipracil prenatol probentra procentra
   resporal restoril reversol seasonale secretin sectral septisol singulair teglutik tetramed
   thyrolar tiglutik tocopherol ventavis vertavis`;
+
+/** Real names that begin a different drug's: Dermatop and Dermatophagoides. They find only themselves. */
+export const FALSE_STARTS = `
+  acth amen ascor bal dermatop dial dinoprost evex lidex meridia orap rela soma triacet triclos
+  triderm ulo ultram`;
