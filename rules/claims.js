@@ -1,7 +1,9 @@
 // What a store asks the wholesaler to credit. A claim's lines are
 // `{ productId, reason, qty, lot, serial, amount }`.
 import sumBy from 'lodash/sumBy.js';
-import { sum, toCents, toMoney } from './money.js';
+import { dollars, sum, toCents, toMoney } from './money.js';
+
+export const CLAIM_STATUSES = ['open', 'credited', 'declined'];
 
 /** Why a pack that arrived whole may be claimed. */
 export const PACK_REASONS = ['recalled', 'expired', 'short_dated'];
@@ -50,8 +52,21 @@ export const priceLosses = (losses, { expectedQty, billed }) => {
   return losses.map(loss => {
     const before = centsFor(qtySoFar);
     qtySoFar += loss.qty;
-    return { ...loss, amount: toMoney(centsFor(qtySoFar) - before) };
+    return { amount: toMoney(centsFor(qtySoFar) - before), ...loss };
   });
 };
 
 export const claimAmount = lines => sum(lines.map(line => line.amount));
+
+export const isPartlyCredited = ({ status, amount, creditedAmount }) =>
+  status === 'credited' && toCents(creditedAmount) < toCents(amount);
+
+/** What became of a claim that is no longer open. */
+export const describeSettlement = claim =>
+  isPartlyCredited(claim)
+    ? `${dollars(claim.creditedAmount)} of a claim for ${dollars(claim.amount)} was credited`
+    : `A claim for ${dollars(claim.amount)} was ${claim.status}`;
+
+/** An open claim comes to nothing when its invoice is corrected. */
+export const awaitsCredit = ({ status, amount }) =>
+  status === 'open' && amount !== '0.00';

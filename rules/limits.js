@@ -1,6 +1,9 @@
 export const MAX_QTY = 9999;
 export const MAX_COUNT = 99_999;
 export const MAX_LINES = 5000;
+export const MAX_RECEIPT_PACKS = 20_000;
+export const MAX_CHARGES = 100;
+export const MAX_RETURN_LINES = 500;
 export const MAX_ORDER_TOTAL = '10000000.00';
 export const LOW_STOCK = 10;
 
@@ -23,6 +26,7 @@ export const MAX_ERROR_TEXT_LENGTH = 4000;
 
 export const MAX_PAGE_SIZE = 200;
 export const MAX_IDS_IN_A_QUERY = 50;
+export const MAX_WRITES_AT_ONCE = 100;
 
 /** How long the server remembers that it has applied a write. */
 export const IDEMPOTENCY_DAYS = 90;

@@ -1,6 +1,7 @@
 // What a buyer should decide about a draft's line before it is sent.
 import { dollars, multiply, toCents } from './money.js';
 import { blocksSubmit } from './orders.js';
+import { isReadableSchedule, isScheduleTwo } from './schedules.js';
 import { withCommas } from './words.js';
 
 // A product that the store has not bought has no usual quantity, so its cost has to do.
@@ -8,11 +9,17 @@ const DEAR_FIRST_ORDER = '1000.00';
 
 const isFarMore = (qty, largestQty) => qty > 2 * largestQty + 2;
 
+const whyBlocked = product => {
+  if (isScheduleTwo(product)) {
+    return 'Schedule II';
+  }
+  return isReadableSchedule(product.deaSchedule)
+    ? 'Discontinued'
+    : 'Controlled';
+};
+
 const blocked = line =>
-  blocksSubmit(line) && {
-    tone: 'danger',
-    label: line.product.deaSchedule === 'CII' ? 'Schedule II' : 'Discontinued',
-  };
+  blocksSubmit(line) && { tone: 'danger', label: whyBlocked(line.product) };
 
 const out = ({ status }) =>
   status === 'out' && { tone: 'danger', label: 'Out of stock' };

@@ -1,6 +1,7 @@
 import { MAX_LINES, MAX_QTY } from './limits.js';
 import { multiply, sum } from './money.js';
 import { priceOn } from './prices.js';
+import { isScheduleTwo, isReadableSchedule } from './schedules.js';
 import { withCommas } from './words.js';
 
 export const ORDER_STEPS = [
@@ -25,10 +26,17 @@ export const canMove = (from, to) => {
 
 /** Why the product can't be put on an order, as `{ code, message }`, or null if it can. */
 export const whyNotOrderable = product => {
-  if (product.deaSchedule === 'CII') {
+  if (isScheduleTwo(product)) {
     return {
       code: 'schedule_ii',
       message: `${product.name} is Schedule II. Order it through CSOS or with DEA Form 222.`,
+    };
+  }
+  // It may be Schedule II.
+  if (!isReadableSchedule(product.deaSchedule)) {
+    return {
+      code: 'schedule_ii',
+      message: `${product.name} is listed with the DEA schedule “${product.deaSchedule}”, so it can't be ordered here. Ask the wholesaler.`,
     };
   }
   if (!product.price) {
@@ -63,8 +71,8 @@ export const productsPastMaxQty = quantities =>
   );
 
 /** The limit that these quantities would pass, in words, or null. */
-export const orderLimitProblem = quantities => {
-  if (quantities.size > MAX_LINES) {
+export const orderLimitProblem = (quantities, otherLines = 0) => {
+  if (quantities.size + otherLines > MAX_LINES) {
     return `An order holds up to ${withCommas(MAX_LINES)} lines. Start another for the rest.`;
   }
   if (productsPastMaxQty(quantities).length > 0) {
@@ -78,8 +86,8 @@ export const draftLine = (today, line) => {
   const { price } = line.product;
   const unitPrice = price ? priceOn(today, price) : line.unitPrice;
   return {
+    addedPrice: line.unitPrice,
     ...line,
-    addedPrice: line.addedPrice ?? line.unitPrice,
     unitPrice,
     extendedPrice: multiply(unitPrice, line.qty),
     status: price?.status ?? 'discontinued',

@@ -8,13 +8,11 @@ const lotKey = lot =>
 // Whoever typed a notice may have misread a label: O for 0, or I or L for 1.
 const lookOf = lot => lotKey(lot.replace(/o/gi, '0').replace(/[il]/gi, '1'));
 
-const namesLotBy =
-  keyOf =>
-  ({ lotNumbers }, lot) =>
-    Boolean(lot) && lotNumbers.map(keyOf).includes(keyOf(lot));
-
-export const namesLot = namesLotBy(lotKey);
-const namesLookAlike = namesLotBy(lookOf);
+/** Answers a function that says whether the recall names a lot. */
+export const lotsNamedBy = ({ lotNumbers }, keyOf = lotKey) => {
+  const keys = new Set(lotNumbers.map(keyOf));
+  return lot => Boolean(lot) && keys.has(keyOf(lot));
+};
 
 /**
  * What the open recalls mean for a pack: `{ recall, isCertain }`, or null if it is clear. It is
@@ -28,11 +26,11 @@ export const recallOfPack = (openRecalls, productId, lot) => {
   const recalls = openRecalls.filter(recall =>
     recall.productIds.includes(productId),
   );
-  const certain = recalls.find(recall => namesLot(recall, lot));
+  const certain = recalls.find(recall => lotsNamedBy(recall)(lot));
   const recall =
     certain ??
     recalls.find(
-      open => open.checkAllLots || !lot || namesLookAlike(open, lot),
+      open => open.checkAllLots || !lot || lotsNamedBy(open, lookOf)(lot),
     );
   return recall ? { recall, isCertain: Boolean(certain) } : null;
 };
@@ -46,9 +44,8 @@ export const gainedSince = (before, recall) => {
   const lotNumbers = recall.lotNumbers.filter(
     lot => !knownLots.has(lotKey(lot)),
   );
-  const productIds = recall.productIds.filter(
-    id => !before.productIds.includes(id),
-  );
+  const knownIds = new Set(before.productIds);
+  const productIds = recall.productIds.filter(id => !knownIds.has(id));
   const checkAllLots = recall.checkAllLots && !before.checkAllLots;
   return lotNumbers.length > 0 || productIds.length > 0 || checkAllLots
     ? { lotNumbers, productIds, checkAllLots }
