@@ -24,6 +24,8 @@ const SCREEN_TESTS = '<rootDir>/test/screens/';
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker keeps the modules of every file that it has run, and would grow to 4 GB.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       ...shared,
@@ -40,7 +42,10 @@ module.exports = {
         customExportConditions: ['require', 'react-native', 'node'],
       },
       resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        `${SCREEN_TESTS}setup.js`,
+      ],
       testMatch: [`${SCREEN_TESTS}*.test.js`],
     },
   ],

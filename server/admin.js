@@ -2,7 +2,10 @@ import { program } from 'commander';
 import { importRecalls } from './articles/importRecalls.js';
 import { importCatalog } from './catalog/importCatalog.js';
 import { importDrugNames } from './catalog/importDrugNames.js';
-import { connect, explainFailure, migrate } from './database.js';
+import { connect } from './database.js';
+import { explainFailure } from './databaseErrors.js';
+import { migrate, refuseOldSchema } from './migrations/migrate.js';
+import { oneImportAtATime } from './oneImportAtATime.js';
 import { adminSettings, readSettings } from './settings.js';
 
 const withDatabase =
@@ -17,6 +20,12 @@ const withDatabase =
   };
 
 const report = progress => console.error(progress);
+
+const asImport = command =>
+  withDatabase(async (db, ...args) => {
+    await refuseOldSchema(db);
+    return oneImportAtATime(db, report, () => command(db, ...args));
+  });
 
 program
   .name('npm run admin --')
@@ -40,14 +49,11 @@ program
   .argument('<file>', 'CSV, TSV or xlsx, gzipped or not')
   .option('--tier <name>', 'the price tier', 'standard')
   .action(
-    withDatabase(async (db, file, { tier }) => {
+    asImport(async (db, file, { tier }) => {
       const { rows, added, changed, priced, restocked } = await importCatalog(
         db,
         file,
-        {
-          tier,
-          report,
-        },
+        { tier, report },
       );
       return `Read ${rows} rows: ${added} products added, ${changed} changed, ${restocked} stock figures and ${priced} ${tier} prices set.`;
     }),
@@ -61,7 +67,7 @@ program
     "the Orange Book's products.txt: plain, gzipped or in FDA's zip",
   )
   .action(
-    withDatabase(async (db, file) => {
+    asImport(async (db, file) => {
       const { brands, ingredients } = await importDrugNames(db, file);
       return `Imported ${brands} brand names and ${ingredients} ingredients.`;
     }),
@@ -72,7 +78,7 @@ program
   .description("add or update recalls from openFDA's drug enforcement download")
   .argument('<file>', 'JSON, zipped or not')
   .action(
-    withDatabase(async (db, file) => {
+    asImport(async (db, file) => {
       const { recalls, inCatalog } = await importRecalls(db, file, { report });
       return `Imported ${recalls} recalls, of which ${inCatalog} name a product in the catalog.`;
     }),

@@ -3,6 +3,7 @@ import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import pickBy from 'lodash/pickBy.js';
+import pTimeout from 'p-timeout';
 import { accountWholesalerRoutes } from './accounts/wholesalerRoutes.js';
 import { appErrorRoutes } from './appErrors/routes.js';
 import { articleRoutes } from './articles/routes.js';
@@ -13,10 +14,14 @@ import { buyingRoutes } from './buying/routes.js';
 import { catalogCopyRoutes } from './catalog/copyRoutes.js';
 import { catalogRoutes } from './catalog/routes.js';
 import { catalogWholesalerRoutes } from './catalog/wholesalerRoutes.js';
+import { claimRoutes } from './claims/routes.js';
+import { claimWholesalerRoutes } from './claims/wholesalerRoutes.js';
 import { communityRoutes } from './community/routes.js';
 import { queueBackgroundRequests } from './http/background.js';
-import { answerError, notFound, Refusal } from './http/errors.js';
+import { answerError, databaseDown, notFound } from './http/errors.js';
+import { jsonBody } from './http/jsonBody.js';
 import { logRequests } from './http/logging.js';
+import { createWriteTurns } from './http/writeTurns.js';
 import { invoiceRoutes } from './invoices/routes.js';
 import { invoiceWholesalerRoutes } from './invoices/wholesalerRoutes.js';
 import { labelRoutes } from './labels/routes.js';
@@ -28,8 +33,11 @@ import { promotionRoutes } from './promotions/routes.js';
 import { promotionWholesalerRoutes } from './promotions/wholesalerRoutes.js';
 import { receivingRoutes } from './receiving/routes.js';
 import { receivingWholesalerRoutes } from './receiving/wholesalerRoutes.js';
+import { shortRoutes } from './shorts/routes.js';
 import { syncRoutes } from './sync/routes.js';
 import { uploadRoutes } from './upload/routes.js';
+
+const HEALTH_WAIT_MS = 1500;
 
 const STORE_AREAS = [
   syncRoutes,
@@ -37,9 +45,11 @@ const STORE_AREAS = [
   catalogCopyRoutes,
   orderRoutes,
   buyingRoutes,
+  shortRoutes,
   uploadRoutes,
   invoiceRoutes,
   receivingRoutes,
+  claimRoutes,
   packRoutes,
   labelRoutes,
   promotionRoutes,
@@ -55,6 +65,7 @@ const WHOLESALER_AREAS = [
   orderWholesalerRoutes,
   invoiceWholesalerRoutes,
   receivingWholesalerRoutes,
+  claimWholesalerRoutes,
   articleWholesalerRoutes,
 ];
 
@@ -70,6 +81,7 @@ const noSuchRoute = () => {
 export const createApp = context => {
   const { db, logger, sessions, settings } = context;
   const app = express();
+  app.locals.inWriteTurn = createWriteTurns();
   app.set('trust proxy', settings.TRUSTED_PROXIES);
   app.set('etag', false);
   // "?status=" means the same as no status.
@@ -79,9 +91,11 @@ export const createApp = context => {
   app.use(logRequests(logger), compression(), noStore);
 
   app.get('/health', async (_req, res) => {
-    await db.raw('SELECT 1').catch(() => {
-      throw new Refusal(503, 'database_down', 'The database is not answering.');
-    });
+    await pTimeout(db.raw('SELECT 1'), { milliseconds: HEALTH_WAIT_MS }).catch(
+      () => {
+        throw databaseDown();
+      },
+    );
     res.json({ status: 'ok' });
   });
 
@@ -92,19 +106,12 @@ export const createApp = context => {
   app.use(
     '/wholesaler',
     requireWholesaler(settings.WHOLESALER_API_KEY),
-    express.json({ limit: '4mb' }),
-  );
-  app.use(
-    '/wholesaler',
+    jsonBody,
     WHOLESALER_AREAS.map(area => area(context)),
     noSuchRoute,
   );
 
-  app.use(
-    requireUser(sessions),
-    queueBackgroundRequests(),
-    express.json({ limit: '4mb' }),
-  );
+  app.use(requireUser(sessions), queueBackgroundRequests(), jsonBody);
   app.use(
     STORE_AREAS.map(area => area(context)),
     noSuchRoute,

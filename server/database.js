@@ -1,30 +1,53 @@
+import { callbackify } from 'node:util';
 import knex from 'knex';
 import chunk from 'lodash/chunk.js';
 import pRetry from 'p-retry';
-import { migrationSource } from './migrations/index.js';
+import { readDatabaseUrl } from './databaseUrl.js';
+import { readingOptions } from './oddRows.js';
 
+export const POOL_SIZE = 20;
 const ROWS_PER_INSERT = 1000;
 
-// READ COMMITTED, so that a transaction that waited for a row lock sees what it waited for.
-const prepareConnection = (connection, done) => {
+// A database that is set up for the portal may otherwise cut a value short and say nothing.
+const REFUSE_WHAT_DOES_NOT_FIT =
+  "sql_mode = CONCAT(@@sql_mode, ',STRICT_ALL_TABLES')";
+
+const prepareConnection = async (connection, timeoutMs) => {
   const session = connection.promise();
-  session
-    .query("SET time_zone = '+00:00'")
-    .then(() =>
-      session.query('SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED'),
-    )
-    .then(() => done(null, connection), done);
+  if (timeoutMs) {
+    const { stream } = connection;
+    stream.setTimeout(timeoutMs, () =>
+      stream.destroy(new Error('The database stopped answering.')),
+    );
+    await session.query(
+      'SET SESSION innodb_lock_wait_timeout = 1, lock_wait_timeout = 5',
+    );
+  }
+  await session.query(`SET time_zone = '+00:00', ${REFUSE_WHAT_DOES_NOT_FIT}`);
+  // So that a transaction that waited for a row lock sees what it waited for.
+  await session.query('SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED');
 };
 
-export const connect = url =>
+/**
+ * With `timeoutMs`, nothing waits long: a connection that is silent for that time is dropped, and
+ * a statement gives up on a locked row after a second, which is MySQL's shortest wait.
+ */
+export const connect = (url, { timeoutMs, logOddRow } = {}) =>
   knex({
     client: 'mysql2',
     connection: {
-      uri: url,
+      ...readDatabaseUrl(url),
       timezone: 'Z',
-      dateStrings: ['DATE'],
+      ...readingOptions(logOddRow),
     },
-    pool: { min: 0, max: 20, afterCreate: prepareConnection },
+    pool: {
+      min: 0,
+      max: POOL_SIZE,
+      idleTimeoutMillis: 10_000,
+      afterCreate: callbackify(connection =>
+        prepareConnection(connection, timeoutMs),
+      ),
+    },
     acquireConnectionTimeout: 10_000,
     // Keeps the values, which may be secrets, out of error messages.
     compileSqlOnError: false,
@@ -33,24 +56,6 @@ export const connect = url =>
   });
 
 export const databaseName = url => new URL(url).pathname.slice(1);
-
-/** One line for the person at a terminal. */
-export const explainFailure = error => {
-  if (error.code === 'ER_NO_SUCH_TABLE') {
-    return 'The schema is not up to date. Run: npm run admin -- migrate';
-  }
-  return /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|ER_(DB)?ACCESS_DENIED\w*|ER_BAD_DB_ERROR)$/.test(
-    error.code,
-  )
-    ? `Can't open the database at DATABASE_URL: ${error.message || error.code}`
-    : error.message;
-};
-
-/** Answers the names of the migrations that it ran. */
-export const migrate = async db => {
-  const [, names] = await db.migrate.latest({ migrationSource });
-  return names;
-};
 
 /** MySQL settles a deadlock by rolling one transaction back, which is then safe to run again. */
 export const inTransaction = (db, work) =>

@@ -43,7 +43,11 @@ test.each(STORE)(
     });
 
     expect(JSON.stringify(body)).not.toMatch(
-      new RegExp([NORTH.id, northIds.invoices, northIds.orders].join('|')),
+      new RegExp(
+        [NORTH.id, northIds.invoices, northIds.orders, northIds.claims].join(
+          '|',
+        ),
+      ),
     );
   },
 );
@@ -63,5 +67,12 @@ test.each(['orders', 'label-batches'])(
     expect(
       (await server.south.post(`/${area}`, { id: northIds[area] })).status,
     ).toBe(404);
+  },
+);
+
+test.each(['POST /claims', 'PATCH /shorts'])(
+  "%s is 404 with another store's id in its body",
+  async route => {
+    expect((await call(server.south, route)).status).toBe(404);
   },
 );

@@ -3,6 +3,8 @@ import { subDays } from 'date-fns';
 import { followPortalInvoices } from './invoices/followPortal.js';
 
 const INDEX_EVERY_MS = 5_000;
+// With the time that a reading takes, it is never a minute old.
+const PRICE_GUIDE_EVERY_MS = 45_000;
 const INVOICES_EVERY_MS = 30_000;
 const CLEAN_UP_EVERY_MS = 10 * 60_000;
 const ROWS_PER_DELETE = 5000;
@@ -30,15 +32,18 @@ export const cleanUp = async db => {
 };
 
 /** Answers a function that stops the jobs. One that fails is logged, and runs again in its turn. */
-export const startJobs = ({ db, catalog, logger }) => {
-  const every = (ms, job, run) =>
-    setInterval(
-      () => run().catch(err => logger.error({ err, job }, 'job failed')),
-      ms,
-    );
+export const startJobs = context => {
+  const { db, catalog, priceGuide, logger } = context;
+  const attempt = (job, run) =>
+    run().catch(err => logger.error({ err, job }, 'job failed'));
+  const every = (ms, ...job) => setInterval(attempt, ms, ...job);
+
+  // Search works without it, so the server doesn't wait for the first.
+  attempt('price guide', priceGuide.refresh);
   const timers = [
     every(INDEX_EVERY_MS, 'search index', catalog.refresh),
-    every(INVOICES_EVERY_MS, 'invoices', () => followPortalInvoices(db)),
+    every(PRICE_GUIDE_EVERY_MS, 'price guide', priceGuide.refresh),
+    every(INVOICES_EVERY_MS, 'invoices', () => followPortalInvoices(context)),
     every(CLEAN_UP_EVERY_MS, 'clean-up', () => cleanUp(db)),
   ];
   return () => timers.forEach(clearInterval);

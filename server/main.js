@@ -1,25 +1,30 @@
 import { once } from 'node:events';
 import { createHttpTerminator } from 'http-terminator';
+import pTimeout from 'p-timeout';
 import { createApp } from './app.js';
 import { createContext } from './context.js';
-import { explainFailure } from './database.js';
+import { explainFailure } from './databaseErrors.js';
 import { startJobs } from './jobs.js';
+import { refuseOldSchema } from './migrations/migrate.js';
 import { readSettings, serverSettings } from './settings.js';
 
 // Longer than a load balancer's idle timeout, so that it never reuses a closing connection.
 const KEEP_ALIVE_MS = 65_000;
-const SHUTDOWN_GRACE_MS = 15_000;
+// Together these stay within the 15 seconds that a stop may take.
+const FINISH_REQUESTS_MS = 13_500;
+const CLOSE_MS = 1000;
 
 const serve = async () => {
   const context = createContext(readSettings(serverSettings, process.env));
   const { catalog, db, logger, settings } = context;
+  await refuseOldSchema(db);
   await catalog.refresh();
 
   const server = createApp(context).listen(settings.PORT);
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   const terminator = createHttpTerminator({
     server,
-    gracefulTerminationTimeout: SHUTDOWN_GRACE_MS,
+    gracefulTerminationTimeout: FINISH_REQUESTS_MS,
   });
   await once(server, 'listening');
   const stopJobs = startJobs(context);
@@ -32,8 +37,13 @@ const serve = async () => {
   await stopSignal;
   stopJobs();
   await terminator.terminate();
-  await db.destroy();
+  await pTimeout(Promise.all([context.workers.stop(), db.destroy()]), {
+    milliseconds: CLOSE_MS,
+    message: false,
+  });
   logger.info('stopped');
+  // A connection to a database that hangs would keep the process alive.
+  process.exit(0);
 };
 
 serve().catch(error => {

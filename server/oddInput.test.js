@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import cloneDeep from 'lodash/cloneDeep.js';
 import set from 'lodash/set.js';
 import { bodyOf } from '../test/client';
-import { GOOD_BODIES, walkRoutes } from '../test/routeWalk';
+import { GOOD_BODIES, pathsIn, walkRoutes } from '../test/routeWalk';
 import { setUpServer } from '../test/server';
 
 const server = setUpServer();
@@ -38,16 +38,11 @@ const PARAMETERS = [
   'number',
   'kind',
   'affected',
+  'answered',
+  'accountNumber',
+  'recallNumber',
   'productId',
 ];
-
-const pathsIn = value =>
-  value && typeof value === 'object'
-    ? Object.keys(value).flatMap(key => [
-        [key],
-        ...pathsIn(value[key]).map(path => [key, ...path]),
-      ])
-    : [];
 
 // A good request with one part replaced gets much further than a wholly random one.
 const oddRequests = route => {
@@ -64,7 +59,7 @@ const oddRequests = route => {
       }));
 };
 
-test.each(ROUTES)('never makes %s fail with a 500', async route => {
+test.each(ROUTES)('odd input never makes %s fail with a 500', async route => {
   const client = WHOLESALER.includes(route) ? server.wholesaler : server.north;
 
   await fc.assert(
@@ -83,6 +78,12 @@ test('a body past 4 MB is 413', async () => {
   expect(
     (await server.north.post('/orders', { name: 'x'.repeat(5 * 2 ** 20) }))
       .status,
+  ).toBe(413);
+});
+
+test('a body of a million tiny values is 413', async () => {
+  expect(
+    (await server.north.post('/orders', { name: Array(1e6).fill({}) })).status,
   ).toBe(413);
 });
 

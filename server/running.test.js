@@ -1,36 +1,27 @@
-import { spawn, spawnSync } from 'node:child_process';
-import { once } from 'node:events';
+import { defaultMaxListeners } from 'node:events';
 import { subDays } from 'date-fns';
 import { apiClient } from '../test/client';
 import { givenDraft } from '../test/given';
+import { openLink } from '../test/link';
+import { startNode, startServerProcess } from '../test/processes';
 import { PASSWORD, setUpServer } from '../test/server';
 import { until } from '../test/time';
 import { cleanUp } from './jobs.js';
 
 const server = setUpServer();
 
-test('the server names a missing setting and exits', () => {
-  const { status, stderr } = spawnSync(process.execPath, ['server/main.js'], {
-    env: { ...server.settings, PORT: 0, TOKEN_SECRET: '' },
-    encoding: 'utf8',
-  });
+test('the server names a missing setting and exits', async () => {
+  const settings = { ...server.settings, TOKEN_SECRET: '' };
 
-  expect({ status, stderr }).toEqual({
+  expect(await startNode(['server/main.js'], settings).ended).toEqual({
     status: 1,
     stderr: 'TOKEN_SECRET is not set.\n',
   });
 });
 
 test('on SIGTERM the server finishes the request under way, then exits', async () => {
-  const child = spawn(process.execPath, ['server/main.js'], {
-    env: { ...server.settings, PORT: 0 },
-  });
-  const exit = once(child, 'exit');
-  const { port } = JSON.parse((await once(child.stdout, 'data'))[0]);
-  const buyer = apiClient(
-    `http://127.0.0.1:${port}`,
-    (await server.signIn('north')).token,
-  );
+  const { url, stop } = await startServerProcess(server.settings);
+  const buyer = apiClient(url, (await server.signIn('north')).token);
   const { id } = await givenDraft(buyer);
   const lock = await server.db.transaction();
   await lock('orders').where({ id }).forUpdate();
@@ -41,11 +32,11 @@ test('on SIGTERM the server finishes the request under way, then exits', async (
     ),
   );
 
-  child.kill('SIGTERM');
+  const stopped = stop();
   await lock.commit();
 
   expect((await edit).status).toBe(200);
-  expect(await exit).toEqual([0, null]);
+  expect((await stopped).status).toBe(0);
 });
 
 test('a request is logged under the id that its reply carries', async () => {
@@ -56,6 +47,20 @@ test('a request is logged under the id that its reply carries', async () => {
     req: { id: headers.get('X-Request-Id'), path: '/orders' },
     res: { status: 200 },
   });
+});
+
+test('a list in the background has too few listeners for Node to warn of', async () => {
+  const counts = [];
+  const link = await openLink((req, res) => {
+    res.on('newListener', () => counts.push(res.listenerCount('close')));
+    server.app(req, res);
+  });
+  const { token } = await server.signIn('north');
+
+  await apiClient(link.url, token).get('/shorts', { Priority: 'u=7' });
+  link.close();
+
+  expect(Math.max(...counts)).toBeLessThan(defaultMaxListeners);
 });
 
 test('no password or token reaches the log', async () => {
@@ -94,4 +99,10 @@ test('clean-up keeps an idempotency key for 90 days', async () => {
   expect(await server.db('idempotency_keys').pluck('requestKey')).toEqual([
     '89 days',
   ]);
+});
+
+test('a connection refuses to cut a value short, whatever mode the database is in', async () => {
+  const [[{ mode }]] = await server.db.raw('SELECT @@sql_mode AS mode');
+
+  expect(mode).toContain('STRICT_ALL_TABLES');
 });

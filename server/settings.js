@@ -14,8 +14,8 @@ const wholeNumber = given
   .transform(Number);
 
 export const adminSettings = z.object({
-  DATABASE_URL: given.regex(
-    /^mysql:\/\/[^/]+\/\w/,
+  DATABASE_URL: given.refine(
+    url => /^mysql:\/\/[^/#?]+\/\w[^#]*$/.test(url) && URL.canParse(url),
     'must look like mysql://user:password@host/database',
   ),
 });

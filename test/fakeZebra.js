@@ -1,5 +1,6 @@
 // A Zebra mobile printer behind the `bluetooth` service, behaving as its makers' documents say:
 // it takes small writes, replies in fragments, and is silent to ~HS while it has a fault.
+import { createWatched } from '../dev/standIns/watched';
 import { PrinterError } from '../src/printing/errors';
 
 const COMMAND =
@@ -146,8 +147,16 @@ export const createFakeZebra = (overrides = {}) => {
     return { mtu: zebra.mtu, write, close };
   };
 
+  const readiness = createWatched();
+
+  zebra.allowBluetooth = () => {
+    zebra.bluetoothProblem = null;
+    readiness.set();
+  };
+
   zebra.bluetooth = {
     connect,
+    onReady: readiness.subscribe,
     ensureReady: async () => {
       if (zebra.bluetoothProblem) {
         throw new PrinterError(zebra.bluetoothProblem);

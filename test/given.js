@@ -1,11 +1,9 @@
 // Sets the scene for a test, through the API.
 import { randomUUID } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { addDays, formatISO } from 'date-fns';
 import { importDrugNames } from '../server/catalog/importDrugNames.js';
 import { bodyOf } from './client';
+import { fileWith } from './files';
 
 export const dateIn = days =>
   formatISO(addDays(Date.now(), days), { representation: 'date' });
@@ -46,6 +44,26 @@ export const givenPromotion = (server, product, promoPrice, fields) =>
     }),
   );
 
+/** `fields` are the rest of what the wholesaler says. */
+export const givenStatus = (server, { id }, status, fields) =>
+  bodyOf(server.wholesaler.post(`/orders/${id}/status`, { status, ...fields }));
+
+/** `lines` are `[product, confirmedQty, reason]`. */
+export const givenConfirmation = (server, order, lines) =>
+  givenStatus(server, order, 'processing', {
+    lines: lines.map(([{ itemNumber }, confirmedQty, reason]) => ({
+      itemNumber,
+      confirmedQty,
+      reason,
+    })),
+  });
+
+/** A product as an invoice's line gives it, when it is sent in place of another. */
+export const inPlaceOf = (ordered, sent) => ({
+  ...sent,
+  substituteFor: ordered.itemNumber,
+});
+
 /** `lines` are `[product, qtyShipped, toteBarcode]`. The invoice is for North, today, unless `fields` say otherwise. */
 export const givenInvoice = (
   server,
@@ -57,16 +75,44 @@ export const givenInvoice = (
       accountNumber: '100',
       date: dateIn(0),
       lines: lines.map(
-        ([{ itemNumber, unitPrice }, qtyShipped, toteBarcode = 'TOTE-A']) => ({
+        ([
+          { itemNumber, unitPrice, substituteFor },
+          qtyShipped,
+          toteBarcode = 'TOTE-A',
+        ]) => ({
           itemNumber,
           qtyShipped,
           unitPrice,
           toteBarcode,
+          substituteFor,
         }),
       ),
       ...fields,
     }),
   );
+
+/** An order of North's, `ordered`, whose one and last invoice is for `shipped`. */
+export const givenDelivered = async (server, ordered, shipped, fields) => {
+  const order = await givenSubmitted(server.north, ordered);
+  const invoice = await givenInvoice(server, shipped, {
+    orderId: order.id,
+    ...fields,
+  });
+  await givenStatus(server, order, 'invoiced');
+  return { order, invoice };
+};
+
+/** North's return of `qty` of a product, as damaged unless `fields` say otherwise. */
+export const givenReturn = (server, invoice, product, qty, fields) =>
+  bodyOf(
+    server.north.post('/claims', {
+      invoiceId: invoice.id,
+      lines: [{ productId: product.id, qty, reason: 'damaged', ...fields }],
+    }),
+  );
+
+export const givenSettled = (server, { id }, status, fields) =>
+  bodyOf(server.wholesaler.post(`/claims/${id}/status`, { status, ...fields }));
 
 export const givenArticle = (server, fields) =>
   bodyOf(
@@ -121,13 +167,7 @@ export const quantitiesOn = async (client, { id }) =>
 
 /** Imports `content` as the Orange Book's products.txt. */
 export const givenDrugNames = async (server, content) => {
-  const path = join(tmpdir(), `amberline-${randomUUID()}`);
-  await writeFile(path, content);
-  try {
-    await importDrugNames(server.db, path);
-  } finally {
-    await rm(path);
-  }
+  await importDrugNames(server.db, fileWith(content));
   await server.catalog.refresh();
 };
 

@@ -17,7 +17,7 @@ const running = new Set();
 afterEach(() => running.forEach(device => device.close()));
 
 /** Opens the app on what `ownServices` hold. It syncs only when told to. */
-export const openHeadless = async (server, ownServices) => {
+const openHeadless = async (server, ownServices) => {
   const link = await openLink(server.app);
 
   const device = {

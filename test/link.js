@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { listen } from './listen';
 
 const HTML = '<html><h1>A page from elsewhere</h1></html>';
 
@@ -24,10 +23,13 @@ export const page = status => ({ page: status });
 export const openLink = async app => {
   const link = { requests: [], unanswered: 0, fate: () => null };
 
-  const listener = createServer((req, res) => {
+  const listener = await listen((req, res) => {
     const request = `${req.method} ${req.url}`;
     const fate = link.fate(request);
     link.requests.push(request);
+    if (fate === 'hang') {
+      return;
+    }
     link.unanswered++;
     res.once('close', () => link.unanswered--);
     if (fate === 'lose request') {
@@ -43,7 +45,7 @@ export const openLink = async app => {
       );
     } else if (fate?.page) {
       sendPage(res, fate.page);
-    } else if (fate !== 'hang') {
+    } else {
       if (fate === 'lose reply') {
         res.write = res.end = () => res.destroy();
       } else if (fate === 'lose reply to a page') {
@@ -52,11 +54,8 @@ export const openLink = async app => {
       app(req, res);
     }
   });
-  listener.keepAliveTimeout = 0;
-  await once(listener.listen(0, '127.0.0.1'), 'listening');
 
-  return Object.assign(link, {
-    url: `http://127.0.0.1:${listener.address().port}`,
+  return Object.assign(link, listener, {
     count: pattern =>
       link.requests.filter(request => pattern.test(request)).length,
     once: (pattern, fate) => {
@@ -66,10 +65,6 @@ export const openLink = async app => {
           return fate;
         }
       };
-    },
-    close: () => {
-      listener.closeAllConnections();
-      listener.close();
     },
   });
 };

@@ -6,6 +6,7 @@ import {
   givenInvoice,
   givenPromotion,
   givenRecall,
+  givenReturn,
 } from './given';
 import { products } from './products';
 
@@ -29,6 +30,11 @@ const routesOf = (stack, mount = '') =>
       : [];
   });
 
+// Bodies name North's own order and invoice by these, and `call` puts in the ids.
+const [ORDER, INVOICE] = ['<orders>', '<invoices>'];
+
+const RETURNED = { qty: 1, reason: 'expired', lot: 'L', serial: 'S' };
+
 export const GOOD_BODIES = {
   'POST /auth/login': { username: 'nobody', password: 'wrong' },
   'POST /auth/refresh': { refreshToken: 'none' },
@@ -40,12 +46,22 @@ export const GOOD_BODIES = {
     note: 'C',
     lines: [{ productId, qty: 1, seenQty: 1, seenPrice: '4.50' }],
   },
+  'POST /orders/:id/edits': {
+    edits: [{ key: 'A', line: { productId, add: 1 } }],
+  },
   'POST /orders/:id/delete': { shown: { [productId]: 0 } },
   'POST /orders/:id/submit': {
     shownDetails: { poNumber: 'B', note: 'C' },
     confirm: false,
     shown: [{ productId, qty: 7, unitPrice: '4.50', status: 'low' }],
   },
+  'PATCH /shorts': { items: [{ orderId: ORDER, productId, dismissedQty: 1 }] },
+  'POST /claims': {
+    invoiceId: INVOICE,
+    note: 'A',
+    lines: [{ productId, ...RETURNED }],
+  },
+  'POST /products/:id/claims': { note: 'A', ...RETURNED },
   'POST /totes/:id/start': { deviceId: 'A' },
   'POST /totes/:id/receipt': {
     shown: [{ productId, expectedQty: 1 }],
@@ -117,8 +133,16 @@ export const GOOD_BODIES = {
     orderId: null,
     date: '2026-01-01',
     lines: [
-      { itemNumber, qtyShipped: 500, unitPrice: '1.00', toteBarcode: 'T' },
+      {
+        itemNumber,
+        qtyShipped: 500,
+        unitPrice: '1.00',
+        toteBarcode: 'T',
+        substituteFor: itemNumber,
+      },
     ],
+    dueDate: '2026-02-01',
+    charges: [{ description: 'A', amount: '-1.00' }],
   },
   'PUT /wholesaler/articles/:id': {
     kind: 'recall',
@@ -128,9 +152,30 @@ export const GOOD_BODIES = {
     lotNumbers: ['L'],
     itemNumbers: [itemNumber],
   },
-  'POST /wholesaler/orders/:id/status': { status: 'shipped' },
-  'POST /wholesaler/claims/:id/status': { status: 'credited' },
+  'POST /wholesaler/orders/:id/status': {
+    status: 'shipped',
+    orderNumber: 'A',
+    deliveryDate: '2026-01-02',
+    reason: 'B',
+    lines: [{ itemNumber, confirmedQty: 0, reason: 'C' }],
+  },
+  'POST /wholesaler/receipts/:id/status': { status: 'collected' },
+  'POST /wholesaler/claims/:id/status': {
+    status: 'credited',
+    seenAmount: '4.50',
+    creditedAmount: '1.00',
+    note: 'A',
+  },
 };
+
+/** The path to each part of a body, at every depth. */
+export const pathsIn = value =>
+  value && typeof value === 'object'
+    ? Object.keys(value).flatMap(key => [
+        [key],
+        ...pathsIn(value[key]).map(path => [key, ...path]),
+      ])
+    : [];
 
 /** The server's routes by who may call them, and `call`, which tries one on North's own data. */
 export const walkRoutes = server => {
@@ -149,11 +194,23 @@ export const walkRoutes = server => {
   const northIds = {};
 
   beforeEach(async () => {
-    const invoice = await givenInvoice(server, [[products.atorvastatin, 1]]);
+    const invoice = await givenInvoice(server, [[products.atorvastatin, 99]]);
+    const received = await givenInvoice(
+      server,
+      [[products.lisinopril, 1, 'TOTE-B']],
+      { number: '9000' },
+    );
+    await server.north.post(`/totes/${received.totes[0].id}/receipt`, {
+      lines: [],
+    });
     Object.assign(northIds, {
+      stores: '100',
+      users: 'trainee',
       products: productId,
       invoices: invoice.id,
       totes: invoice.totes[0].id,
+      receipts: (await server.db('receipts').first()).id,
+      claims: (await givenReturn(server, invoice, products.atorvastatin, 1)).id,
       orders: (await givenDraft(server.north, [[products.atorvastatin, 1]])).id,
       'label-batches': (await givenBatch(server.north)).id,
       articles: (await givenRecall(server, products.atorvastatin)).id,
@@ -165,7 +222,7 @@ export const walkRoutes = server => {
   const call = (
     client,
     route,
-    { body = GOOD_BODIES[route] ?? {}, search = '' } = {},
+    { body = GOOD_BODIES[route] ?? {}, search = '', headers } = {},
   ) => {
     const [method, pattern] = route.split(' ');
     const path = pattern.replace(
@@ -174,10 +231,15 @@ export const walkRoutes = server => {
     );
     const ownPath =
       client === server.wholesaler ? path.replace('/wholesaler', '') : path;
+    const withIds = JSON.stringify(body).replace(
+      /<(orders|invoices)>/g,
+      (_match, area) => northIds[area],
+    );
     return client.send(
       method,
       `${ownPath}?${search}`,
-      method === 'GET' ? undefined : body,
+      method === 'GET' ? undefined : withIds,
+      headers,
     );
   };
 

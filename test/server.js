@@ -1,13 +1,14 @@
 // A real server on a database of its own, for one test file. Each test starts from the same rows.
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { createDatabase, dropDatabase } from '../dev/database';
 import { createApp } from '../server/app';
 import { hashPassword } from '../server/auth/passwords';
 import { createContext } from '../server/context';
-import { migrate } from '../server/database';
+import { insertAll } from '../server/database';
 import { createLogger } from '../server/http/logging';
+import { migrate } from '../server/migrations/migrate';
 import { apiClient } from './client';
+import { listen } from './listen';
 import { products } from './products';
 
 export const PASSWORD = randomUUID();
@@ -102,11 +103,8 @@ export const setUpEmptyServer = () => {
 
   beforeAll(async () => {
     await createDatabase(settings.DATABASE_URL);
-
-    listener = server.app.listen(0, '127.0.0.1');
-    listener.keepAliveTimeout = 0;
-    await once(listener, 'listening');
-    server.url = `http://127.0.0.1:${listener.address().port}`;
+    listener = await listen(server.app);
+    server.url = listener.url;
     server.stranger = apiClient(server.url);
     server.wholesaler = apiClient(
       `${server.url}/wholesaler`,
@@ -115,8 +113,8 @@ export const setUpEmptyServer = () => {
   });
 
   afterAll(async () => {
-    listener?.closeAllConnections();
     listener?.close();
+    await context.workers.stop();
     await db.destroy();
     await dropDatabase(settings.DATABASE_URL);
   });
@@ -128,6 +126,7 @@ export const setUpEmptyServer = () => {
 export const setUpServer = () => {
   const server = setUpEmptyServer();
   const { db, catalog, logs } = server;
+  let passwordHash;
 
   server.addProducts = async list => {
     await db('products').insert(
@@ -139,19 +138,29 @@ export const setUpServer = () => {
     await db('stock').insert(
       list.map(({ id, qtyAvailable }) => ({ productId: id, qtyAvailable })),
     );
-    for (const { id, unitPrice } of list.filter(product => product.unitPrice)) {
-      await db('prices').insert({ productId: id, tier: 'standard', unitPrice });
-    }
+    await insertAll(
+      db,
+      'prices',
+      list
+        .filter(product => product.unitPrice)
+        .map(({ id, unitPrice }) => ({
+          productId: id,
+          tier: 'standard',
+          unitPrice,
+        })),
+    );
     await catalog.refresh();
   };
 
-  beforeAll(() => migrate(db));
+  beforeAll(async () => {
+    await migrate(db);
+    passwordHash = await hashPassword(PASSWORD);
+  });
 
   beforeEach(async () => {
     logs.length = 0;
     await emptyTables(db);
     await db('stores').insert([NORTH, SOUTH]);
-    const passwordHash = await hashPassword(PASSWORD);
     for (const fields of USERS) {
       const user = { id: randomUUID(), passwordHash, ...fields };
       await db('users').insert(user);
@@ -170,4 +179,17 @@ export const setUpServer = () => {
   };
 
   return server;
+};
+
+/** A second server beside a test's own, with the `options` of its context. Answers `{ url, stop }`. */
+export const startSecondServer = async (settings, options) => {
+  const context = createContext(settings, options);
+  const { url, close } = await listen(createApp(context));
+  return {
+    url,
+    stop: () => {
+      close();
+      return context.db.destroy();
+    },
+  };
 };

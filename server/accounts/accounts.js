@@ -1,3 +1,4 @@
+import { todayIn } from '@amberline/rules/calendar';
 import { badInput } from '../http/errors.js';
 import { requiredText } from '../http/input.js';
 
@@ -19,9 +20,15 @@ export const toStore = row => ({
   accountNumber: row.accountNumber,
   name: row.name,
   priceTier: row.priceTier,
-  timeZone: row.timeZone,
-  cutoffTime: row.cutoffTime,
+  // A zone that the portal wrote wrongly is read as null, and a cut-off means nothing without one.
+  timeZone: row.timeZone ?? 'UTC',
+  cutoffTime: row.timeZone && row.cutoffTime,
   deliveryDays: membersOf(row.deliveryDays),
+});
+
+export const withToday = store => ({
+  ...store,
+  today: todayIn(store.timeZone),
 });
 
 export const storeWithAccount = async (db, accountNumber) => {

@@ -42,13 +42,15 @@ export const loadAnswers = (db, store, articleIds) =>
     .orderBy('answer.id', 'desc');
 
 /** When a recall `gained` that, as near as its row and `links` tell. */
-const timeOf = (gained, { updatedAt, links }) =>
-  max([
+const timeOf = (gained, { updatedAt, links }) => {
+  const gainedIds = new Set(gained.productIds);
+  return max([
     updatedAt,
     ...links
-      .filter(link => gained.productIds.includes(link.productId))
+      .filter(link => gainedIds.has(link.productId))
       .map(link => link.addedAt),
   ]);
+};
 
 /** All of a recall's answers, the one that stands for the store, and if none does, what it has gained since the last. */
 export const weighAnswers = (recall, rows) => {

@@ -4,7 +4,6 @@ import {
   dateIn,
   givenArticle,
   givenInvoice,
-  givenPromotion,
   givenRecall,
 } from '../../test/given';
 import { products } from '../../test/products';
@@ -79,19 +78,6 @@ test('"All lots" given as a lot number means checking all lots', async () => {
   await givenRecall(server, atorvastatin, { lotNumbers: ['All lots'] });
 
   expect((await list())[0].checkAllLots).toBe(true);
-});
-
-test('only running promotions are listed', async () => {
-  await givenPromotion(server, atorvastatin, '3.99');
-  await givenPromotion(server, lisinopril, '3.99', {
-    title: 'Over',
-    startsAt: dateIn(-9),
-    endsAt: dateIn(-3),
-  });
-
-  expect((await bodyOf(server.north.get('/promotions'))).items).toMatchObject([
-    { productIds: [atorvastatin.id] },
-  ]);
 });
 
 describe('searching', () => {
@@ -179,5 +165,37 @@ describe('a recall whose lots had expired 100 days ago', () => {
     await server.db('articles').update({ lotNumbers: 'AB17\nCD20' });
 
     expect(await isSetApart()).toBe(false);
+  });
+});
+
+describe('long newsletters', () => {
+  const text = 'A'.repeat(190_000);
+
+  beforeEach(async () => {
+    for (const day of [1, 2, 3]) {
+      await givenArticle(server, {
+        kind: 'newsletter',
+        body: `${day}<script>x</script>${text}`,
+        publishedAt: `2026-01-0${day}T00:00:00Z`,
+      });
+    }
+  });
+
+  test('are listed whole and in order', async () => {
+    const items = await list('kind=newsletter');
+
+    expect(items.map(item => item.body.replace(text, '…'))).toEqual([
+      '3…',
+      '2…',
+      '1…',
+    ]);
+  });
+
+  test('are made safe one at a time, off the main thread', async () => {
+    const run = jest.spyOn(server.workers, 'run');
+
+    await list('kind=newsletter');
+
+    expect(run).toHaveBeenCalledTimes(3);
   });
 });

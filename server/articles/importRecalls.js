@@ -28,6 +28,8 @@ const text = z
   .nullish()
   .transform(value => value ?? '');
 
+const shortText = text.pipe(z.string().max(40));
+
 const downloadSchema = z.object({
   results: z.array(
     z.object({
@@ -37,9 +39,9 @@ const downloadSchema = z.object({
         .string()
         .transform(date => date.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3'))
         .pipe(z.iso.date('Expected a date as YYYYMMDD.')),
-      recall_number: text,
+      recall_number: shortText,
       event_id: text,
-      classification: text,
+      classification: shortText,
       recalling_firm: text,
       reason_for_recall: text,
       code_info: text,
@@ -132,16 +134,18 @@ export const importRecalls = async (db, path, { report }) => {
     'id',
   );
 
-  await inTransaction(db, async trx => {
-    let done = 0;
-    for (const batch of chunk(articles, REPORTS_PER_BATCH)) {
-      await saveArticles(trx, batch);
-      done += batch.length;
-      if (done % REPORTS_PER_PROGRESS === 0) {
-        report(`Recalls: ${done} of ${articles.length}`);
-      }
+  // A store's answer waits for a change to its recall to commit, so each batch commits by itself.
+  let done = 0;
+  for (const batch of chunk(articles, REPORTS_PER_BATCH)) {
+    // A recall that the wholesaler has withdrawn has no `publishedAt`, and stays so.
+    await inTransaction(db, trx =>
+      saveArticles(trx, batch, { keep: ['publishedAt'] }),
+    );
+    done += batch.length;
+    if (done % REPORTS_PER_PROGRESS === 0) {
+      report(`Recalls: ${done} of ${articles.length}`);
     }
-  });
+  }
   return {
     recalls: articles.length,
     inCatalog: articles.filter(({ productIds }) => productIds.length > 0)

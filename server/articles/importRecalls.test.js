@@ -1,8 +1,6 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import { bodyOf } from '../../test/client';
+import { fileWith } from '../../test/files';
 import { givenInvoice } from '../../test/given';
 import { products } from '../../test/products';
 import { setUpServer } from '../../test/server';
@@ -13,9 +11,6 @@ const { atorvastatin, lisinopril, bigVial, smallVials } = products;
 
 const list = async (search = 'kind=recall') =>
   (await bodyOf(server.north.get(`/articles?${search}`))).items;
-
-const folder = mkdtempSync(join(tmpdir(), 'amberline-'));
-afterAll(() => rmSync(folder, { recursive: true }));
 
 const download = fields =>
   JSON.stringify({
@@ -33,12 +28,8 @@ const download = fields =>
     ],
   });
 
-const importFile = content => {
-  writeFileSync(join(folder, 'recalls'), content);
-  return importRecalls(server.db, join(folder, 'recalls'), {
-    report: () => {},
-  });
-};
+const importFile = content =>
+  importRecalls(server.db, fileWith(content), { report: () => {} });
 
 test.each([
   ['plain', download()],
@@ -63,6 +54,15 @@ test('importing again updates the recall and adds no second', async () => {
   await importFile(download({ status: 'Terminated' }));
 
   expect(await list()).toMatchObject([{ isTerminated: true }]);
+});
+
+test('a recall that the wholesaler withdrew is not published by the next import', async () => {
+  await importFile(download());
+  await bodyOf(server.wholesaler.delete(`/articles/${(await list())[0].id}`));
+
+  await importFile(download());
+
+  expect(await list()).toEqual([]);
 });
 
 test("where lots can't be told, all are to be checked and FDA's wording is shown as text", async () => {

@@ -1,7 +1,9 @@
 // What a store bought that recalls name. STRAIGHT_JOIN starts each query from the store's own
 // invoices, so its cost doesn't grow with the number of stores.
-import { namesLot } from '@amberline/rules/recalls';
+import { MAX_LINES } from '@amberline/rules/limits';
+import { lotsNamedBy } from '@amberline/rules/recalls';
 import { format, max, min, parseISO, subMonths } from 'date-fns';
+import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { storePacks } from '../packs/queries.js';
 
@@ -40,16 +42,29 @@ export const loadBoughtByArticle = (db, store) =>
     .join('article_products', 'article_products.productId', 'bought.productId')
     .groupBy('articleId');
 
-/** The store's invoice lines of the last 12 months for these products. */
-export const loadPurchases = (db, store, productIds) =>
-  boughtLines(db, store)
-    .select('invoiceId', 'number', 'date', 'qtyShipped', 'productId')
-    .whereIn('productId', productIds)
-    .orderBy('date', 'desc');
+const OF_ITS_PRODUCT = `MIN(date) OVER (PARTITION BY productId) AS firstDate,
+  ROW_NUMBER() OVER (PARTITION BY productId ORDER BY date DESC) AS recency`;
+
+/**
+ * The store's invoice lines of the last 12 months for these products, each with its product's
+ * `firstDate`. Past MAX_LINES, each product's oldest are left out, but never its latest.
+ */
+export const loadPurchases = (db, store, productIds) => {
+  const columns = ['invoiceId', 'number', 'date', 'qtyShipped', 'productId'];
+  const lines = boughtLines(db, store)
+    .select(...columns, db.raw(OF_ITS_PRODUCT))
+    .whereIn('productId', productIds);
+  return db
+    .select(...columns, 'firstDate')
+    .from(lines.as('bought'))
+    .orderBy('recency')
+    .limit(Math.max(MAX_LINES, productIds.length));
+};
 
 /** The lots of these products that the store's clerks scanned in, recounts included. */
 export const loadReceivedLots = async (db, store, productIds) => {
   const lots = await storePacks(db, store)
+    .fromRaw('packs FORCE INDEX (byProduct)')
     .select('productId', 'lot', 'receivedAt', 'invoiceId', 'number', 'toteId')
     .sum({ qty: 'qty' })
     .whereIn('productId', productIds)
@@ -60,37 +75,44 @@ export const loadReceivedLots = async (db, store, productIds) => {
   return lots.map(lot => ({ ...lot, qty: Number(lot.qty) }));
 };
 
-const recalledAmong = (receivedLots, recall) =>
-  uniqBy(
-    receivedLots.filter(
-      ({ productId, lot }) =>
-        recall.productIds.includes(productId) && namesLot(recall, lot),
-    ),
+const recalledAmong = (receivedLots, recall) => {
+  const isNamed = lotsNamedBy(recall);
+  return uniqBy(
+    receivedLots.filter(({ lot }) => isNamed(lot)),
     ({ toteId, productId, lot }) => [toteId, productId, lot].join(),
   );
+};
 
-/** What the store's invoices and receipts say about a recall. */
+const ofProducts = (byProduct, productIds) =>
+  productIds.flatMap(id => byProduct[id] ?? []);
+
+/** What the store's invoices and receipts say about a recall. `bought` and `received` are by product id. */
 export const weighPurchases = (recall, bought, received) => {
-  const purchases = bought.filter(
-    line =>
-      recall.kind === 'recall' && recall.productIds.includes(line.productId),
+  const boughtLinks = recall.links.filter(
+    link => recall.kind === 'recall' && bought[link.productId],
   );
-  const boughtLinks = recall.links.filter(link =>
-    purchases.some(line => line.productId === link.productId),
+  const boughtProductIds = boughtLinks.map(link => link.productId);
+  const purchases = orderBy(
+    ofProducts(bought, boughtProductIds),
+    'date',
+    'desc',
   );
   const affected = purchases.length > 0;
-  const receivedLots = recalledAmong(received, recall);
+  const receivedLots = recalledAmong(
+    ofProducts(received, recall.productIds),
+    recall,
+  );
   return {
     affected,
-    purchases,
+    purchases: purchases.map(({ firstDate, ...line }) => line),
     receivedLots,
-    boughtProductIds: boughtLinks.map(link => link.productId),
+    boughtProductIds,
     expiredBeforePurchase:
       affected &&
       receivedLots.length === 0 &&
       recall.lastExpiry !== null &&
       !recall.checkAllLots &&
-      purchases.every(line => line.date > recall.lastExpiry),
+      purchases.every(line => line.firstDate > recall.lastExpiry),
     // An old recall is news to a store when it first names something that the store bought.
     announcedAt: affected
       ? max([

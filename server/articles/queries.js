@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
-import sanitizeHtml from 'sanitize-html';
 import { toOffsetPage } from '../http/paging.js';
+import { inBatches } from '../http/sendList.js';
 import { loadAnswers, scopeOf, weighAnswers } from './answers.js';
 import {
   loadBoughtByArticle,
@@ -11,20 +11,15 @@ import {
 } from './purchases.js';
 import { matchingQuery } from './search.js';
 
-const SAFE_HTML = {
-  allowedTags: [...sanitizeHtml.defaults.allowedTags, 'img'],
-  allowedAttributes: {
-    a: ['href'],
-    img: ['src', 'alt'],
-    td: ['colspan', 'rowspan'],
-    th: ['colspan', 'rowspan'],
-  },
-  allowedSchemes: ['https', 'http', 'mailto', 'tel'],
-  allowedSchemesByTag: { img: ['https'] },
-  allowProtocolRelative: false,
-};
+export const ARTICLE_KINDS = ['news', 'recall', 'newsletter'];
 
-export const published = db =>
+const SANITIZER = new URL('./sanitize.js', import.meta.url);
+
+// About how many characters an article comes to, apart from its body.
+const SIZE_OF_FACTS = `COALESCE(LENGTH(lotNumbers), 0) +
+  100 * (SELECT COUNT(*) FROM article_products WHERE articleId = articles.id)`;
+
+const published = db =>
   db('articles').where('publishedAt', '<=', new Date(Date.now()));
 
 /** The recalls that are not terminated and name a product in the catalog, or this one. */
@@ -37,6 +32,16 @@ export const openRecalls = (db, productId) =>
         .select('articleId')
         .where(productId ? { productId } : {}),
     );
+
+/** A Set of those among the products that an open recall names. */
+export const loadRecalledIds = async (db, productIds) =>
+  new Set(
+    await published(db)
+      .join('article_products', 'articleId', 'articles.id')
+      .where({ kind: 'recall', isTerminated: false })
+      .whereIn('productId', productIds)
+      .pluck('productId'),
+  );
 
 const allButBody = db => [
   'id',
@@ -62,9 +67,12 @@ const withRecallFacts = async (db, store, rows) => {
   const allLinks = await db('article_products')
     .select('articleId', 'productId', 'addedAt')
     .whereIn('articleId', ids);
-  const allProductIds = allLinks.map(link => link.productId);
-  const bought = await loadPurchases(db, store, allProductIds);
-  const received = await loadReceivedLots(db, store, allProductIds);
+  const allProductIds = [...new Set(allLinks.map(link => link.productId))];
+  const [bought, received] = await Promise.all(
+    [loadPurchases, loadReceivedLots].map(async load =>
+      groupBy(await load(db, store, allProductIds), 'productId'),
+    ),
+  );
   const linksOf = groupBy(allLinks, 'articleId');
   const answersOf = groupBy(await loadAnswers(db, store, ids), 'articleId');
 
@@ -87,7 +95,7 @@ const withRecallFacts = async (db, store, rows) => {
 };
 
 // The portal may write a body straight to the table, so it is made safe on the way out.
-const loadArticles = async (db, store, ids) => {
+const loadArticles = async ({ db, workers }, store, ids) => {
   const rows = keyBy(
     await published(db)
       .select(...allButBody(db), 'body')
@@ -99,18 +107,35 @@ const loadArticles = async (db, store, ids) => {
     store,
     ids.map(id => rows[id]).filter(Boolean),
   );
-  return articles.map(article => ({
-    ...article,
-    body: sanitizeHtml(article.body, SAFE_HTML),
-  }));
+  const bodies = await workers.run(
+    SANITIZER,
+    'sanitizeAll',
+    articles.map(article => article.body),
+  );
+  return articles.map((article, at) => ({ ...article, body: bodies[at] }));
 };
 
-export const loadArticle = async (db, store, id) =>
-  (await loadArticles(db, store, [id]))[0];
+export const loadArticle = async (context, store, id) =>
+  (await loadArticles(context, store, [id]))[0];
+
+const articleBatches = async (context, store, ids) => {
+  const { db } = context;
+  const sizes = keyBy(
+    await db('articles')
+      .select('id', { size: db.raw(`LENGTH(body) + ${SIZE_OF_FACTS}`) })
+      .whereIn('id', ids),
+    'id',
+  );
+  return inBatches(
+    ids,
+    id => sizes[id]?.size ?? 0,
+    batch => loadArticles(context, store, batch),
+  );
+};
 
 /** Recalls that affect the store come first, the open before the terminated. Then the rest, newest first. */
 export const listArticles = async (
-  { db, catalog },
+  { db, catalog, workers },
   store,
   { kind, q, affected, ...page },
 ) => {
@@ -146,15 +171,26 @@ export const listArticles = async (
   }
 
   const { items, nextCursor } = toOffsetPage(ids.slice(page.cursor), page);
-  return { items: await loadArticles(db, store, items), nextCursor };
+  return {
+    batches: await articleBatches({ db, workers }, store, items),
+    nextCursor,
+  };
 };
 
-/** Open recalls with no more than a scan needs. */
-export const listOpenRecalls = async (db, store, { productId, ids }) => {
-  const rows = await openRecalls(db, productId)
-    .select(allButBody(db))
-    .modify(recalls => ids && recalls.whereIn('id', ids));
+/** Those of `ids` that are open recalls, with no more than a scan needs. */
+export const listOpenRecalls = async (db, store, { ids }) => {
+  const rows = await openRecalls(db).select(allButBody(db)).whereIn('id', ids);
   return (await withRecallFacts(db, store, rows)).map(
     ({ purchases, ...recall }) => recall,
   );
 };
+
+/** For `sendList`: every open recall, or those of one product or with these `ids`. */
+export const openRecallBatches = async (db, store, { productId, ids }) =>
+  inBatches(
+    await openRecalls(db, productId)
+      .select('id', { size: db.raw(SIZE_OF_FACTS) })
+      .modify(recalls => ids && recalls.whereIn('id', ids)),
+    ({ size }) => size,
+    batch => listOpenRecalls(db, store, { ids: batch.map(({ id }) => id) }),
+  );

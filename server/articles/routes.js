@@ -5,14 +5,21 @@ import { z } from 'zod';
 import { found } from '../http/errors.js';
 import { commaList, idInput, idOf, parse } from '../http/input.js';
 import { offsetPage } from '../http/paging.js';
+import { sendList } from '../http/sendList.js';
 import { writeOnce } from '../http/writeOnce.js';
 import { saveAnswer } from './answers.js';
-import { listArticles, listOpenRecalls, loadArticle } from './queries.js';
+import {
+  ARTICLE_KINDS,
+  listArticles,
+  loadArticle,
+  openRecallBatches,
+} from './queries.js';
 
-export const kindInput = z.enum(['news', 'recall', 'newsletter']);
+// Far more than any notice names.
+const MAX_SHOWN = 50_000;
 
 const listQuery = offsetPage.extend({
-  kind: kindInput.optional(),
+  kind: z.enum(ARTICLE_KINDS).optional(),
   q: textUpTo(MAX_SEARCH_LENGTH).optional(),
   affected: z.stringbool().optional(),
 });
@@ -24,36 +31,37 @@ const acknowledgementBody = z.object({
   qtyFound: countInput,
   shown: z
     .object({
-      lotNumbers: z.array(z.string()),
-      productIds: z.array(idInput),
+      lotNumbers: z.array(z.string()).max(MAX_SHOWN),
+      productIds: z.array(idInput).max(MAX_SHOWN),
       checkAllLots: z.boolean(),
     })
     .optional(),
 });
 
-export const articleRoutes = ({ db, catalog }) => {
+export const articleRoutes = context => {
+  const { db } = context;
   const router = Router();
 
   router.get('/articles', async (req, res) => {
-    res.json(
-      await listArticles(
-        { db, catalog },
-        req.store,
-        parse(listQuery, req.query),
-      ),
+    await sendList(
+      res,
+      await listArticles(context, req.store, parse(listQuery, req.query)),
     );
   });
 
   router.get('/articles/:id', async (req, res) => {
     res.json(
-      found(await loadArticle(db, req.store, idOf(req, 'article')), 'article'),
+      found(
+        await loadArticle(context, req.store, idOf(req, 'article')),
+        'article',
+      ),
     );
   });
 
   router.put('/articles/:id/acknowledgement', async (req, res) => {
     const { qtyFound, shown } = parse(acknowledgementBody, req.body);
     const id = idOf(req, 'recall');
-    const article = await loadArticle(db, req.store, id);
+    const article = await loadArticle(context, req.store, id);
     const recall = found(article?.kind === 'recall' ? article : null, 'recall');
     await writeOnce(db, req, trx =>
       saveAnswer(trx, {
@@ -64,17 +72,13 @@ export const articleRoutes = ({ db, catalog }) => {
         scope: shown ?? recall,
       }),
     );
-    res.json(await loadArticle(db, req.store, id));
+    res.json(await loadArticle(context, req.store, id));
   });
 
   router.get('/open-recalls', async (req, res) => {
-    res.json({
-      items: await listOpenRecalls(
-        db,
-        req.store,
-        parse(openRecallsQuery, req.query),
-      ),
-      nextCursor: null,
+    const query = parse(openRecallsQuery, req.query);
+    await sendList(res, {
+      batches: await openRecallBatches(db, req.store, query),
     });
   });
 

@@ -1,6 +1,7 @@
 import { crc32 } from 'node:zlib';
+import difference from 'lodash/difference.js';
 import differenceBy from 'lodash/differenceBy.js';
-import { insertAll } from '../database.js';
+import { insertAll, upsertAll } from '../database.js';
 
 const toRow = ({ productIds, lotNumbers, ...fields }) => ({
   ...fields,
@@ -10,9 +11,18 @@ const toRow = ({ productIds, lotNumbers, ...fields }) => ({
 
 const keyOf = ({ articleId, productId }) => articleId + productId;
 
-/** Adds or replaces articles. A link that stays is left alone, so that its `addedAt` is true. */
-export const saveArticles = async (trx, articles) => {
-  await trx('articles').insert(articles.map(toRow)).onConflict().merge();
+/**
+ * Adds articles, or replaces all but their columns to `keep`. A link that stays is left alone, so
+ * that its `addedAt` is true.
+ */
+export const saveArticles = async (trx, articles, { keep = [] } = {}) => {
+  const rows = articles.map(toRow);
+  await upsertAll(
+    trx,
+    'articles',
+    rows,
+    difference(Object.keys(rows[0]), keep),
+  );
 
   const wanted = articles.flatMap(({ id, productIds }) =>
     productIds.map(productId => ({ articleId: id, productId })),

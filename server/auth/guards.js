@@ -1,6 +1,6 @@
 import { hash, timingSafeEqual } from 'node:crypto';
-import { todayIn } from '@amberline/rules/calendar';
 import { missingRole } from '@amberline/rules/roles';
+import { withToday } from '../accounts/accounts.js';
 import { Refusal } from '../http/errors.js';
 
 const bearerOf = req =>
@@ -13,7 +13,7 @@ export const requireUser = sessions => async (req, _res, next) => {
   const { user, store } = await sessions.forToken(bearerOf(req));
   req.callerId = user.id;
   req.user = user;
-  req.store = { ...store, today: todayIn(store.timeZone) };
+  req.store = withToday(store);
   next();
 };
 
@@ -34,5 +34,6 @@ export const requireWholesaler = apiKey => (req, _res, next) => {
     );
   }
   req.callerId = 'wholesaler';
+  req.callerSecret = apiKey;
   next();
 };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { usernameInput } from '../accounts/accounts.js';
 import { Refusal } from '../http/errors.js';
 import { parse } from '../http/input.js';
-import { isPassword } from './passwords.js';
+import { checkSignIn } from './checkSignIn.js';
 import { accountLocked } from './sessions.js';
 
 const loginBody = z.object({
@@ -12,7 +12,7 @@ const loginBody = z.object({
 });
 const refreshBody = z.object({ refreshToken: z.string().min(1).max(200) });
 
-export const authRoutes = ({ db, sessions, throttle }) => {
+export const authRoutes = ({ db, logger, sessions, throttle }) => {
   const router = Router();
 
   router.post('/login', async (req, res) => {
@@ -20,7 +20,7 @@ export const authRoutes = ({ db, sessions, throttle }) => {
     const user = await db('users').where({ username }).first();
     const isRight = await throttle.attempt(
       { account: user?.id ?? username, address: req.ip },
-      () => isPassword(user?.passwordHash, password),
+      () => checkSignIn({ db, logger }, user, { username, password }),
     );
     if (!isRight) {
       throw new Refusal(

@@ -35,7 +35,7 @@ export const loadProductHistory = async (db, store, productId) => {
     ])
     .first();
   const { onOrderQty } = await db('orders')
-    .sum({ onOrderQty: 'qty' })
+    .sum({ onOrderQty: db.raw('IFNULL(confirmedQty, qty)') })
     .join('order_lines', 'orderId', 'orders.id')
     .where({ storeId: store.id, productId })
     .whereIn('orders.status', ON_ORDER_STATUSES)

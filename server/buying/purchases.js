@@ -23,7 +23,7 @@ const TIMES_BY_QUANTITY = `
   ) bought GROUP BY productId, qty ORDER BY productId, qty`;
 
 const ON_ORDER = `
-  SELECT productId, SUM(qty) AS qty FROM orders STRAIGHT_JOIN order_lines ON orderId = orders.id
+  SELECT productId, SUM(IFNULL(confirmedQty, qty)) AS qty FROM orders STRAIGHT_JOIN order_lines ON orderId = orders.id
   WHERE storeId = :storeId AND orders.status IN (:onOrder) GROUP BY productId`;
 
 const VERSION = `
@@ -70,5 +70,15 @@ export const createPurchases = db => {
     return { items, timesBought };
   };
 
-  return { of };
+  /** Answers `work(purchases)`. It starts on the kept sums while they are checked, and runs again if they had changed. */
+  const using = async (store, work) => {
+    const known = kept.get(store.id);
+    const [current, answer] = await Promise.all([
+      of(store),
+      known && work(known),
+    ]);
+    return current === known ? answer : work(current);
+  };
+
+  return { of, using };
 };

@@ -23,7 +23,7 @@ export const buyingRoutes = ({ db, purchases }) => {
   router.get('/orders/:id/swaps', async (req, res) => {
     const order = await loadOrder(db, req.store, idOf(req, 'order'));
     res.json({
-      items: await loadSwaps(db, req.store, order),
+      items: await loadSwaps(db, req.store, order.lines),
       nextCursor: null,
     });
   });

@@ -39,6 +39,42 @@ test('a product with no price for the store is not offered', async () => {
   expect((await byCode(atorvastatin.upc)).status).toBe(404);
 });
 
+test("once its tier's price is removed, a store pays the standard one", async () => {
+  await givenProductChange(server, atorvastatin, { prices: { gold: '4.10' } });
+
+  await givenProductChange(server, atorvastatin, { prices: { gold: null } });
+
+  expect((await priceFor(server.south)).unitPrice).toBe('4.50');
+});
+
+test('removing the standard price leaves the product only to tiers with their own', async () => {
+  await givenProductChange(server, atorvastatin, {
+    prices: { standard: null, gold: '4.10' },
+  });
+
+  expect((await byCode(atorvastatin.upc)).status).toBe(404);
+  expect((await priceFor(server.south)).unitPrice).toBe('4.10');
+});
+
+test.each([
+  [[null, '4.10'], '4.10'],
+  [['4.10', null], '4.50'],
+])(
+  'of the prices %j for one item in one update, the last stands',
+  async (prices, expected) => {
+    await bodyOf(
+      server.wholesaler.patch('/products', {
+        items: prices.map(gold => ({
+          itemNumber: atorvastatin.itemNumber,
+          prices: { gold },
+        })),
+      }),
+    );
+
+    expect((await priceFor(server.south)).unitPrice).toBe(expected);
+  },
+);
+
 test('a price written by the portal shows in the very next search', async () => {
   await server
     .db('prices')

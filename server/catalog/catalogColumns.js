@@ -1,6 +1,7 @@
 // The columns of a catalog file. Each reads a cell into its stored value, or throws the reason it can't.
 import { toGtin } from '@amberline/rules/gtin';
 import { toNdc11 } from '@amberline/rules/ndc';
+import { isReadableSchedule, readSchedule } from '@amberline/rules/schedules';
 import { codeOf, isRuinedCode, numberOf, RUINED_CODE } from '../files/cells.js';
 
 export class BadCell extends Error {}
@@ -77,10 +78,8 @@ const flag = cell => {
 };
 
 const schedule = cell => {
-  const level = cell.toUpperCase().replace(/^C-?/, '');
-  const numeral = { 2: 'II', 3: 'III', 4: 'IV', 5: 'V' }[level] ?? level;
-  check(/^(II|III|IV|V)$/.test(numeral), 'Write CII, CIII, CIV or CV.');
-  return `C${numeral}`;
+  check(isReadableSchedule(cell), 'Write CII, CIII, CIV or CV.');
+  return readSchedule(cell);
 };
 
 const webAddress = cell => {
@@ -116,7 +115,7 @@ export const COLUMNS = {
   description: blankAs(null, text(1000)),
   imageUrl: blankAs(null, webAddress),
   rx: flag,
-  deaSchedule: blankAs(null, schedule),
+  deaSchedule: schedule,
   serialized: flag,
   refrigerated: flag,
   discontinued: flag,

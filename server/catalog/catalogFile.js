@@ -61,7 +61,7 @@ const readRow = ({ row, cells }, columns, problems) => {
 };
 
 /** `{ fields, ignored, records: [{ row, values }] }`. Throws, naming the bad rows, if there are any. */
-export const readCatalogFile = async bytes => {
+export const readCatalogFile = bytes => {
   const table = readTable(bytes, CATALOG_LIMITS);
   const headerAt = table.findIndex(({ cells }) =>
     cells.some(cell => headingOf(cell) === 'itemnumber'),

@@ -9,7 +9,7 @@ import {
   manifestWithoutStockLoader,
   manifestWithStockLoader,
 } from './manifests.js';
-import { loadPage } from './pages.js';
+import { loadPage, pricingFor } from './pages.js';
 
 // A new price list has every device ask for the same pages, by the same checksums.
 const PAGE_KEPT_MS = 60_000;
@@ -21,7 +21,6 @@ const pricingOf = ({ priceTier, today }) => ({ priceTier, today });
 
 const readStock = async db => {
   const asOf = new Date(Date.now());
-
   const rows = await db('stock')
     .select('rowNo', 'qtyAvailable')
     .join('products', 'id', 'productId');
@@ -34,9 +33,11 @@ export const catalogCopyRoutes = context => {
   const withStock = manifestWithStockLoader(context);
   const withoutStock = manifestWithoutStockLoader(context);
 
-  const readPage = async (id, pricing) =>
-    JSON.stringify(found(await loadPage(db, id, pricing), 'page'));
-  const pageAt = sharedFor(PAGE_KEPT_MS, (_checksum, id, pricing) =>
+  const readPage = async (id, pricing) => {
+    const page = found(await loadPage(db, id, pricing), 'page');
+    return { checksum: page.checksum, json: JSON.stringify(page) };
+  };
+  const sharedPage = sharedFor(PAGE_KEPT_MS, (_checksum, id, pricing) =>
     readPage(id, pricing),
   );
 
@@ -53,14 +54,15 @@ export const catalogCopyRoutes = context => {
 
   router.get('/catalog/:page', async (req, res) => {
     const { checksum } = parse(pageQuery, req.query);
-    const [id, pricing] = [req.params.page, pricingOf(req.store)];
-    res
-      .type('json')
-      .send(
-        await (checksum
-          ? pageAt(checksum, id, pricing)
-          : readPage(id, pricing)),
-      );
+    const id = req.params.page;
+    const pricing = pricingFor(id, req.store);
+    const shared = checksum && (await sharedPage(checksum, id, pricing));
+    // A reading with another checksum was of a change, which may since have been undone.
+    const page =
+      shared && shared.checksum === checksum
+        ? shared
+        : await readPage(id, pricing);
+    res.type('json').send(page.json);
   });
 
   router.get('/stock', async (_req, res) => {

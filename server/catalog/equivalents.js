@@ -1,8 +1,13 @@
 import { cheapestFirst, swapFor } from '@amberline/rules/equivalents';
+import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
+import { loadRecalledIds } from '../articles/queries.js';
 import { selectProducts } from './products.js';
 
-const selectBuyable = async (db, store, condition, values, fields) => {
+// A line may have dozens of candidates.
+const LINES_PER_QUERY = 250;
+
+export const selectBuyable = async (db, store, condition, values, fields) => {
   const inStock = `${condition} AND qtyAvailable > 0 AND NOT discontinued`;
   return (await selectProducts(db, store, inStock, values, fields)).filter(
     product => product.price,
@@ -26,24 +31,13 @@ export const rankEquivalents = async (db, store, { id, equivalenceGroup }) => {
 
 // The rule is swapFor's. This only spares it the many products that could never pass.
 const MAY_REPLACE_A_LINE = `products.id IN (
-  SELECT other.id FROM order_lines
-  JOIN products own ON own.id = order_lines.productId
+  SELECT other.id FROM products own
   JOIN products other USING (equivalenceGroup, size, packQty)
-  WHERE orderId = :orderId)`;
+  WHERE own.id IN (:ids))`;
 
-const loadRecalledIds = async (db, productIds) =>
-  new Set(
-    await db('article_products')
-      .join('articles', 'articles.id', 'articleId')
-      .where({ kind: 'recall', isTerminated: false })
-      .where('publishedAt', '<=', new Date())
-      .whereIn('productId', productIds)
-      .pluck('productId'),
-  );
-
-export const loadSwaps = async (db, store, { id, lines }) => {
+const loadSomeSwaps = async (db, store, lines) => {
   const candidates = await selectBuyable(db, store, MAY_REPLACE_A_LINE, {
-    orderId: id,
+    ids: lines.map(line => line.productId),
   });
   const byGroup = groupBy(candidates, 'equivalenceGroup');
   // A line's own product is among these, unless it needs a swap anyway.
@@ -60,4 +54,12 @@ export const loadSwaps = async (db, store, { id, lines }) => {
     );
     return swap ? { productId: line.productId, ...swap } : [];
   });
+};
+
+export const loadSwaps = async (db, store, lines) => {
+  const swaps = [];
+  for (const some of chunk(lines, LINES_PER_QUERY)) {
+    swaps.push(...(await loadSomeSwaps(db, store, some)));
+  }
+  return swaps;
 };

@@ -1,19 +1,22 @@
-// Imports a catalog file in one transaction. Only rows that differ are written, so a
-// daily file locks few products and changes few of the pages that devices download.
+// Imports a catalog file, once every row of it has been checked. Only rows that differ are written,
+// so a daily file locks few products and changes few of the pages that devices download.
 import { readFile, stat } from 'node:fs/promises';
 import chunk from 'lodash/chunk.js';
+import partition from 'lodash/partition.js';
+import without from 'lodash/without.js';
 import { v7 as uuid } from 'uuid';
 import { insertAll, inTransaction, upsertAll } from '../database.js';
 import { badFile } from '../files/errors.js';
 import { parse, tierInput } from '../http/input.js';
 import { badRows, CATALOG_LIMITS, readCatalogFile } from './catalogFile.js';
 
+const ROWS_PER_BATCH = 250;
 const ROWS_PER_REPORT = 10_000;
 
 const withoutZeros = itemNumber => itemNumber.replace(/^0+/, '');
 
-const loadExisting = async (trx, fields, tier) => {
-  const rows = await trx('products')
+const loadExisting = async (db, fields, tier) => {
+  const rows = await db('products')
     .select([...new Set(['id', 'rowNo', 'name', 'unitPrice', ...fields])])
     .leftJoin('stock', 'stock.productId', 'id')
     .leftJoin('prices', join =>
@@ -42,32 +45,46 @@ const checkNewProducts = (records, existing) => {
   }
 };
 
-const planWrites = (records, existing, tier) => {
-  const plan = { added: [], changed: [], prices: [], stock: [] };
-  for (const { values } of records) {
-    const { unitPrice, qtyAvailable, ...product } = values;
-    const before = existing.get(product.itemNumber.toUpperCase());
-    const id = before?.id ?? uuid();
-    if (!before) {
-      plan.added.push({ id, ...product });
-    } else if (
-      Object.keys(product).some(field => product[field] !== before[field])
-    ) {
-      plan.changed.push({
-        id,
-        rowNo: before.rowNo,
-        name: before.name,
-        ...product,
-      });
-    }
-    if (qtyAvailable !== before?.qtyAvailable) {
-      plan.stock.push({ productId: id, qtyAvailable });
-    }
-    if (unitPrice && unitPrice !== before?.unitPrice) {
-      plan.prices.push({ productId: id, tier, unitPrice });
-    }
-  }
-  return plan;
+/** The rows to write for one record: any of a `newProduct`, a `changedProduct`, its `stock` and its `price`. */
+const planWrites = (
+  { unitPrice, qtyAvailable, ...product },
+  existing,
+  tier,
+) => {
+  const before = existing.get(product.itemNumber.toUpperCase());
+  const id = before?.id ?? uuid();
+  const hasChanged =
+    before &&
+    Object.keys(product).some(field => product[field] !== before[field]);
+  return {
+    newProduct: !before && { id, ...product },
+    changedProduct: hasChanged && {
+      id,
+      rowNo: before.rowNo,
+      name: before.name,
+      ...product,
+    },
+    stock: qtyAvailable !== before?.qtyAvailable && {
+      productId: id,
+      qtyAvailable,
+    },
+    price: unitPrice &&
+      unitPrice !== before?.unitPrice && { productId: id, tier, unitPrice },
+  };
+};
+
+const rowsOf = (plans, part) => plans.map(plan => plan[part]).filter(Boolean);
+
+const write = async (trx, plans, fields) => {
+  await insertAll(trx, 'products', rowsOf(plans, 'newProduct'));
+  await upsertAll(trx, 'stock', rowsOf(plans, 'stock'), ['qtyAvailable']);
+  await upsertAll(trx, 'prices', rowsOf(plans, 'price'), ['unitPrice']);
+  await upsertAll(
+    trx,
+    'products',
+    rowsOf(plans, 'changedProduct'),
+    without(fields, 'unitPrice', 'qtyAvailable'),
+  );
 };
 
 export const importCatalog = async (db, path, { tier: tierName, report }) => {
@@ -78,52 +95,43 @@ export const importCatalog = async (db, path, { tier: tierName, report }) => {
     );
   }
   report('Reading the file…');
-  const { fields, ignored, records } = await readCatalogFile(
-    await readFile(path),
-  );
+  const { fields, ignored, records } = readCatalogFile(await readFile(path));
   if (ignored.length > 0) {
     report(`Not catalog columns, so left out: ${ignored.join(', ')}`);
   }
 
-  const inSteps = async (what, rows, write) => {
-    let done = 0;
-    for (const step of chunk(rows, ROWS_PER_REPORT)) {
-      await write(step);
-      done += step.length;
-      report(`${what}: ${done} of ${rows.length}`);
+  const existing = await loadExisting(db, fields, tier);
+  checkNewProducts(records, existing);
+  const plans = records
+    .map(({ values }) => planWrites(values, existing, tier))
+    .filter(plan => Object.values(plan).some(Boolean));
+  const [additions, updates] = partition(plans, 'newProduct');
+
+  const reportProgress = (what, batchNo, { length }) => {
+    const done = Math.min((batchNo + 1) * ROWS_PER_BATCH, length);
+    if (done % ROWS_PER_REPORT === 0 || done === length) {
+      report(`${what}: ${done} of ${length}`);
     }
   };
 
-  return inTransaction(db, async trx => {
-    const existing = await loadExisting(trx, fields, tier);
-    checkNewProducts(records, existing);
-    const { added, changed, prices, stock } = planWrites(
-      records,
-      existing,
-      tier,
-    );
-    const productFields = fields.filter(
-      field => !['unitPrice', 'qtyAvailable'].includes(field),
-    );
-    await inSteps('New products', added, rows =>
-      insertAll(trx, 'products', rows),
-    );
-    await inSteps('Prices', prices, rows =>
-      upsertAll(trx, 'prices', rows, ['unitPrice']),
-    );
-    await inSteps('Stock', stock, rows =>
-      upsertAll(trx, 'stock', rows, ['qtyAvailable']),
-    );
-    // Last, since adding a changed product to an order waits for the commit.
-    await inSteps('Changed products', changed, rows =>
-      upsertAll(trx, 'products', rows, productFields),
-    );
-    return {
-      rows: records.length,
-      added: added.length,
-      changed: changed.length,
-      priced: prices.length,
-      restocked: stock.length,
-    };
+  // The database may yet refuse a new item number, so these go first, and all or none.
+  await inTransaction(db, async trx => {
+    for (const [at, batch] of chunk(additions, ROWS_PER_BATCH).entries()) {
+      await write(trx, batch, fields);
+      reportProgress('New products', at, additions);
+    }
   });
+  // Adding a product to an order waits for a change to it to commit, so these commit as they go.
+  for (const [at, batch] of chunk(updates, ROWS_PER_BATCH).entries()) {
+    await inTransaction(db, trx => write(trx, batch, fields));
+    reportProgress('Updates', at, updates);
+  }
+
+  return {
+    rows: records.length,
+    added: additions.length,
+    changed: rowsOf(plans, 'changedProduct').length,
+    priced: rowsOf(plans, 'price').length,
+    restocked: rowsOf(plans, 'stock').length,
+  };
 };

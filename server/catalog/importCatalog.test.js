@@ -1,7 +1,5 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { fileWith } from '../../test/files';
 import { products } from '../../test/products';
 import { setUpServer } from '../../test/server';
 import { importCatalog } from './importCatalog.js';
@@ -9,16 +7,8 @@ import { importCatalog } from './importCatalog.js';
 const server = setUpServer();
 const { atorvastatin } = products;
 
-const folder = mkdtempSync(join(tmpdir(), 'amberline-'));
-afterAll(() => rmSync(folder, { recursive: true }));
-
-const importFile = (content, tier = 'standard') => {
-  writeFileSync(join(folder, 'catalog'), content);
-  return importCatalog(server.db, join(folder, 'catalog'), {
-    tier,
-    report: () => {},
-  });
-};
+const importFile = (content, tier = 'standard') =>
+  importCatalog(server.db, fileWith(content), { tier, report: () => {} });
 
 const lookUp = async (code, client = server.north) =>
   (await client.get(`/products/by-code?code=${code}`)).body;
@@ -131,4 +121,24 @@ test('a file can mark products as refrigerated', async () => {
   await importFile(`item_number,refrigerated\n${atorvastatin.itemNumber},Y\n`);
 
   expect((await lookUp(atorvastatin.itemNumber)).refrigerated).toBe(true);
+});
+
+test.each(['Schedule II', '2N', 'c-ii'])(
+  'a schedule written as %s is stored as CII',
+  async written => {
+    await importFile(`item_number,name,dea_schedule\n700,ZINC,${written}`);
+
+    expect(
+      await server
+        .db('products')
+        .where({ itemNumber: '700' })
+        .pluck('deaSchedule'),
+    ).toEqual(['CII']);
+  },
+);
+
+test("a schedule that can't be read is a bad row", async () => {
+  await expect(
+    importFile('item_number,name,dea_schedule\n700,ZINC,NARC'),
+  ).rejects.toThrow('Row 2, dea_schedule "NARC"');
 });

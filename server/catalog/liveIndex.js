@@ -3,7 +3,11 @@
 import { createCatalogIndex } from '@amberline/rules/catalogIndex';
 import { unpackRows } from '@amberline/rules/catalogPages';
 import { coalesce } from '@amberline/rules/coalesce';
+import chunk from 'lodash/chunk.js';
+import union from 'lodash/union.js';
 import { listPages, loadPage } from './pages.js';
+
+const PAGES_AT_ONCE = 3;
 
 /** Answers a function that hands `setPage` each page of a kind that has changed since it last ran. */
 const follow = (db, kind, setPage) => {
@@ -11,11 +15,17 @@ const follow = (db, kind, setPage) => {
   return async () => {
     const pages = await listPages(db, kind);
     const current = new Map(pages.map(page => [page.pageNo, page.checksum]));
-    for (const pageNo of new Set([...current.keys(), ...checksums.keys()])) {
-      if (current.get(pageNo) !== checksums.get(pageNo)) {
-        setPage(pageNo, unpackRows(await loadPage(db, `${kind}-${pageNo}`)));
+    const changed = union([...current.keys()], [...checksums.keys()]).filter(
+      pageNo => current.get(pageNo) !== checksums.get(pageNo),
+    );
+    for (const pageNos of chunk(changed, PAGES_AT_ONCE)) {
+      const loaded = await Promise.all(
+        pageNos.map(pageNo => loadPage(db, `${kind}-${pageNo}`)),
+      );
+      pageNos.forEach((pageNo, at) => {
+        setPage(pageNo, unpackRows(loaded[at]));
         checksums.set(pageNo, current.get(pageNo));
-      }
+      });
     }
   };
 };

@@ -1,6 +1,12 @@
 // Reads products with a store's price and stock, always from the database.
 import { bestOffer, stockStatus } from '@amberline/rules/prices';
+import { readSchedule } from '@amberline/rules/schedules';
+import chunk from 'lodash/chunk.js';
+import difference from 'lodash/difference.js';
 import { badInput, Refusal } from '../http/errors.js';
+
+// Other requests get their turns between queries.
+const PRODUCTS_PER_QUERY = 500;
 
 export const PRODUCT_FIELDS = [
   'id',
@@ -15,7 +21,6 @@ export const PRODUCT_FIELDS = [
   'manufacturer',
   'units',
   'discontinued',
-
   'size',
   'unit',
   'packQty',
@@ -43,12 +48,16 @@ export const COST_JOINS = `
 export const PRICE_JOINS = `
   LEFT JOIN stock ON stock.productId = products.id ${COST_JOINS}`;
 
+// A product may be in any number of promotions, and only the cheapest can apply. Left to choose,
+// MySQL may start from the promotions, and so read them all again for each product.
 export const pricedColumns = (fields = PRODUCT_FIELDS) => `
   ${fields.map(field => `products.${field}`).join(', ')}, ${STOCK} AS qtyAvailable,
   ${STORE_PRICE} AS storePrice,
-  (SELECT GROUP_CONCAT(promoPrice, ' ', endsAt)
-    FROM promotion_items offer JOIN promotions ON promotions.id = offer.promotionId
-    WHERE offer.productId = products.id AND :today BETWEEN startsAt AND endsAt) AS offers`;
+  (SELECT CONCAT(promoPrice, ' ', endsAt)
+    FROM promotion_items offer FORCE INDEX (PRIMARY)
+    STRAIGHT_JOIN promotions ON promotions.id = offer.promotionId
+    WHERE offer.productId = products.id AND :today BETWEEN startsAt AND endsAt
+    ORDER BY promoPrice, endsAt DESC LIMIT 1) AS cheapestOffer`;
 
 const splitNdcs = innerNdcs => (innerNdcs ? innerNdcs.split(' ') : []);
 
@@ -70,7 +79,7 @@ export const toProduct = row => ({
   description: row.description,
   imageUrl: row.imageUrl,
   rx: Boolean(row.rx),
-  deaSchedule: row.deaSchedule,
+  deaSchedule: readSchedule(row.deaSchedule),
   serialized: Boolean(row.serialized),
   refrigerated: Boolean(row.refrigerated),
   discontinued: Boolean(row.discontinued),
@@ -83,7 +92,7 @@ const toOffer = text => {
 };
 
 const toPrice = (row, store, fetchedAt) => {
-  const offers = row.offers ? row.offers.split(',').map(toOffer) : [];
+  const offers = row.cheapestOffer ? [toOffer(row.cheapestOffer)] : [];
   const { promoPrice, promoEnds } = bestOffer(
     store.today,
     row.storePrice,
@@ -123,10 +132,12 @@ export const selectProducts = async (db, store, condition, values, fields) => {
 
 /** A Map by id. */
 export const loadProducts = async (db, store, ids) => {
-  const products =
-    ids.length > 0
-      ? await selectProducts(db, store, 'products.id IN (:ids)', { ids })
-      : [];
+  const products = [];
+  for (const some of chunk(ids, PRODUCTS_PER_QUERY)) {
+    products.push(
+      ...(await selectProducts(db, store, 'products.id IN (:some)', { some })),
+    );
+  }
   return new Map(products.map(product => [product.id, product]));
 };
 
@@ -156,12 +167,24 @@ export const unknownProduct = productId =>
     { productIds: [productId] },
   );
 
+/** Refuses unless each item's `productId` names a product. */
+export const checkInCatalog = async (db, items) => {
+  const ids = items.map(item => item.productId);
+  const [unknownId] = difference(
+    ids,
+    await db('products').whereIn('id', ids).pluck('id'),
+  );
+  if (unknownId) {
+    throw unknownProduct(unknownId);
+  }
+};
+
 /** Gives each row that has a `productId` its `product`. */
 export const withProducts = async (db, store, rows) => {
   const products = await loadProducts(db, store, [
     ...new Set(rows.map(row => row.productId)),
   ]);
-  return rows.map(row => ({ ...row, product: products.get(row.productId) }));
+  return rows.map(row => ({ product: products.get(row.productId), ...row }));
 };
 
 /** Gives each item that has an `itemNumber` its `productId`, or refuses and names the unknown. */

@@ -24,7 +24,7 @@ const searchQuery = offsetPage.extend({
 });
 const codeQuery = z.object({ code: requiredText(MAX_CODE_LENGTH) });
 
-export const catalogRoutes = ({ db, catalog, purchases }) => {
+export const catalogRoutes = ({ db, catalog, priceGuide, purchases }) => {
   const router = Router();
 
   const productIn = async req => {
@@ -35,7 +35,7 @@ export const catalogRoutes = ({ db, catalog, purchases }) => {
   router.get('/products', async (req, res) => {
     res.json(
       await searchProducts(
-        { db, catalog, purchases },
+        { db, catalog, priceGuide, purchases },
         req.store,
         parse(searchQuery, req.query),
       ),

@@ -1,7 +1,6 @@
 // The index ranks names. Which packages of each come first depends on the store, and on live
 // prices and stock, so those are read for just the names that a page reaches.
-import { rowsOf } from '@amberline/rules/search/packages';
-import { loadPrices } from './products.js';
+import { loadBestPackages } from './bestPackages.js';
 
 /** Gives each group the places that its rows take in the whole list. A cursor is such a place. */
 const withPlaces = (groups, perName) => {
@@ -19,16 +18,19 @@ const toItem = row => ({
   discontinued: row.price.status === 'discontinued',
 });
 
-const loadRows = async (db, store, timesBought, placed) => {
-  const ids = placed.flatMap(({ group }) => group.products.map(({ id }) => id));
-  const prices = await loadPrices(db, store, ids);
-  const buyer = {
-    today: store.today,
+/** The rows before the place `until`. */
+const loadRows = async (context, store, timesBought, placed, until) => {
+  const packages = await loadBestPackages(
+    context,
+    store,
     timesBought,
-    priceOf: ({ id }) => prices.get(id),
-  };
-  return placed.flatMap(({ group, start, end }) =>
-    rowsOf(group, buyer, end - start).map((row, at) => ({
+    placed.map(({ group, start, end }) => ({
+      group,
+      count: Math.min(end, until) - start,
+    })),
+  );
+  return placed.flatMap(({ start }, nameNo) =>
+    packages[nameNo].map((row, at) => ({
       item: toItem(row),
       place: start + at,
     })),
@@ -37,18 +39,19 @@ const loadRows = async (db, store, timesBought, placed) => {
 
 const itemsOf = rows => rows.map(({ item }) => item);
 
-export const searchProducts = async (
-  { db, catalog, purchases },
+const searchFor = async (
+  context,
   store,
+  timesBought,
   { q, name, perName = Infinity, cursor, limit },
 ) => {
-  const { timesBought } = await purchases.of(store);
-  const rowsFor = placed => loadRows(db, store, timesBought, placed);
+  const rowsFor = (placed, until = Infinity) =>
+    loadRows(context, store, timesBought, placed, until);
 
   // Look further while products that the store isn't offered leave the page short.
   for (let reach = limit + 1; ; reach *= 4) {
     const count = cursor + reach;
-    const { groups, closest, ...notes } = catalog.search(q, {
+    const { groups, closest, ...notes } = context.catalog.search(q, {
       timesBought,
       count,
       name,
@@ -56,6 +59,7 @@ export const searchProducts = async (
     const placed = withPlaces(groups, perName);
     const rows = await rowsFor(
       placed.filter(({ start, end }) => end > cursor && start < count),
+      count,
     );
     const page = rows.filter(({ place }) => place >= cursor);
 
@@ -69,3 +73,8 @@ export const searchProducts = async (
     }
   }
 };
+
+export const searchProducts = (context, store, query) =>
+  context.purchases.using(store, ({ timesBought }) =>
+    searchFor(context, store, timesBought, query),
+  );

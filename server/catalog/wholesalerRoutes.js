@@ -1,4 +1,7 @@
 import { Router } from 'express';
+import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
 import { upsertAll } from '../database.js';
@@ -9,22 +12,56 @@ import {
   tierInput,
 } from '../http/input.js';
 import { writeOnce } from '../http/writeOnce.js';
+import { mapInTurns } from '../workers/mapInTurns.js';
 import { withProductIds } from './products.js';
 
 const MAX_ITEMS = 10_000;
+const PRICES_PER_BATCH = 1000;
 
-const productsBody = z.object({
-  items: z
-    .array(
-      z.object({
-        itemNumber: itemNumberInput,
-        qtyAvailable: z.int32().min(0).optional(),
-        discontinued: z.boolean().optional(),
-        prices: z.record(tierInput, moneyInput).default({}),
-      }),
-    )
-    .max(MAX_ITEMS),
+const productsBody = z.strictObject({
+  items: z.array(z.unknown()).max(MAX_ITEMS),
 });
+
+// Keyed by its place in the body, so that a refusal names that.
+const oneItem = z.strictObject({
+  items: z.record(
+    z.string(),
+    z.strictObject({
+      itemNumber: itemNumberInput,
+      qtyAvailable: z.int32().min(0).optional(),
+      discontinued: z.boolean().optional(),
+      prices: z.record(tierInput, moneyInput.nullable()).default({}),
+    }),
+  ),
+});
+
+// With many tiers, a body holds a quarter of a million prices.
+const parseItems = body =>
+  mapInTurns(
+    parse(productsBody, body).items,
+    (item, at) => parse(oneItem, { items: { [at]: item } }).items[at],
+  );
+
+// Where a product comes twice, the later price stands.
+const priceRowsOf = ([productId, items]) =>
+  Object.entries(Object.assign({}, ...items.map(item => item.prices))).map(
+    ([tier, unitPrice]) => ({ productId, tier, unitPrice }),
+  );
+
+/** A price of null removes it. */
+const setPrices = async (trx, rows) => {
+  const [removed, set] = partition(rows, { unitPrice: null });
+  await upsertAll(trx, 'prices', set, ['unitPrice']);
+  for (const [tier, ofTier] of Object.entries(groupBy(removed, 'tier'))) {
+    await trx('prices')
+      .where({ tier })
+      .whereIn(
+        'productId',
+        ofTier.map(row => row.productId),
+      )
+      .delete();
+  }
+};
 
 const updateProducts = async (trx, given) => {
   // Two updates that lock rows in the same order can't deadlock.
@@ -34,14 +71,13 @@ const updateProducts = async (trx, given) => {
     .map(({ productId, qtyAvailable }) => ({ productId, qtyAvailable }));
   await upsertAll(trx, 'stock', stock, ['qtyAvailable']);
 
-  const prices = items.flatMap(({ productId, prices: byTier }) =>
-    Object.entries(byTier).map(([tier, unitPrice]) => ({
-      productId,
-      tier,
-      unitPrice,
-    })),
+  const prices = await mapInTurns(
+    Object.entries(groupBy(items, 'productId')),
+    priceRowsOf,
   );
-  await upsertAll(trx, 'prices', prices, ['unitPrice']);
+  for (const batch of chunk(prices.flat(), PRICES_PER_BATCH)) {
+    await setPrices(trx, batch);
+  }
 
   for (const discontinued of [true, false]) {
     const ids = items
@@ -58,7 +94,7 @@ export const catalogWholesalerRoutes = ({ db }) => {
   const router = Router();
 
   router.patch('/products', async (req, res) => {
-    const { items } = parse(productsBody, req.body);
+    const items = await parseItems(req.body);
     await writeOnce(db, req, trx => updateProducts(trx, items));
     res.json({ updated: items.length });
   });

@@ -108,7 +108,7 @@ describe('with 3 of 10 received, and $700 claimed', () => {
   test('the claim follows a correction that the portal wrote', async () => {
     await server.db('invoice_lines').update({ qtyShipped: 5 });
 
-    await followPortalInvoices(server.db);
+    await followPortalInvoices(server);
 
     expect(await server.db('claims').pluck('amount')).toEqual(['200.00']);
   });
@@ -117,8 +117,8 @@ describe('with 3 of 10 received, and $700 claimed', () => {
     await server.db('invoice_lines').update({ qtyShipped: 5 });
 
     await Promise.all([
-      followPortalInvoices(server.db),
-      followPortalInvoices(server.db),
+      followPortalInvoices(server),
+      followPortalInvoices(server),
     ]);
 
     expect(await server.db('claim_lines').pluck('amount')).toEqual(['200.00']);

@@ -1,18 +1,33 @@
 import groupBy from 'lodash/groupBy.js';
+import { found } from '../http/errors.js';
+import { pageByDate } from '../http/paging.js';
 
-/** The claims that `filter` picks, oldest first, each with its lines. */
-export const loadClaims = async (db, filter) => {
-  const claims = await db('claims')
-    .select('claims.*', 'toteId')
+const PRODUCT_COLUMNS = ['itemNumber', 'name', 'ndc', 'size', 'packQty'];
+
+const selectClaims = db =>
+  db('claims')
+    .select('claims.*', 'toteId', 'accountNumber', {
+      invoiceNumber: 'number',
+      toteBarcode: 'barcode',
+      claimedBy: 'displayName',
+    })
+    .join('invoices', 'invoices.id', 'claims.invoiceId')
+    .join('stores', 'stores.id', 'invoices.storeId')
     .leftJoin('receipts', 'receipts.id', 'receiptId')
-    .where(filter)
-    .orderBy(['claims.createdAt', 'claims.id']);
+    .leftJoin('totes', 'totes.id', 'toteId')
+    .leftJoin(
+      'users',
+      'users.id',
+      db.raw('IFNULL(claims.userId, receipts.userId)'),
+    );
+
+const withLines = async (db, claims) => {
   if (claims.length === 0) {
     return [];
   }
   const lines = groupBy(
     await db('claim_lines')
-      .select('claim_lines.*', 'itemNumber', 'name')
+      .select('claim_lines.*', ...PRODUCT_COLUMNS)
       .join('products', 'products.id', 'productId')
       .whereIn(
         'claimId',
@@ -25,4 +40,48 @@ export const loadClaims = async (db, filter) => {
     ...claim,
     lines: (lines[claim.id] ?? []).map(({ claimId, lineNo, ...line }) => line),
   }));
+};
+
+/** The claims that `filter` picks, oldest first, each with its lines. */
+export const loadClaims = async (db, filter) =>
+  withLines(
+    db,
+    await selectClaims(db)
+      .where(filter)
+      .orderBy(['claims.createdAt', 'claims.id']),
+  );
+
+/** Refuses with 404 unless `filter` picks it. */
+export const loadClaim = async (db, id, filter) => {
+  const [claim] = await loadClaims(db, { 'claims.id': id, ...filter });
+  return found(claim, 'claim');
+};
+
+/** One page of the claims that `filter` picks and that have one of the statuses. */
+export const pageOfClaims = async (db, filter, { status, ...page }, order) => {
+  const { items, nextCursor } = await pageByDate(
+    selectClaims(db).where(filter).whereIn('claims.status', status),
+    page,
+    {
+      table: 'claims',
+      column: 'createdAt',
+      order,
+      lineCount: '(SELECT COUNT(*) FROM claim_lines WHERE claimId = claims.id)',
+    },
+  );
+  return { items: await withLines(db, items), nextCursor };
+};
+
+export const packKey = ({ productId, serial }) => `${productId} ${serial}`;
+
+/** A Set with the `packKey` of each of these packs whose serial is on a claim that was not declined. */
+export const loadClaimedPacks = async (db, store, packs) => {
+  const claimed = await db('invoices')
+    .select('productId', 'serial')
+    .join('claims', 'invoiceId', 'invoices.id')
+    .join('claim_lines', 'claimId', 'claims.id')
+    .where({ storeId: store.id })
+    .whereNot({ status: 'declined' })
+    .whereIn('serial', packs.map(pack => pack.serial).filter(Boolean));
+  return new Set(claimed.map(packKey));
 };

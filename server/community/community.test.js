@@ -1,9 +1,9 @@
-import { once } from 'node:events';
 import { addSeconds } from 'date-fns';
 import express from 'express';
 import { createDecoder } from 'fast-jwt';
 import { communitySite } from '../../dev/communitySite';
 import { apiClient, bodyOf } from '../../test/client';
+import { listen } from '../../test/listen';
 import { setUpServer } from '../../test/server';
 import { travelTo } from '../../test/time';
 
@@ -13,10 +13,9 @@ let site;
 let ticket;
 
 beforeEach(async () => {
-  site = express()
-    .use(communitySite(server.settings.COMMUNITY_SECRET))
-    .listen(0, '127.0.0.1');
-  await once(site, 'listening');
+  site = await listen(
+    express().use(communitySite(server.settings.COMMUNITY_SECRET)),
+  );
   ticket = new URL(
     (await bodyOf(server.north.post('/community/sso'))).url,
   ).searchParams.get('ticket');
@@ -25,11 +24,8 @@ beforeEach(async () => {
 afterEach(() => site.close());
 
 const isAdmitted = async given =>
-  (
-    await fetch(`http://127.0.0.1:${site.address().port}/?ticket=${given}`, {
-      redirect: 'manual',
-    })
-  ).status === 302;
+  (await fetch(`${site.url}/?ticket=${given}`, { redirect: 'manual' }))
+    .status === 302;
 
 test('a ticket admits once', async () => {
   expect([await isAdmitted(ticket), await isAdmitted(ticket)]).toEqual([

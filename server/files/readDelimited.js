@@ -30,21 +30,25 @@ const separatorOf = text => {
 const withDecimalPoint = cell =>
   cell.replace(/^(\s*\d{1,3}),(\d{3}\s*)$/, '$1.$2');
 
-/** The cells of a CSV or TSV file. */
-export const readDelimited = bytes => {
+/** Hands `onRow` each row of a CSV or TSV file, as `{ row, cells }`. */
+export const readDelimited = (bytes, onRow) => {
   const text = decode(bytes).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) {
     throw notText();
   }
   const delimiter = separatorOf(text);
-  const { data, errors } = Papa.parse(text, { delimiter });
-  const quoting = errors.find(error => error.type === 'Quotes');
-  if (quoting) {
-    throw badFile(
-      `Row ${quoting.row + 1} has a quotation mark that is not closed properly.`,
-    );
-  }
-  return delimiter === ';'
-    ? data.map(cells => cells.map(withDecimalPoint))
-    : data;
+  let row = 0;
+  const step = ({ data, errors }) => {
+    row++;
+    if (errors.some(error => error.type === 'Quotes')) {
+      throw badFile(
+        `Row ${row} has a quotation mark that is not closed properly.`,
+      );
+    }
+    onRow({
+      row,
+      cells: delimiter === ';' ? data.map(withDecimalPoint) : data,
+    });
+  };
+  Papa.parse(text, { delimiter, step });
 };

@@ -28,9 +28,12 @@ export const gunzip = (bytes, { maxUnpackedMb }) => {
   }
 };
 
-const rowsOf = (bytes, limits) => {
+const forEachRow = (bytes, limits, onRow) => {
   if (isOfType(bytes, 'zip')) {
-    return readWorkbook(bytes, limits);
+    readWorkbook(bytes, limits).forEach((each, at) =>
+      onRow({ row: at + 1, ...each }),
+    );
+    return;
   }
   const plain = isOfType(bytes, 'gz') ? gunzip(bytes, limits) : bytes;
   // Decoding is the slow part, so a file that is plainly too long is refused before it.
@@ -38,18 +41,22 @@ const rowsOf = (bytes, limits) => {
   if (linesWithDigits.length > 2 * limits.maxRows) {
     throw tooManyRows(limits);
   }
-  return readDelimited(plain).map(cells => ({ cells, isHidden: false }));
+  readDelimited(plain, onRow);
 };
 
 /** The rows that hold anything, as `{ row, cells, isHidden }`, numbered as a spreadsheet numbers them. */
 export const readTable = (bytes, limits) => {
-  const rows = rowsOf(bytes, limits)
-    .map(({ cells, isHidden }, index) => ({
-      isHidden,
-      row: index + 1,
-      cells: cells.map(cell => cell.trim()),
-    }))
-    .filter(({ cells }) => cells.some(Boolean));
+  const rows = [];
+  // A sheet may end in a million empty rows, so those are never kept.
+  forEachRow(bytes, limits, ({ row, cells: untrimmed, isHidden = false }) => {
+    const cells = untrimmed.map(cell => cell.trim());
+    if (cells.some(Boolean)) {
+      rows.push({ row, cells, isHidden });
+    }
+    if (rows.length > 2 * limits.maxRows) {
+      throw tooManyRows(limits);
+    }
+  });
   if (rows.length === 0) {
     throw badFile('The file is empty.');
   }

@@ -1,8 +1,9 @@
 // A new recall or price list sets every device fetching at once. So that no user waits behind
 // them, requests of the lowest priority (RFC 9218) take turns, and too long a line is turned away.
+import { finished } from 'node:stream';
 import onHeaders from 'on-headers';
 import pLimit from 'p-limit';
-import { Refusal } from './errors.js';
+import { busy } from './errors.js';
 
 const AT_ONCE = 3;
 const LONGEST_LINE = 200;
@@ -18,16 +19,12 @@ export const queueBackgroundRequests = ({
       return next();
     }
     if (inTurn.pendingCount >= longestLine) {
-      throw new Refusal(
-        429,
-        'busy',
-        'The wholesaler is busy. Try again in a moment.',
-      );
+      throw busy();
     }
-    // A turn ends as the reply starts, so slow Wi-Fi holds nobody up.
+    // A turn ends as the reply starts, so slow Wi-Fi holds nobody up, or once the device has gone.
     const answered = new Promise(resolve => {
       onHeaders(res, resolve);
-      res.once('close', resolve);
+      finished(res, resolve);
     });
     inTurn(() => {
       if (!res.closed) {

@@ -18,6 +18,7 @@ beforeEach(async () => {
   held = [];
   link = await openLink(
     express()
+      .use('/left', (_req, res, next) => res.destroy().once('close', next))
       .use(queueBackgroundRequests({ atOnce: 1, longestLine: 1 }))
       .get('/slow', (_req, res) => held.push(res))
       .get('/quick', (_req, res) => res.json({}))
@@ -56,3 +57,12 @@ test.each(['end', 'destroy'])(
     expect(held).toHaveLength(2);
   },
 );
+
+test('a device that left while its token was checked keeps no turn', async () => {
+  held[0].end();
+  await until(() => held.length > 1);
+  held[1].end();
+  await Promise.allSettled([client.get('/left', BACKGROUND)]);
+
+  expect((await client.get('/quick', BACKGROUND)).status).toBe(200);
+});

@@ -2,12 +2,12 @@ import { datedName } from '@amberline/rules/calendar';
 import { nameInput } from '@amberline/rules/inputs';
 import { z } from 'zod';
 import { insertIfNew } from '../database.js';
-import { idInput, parse } from './input.js';
+import { newIdInput, parse } from './input.js';
 import { newIdFor, writeOnce } from './writeOnce.js';
 
 // The app makes the id, so that it can start one offline.
 const createBody = z.object({
-  id: idInput.optional(),
+  id: newIdInput.optional(),
   name: nameInput.optional(),
 });
 

@@ -1,3 +1,5 @@
+import { isDatabaseDown, isLockTimeout } from '../databaseErrors.js';
+
 /** A request that the server understood and turned down. The message is shown to store staff. */
 export class Refusal extends Error {
   constructor(status, code, message, details = {}) {
@@ -13,6 +15,16 @@ export const badInput = message => new Refusal(400, 'bad_input', message);
 export const notFound = thing =>
   new Refusal(404, 'not_found', `That ${thing} was not found.`);
 
+export const busy = () =>
+  new Refusal(429, 'busy', 'The wholesaler is busy. Try again in a moment.');
+
+export const databaseDown = () =>
+  new Refusal(
+    503,
+    'database_down',
+    "The wholesaler's database is not answering. Try again in a moment.",
+  );
+
 /** Answers the row, or refuses with 404. */
 export const found = (row, thing) => {
   if (!row) {
@@ -24,6 +36,9 @@ export const found = (row, thing) => {
 const toRefusal = error => {
   if (error instanceof Refusal) {
     return error;
+  }
+  if (isLockTimeout(error)) {
+    return busy();
   }
   if (error.type === 'entity.too.large') {
     return new Refusal(
@@ -38,18 +53,25 @@ const toRefusal = error => {
     : null;
 };
 
-export const answerError = (error, _req, res, next) => {
+const serverError = () =>
+  new Refusal(
+    500,
+    'server_error',
+    'Something went wrong at the wholesaler. Try again in a moment.',
+  );
+
+const refuse = (res, { status, code, message, details }) =>
+  res.status(status).json({ code, message, ...details });
+
+export const answerError = (error, _req, res, _next) => {
   const refusal = toRefusal(error);
-  if (res.headersSent) {
-    next(error);
-  } else if (refusal) {
-    const { status, code, message, details } = refusal;
-    res.status(status).json({ code, message, ...details });
-  } else {
-    res.err = error; // pino-http logs it with the request.
-    res.status(500).json({
-      code: 'server_error',
-      message: 'Something went wrong at the wholesaler. Try again in a moment.',
-    });
+  if (refusal && !res.headersSent) {
+    return refuse(res, refusal);
   }
+  res.err = error; // pino-http logs it with the request.
+  if (res.headersSent) {
+    // So that what was sent doesn't pass for all of it.
+    return res.destroy();
+  }
+  refuse(res, isDatabaseDown(error) ? databaseDown() : serverError());
 };

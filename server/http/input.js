@@ -4,7 +4,14 @@ import { toCents, toMoney } from '@amberline/rules/money';
 import { z } from 'zod';
 import { badInput, found } from './errors.js';
 
-export const idInput = z.guid('Give a UUID.').toLowerCase();
+/** The id of something that the request creates. */
+export const newIdInput = z.guid('Give a UUID.').toLowerCase();
+
+/** The id of something that exists. The portal may have given it one that is no UUID. */
+export const idInput = z
+  .string('Give an id.')
+  .regex(/^[!-~]{1,36}$/, 'Give an id.')
+  .toLowerCase();
 
 export const dateInput = z.iso
   .date('Give a date as YYYY-MM-DD.')
@@ -21,10 +28,20 @@ export const instantInput = z.iso
   )
   .transform(instant => new Date(instant));
 
-export const moneyInput = z
+export const timeOfDayInput = z.iso.time({
+  precision: -1,
+  error: 'Give a time as HH:MM.',
+});
+
+export const signedMoneyInput = z
   .string('Give money as a string, such as "4.50".')
-  .regex(/^\d{1,8}(\.\d{1,2})?$/, 'Give an amount such as "4.50".')
+  .regex(/^-?\d{1,8}(\.\d{1,2})?$/, 'Give an amount such as "4.50".')
   .transform(money => toMoney(toCents(money)));
+
+export const moneyInput = signedMoneyInput.refine(
+  money => money >= 0,
+  'This must not be negative.',
+);
 
 export const requiredText = max =>
   textUpTo(max).min(1, 'This must not be empty.');
@@ -50,16 +67,42 @@ export const itemNumberInput = requiredText(20);
 export const accountNumberInput = requiredText(40);
 export const tierInput = requiredText(40);
 
+const isTimeZone = timeZone => {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone }));
+  } catch {
+    return false;
+  }
+};
+
+export const timeZoneInput = requiredText(64).refine(
+  isTimeZone,
+  'Give a time zone such as America/New_York.',
+);
+
+export const noFields = z.strictObject({});
+
+// A misspelt field is also a missing one, and its spelling is the better clue.
+const firstFault = issues => {
+  const unknown = issues.find(issue => issue.code === 'unrecognized_keys');
+  return unknown
+    ? {
+        path: [...unknown.path, unknown.keys[0]],
+        message: 'There is no such field.',
+      }
+    : issues[0];
+};
+
 /** Answers the checked value, or refuses with 400 and the field at fault. */
 export const parse = (schema, value) => {
   const { data, error } = schema.safeParse(value ?? {});
   if (error) {
-    const [{ path, message }] = error.issues;
+    const { path, message } = firstFault(error.issues);
     throw badInput(path.length > 0 ? `${path.join('.')}: ${message}` : message);
   }
   return data;
 };
 
-/** The `:id` in the path. One that is no UUID names nothing. */
+/** The `:id` in the path. One that could be no id names nothing. */
 export const idOf = (req, thing) =>
   found(idInput.safeParse(req.params.id).data, thing);

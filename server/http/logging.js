@@ -4,7 +4,7 @@ import pinoHttp from 'pino-http';
 
 // A database error's message and stack quote its SQL, values and all.
 const describeError = error =>
-  error.sql
+  error.sqlMessage
     ? { code: error.code, message: error.sqlMessage }
     : { code: error.code, message: error.message, stack: error.stack };
 
@@ -26,7 +26,8 @@ export const logRequests = logger =>
     logger,
     genReqId: requestId,
     wrapSerializers: false,
-    customLogLevel: (_req, res) => (res.statusCode >= 500 ? 'error' : 'info'),
+    customLogLevel: (_req, res) =>
+      res.err || res.statusCode >= 500 ? 'error' : 'info',
     serializers: {
       req: req => ({
         id: req.id,

@@ -1,32 +1,77 @@
 // Applies a write at most once for its Idempotency-Key. The key is inserted in the
 // write's own transaction, so it is kept exactly when the write is, and of two servers
 // that race, the second waits for the first and then finds the key taken.
+import { createHmac } from 'node:crypto';
+import { configure } from 'safe-stable-stringify';
 import { v5 as uuidFromName, v7 as uuid } from 'uuid';
+import { z } from 'zod';
 import { inTransaction, insertIfNew } from '../database.js';
-import { badInput } from './errors.js';
+import { Refusal } from './errors.js';
+import { parse } from './input.js';
+
+const UUIDS = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/gi;
+
+const withSortedFields = configure({ maximumDepth: 20 });
+
+export const keyInput = z
+  .string()
+  .regex(
+    /^[!-~]{1,128}$/,
+    'An Idempotency-Key is 1 to 128 printable ASCII characters.',
+  );
 
 const keyOf = req => {
   const key = req.get('Idempotency-Key');
-  if (key !== undefined && !/^[!-~]{1,128}$/.test(key)) {
-    throw badInput(
-      'An Idempotency-Key is 1 to 128 printable ASCII characters.',
+  return key === undefined ? null : parse(keyInput, key);
+};
+
+// The wholesaler's requests may hold a password, which must not be guessable from the table.
+const fingerprintOf = (req, { method, path, query = {}, body = {} }) =>
+  createHmac('sha256', req.callerSecret ?? '')
+    .update(withSortedFields([method, path, query, body]))
+    .digest('hex');
+
+/** Uses up the write's key, and answers whether it is the first to. */
+const isFirst = async (trx, req, write) => {
+  const key = { callerId: req.callerId, requestKey: write.key };
+  const fingerprint = fingerprintOf(req, write);
+  if (await insertIfNew(trx, 'idempotency_keys', { ...key, fingerprint })) {
+    return true;
+  }
+  const first = await trx('idempotency_keys').where(key).first();
+  if (first.fingerprint && first.fingerprint !== fingerprint) {
+    throw new Refusal(
+      422,
+      'key_reused',
+      'That Idempotency-Key was used for a different request, so this one was not saved.',
     );
   }
-  return key;
+  return false;
 };
 
 /** Answers what `work` does, or undefined for a repeat. */
-export const writeOnce = (db, req, work) => {
-  const requestKey = keyOf(req);
-  return inTransaction(db, async trx => {
-    const isNew =
-      !requestKey ||
-      (await insertIfNew(trx, 'idempotency_keys', {
-        callerId: req.callerId,
-        requestKey,
-      }));
-    return isNew ? work(trx) : undefined;
-  });
+export const writeOnce = async (db, req, work) => {
+  const { method, baseUrl, path, query, body } = req;
+  const asked = { key: keyOf(req), method, path: baseUrl + path, query, body };
+  const write = () =>
+    inTransaction(db, async trx =>
+      !asked.key || (await isFirst(trx, req, asked)) ? work(trx) : undefined,
+    );
+  // Requests to one route that name the same id wait for the same row.
+  const ids = JSON.stringify([path, body]).match(UUIDS) ?? [];
+  const rows = ids.map(id => req.route.path + id);
+  return req.app.locals.inWriteTurn({ sender: req.store?.id, rows }, write);
+};
+
+/** For a request that carries other `writes`, each `{ key, method, path, body }` as it would be sent alone. */
+export const withoutRepeats = async (trx, req, writes) => {
+  const firsts = [];
+  for (const write of writes) {
+    if (await isFirst(trx, req, write)) {
+      firsts.push(write);
+    }
+  }
+  return firsts;
 };
 
 /** An id for what the request creates. A repeat gets the same one, and so finds the first. */
@@ -35,9 +80,11 @@ export const newIdFor = req =>
     ? uuidFromName(`${req.callerId}/${keyOf(req)}`, uuidFromName.URL)
     : uuid();
 
+export const wantsNoBody = req => req.get('Prefer') === 'return=minimal';
+
 /** Answers with `load()`, unless the caller has more writes to send and asked for no body. */
 export const answerWrite = async (req, res, load) => {
-  if (req.get('Prefer') === 'return=minimal') {
+  if (wantsNoBody(req)) {
     res.status(204).end();
   } else {
     res.json(await load());

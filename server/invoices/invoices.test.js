@@ -1,27 +1,15 @@
-import { execFileSync } from 'node:child_process';
 import { bodyOf } from '../../test/client';
-import { givenInvoice } from '../../test/given';
-import { makeProduct, products } from '../../test/products';
+import { givenDraft, givenInvoice } from '../../test/given';
+import { products } from '../../test/products';
 import { setUpServer } from '../../test/server';
 
 const server = setUpServer();
-const { atorvastatin, brandStatin, lisinopril } = products;
+const { blisters } = products;
 
-// In a process of its own, since PDF.js needs real ES modules.
-const READ_PAGES = `
-  require('unpdf').extractText(new Uint8Array(fs.readFileSync(0))).then(({ text }) => console.log(JSON.stringify(text)))`;
-
-const pagesOf = async lines => {
-  const { id } = await givenInvoice(server, lines);
-  const input = await bodyOf(server.north.get(`/invoices/${id}/pdf`));
-  return JSON.parse(
-    execFileSync(process.execPath, ['-e', READ_PAGES], { input })
-      .toString()
-      .trim()
-      .split('\n')
-      .at(-1),
-  );
-};
+const FREIGHT_AND_TAX = [
+  { description: 'Freight', amount: '5.00' },
+  { description: 'Sales tax', amount: '1.00' },
+];
 
 const numbersFor = async search =>
   (await bodyOf(server.north.get(`/invoices?${search}`))).items.map(
@@ -54,37 +42,84 @@ test('a percent sign in a number search is no wildcard', async () => {
   expect(await numbersFor('number=%25')).toEqual([]);
 });
 
-test('the PDF of 3 × 19.99 and 7 × 4.35 totals 90.42', async () => {
+test.each(['#700101', '# 700101', 'Invoice #700101'])(
+  '%j finds its invoice',
+  async typed => {
+    await givenInvoice(server, [], { number: '700101' });
+
+    expect(await numbersFor(`number=${encodeURIComponent(typed)}`)).toEqual([
+      '700101',
+    ]);
+  },
+);
+
+test('$10 of goods with freight and tax totals $16', async () => {
   expect(
-    (
-      await pagesOf([
-        [brandStatin, 3],
-        [lisinopril, 7],
-      ])
-    )[0],
-  ).toContain('Total $90.42');
+    await givenInvoice(server, [[blisters, 1]], { charges: FREIGHT_AND_TAX }),
+  ).toMatchObject({ total: '16.00', charges: FREIGHT_AND_TAX });
 });
 
-test('the PDF has the letterhead, the store and the NDCs', async () => {
-  expect((await pagesOf([[atorvastatin, 1]]))[0]).toMatch(
-    /Test Wholesale.*North Pharmacy.*90117-326-01/s,
-  );
+test('sending an invoice again replaces its charges', async () => {
+  await givenInvoice(server, [[blisters, 1]], { charges: FREIGHT_AND_TAX });
+
+  expect(await givenInvoice(server, [[blisters, 1]])).toMatchObject({
+    total: '10.00',
+    charges: [],
+  });
 });
 
-test('the PDF keeps accents', async () => {
-  const cream = makeProduct('7', 'CRÈME ČAJ 5 μg', null);
-  await server.addProducts([cream]);
+test('a credit memo needs no lines', async () => {
+  const memo = {
+    accountNumber: '100',
+    date: '2026-05-01',
+    charges: [{ description: 'Rebate', amount: '-3' }],
+  };
 
-  expect((await pagesOf([[cream, 1]]))[0]).toContain('CRÈME ČAJ 5 μg');
+  expect(
+    await bodyOf(server.wholesaler.put('/invoices/CM-1', memo)),
+  ).toMatchObject({ total: '-3.00' });
 });
 
-test('every page of a long PDF has the column titles', async () => {
-  const pages = await pagesOf(Array(100).fill([atorvastatin, 1]));
+test('a credit memo for goods has no tote to receive', async () => {
+  expect(await givenInvoice(server, [[blisters, -1, null]])).toMatchObject({
+    total: '-10.00',
+    totes: [],
+  });
+});
 
-  expect(pages.map(page => page.includes('NDC or UPC'))).toEqual([
-    true,
-    true,
-    true,
-    true,
+test("what the portal's total holds beyond its lines is shown as a charge", async () => {
+  const { id } = await givenInvoice(server, [[blisters, 1]]);
+
+  await server.db('invoices').update({ total: '16.00' });
+
+  expect((await bodyOf(server.north.get(`/invoices/${id}`))).charges).toEqual([
+    { description: 'Not itemized', amount: '6.00' },
   ]);
+});
+
+test("a period's total covers every page, less its credits", async () => {
+  await givenInvoice(server, [[blisters, 9]], {
+    number: 'EARLY',
+    date: '2026-04-30',
+  });
+  await givenInvoice(server, [[blisters, 3]], {
+    number: 'A',
+    date: '2026-05-01',
+  });
+  await givenInvoice(server, [[blisters, -1]], {
+    number: 'B',
+    date: '2026-05-02',
+  });
+
+  expect(
+    await bodyOf(server.north.get('/invoices?from=2026-05-01&limit=1')),
+  ).toMatchObject({ count: 2, total: '20.00' });
+});
+
+test('an invoice for an order that is still a draft is refused, with the reason', async () => {
+  const { id } = await givenDraft(server.north, [[blisters, 1]]);
+
+  await expect(
+    givenInvoice(server, [[blisters, 1]], { orderId: id }),
+  ).rejects.toThrow(/409.*still a draft/);
 });

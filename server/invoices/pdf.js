@@ -1,7 +1,8 @@
+// A long invoice takes seconds to draw, so this runs on a worker thread.
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { formatDate } from '@amberline/rules/calendar';
+import { invoiceTitle } from '@amberline/rules/invoices';
 import { dollars } from '@amberline/rules/money';
 import { countOf, withCommas } from '@amberline/rules/words';
 import PDFDocument from 'pdfkit';
@@ -27,36 +28,48 @@ const HEADER_HEIGHT = 21;
 const TOTAL_HEIGHT = 40;
 
 const COLUMNS = [
-  { title: 'Item', width: 58, of: ({ product }) => product.itemNumber },
-  {
-    title: 'NDC or UPC',
-    width: 82,
-    of: ({ product }) => product.ndc ?? product.upc ?? '',
-  },
-  {
-    title: 'Product',
-    width: 204,
-    of: ({ product }) =>
-      [product.name, product.size].filter(Boolean).join(', '),
-  },
-  {
-    title: 'Qty',
-    width: 40,
-    align: 'right',
-    of: line => withCommas(line.qtyShipped),
-  },
-  {
-    title: 'Unit price',
-    width: 64,
-    align: 'right',
-    of: line => dollars(line.unitPrice),
-  },
-  {
-    title: 'Amount',
-    width: 84,
-    align: 'right',
-    of: line => dollars(line.extendedPrice),
-  },
+  { title: 'Item', width: 58 },
+  { title: 'NDC or UPC', width: 82 },
+  { title: 'Description', width: 204 },
+  { title: 'Qty', width: 40, align: 'right' },
+  { title: 'Unit price', width: 64, align: 'right' },
+  { title: 'Amount', width: 84, align: 'right' },
+];
+
+const describe = ({ product, substituteFor, substituteForName }) =>
+  [
+    product.name,
+    [
+      product.size,
+      product.packQty > 1 && `pack of ${product.packQty}`,
+      product.manufacturer,
+    ]
+      .filter(Boolean)
+      .join(', '),
+    substituteForName &&
+      `In place of ${substituteForName}, item ${substituteFor}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+
+/** The texts of each row, in the order of the COLUMNS. */
+const rowsOf = ({ lines, charges }) => [
+  ...lines.map(line => [
+    line.product.itemNumber,
+    line.product.ndc ?? line.product.upc ?? '',
+    describe(line),
+    withCommas(line.qtyShipped),
+    dollars(line.unitPrice),
+    dollars(line.extendedPrice),
+  ]),
+  ...charges.map(({ description, amount }) => [
+    '',
+    '',
+    description,
+    '',
+    '',
+    dollars(amount),
+  ]),
 ];
 
 const cellBox = ({ width, align }) => ({ width: width - 2 * PAD, align });
@@ -90,15 +103,12 @@ const drawLetterhead = (doc, { invoice, order, store, letterhead }) => {
 
   doc
     .font(BOLD, 16)
-    .text(
-      `Invoice ${invoice.number}`,
-      MARGIN + WIDTH / 2,
-      MARGIN + 5,
-      rightHalf,
-    );
+    .text(invoiceTitle(invoice), MARGIN + WIDTH / 2, MARGIN + 5, rightHalf);
   const facts = [
     formatDate(invoice.date, 'MMMM d, yyyy'),
+    invoice.dueDate && `Due ${formatDate(invoice.dueDate, 'MMMM d, yyyy')}`,
     order?.name,
+    order?.orderNumber && `Order number ${order.orderNumber}`,
     order?.poNumber && `PO ${order.poNumber}`,
   ];
   doc.font(REGULAR, 10).text(facts.filter(Boolean).join('\n'), rightHalf);
@@ -120,10 +130,9 @@ const drawColumnTitles = (doc, top) => {
   return top + HEADER_HEIGHT;
 };
 
-const drawLines = async (doc, lines, start) => {
+const drawRows = (doc, rows, start) => {
   let top = drawColumnTitles(doc, start);
-  for (const line of lines) {
-    const texts = COLUMNS.map(column => column.of(line));
+  for (const texts of rows) {
     const height =
       2 * PAD +
       Math.max(
@@ -131,9 +140,8 @@ const drawLines = async (doc, lines, start) => {
           doc.heightOfString(texts[index], cellBox(column)),
         ),
       );
-    // The last line takes the total with it, so that the total is never alone on a page.
-    if (top + height + (line === lines.at(-1) ? TOTAL_HEIGHT : 0) > BOTTOM) {
-      await letOthersRun();
+    // The last row takes the total with it, so that the total is never alone on a page.
+    if (top + height + (texts === rows.at(-1) ? TOTAL_HEIGHT : 0) > BOTTOM) {
       top = drawColumnTitles(doc.addPage(), MARGIN);
     }
     drawCells(doc, texts, top);
@@ -167,7 +175,7 @@ const drawPageNumbers = (doc, invoice) => {
     doc.switchToPage(page);
     doc.font(REGULAR, 8).fillColor(GREY);
     doc.text(
-      `Invoice ${invoice.number}, page ${page + 1} of ${count}`,
+      `${invoiceTitle(invoice)}, page ${page + 1} of ${count}`,
       MARGIN,
       BOTTOM + 18,
       { width: WIDTH, align: 'center' },
@@ -176,21 +184,17 @@ const drawPageNumbers = (doc, invoice) => {
 };
 
 /** `letterhead` is the wholesaler's name and address lines, with a bar between them. */
-export const drawInvoice = async details => {
+export const drawInvoice = details => {
   const { invoice } = details;
   const doc = new PDFDocument({
     size: 'LETTER',
     margin: 0,
     font: REGULAR,
     bufferPages: true,
-    info: { Title: `Invoice ${invoice.number}` },
+    info: { Title: invoiceTitle(invoice) },
   });
-  const linesEnd = await drawLines(
-    doc,
-    invoice.lines,
-    drawLetterhead(doc, details),
-  );
-  drawTotal(doc, invoice, linesEnd);
+  const rowsEnd = drawRows(doc, rowsOf(invoice), drawLetterhead(doc, details));
+  drawTotal(doc, invoice, rowsEnd);
   drawPageNumbers(doc, invoice);
   doc.end();
   return buffer(doc);

@@ -1,10 +1,40 @@
-import { multiply } from '@amberline/rules/money';
+import { numberIn } from '@amberline/rules/invoices';
+import { multiply, sum, toCents, toMoney } from '@amberline/rules/money';
+import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { withProducts } from '../catalog/products.js';
 import { loadClaims } from '../claims/queries.js';
+import { containing } from '../database.js';
 import { found } from '../http/errors.js';
 import { TOTE_IS_IN_USE } from '../receiving/queries.js';
+
+// A star leaves out the invisible columns.
+export const INVOICE_COLUMNS = ['invoices.*', 'dueDate'];
+
+/** The store's invoices between two dates and with a part of their `number`, each if it is given. */
+export const storeInvoices = (db, store, { from, to, number } = {}) => {
+  const invoices = db('invoices').where({ storeId: store.id });
+  if (from) {
+    invoices.where('date', '>=', from);
+  }
+  if (to) {
+    invoices.where('date', '<=', to);
+  }
+  if (number) {
+    invoices.where('number', 'like', containing(numberIn(number)));
+  }
+  return invoices;
+};
+
+/** The `count` and `total` of a query's invoices. */
+export const addUp = async invoices => {
+  const { count, total } = await invoices
+    .count({ count: '*' })
+    .sum({ total: 'total' })
+    .first();
+  return { count, total: total ?? '0.00' };
+};
 
 export const withItemCounts = async (db, invoices) => {
   const counts = keyBy(
@@ -26,28 +56,94 @@ export const withItemCounts = async (db, invoices) => {
   }));
 };
 
-export const loadInvoice = async (db, store, id) => {
-  const invoice = found(
-    await db('invoices').where({ id, storeId: store.id }).first(),
-    'invoice',
+const loadTotes = (db, invoiceIds) =>
+  db('totes')
+    .whereIn('invoiceId', invoiceIds)
+    .whereRaw(TOTE_IS_IN_USE)
+    .orderBy('barcode');
+
+/** Nothing stops the portal from giving an invoice another store's order, so that is checked here. */
+export const invoicesOfOrders = (db, orderIds) =>
+  db('invoices')
+    .whereIn('orderId', orderIds)
+    .whereRaw(
+      'storeId = (SELECT storeId FROM orders WHERE orders.id = orderId)',
+    );
+
+/** Oldest first, each with its totes. */
+export const loadInvoicesOfOrder = async (db, orderId) => {
+  const invoices = await invoicesOfOrders(db, [orderId])
+    .select('id', 'number', 'date', 'total')
+    .orderBy(['date', 'id']);
+  const totes = groupBy(
+    await loadTotes(
+      db,
+      invoices.map(invoice => invoice.id),
+    ),
+    'invoiceId',
   );
-  const rows = await withProducts(
+  return invoices.map(invoice => ({
+    ...invoice,
+    totes: totes[invoice.id] ?? [],
+  }));
+};
+
+export const totalOf = ({ lines, charges }) =>
+  sum([
+    ...lines.map(line => multiply(line.unitPrice, line.qtyShipped)),
+    ...charges.map(charge => charge.amount),
+  ]);
+
+/** Gives an invoice's row its `lines` and `charges`, which always come to its total. */
+export const withBilling = async (db, store, invoice) => {
+  const lines = await withProducts(
     db,
     store,
-    await db('invoice_lines').where({ invoiceId: id }).orderBy('lineNo'),
+    await db('invoice_lines')
+      .select('invoice_lines.*', 'substituteFor', { substituteForName: 'name' })
+      .leftJoin('products', 'itemNumber', 'substituteFor')
+      .where({ invoiceId: invoice.id })
+      .orderBy('lineNo'),
   );
+  const charges = await db('invoice_charges')
+    .select('description', 'amount')
+    .where({ invoiceId: invoice.id })
+    .orderBy('lineNo');
+  // The portal may write a total, and not say what is in it besides the lines.
+  const rest = toCents(invoice.total) - toCents(totalOf({ lines, charges }));
+
   return {
     ...invoice,
-    lineCount: rows.length,
-    itemCount: sumBy(rows, 'qtyShipped'),
-    lines: rows.map(line => ({
+    lineCount: lines.length,
+    itemCount: sumBy(lines, 'qtyShipped'),
+    lines: lines.map(line => ({
       ...line,
       extendedPrice: multiply(line.unitPrice, line.qtyShipped),
     })),
-    totes: await db('totes')
-      .where({ invoiceId: id })
-      .whereRaw(TOTE_IS_IN_USE)
-      .orderBy('barcode'),
-    claims: await loadClaims(db, { invoiceId: id }),
+    charges: rest
+      ? [...charges, { description: 'Not itemized', amount: toMoney(rest) }]
+      : charges,
   };
 };
+
+export const loadBill = async (db, store, id) =>
+  withBilling(
+    db,
+    store,
+    found(
+      await storeInvoices(db, store).where({ id }).first(INVOICE_COLUMNS),
+      'invoice',
+    ),
+  );
+
+export const loadInvoice = async (db, store, id) => ({
+  ...(await loadBill(db, store, id)),
+  totes: await loadTotes(db, [id]),
+  claims: await loadClaims(db, { 'claims.invoiceId': id }),
+});
+
+/** Takes the invoice's row, and sets the `updatedAt` by which devices hear of a change to its totes, receipts or claims. */
+export const touchInvoice = (trx, id) =>
+  trx('invoices')
+    .where({ id })
+    .update({ updatedAt: trx.fn.now(3) });

@@ -1,37 +1,69 @@
 import { textUpTo } from '@amberline/rules/inputs';
+import { invoiceFileName, periodFileName } from '@amberline/rules/invoices';
+import { MAX_SEARCH_LENGTH } from '@amberline/rules/limits';
 import { Router } from 'express';
-import { containing } from '../database.js';
+import { z } from 'zod';
 import { dateInput, idOf, parse } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
-import { drawInvoice } from './pdf.js';
-import { loadInvoice, withItemCounts } from './queries.js';
+import { sendParts } from '../http/sendList.js';
+import { storeOrders } from '../orders/queries.js';
+import { writeInvoicesCsv } from './csv.js';
+import {
+  addUp,
+  INVOICE_COLUMNS,
+  loadBill,
+  loadInvoice,
+  storeInvoices,
+  withItemCounts,
+} from './queries.js';
 
-const listQuery = datedPage.extend({
+const PDF = new URL('./pdf.js', import.meta.url);
+
+const filterQuery = z.object({
   from: dateInput.optional(),
   to: dateInput.optional(),
-  number: textUpTo(40).optional(),
+  number: textUpTo(MAX_SEARCH_LENGTH).optional(),
 });
 
-export const invoiceRoutes = ({ db, settings }) => {
+export const invoiceRoutes = ({ db, settings, workers }) => {
   const router = Router();
 
   router.get('/invoices', async (req, res) => {
-    const { from, to, number, ...page } = parse(listQuery, req.query);
-    const invoices = db('invoices').where({ storeId: req.store.id });
-    if (from) {
-      invoices.where('date', '>=', from);
-    }
-    if (to) {
-      invoices.where('date', '<=', to);
-    }
-    if (number) {
-      invoices.where('number', 'like', containing(number));
-    }
-    const { items, nextCursor } = await pageByDate(invoices, page, {
-      table: 'invoices',
-      column: 'date',
-    });
-    res.json({ items: await withItemCounts(db, items), nextCursor });
+    const invoices = storeInvoices(
+      db,
+      req.store,
+      parse(filterQuery, req.query),
+    );
+    const { items, nextCursor } = await pageByDate(
+      invoices.clone().select(INVOICE_COLUMNS),
+      parse(datedPage, req.query),
+      { table: 'invoices', column: 'date' },
+    );
+    const [counted, sums] = await Promise.all([
+      withItemCounts(db, items),
+      addUp(invoices),
+    ]);
+    res.json({ items: counted, nextCursor, ...sums });
+  });
+
+  router.get('/invoices.csv', async (req, res) => {
+    const filter = parse(filterQuery, req.query);
+    const invoices = await db
+      .select('listed.*', 'orderNumber', 'poNumber')
+      .from(
+        storeInvoices(db, req.store, filter)
+          .select(INVOICE_COLUMNS)
+          .as('listed'),
+      )
+      .leftJoin('orders', {
+        'orders.id': 'orderId',
+        'orders.storeId': 'listed.storeId',
+      })
+      .orderBy(['date', 'listed.id']);
+    await sendParts(
+      res.attachment(periodFileName(filter)),
+      writeInvoicesCsv(db, req.store, invoices),
+    );
   });
 
   router.get('/invoices/:id', async (req, res) => {
@@ -39,17 +71,17 @@ export const invoiceRoutes = ({ db, settings }) => {
   });
 
   router.get('/invoices/:id/pdf', async (req, res) => {
-    const invoice = await loadInvoice(db, req.store, idOf(req, 'invoice'));
-    const order = await db('orders').where({ id: invoice.orderId }).first();
-    const pdf = await drawInvoice({
+    const invoice = await loadBill(db, req.store, idOf(req, 'invoice'));
+    const order = await storeOrders(db, req.store)
+      .where({ id: invoice.orderId })
+      .first();
+    const pdf = await workers.run(PDF, 'drawInvoice', {
       invoice,
       order,
       store: req.store,
       letterhead: settings.LETTERHEAD,
     });
-    res
-      .attachment(`Invoice-${invoice.number.replace(/[^\w-]/g, '_')}.pdf`)
-      .send(pdf);
+    res.attachment(invoiceFileName(invoice)).send(pdf);
   });
 
   return router;

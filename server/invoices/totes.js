@@ -1,9 +1,10 @@
 // No tote is ever deleted: even one that the invoice no longer names may have a receipt, or one on
 // its way from a tablet that is offline.
 import { NO_TOTE } from '@amberline/rules/receiving';
+import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
-import intersectionBy from 'lodash/intersectionBy.js';
 import maxBy from 'lodash/maxBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { v7 as uuid } from 'uuid';
 
 const toteIdFor = async (trx, invoiceId, barcode) => {
@@ -25,19 +26,25 @@ const CAME_EMPTY = `totes.status = 'received' AND NOT EXISTS (
 const relabelTotes = async (trx, invoiceId, linesByLabel) => {
   const gone = groupBy(
     await trx('invoice_lines')
-      .select('toteId', 'productId')
+      .distinct('toteId', 'productId')
       .join('totes', 'totes.id', 'toteId')
       .where('totes.invoiceId', invoiceId)
       .whereNotIn('barcode', Object.keys(linesByLabel))
       .whereRaw(`NOT (${CAME_EMPTY})`),
-    'toteId',
+    'productId',
   );
+  const relabelled = new Set();
   for (const [barcode, lines] of Object.entries(linesByLabel)) {
-    const inCommon = id => intersectionBy(gone[id], lines, 'productId').length;
-    const id = maxBy(Object.keys(gone).filter(inCommon), inCommon);
+    const inCommon = countBy(
+      uniqBy(lines, 'productId')
+        .flatMap(line => gone[line.productId] ?? [])
+        .filter(line => !relabelled.has(line.toteId)),
+      'toteId',
+    );
+    const id = maxBy(Object.keys(inCommon), toteId => inCommon[toteId]);
     if (id && !(await trx('totes').where({ invoiceId, barcode }).first())) {
       await trx('totes').where({ id }).update({ barcode });
-      delete gone[id];
+      relabelled.add(id);
     }
   }
 };

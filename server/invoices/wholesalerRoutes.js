@@ -1,9 +1,8 @@
-import { todayIn } from '@amberline/rules/calendar';
 import { shippedInput } from '@amberline/rules/inputs';
-import { MAX_LINES } from '@amberline/rules/limits';
+import { MAX_CHARGES, MAX_LINES } from '@amberline/rules/limits';
 import { Router } from 'express';
 import { z } from 'zod';
-import { storeWithAccount } from '../accounts/accounts.js';
+import { storeWithAccount, withToday } from '../accounts/accounts.js';
 import { found } from '../http/errors.js';
 import {
   accountNumberInput,
@@ -13,24 +12,38 @@ import {
   moneyInput,
   parse,
   requiredText,
+  signedMoneyInput,
 } from '../http/input.js';
 import { writeOnce } from '../http/writeOnce.js';
 import { loadInvoice } from './queries.js';
 import { saveInvoice } from './saveInvoice.js';
 
-const invoiceLine = z.object({
+const invoiceLine = z.strictObject({
   itemNumber: itemNumberInput,
   qtyShipped: shippedInput,
   unitPrice: moneyInput,
   toteBarcode: requiredText(64).nullish(),
+  substituteFor: itemNumberInput.nullish(),
 });
 
-const invoiceBody = z.object({
-  accountNumber: accountNumberInput,
-  orderId: idInput.nullish(),
-  date: dateInput,
-  lines: z.array(invoiceLine).max(MAX_LINES),
+const charge = z.strictObject({
+  description: requiredText(200),
+  amount: signedMoneyInput,
 });
+
+const invoiceBody = z
+  .strictObject({
+    accountNumber: accountNumberInput,
+    orderId: idInput.nullish(),
+    date: dateInput,
+    dueDate: dateInput.nullish(),
+    lines: z.array(invoiceLine).max(MAX_LINES).optional(),
+    charges: z.array(charge).max(MAX_CHARGES).optional(),
+  })
+  .refine(
+    ({ lines, charges }) => lines || charges,
+    'Give lines, charges or both.',
+  );
 
 export const invoiceWholesalerRoutes = ({ db }) => {
   const router = Router();
@@ -47,9 +60,7 @@ export const invoiceWholesalerRoutes = ({ db }) => {
       await db('invoices').where({ number }).first(),
       'invoice',
     );
-    res.json(
-      await loadInvoice(db, { ...store, today: todayIn(store.timeZone) }, id),
-    );
+    res.json(await loadInvoice(db, withToday(store), id));
   });
 
   return router;

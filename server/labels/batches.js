@@ -8,10 +8,9 @@ import {
 import differenceBy from 'lodash/differenceBy.js';
 import groupBy from 'lodash/groupBy.js';
 import intersectionBy from 'lodash/intersectionBy.js';
-import { withProducts } from '../catalog/products.js';
+import { checkInCatalog, withProducts } from '../catalog/products.js';
 import { upsertAll } from '../database.js';
 import { found, Refusal } from '../http/errors.js';
-import { checkInCatalog } from './checkInCatalog.js';
 
 export const storeBatches = (db, store) =>
   db('label_batches').where({ storeId: store.id });

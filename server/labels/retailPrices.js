@@ -1,26 +1,30 @@
 import partition from 'lodash/partition.js';
+import { checkInCatalog } from '../catalog/products.js';
 import { upsertAll } from '../database.js';
-import { checkInCatalog } from './checkInCatalog.js';
+
+const ROWS_PER_BATCH = 5000;
 
 const storePrices = (db, store) =>
   db('retail_prices').where({ storeId: store.id });
 
-/** All in one page, since a device keeps them all. */
-export const loadRetailPrices = async (db, store) => ({
-  items: await storePrices(db, store)
-    .select('productId', 'price')
-    .orderBy('productId'),
-  nextCursor: null,
-});
+/** For `sendList`. They are all one page, since a device keeps them all. */
+export async function* retailPriceBatches(db, store) {
+  let rows = [];
+  do {
+    rows = await storePrices(db, store)
+      .select('productId', 'price')
+      .where('productId', '>', rows.at(-1)?.productId ?? '')
+      .orderBy('productId')
+      .limit(ROWS_PER_BATCH);
+    yield rows;
+  } while (rows.length === ROWS_PER_BATCH);
+}
 
 /** A `price` of null removes it. */
 export const setRetailPrices = async (trx, store, items) => {
   const [removed, set] = partition(items, { price: null });
   await checkInCatalog(trx, set);
-  await trx('retail_price_versions')
-    .insert({ storeId: store.id })
-    .onConflict()
-    .merge({ version: trx.raw('version + 1') });
+
   await upsertAll(
     trx,
     'retail_prices',

@@ -12,7 +12,8 @@ import { requireRole } from '../auth/guards.js';
 import { createNamed } from '../http/createNamed.js';
 import { commaList, eachOnce, idInput, idOf, parse } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
-import { answerWrite, writeOnce } from '../http/writeOnce.js';
+import { sendList } from '../http/sendList.js';
+import { answerWrite, wantsNoBody, writeOnce } from '../http/writeOnce.js';
 import {
   deleteBatch,
   editBatch,
@@ -21,7 +22,7 @@ import {
   storeBatches,
   summarize,
 } from './batches.js';
-import { loadRetailPrices, setRetailPrices } from './retailPrices.js';
+import { retailPriceBatches, setRetailPrices } from './retailPrices.js';
 
 const listQuery = datedPage.extend({
   status: commaList(z.enum(BATCH_STATUSES)).default(BATCH_STATUSES),
@@ -122,13 +123,17 @@ export const labelRoutes = ({ db }) => {
   });
 
   router.get('/retail-prices', async (req, res) => {
-    res.json(await loadRetailPrices(db, req.store));
+    await sendList(res, { batches: retailPriceBatches(db, req.store) });
   });
 
   router.patch('/retail-prices', shelfManager, async (req, res) => {
     const { items } = parse(pricesBody, req.body);
     await writeOnce(db, req, trx => setRetailPrices(trx, req.store, items));
-    await answerWrite(req, res, () => loadRetailPrices(db, req.store));
+    if (wantsNoBody(req)) {
+      res.status(204).end();
+    } else {
+      await sendList(res, { batches: retailPriceBatches(db, req.store) });
+    }
   });
 
   return router;

@@ -1,8 +1,8 @@
 const OPTIONS =
   'ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci';
 
-export const up = async db => {
-  await db.raw(`CREATE TABLE stores (
+export default [
+  `CREATE TABLE stores (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     accountNumber VARCHAR(40) NOT NULL UNIQUE,
     name VARCHAR(200) NOT NULL,
@@ -10,9 +10,9 @@ export const up = async db => {
     timeZone VARCHAR(64) NOT NULL,
     cutoffTime CHAR(5),
     deliveryDays SET('mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun') NOT NULL DEFAULT 'mon,tue,wed,thu,fri'
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE users (
+  `CREATE TABLE users (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     username VARCHAR(100) NOT NULL UNIQUE,
     displayName VARCHAR(200) NOT NULL,
@@ -22,9 +22,9 @@ export const up = async db => {
     locked BOOLEAN NOT NULL DEFAULT FALSE,
     lastSignIn DATETIME(3),
     FOREIGN KEY (storeId) REFERENCES stores (id)
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE sessions (
+  `CREATE TABLE sessions (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     userId CHAR(36) CHARACTER SET ascii NOT NULL,
     storeId CHAR(36) CHARACTER SET ascii NOT NULL,
@@ -34,25 +34,20 @@ export const up = async db => {
     expiresAt DATETIME(3) NOT NULL,
     INDEX (expiresAt),
     FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
   // The columns are those that rate-limiter-flexible expects.
-  await db.raw(`CREATE TABLE sign_in_failures (
+  `CREATE TABLE sign_in_failures (
     \`key\` VARCHAR(255) PRIMARY KEY,
     points INT NOT NULL DEFAULT 0,
     expire BIGINT UNSIGNED
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE idempotency_keys (
+  `CREATE TABLE idempotency_keys (
     callerId CHAR(36) CHARACTER SET ascii NOT NULL,
     requestKey VARCHAR(128) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
     createdAt DATETIME(3) NOT NULL DEFAULT (UTC_TIMESTAMP(3)),
     PRIMARY KEY (callerId, requestKey),
     INDEX (createdAt)
-  ) ${OPTIONS}`);
-};
-
-export const down = db =>
-  db.raw(
-    'DROP TABLE idempotency_keys, sign_in_failures, sessions, users, stores',
-  );
+  ) ${OPTIONS}`,
+];

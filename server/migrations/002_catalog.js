@@ -1,9 +1,9 @@
 const OPTIONS =
   'ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci';
 
-export const up = async db => {
+export default [
   // The database keeps `checksum` itself, so it also follows what the portal writes.
-  await db.raw(`CREATE TABLE products (
+  `CREATE TABLE products (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     rowNo INT UNSIGNED NOT NULL AUTO_INCREMENT UNIQUE,
     itemNumber VARCHAR(20) NOT NULL UNIQUE,
@@ -35,41 +35,38 @@ export const up = async db => {
     ))) STORED,
     INDEX pages (rowNo, checksum),
     INDEX equivalents (equivalenceGroup, size, packQty)
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
   // Apart from products, because adding an order line waits for any uncommitted write to its product's row.
-  await db.raw(`CREATE TABLE stock (
+  `CREATE TABLE stock (
     productId CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     qtyAvailable INT NOT NULL,
     FOREIGN KEY (productId) REFERENCES products (id) ON DELETE CASCADE
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE prices (
+  `CREATE TABLE prices (
     productId CHAR(36) CHARACTER SET ascii NOT NULL,
     tier VARCHAR(40) NOT NULL,
     unitPrice DECIMAL(10, 2) NOT NULL,
     PRIMARY KEY (productId, tier),
     FOREIGN KEY (productId) REFERENCES products (id) ON DELETE CASCADE
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE promotions (
+  `CREATE TABLE promotions (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     title VARCHAR(200) NOT NULL,
     startsAt DATE NOT NULL,
     endsAt DATE NOT NULL,
     createdAt DATETIME(3) NOT NULL DEFAULT (UTC_TIMESTAMP(3)),
     INDEX (endsAt)
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE promotion_items (
+  `CREATE TABLE promotion_items (
     promotionId CHAR(36) CHARACTER SET ascii NOT NULL,
     productId CHAR(36) CHARACTER SET ascii NOT NULL,
     promoPrice DECIMAL(10, 2) NOT NULL,
     PRIMARY KEY (productId, promotionId),
     FOREIGN KEY (promotionId) REFERENCES promotions (id) ON DELETE CASCADE,
     FOREIGN KEY (productId) REFERENCES products (id) ON DELETE CASCADE
-  ) ${OPTIONS}`);
-};
-
-export const down = db =>
-  db.raw('DROP TABLE promotion_items, promotions, prices, stock, products');
+  ) ${OPTIONS}`,
+];

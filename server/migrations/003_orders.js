@@ -1,9 +1,9 @@
 const OPTIONS =
   'ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci';
 
-export const up = async db => {
+export default [
   // Lists are in order of `listedAt`: when a draft was made, and later when it was submitted.
-  await db.raw(`CREATE TABLE orders (
+  `CREATE TABLE orders (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     storeId CHAR(36) CHARACTER SET ascii NOT NULL,
     name VARCHAR(200) NOT NULL,
@@ -21,9 +21,9 @@ export const up = async db => {
     INDEX byTime (listedAt),
     FOREIGN KEY (storeId) REFERENCES stores (id),
     FOREIGN KEY (createdBy) REFERENCES users (id)
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE order_lines (
+  `CREATE TABLE order_lines (
     id CHAR(36) CHARACTER SET ascii NOT NULL UNIQUE,
     orderId CHAR(36) CHARACTER SET ascii NOT NULL,
     productId CHAR(36) CHARACTER SET ascii NOT NULL,
@@ -33,7 +33,5 @@ export const up = async db => {
     PRIMARY KEY (orderId, productId),
     FOREIGN KEY (orderId) REFERENCES orders (id) ON DELETE CASCADE,
     FOREIGN KEY (productId) REFERENCES products (id)
-  ) ${OPTIONS}`);
-};
-
-export const down = db => db.raw('DROP TABLE order_lines, orders');
+  ) ${OPTIONS}`,
+];

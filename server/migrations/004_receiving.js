@@ -1,8 +1,8 @@
 const OPTIONS =
   'ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci';
 
-export const up = async db => {
-  await db.raw(`CREATE TABLE invoices (
+export default [
+  `CREATE TABLE invoices (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     storeId CHAR(36) CHARACTER SET ascii NOT NULL,
     number VARCHAR(40) NOT NULL UNIQUE,
@@ -12,18 +12,18 @@ export const up = async db => {
     INDEX byStore (storeId, date),
     FOREIGN KEY (storeId) REFERENCES stores (id),
     FOREIGN KEY (orderId) REFERENCES orders (id) ON DELETE SET NULL
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE totes (
+  `CREATE TABLE totes (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     invoiceId CHAR(36) CHARACTER SET ascii NOT NULL,
     barcode VARCHAR(64) NOT NULL,
     status ENUM('expected', 'in_progress', 'received') NOT NULL DEFAULT 'expected',
     UNIQUE (invoiceId, barcode),
     FOREIGN KEY (invoiceId) REFERENCES invoices (id) ON DELETE CASCADE
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE invoice_lines (
+  `CREATE TABLE invoice_lines (
     invoiceId CHAR(36) CHARACTER SET ascii NOT NULL,
     lineNo INT NOT NULL,
     productId CHAR(36) CHARACTER SET ascii NOT NULL,
@@ -35,10 +35,10 @@ export const up = async db => {
     FOREIGN KEY (invoiceId) REFERENCES invoices (id) ON DELETE CASCADE,
     FOREIGN KEY (productId) REFERENCES products (id),
     FOREIGN KEY (toteId) REFERENCES totes (id) ON DELETE SET NULL
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
   // No cascade from totes: an invoice that has a receipt can't be deleted.
-  await db.raw(`CREATE TABLE receipts (
+  `CREATE TABLE receipts (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     toteId CHAR(36) CHARACTER SET ascii NOT NULL,
     userId CHAR(36) CHARACTER SET ascii NOT NULL,
@@ -50,9 +50,9 @@ export const up = async db => {
     INDEX (createdAt),
     FOREIGN KEY (toteId) REFERENCES totes (id),
     FOREIGN KEY (userId) REFERENCES users (id)
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE receipt_lines (
+  `CREATE TABLE receipt_lines (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     receiptId CHAR(36) CHARACTER SET ascii NOT NULL,
     productId CHAR(36) CHARACTER SET ascii NOT NULL,
@@ -65,18 +65,13 @@ export const up = async db => {
     UNIQUE (receiptId, productId),
     FOREIGN KEY (receiptId) REFERENCES receipts (id),
     FOREIGN KEY (productId) REFERENCES products (id)
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE claims (
+  `CREATE TABLE claims (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     receiptId CHAR(36) CHARACTER SET ascii NOT NULL UNIQUE,
     amount DECIMAL(12, 2) NOT NULL,
     status ENUM('open', 'credited', 'declined') NOT NULL DEFAULT 'open',
     FOREIGN KEY (receiptId) REFERENCES receipts (id)
-  ) ${OPTIONS}`);
-};
-
-export const down = db =>
-  db.raw(
-    'DROP TABLE claims, receipt_lines, receipts, invoice_lines, totes, invoices',
-  );
+  ) ${OPTIONS}`,
+];

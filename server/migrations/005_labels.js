@@ -1,8 +1,8 @@
 const OPTIONS =
   'ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci';
 
-export const up = async db => {
-  await db.raw(`CREATE TABLE label_batches (
+export default [
+  `CREATE TABLE label_batches (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     storeId CHAR(36) CHARACTER SET ascii NOT NULL,
     name VARCHAR(200) NOT NULL,
@@ -14,9 +14,9 @@ export const up = async db => {
     INDEX byStore (storeId, createdAt),
     FOREIGN KEY (storeId) REFERENCES stores (id),
     FOREIGN KEY (createdBy) REFERENCES users (id)
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE label_items (
+  `CREATE TABLE label_items (
     id BIGINT UNSIGNED NOT NULL AUTO_INCREMENT UNIQUE,
     batchId CHAR(36) CHARACTER SET ascii NOT NULL,
     productId CHAR(36) CHARACTER SET ascii NOT NULL,
@@ -24,7 +24,5 @@ export const up = async db => {
     PRIMARY KEY (batchId, productId),
     FOREIGN KEY (batchId) REFERENCES label_batches (id) ON DELETE CASCADE,
     FOREIGN KEY (productId) REFERENCES products (id)
-  ) ${OPTIONS}`);
-};
-
-export const down = db => db.raw('DROP TABLE label_items, label_batches');
+  ) ${OPTIONS}`,
+];

@@ -1,8 +1,8 @@
 const OPTIONS =
   'ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci';
 
-export const up = async db => {
-  await db.raw(`CREATE TABLE articles (
+export default [
+  `CREATE TABLE articles (
     id CHAR(36) CHARACTER SET ascii PRIMARY KEY,
     kind ENUM('news', 'recall', 'newsletter') NOT NULL,
     title VARCHAR(300) NOT NULL,
@@ -17,17 +17,17 @@ export const up = async db => {
     INDEX byKind (kind, publishedAt),
     INDEX (publishedAt),
     INDEX open (kind, isTerminated, publishedAt)
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE article_products (
+  `CREATE TABLE article_products (
     articleId CHAR(36) CHARACTER SET ascii NOT NULL,
     productId CHAR(36) CHARACTER SET ascii NOT NULL,
     PRIMARY KEY (articleId, productId),
     FOREIGN KEY (articleId) REFERENCES articles (id) ON DELETE CASCADE,
     FOREIGN KEY (productId) REFERENCES products (id) ON DELETE CASCADE
-  ) ${OPTIONS}`);
+  ) ${OPTIONS}`,
 
-  await db.raw(`CREATE TABLE recall_acknowledgements (
+  `CREATE TABLE recall_acknowledgements (
     storeId CHAR(36) CHARACTER SET ascii NOT NULL,
     articleId CHAR(36) CHARACTER SET ascii NOT NULL,
     userId CHAR(36) CHARACTER SET ascii NOT NULL,
@@ -37,8 +37,5 @@ export const up = async db => {
     FOREIGN KEY (storeId) REFERENCES stores (id),
     FOREIGN KEY (articleId) REFERENCES articles (id),
     FOREIGN KEY (userId) REFERENCES users (id)
-  ) ${OPTIONS}`);
-};
-
-export const down = db =>
-  db.raw('DROP TABLE recall_acknowledgements, article_products, articles');
+  ) ${OPTIONS}`,
+];

@@ -1,6 +1,6 @@
 // A row is a brand with its `ingredients`, or an ingredient, which has none. `word` is the name's first.
-export const up = db =>
-  db.raw(`CREATE TABLE drug_names (
+export default [
+  `CREATE TABLE drug_names (
     rowNo INT UNSIGNED PRIMARY KEY,
     word VARCHAR(255) NOT NULL,
     name VARCHAR(255) NOT NULL,
@@ -8,6 +8,5 @@ export const up = db =>
     forms TEXT NOT NULL,
     checksum INT UNSIGNED AS (CRC32(CONCAT_WS('|', word, name, ingredients, forms))) STORED,
     INDEX pages (rowNo, checksum)
-  ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci`);
-
-export const down = db => db.raw('DROP TABLE drug_names');
+  ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci`,
+];

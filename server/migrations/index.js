@@ -1,19 +1,24 @@
-// In the order they run. A released migration is never edited: a change gets a new one.
-import * as accounts from './001_accounts.js';
-import * as catalog from './002_catalog.js';
-import * as orders from './003_orders.js';
-import * as receiving from './004_receiving.js';
-import * as labels from './005_labels.js';
-import * as articles from './006_articles.js';
-import * as sync from './007_sync.js';
-import * as retailPrices from './008_retail_prices.js';
-import * as drugNames from './009_drug_names.js';
-import * as packs from './011_packs.js';
-import * as claims from './012_claims.js';
-import * as refrigerated from './013_refrigerated.js';
-import * as recallAnswers from './014_recall_answers.js';
+// In the order they run. What a released migration does never changes: a change gets a new one.
+// A migration is a list of steps. A step is one CREATE, ALTER or DROP TABLE statement, or else it
+// changes only rows, as a statement or as a function of a transaction.
+import accounts from './001_accounts.js';
+import catalog from './002_catalog.js';
+import orders from './003_orders.js';
+import receiving from './004_receiving.js';
+import labels from './005_labels.js';
+import articles from './006_articles.js';
+import sync from './007_sync.js';
+import retailPrices from './008_retail_prices.js';
+import drugNames from './009_drug_names.js';
+import packs from './010_packs.js';
+import claims from './011_claims.js';
+import catalogDetails from './012_catalog_details.js';
+import recalls from './013_recalls.js';
+import outcomes from './014_outcomes.js';
+import countingAndCollecting from './015_counting_and_collecting.js';
+import fingerprints from './016_fingerprints.js';
 
-const MIGRATIONS = {
+export const MIGRATIONS = {
   '001_accounts': accounts,
   '002_catalog': catalog,
   '003_orders': orders,
@@ -23,14 +28,11 @@ const MIGRATIONS = {
   '007_sync': sync,
   '008_retail_prices': retailPrices,
   '009_drug_names': drugNames,
-  '011_packs': packs,
-  '012_claims': claims,
-  '013_refrigerated': refrigerated,
-  '014_recall_answers': recallAnswers,
-};
-
-export const migrationSource = {
-  getMigrations: async () => Object.keys(MIGRATIONS),
-  getMigrationName: name => name,
-  getMigration: async name => MIGRATIONS[name],
+  '010_packs': packs,
+  '011_claims': claims,
+  '012_catalog_details': catalogDetails,
+  '013_recalls': recalls,
+  '014_outcomes': outcomes,
+  '015_counting_and_collecting': countingAndCollecting,
+  '016_fingerprints': fingerprints,
 };

@@ -14,29 +14,11 @@ import { loadBoughtByArticle } from '../articles/purchases.js';
 import { listOpenRecalls } from '../articles/queries.js';
 import { commaList, parse } from '../http/input.js';
 import { offsetPage, toOffsetPage } from '../http/paging.js';
-import { storeOrders } from '../orders/queries.js';
-import { activePromotions } from '../promotions/routes.js';
+import { activePromotions } from '../promotions/queries.js';
 import { aboutAddedLines } from './addedLines.js';
-
-const STATUS_WORDS = {
-  processing: 'is being prepared',
-  shipped: 'has shipped',
-  invoiced: 'was invoiced',
-  cancelled: 'was cancelled',
-};
-
-const aboutOrders = async (db, store, since) => {
-  const orders = await storeOrders(db, store)
-    .whereIn('status', Object.keys(STATUS_WORDS))
-    .where('updatedAt', '>', since);
-  return orders.map(({ id, name, status, updatedAt }) => ({
-    id: `${id}:${status}`,
-    topic: 'orderStatus',
-    subjectId: id,
-    title: `${name} ${STATUS_WORDS[status]}`,
-    createdAt: updatedAt,
-  }));
-};
+import { aboutClaims } from './claims.js';
+import { aboutOrders } from './orders.js';
+import { aboutSerialsCountedTwice } from './serials.js';
 
 const aboutRecalls = async (db, store) => {
   const ids = (await loadBoughtByArticle(db, store)).map(row => row.articleId);
@@ -55,7 +37,12 @@ const aboutPromotions = async (db, store) =>
   );
 
 const TOPICS = {
-  orderStatus: [aboutOrders, aboutAddedLines],
+  orderStatus: [
+    aboutOrders,
+    aboutAddedLines,
+    aboutSerialsCountedTwice,
+    aboutClaims,
+  ],
   recalls: [aboutRecalls],
   promotions: [aboutPromotions],
 };

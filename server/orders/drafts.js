@@ -81,10 +81,13 @@ const checkConflicts = async (trx, lines, edits) => {
 };
 
 const editLines = async (trx, store, orderId, edits) => {
-  const lines = await trx('order_lines').where({ orderId });
+  const productIds = edits.map(edit => edit.productId);
+  const ofOrder = () => trx('order_lines').where({ orderId });
+  const lines = await ofOrder().whereIn('productId', productIds);
+  const { lineCount } = await ofOrder().count({ lineCount: '*' }).first();
   await checkConflicts(trx, lines, edits);
   const quantities = quantitiesAfter(lines, edits);
-  const problem = orderLimitProblem(quantities);
+  const problem = orderLimitProblem(quantities, lineCount - lines.length);
   if (problem) {
     throw new Refusal(400, 'past_limit', problem, {
       productIds: productsPastMaxQty(quantities),
@@ -131,14 +134,17 @@ const editLines = async (trx, store, orderId, edits) => {
   );
 };
 
-export const editDraft = async (trx, store, id, { lines, ...fields }) => {
+/** Makes each edit in turn. */
+export const editDraft = async (trx, store, id, edits) => {
   await lockDraft(trx, store, id);
-  if (lines) {
-    await editLines(trx, store, id, lines);
+  const details = { updatedAt: new Date() };
+  for (const { lines, ...fields } of edits) {
+    if (lines) {
+      await editLines(trx, store, id, lines);
+    }
+    Object.assign(details, fields);
   }
-  await trx('orders')
-    .where({ id })
-    .update({ ...fields, updatedAt: new Date() });
+  await trx('orders').where({ id }).update(details);
 };
 
 /** A draft stays if it holds more than was `shown`, by product id, or its PO number or note is not as in `shownDetails`. */

@@ -254,3 +254,33 @@ test('an empty filter is no filter', async () => {
     (await bodyOf(server.north.get('/orders?status=&cursor='))).items,
   ).toHaveLength(1);
 });
+
+describe('edits that are sent together', () => {
+  const editTogether = (...lines) =>
+    server.north.post(`/orders/${draft.id}/edits`, {
+      edits: lines.map((line, at) => ({ key: `key${at}`, line })),
+    });
+
+  test('are made in turn', async () => {
+    await editTogether({ productId, qty: 10 }, { productId, add: 2 });
+
+    expect(await quantities()).toEqual({ [atorvastatin.name]: 12 });
+  });
+
+  test('leave out one that was sent alone before', async () => {
+    await edit([{ productId, add: 10 }], { 'Idempotency-Key': 'key0' });
+
+    await editTogether({ productId, add: 10 }, { productId, add: 2 });
+
+    expect(await quantities()).toEqual({ [atorvastatin.name]: 15 });
+  });
+
+  test('are all refused if one is', async () => {
+    await editTogether(
+      { productId, add: 1 },
+      { productId: scheduleTwo.id, add: 1 },
+    );
+
+    expect(await quantities()).toEqual({ [atorvastatin.name]: 3 });
+  });
+});

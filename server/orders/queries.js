@@ -5,8 +5,11 @@ import {
   PRICE_JOINS,
   pricedColumns,
   toPricedProducts,
+  loadProducts,
 } from '../catalog/products.js';
 import { found } from '../http/errors.js';
+import { loadInvoicesOfOrder } from '../invoices/queries.js';
+import { withOutcomes } from './outcomes.js';
 
 /** The lines as stored: with the price and status of when each was added, or was submitted. */
 export const loadStoredLines = async (db, store, orderIds) => {
@@ -14,7 +17,7 @@ export const loadStoredLines = async (db, store, orderIds) => {
     return [];
   }
   const [rows] = await db.raw(
-    `SELECT line.id AS lineId, orderId, qty, line.unitPrice, status, ${pricedColumns()}
+    `SELECT line.id AS lineId, orderId, qty, line.unitPrice, status, confirmedQty, reason, ${pricedColumns()}
      FROM order_lines line STRAIGHT_JOIN products ON products.id = line.productId ${PRICE_JOINS}
      WHERE orderId IN (:orderIds)`,
     { priceTier: store.priceTier, today: store.today, orderIds },
@@ -22,7 +25,15 @@ export const loadStoredLines = async (db, store, orderIds) => {
   // Line ids are UUIDv7, which sort by when they were made.
   rows.sort((a, b) => (a.lineId < b.lineId ? -1 : 1));
   return toPricedProducts(rows, store).map((product, index) => {
-    const { lineId: id, orderId, qty, unitPrice, status } = rows[index];
+    const {
+      lineId: id,
+      orderId,
+      qty,
+      unitPrice,
+      status,
+      confirmedQty,
+      reason,
+    } = rows[index];
     const extendedPrice = multiply(unitPrice, qty);
     return {
       id,
@@ -33,6 +44,8 @@ export const loadStoredLines = async (db, store, orderIds) => {
       unitPrice,
       extendedPrice,
       status,
+      confirmedQty,
+      reason,
     };
   });
 };
@@ -44,6 +57,9 @@ const headerOf = row => ({
   poNumber: row.poNumber,
   note: row.note,
   status: row.status,
+  orderNumber: row.orderNumber,
+  deliveryDate: row.deliveryDate,
+  reason: row.reason,
   createdBy: row.createdBy,
   createdAt: row.createdAt,
   submittedAt: row.submittedAt,
@@ -87,15 +103,62 @@ export const summarize = async (db, store, rows) => {
   });
 };
 
-export const storeOrders = (db, store) =>
-  db('orders').where({ storeId: store.id });
+export const LINES_OF_ORDER =
+  '(SELECT COUNT(*) FROM order_lines WHERE orderId = orders.id)';
 
+// A star leaves out the invisible columns.
+export const selectOrders = db =>
+  db('orders').select('orders.*', 'orderNumber', 'deliveryDate', 'reason');
+
+export const storeOrders = (db, store) =>
+  selectOrders(db).where({ storeId: store.id });
+
+const withNoOutcome = draft => ({
+  ...draft,
+  invoices: [],
+  extras: [],
+  lines: draft.lines.map(line => ({
+    shippedQty: null,
+    billedPrice: null,
+    ...line,
+  })),
+});
+
+const withProductsSentInstead = async (db, store, order) => {
+  const products = await loadProducts(
+    db,
+    store,
+    [...order.extras, ...order.lines.flatMap(line => line.substitutes)].map(
+      other => other.productId,
+    ),
+  );
+  const named = others =>
+    others.map(other => ({ ...other, product: products.get(other.productId) }));
+  return {
+    ...order,
+    extras: named(order.extras),
+    lines: order.lines.map(line => ({
+      ...line,
+      substitutes: named(line.substitutes),
+    })),
+  };
+};
+
+/** The whole order, with what became of it. */
 export const loadOrder = async (db, store, id) => {
   const row = found(
     await storeOrders(db, store).where({ id }).first(),
     'order',
   );
-  return toOrder(row, await loadStoredLines(db, store, [id]), store);
+  const order = toOrder(row, await loadStoredLines(db, store, [id]), store);
+  if (order.status === 'draft') {
+    return withNoOutcome(order);
+  }
+  const [[outcome], invoices] = await Promise.all([
+    withOutcomes(db, [order]),
+    loadInvoicesOfOrder(db, id),
+  ]);
+  return { ...(await withProductsSentInstead(db, store, outcome)), invoices };
 };
 
 /** Edits and submits take this lock, and so happen one after another. */

@@ -5,7 +5,7 @@ import {
   qtyInput,
   qtyToAddInput,
 } from '@amberline/rules/inputs';
-import { MAX_LINES } from '@amberline/rules/limits';
+import { MAX_LINES, MAX_WRITES_AT_ONCE } from '@amberline/rules/limits';
 import { ORDER_STATUSES } from '@amberline/rules/orders';
 import { STOCK_STATUSES } from '@amberline/rules/prices';
 import { Router } from 'express';
@@ -21,9 +21,20 @@ import {
   parse,
 } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
-import { answerWrite, writeOnce } from '../http/writeOnce.js';
+import {
+  answerWrite,
+  keyInput,
+  withoutRepeats,
+  writeOnce,
+} from '../http/writeOnce.js';
 import { deleteDraft, editDraft } from './drafts.js';
-import { loadOrder, storeOrders, summarize, withLines } from './queries.js';
+import {
+  LINES_OF_ORDER,
+  loadOrder,
+  storeOrders,
+  summarize,
+  withLines,
+} from './queries.js';
 import { submitOrder } from './submit.js';
 
 const listQuery = datedPage.extend({
@@ -50,6 +61,13 @@ const editBody = z.object({
   poNumber: clearable(poNumberInput),
   note: clearable(noteInput),
   lines: z.array(lineEdit).max(MAX_LINES).optional(),
+});
+
+const editsBody = z.object({
+  edits: z
+    .array(z.object({ key: keyInput, line: lineEdit }))
+    .min(1)
+    .max(MAX_WRITES_AT_ONCE),
 });
 
 const shownDetails = z
@@ -85,7 +103,13 @@ export const orderRoutes = ({ db }) => {
     const { items, nextCursor } = await pageByDate(
       storeOrders(db, req.store).whereIn('status', status),
       page,
-      { table: 'orders', column: 'listedAt' },
+      {
+        table: 'orders',
+        column: 'listedAt',
+        lineCount: lines
+          ? LINES_OF_ORDER
+          : `IF(status = 'draft', ${LINES_OF_ORDER}, 0)`,
+      },
     );
     res.json({
       items: await (lines ? withLines : summarize)(db, req.store, items),
@@ -108,8 +132,32 @@ export const orderRoutes = ({ db }) => {
   router.patch('/orders/:id', buyer, async (req, res) => {
     const id = idOf(req, 'order');
     const edit = parse(editBody, req.body);
-    await writeOnce(db, req, trx => editDraft(trx, req.store, id, edit));
+    await writeOnce(db, req, trx => editDraft(trx, req.store, id, [edit]));
     await answerWrite(req, res, () => loadOrder(db, req.store, id));
+  });
+
+  router.post('/orders/:id/edits', buyer, async (req, res) => {
+    const id = idOf(req, 'order');
+    const { edits } = parse(editsBody, req.body);
+    const patches = edits.map(({ key, line }, at) => ({
+      key,
+      method: 'PATCH',
+      path: `/orders/${req.params.id}`,
+      body: { lines: [req.body.edits[at].line] },
+      edit: { lines: [line] },
+    }));
+    await writeOnce(db, req, async trx => {
+      const firsts = await withoutRepeats(trx, req, patches);
+      if (firsts.length > 0) {
+        await editDraft(
+          trx,
+          req.store,
+          id,
+          firsts.map(({ edit }) => edit),
+        );
+      }
+    });
+    res.status(204).end();
   });
 
   router.delete('/orders/:id', buyer, async (req, res) => {

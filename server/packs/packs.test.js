@@ -78,3 +78,31 @@ test("a store's recent serials are its own", async () => {
   expect(await recent(server.north)).toMatchObject([{ barcode: 'TOTE-A' }]);
   expect(await recent(server.south)).toEqual([]);
 });
+
+describe('serials that a colleague also counted', () => {
+  const titles = async () =>
+    (await bodyOf(server.north.get('/notifications'))).items.map(
+      ({ title }) => title,
+    );
+
+  test.each([
+    [['S1', 'S2'], `Serial S1 of ${atorvastatin.name} was`],
+    [['S1', 'S10'], '2 serials were'],
+  ])('in another tote, among %j, are notified', async (serials, subject) => {
+    invoice = await givenInvoice(server, [[atorvastatin, 2, 'TOTE-B']], {
+      number: '9002',
+    });
+
+    await receive(server.colleague, serials);
+
+    expect(await titles()).toEqual([
+      `${subject} counted twice, in TOTE-A and TOTE-B`,
+    ]);
+  });
+
+  test('in a recount are no news', async () => {
+    await receive(server.colleague, ['S1', 'S10']);
+
+    expect(await titles()).toEqual([]);
+  });
+});

@@ -1,4 +1,6 @@
+import { recentSince } from '@amberline/rules/receiving';
 import groupBy from 'lodash/groupBy.js';
+import { groupByLines } from '../manyLines.js';
 
 // A recount mostly finds the packs that the receipt did, and they arrived only once.
 const IS_FIRST_SIGHTING = `(NOT receipts.isRecount OR NOT EXISTS (
@@ -48,24 +50,50 @@ export const selectPacks = (db, store, ids) =>
     .orderBy('receivedAt', 'desc')
     .orderBy('packs.id');
 
-/** The totes of the invoices since a date, each with no more than the serials that it was received with. */
-export const loadSerialsByTote = async (db, store, since) => {
-  const packs = await db('invoices')
-    .select('toteId', 'barcode', 'productId', 'serial')
+const withSerials = async (db, receipts) => {
+  const packs = groupBy(
+    await db('packs')
+      .select('receiptId', 'productId', 'serial')
+      .whereIn(
+        'receiptId',
+        receipts.map(receipt => receipt.id),
+      )
+      .whereNotNull('serial'),
+    'receiptId',
+  );
+  return receipts
+    .filter(receipt => packs[receipt.id])
+    .map(({ id, toteId, barcode }) => ({
+      id: toteId,
+      barcode,
+      lines: Object.entries(groupBy(packs[id], 'productId')).map(
+        ([productId, units]) => ({
+          productId,
+          units: units.map(({ serial }) => ({ serial })),
+        }),
+      ),
+    }));
+};
+
+/** The receipts of the last week's invoices, without recounts, joined to their totes and invoices. */
+export const recentReceipts = (db, store) =>
+  db('invoices')
     .joinRaw('STRAIGHT_JOIN totes ON totes.invoiceId = invoices.id')
     .joinRaw('STRAIGHT_JOIN receipts ON receipts.toteId = totes.id')
-    .joinRaw('STRAIGHT_JOIN packs ON packs.receiptId = receipts.id')
     .where({ 'invoices.storeId': store.id, isRecount: false })
-    .where('date', '>=', since)
-    .whereNotNull('serial');
-  return Object.entries(groupBy(packs, 'toteId')).map(([id, ofTote]) => ({
-    id,
-    barcode: ofTote[0].barcode,
-    lines: Object.entries(groupBy(ofTote, 'productId')).map(
-      ([productId, units]) => ({
-        productId,
-        units: units.map(({ serial }) => ({ serial })),
-      }),
-    ),
-  }));
-};
+    .where('date', '>=', recentSince(store.today));
+
+/** Yields the totes of those receipts, each with no more than the serials that it was received with. */
+export async function* serialBatches(db, store) {
+  const receipts = await recentReceipts(db, store).select(
+    'receipts.id',
+    'toteId',
+    'barcode',
+  );
+  for (const group of await groupByLines(db, receipts, {
+    table: 'receipts',
+    lineCount: '(SELECT COUNT(*) FROM packs WHERE receiptId = receipts.id)',
+  })) {
+    yield withSerials(db, group);
+  }
+}

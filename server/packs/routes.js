@@ -1,11 +1,11 @@
 import { textUpTo } from '@amberline/rules/inputs';
 import { MAX_CODE_LENGTH } from '@amberline/rules/limits';
-import { recentSince } from '@amberline/rules/receiving';
 import { Router } from 'express';
 import { withProducts } from '../catalog/products.js';
 import { idInput, parse } from '../http/input.js';
-import { offsetPage, toOffsetPage } from '../http/paging.js';
-import { findPackIds, loadSerialsByTote, selectPacks } from './queries.js';
+import { offsetPage, pageByOffset } from '../http/paging.js';
+import { sendList } from '../http/sendList.js';
+import { findPackIds, selectPacks, serialBatches } from './queries.js';
 
 const packsQuery = offsetPage.extend({
   q: textUpTo(MAX_CODE_LENGTH).default(''),
@@ -18,19 +18,17 @@ export const packRoutes = ({ db }) => {
   router.get('/packs', async (req, res) => {
     const { q, productId, ...page } = parse(packsQuery, req.query);
     const ids = await findPackIds(db, req.store, q);
-    const rows = await selectPacks(db, req.store, ids)
-      .where(productId ? { 'packs.productId': productId } : {})
-      .offset(page.cursor)
-      .limit(page.limit + 1);
-    res.json(toOffsetPage(await withProducts(db, req.store, rows), page));
+    const { items, nextCursor } = await pageByOffset(
+      selectPacks(db, req.store, ids).where(
+        productId ? { 'packs.productId': productId } : {},
+      ),
+      page,
+    );
+    res.json({ items: await withProducts(db, req.store, items), nextCursor });
   });
 
   router.get('/packs/recent-serials', async (req, res) => {
-    const since = recentSince(req.store.today);
-    res.json({
-      items: await loadSerialsByTote(db, req.store, since),
-      nextCursor: null,
-    });
+    await sendList(res, { batches: serialBatches(db, req.store) });
   });
 
   return router;

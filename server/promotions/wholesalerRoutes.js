@@ -3,26 +3,35 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { withProductIds } from '../catalog/products.js';
 import { insertAll } from '../database.js';
+import { found } from '../http/errors.js';
 import {
   dateInput,
   eachOnce,
-  idInput,
+  idOf,
   itemNumberInput,
   moneyInput,
+  newIdInput,
+  noFields,
   parse,
   requiredText,
 } from '../http/input.js';
+import { datedPage } from '../http/paging.js';
+import { sendList } from '../http/sendList.js';
 import { writeOnce } from '../http/writeOnce.js';
+import { pagePromotions, withItems } from './queries.js';
 
 const promotionBody = z
-  .object({
+  .strictObject({
     title: requiredText(200),
     startsAt: dateInput,
     endsAt: dateInput,
     items: eachOnce(
       z
         .array(
-          z.object({ itemNumber: itemNumberInput, promoPrice: moneyInput }),
+          z.strictObject({
+            itemNumber: itemNumberInput,
+            promoPrice: moneyInput,
+          }),
         )
         .max(MAX_LINES),
       'itemNumber',
@@ -52,16 +61,43 @@ const savePromotion = async (trx, id, { items, ...fields }) => {
 export const promotionWholesalerRoutes = ({ db }) => {
   const router = Router();
 
+  const loadPromotion = async id => {
+    const [promotion] = await withItems(
+      db,
+      await db('promotions').where({ id }),
+    );
+    return found(promotion, 'promotion');
+  };
+
+  router.get('/promotions', async (req, res) => {
+    const page = parse(datedPage, req.query);
+    await sendList(
+      res,
+      await pagePromotions(db, db('promotions'), page, {
+        order: 'desc',
+        withLines: withItems,
+      }),
+    );
+  });
+
+  router.get('/promotions/:id', async (req, res) => {
+    res.json(await loadPromotion(idOf(req, 'promotion')));
+  });
+
   router.put('/promotions/:id', async (req, res) => {
-    const id = parse(idInput, req.params.id);
+    const id = parse(newIdInput, req.params.id);
     const promotion = parse(promotionBody, req.body);
     await writeOnce(db, req, trx => savePromotion(trx, id, promotion));
-    res.json({
-      ...(await db('promotions').where({ id }).first()),
-      productIds: await db('promotion_items')
-        .where({ promotionId: id })
-        .pluck('productId'),
-    });
+    res.json(await loadPromotion(id));
+  });
+
+  router.delete('/promotions/:id', async (req, res) => {
+    parse(noFields, req.body);
+    const id = idOf(req, 'promotion');
+    await writeOnce(db, req, async trx =>
+      found(await trx('promotions').where({ id }).delete(), 'promotion'),
+    );
+    res.status(204).end();
   });
 
   return router;

@@ -14,8 +14,8 @@ const ADDED_TO_INVOICE = `
     JOIN receipts ON receipts.toteId = totes.id JOIN receipt_lines ON receiptId = receipts.id
     WHERE invoiceId = added.invoiceId AND productId = added.productId AND NOT isRecount)`;
 
-/** A `{ toteId, productId, qty }` for each, among the store's invoices and totes that `filter` picks. */
-export const findAddedLines = async (db, store, filter) => {
+/** A query of the `{ toteId, productId, qty }` of each, among the store's invoices and totes that `filter` picks. */
+export const findAddedLines = (db, store, filter) => {
   const added = db('invoices')
     .select('totes.invoiceId', 'receipts.toteId', 'invoice_lines.productId')
     .select({ qty: db.raw(ADDED_TO_TOTE) })
@@ -32,8 +32,8 @@ export const findAddedLines = async (db, store, filter) => {
     .where(filter)
     .groupBy('totes.invoiceId', 'receipts.toteId', 'invoice_lines.productId')
     .having('qty', '>', 0);
-  const lines = await db.from(added.as('added')).select('toteId', 'productId', {
+  const lines = db.from(added.as('added')).select('toteId', 'productId', {
     qty: db.raw(`CAST(LEAST(qty, ${ADDED_TO_INVOICE}) AS SIGNED)`),
   });
-  return lines.filter(line => line.qty > 0);
+  return db.from(lines.as('capped')).where('qty', '>', 0);
 };

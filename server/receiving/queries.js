@@ -1,11 +1,21 @@
-import { isReceived, shareContainer } from '@amberline/rules/receiving';
+import {
+  isReceived,
+  shareContainer,
+  toteKey,
+} from '@amberline/rules/receiving';
 import groupBy from 'lodash/groupBy.js';
-import keyBy from 'lodash/keyBy.js';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { withProducts } from '../catalog/products.js';
+import { containing } from '../database.js';
 import { found } from '../http/errors.js';
+import { groupByLines } from '../manyLines.js';
 import { findAddedLines } from './addedLines.js';
-import { completeReceipts, selectReceipts } from './receipts.js';
+import {
+  completeReceipts,
+  LINES_OF_RECEIPT,
+  selectReceipts,
+} from './receipts.js';
 
 const NOT_RECEIVED = {
   receivedBy: null,
@@ -44,18 +54,37 @@ export const storeTotes = (db, store) =>
     .join('invoices', 'invoices.id', 'totes.invoiceId')
     .where({ storeId: store.id });
 
+/** The rule is `toteKey`'s. This only spares it the many totes that could never pass. */
+export const totesLabelledLike = (db, store, label) =>
+  storeTotes(db, store)
+    .where('barcode', 'like', containing(toteKey(label)))
+    .whereRaw(TOTE_IS_IN_USE);
+
+/** Each tote's receipt, and as many of the latest recounts as make one group of lines. */
+const findReceipts = async (db, totes) => {
+  const [recounts, firsts] = partition(
+    await selectReceipts(db)
+      .whereIn(
+        'toteId',
+        totes.map(tote => tote.id),
+      )
+      .orderBy('createdAt', 'desc'),
+    'isRecount',
+  );
+  const [latest] = await groupByLines(db, recounts, {
+    table: 'receipts',
+    lineCount: LINES_OF_RECEIPT,
+  });
+  return [...firsts, ...latest.reverse()];
+};
+
 /** A tote's `lines` are what is expected until it is received, and those of its receipt after. */
 export const completeTotes = async (db, store, totes) => {
   const describe = async lines =>
-    sortBy(await withProducts(db, store, lines), 'product.name');
-  const receiptRows = await selectReceipts(db)
-    .whereIn(
-      'toteId',
-      totes.map(tote => tote.id),
-    )
-    .orderBy('createdAt');
+    sortBy(await withProducts(db, store, lines), line => line.product.name);
+
   const receipts = groupBy(
-    await completeReceipts(db, receiptRows, describe),
+    await completeReceipts(db, await findReceipts(db, totes), describe),
     'toteId',
   );
   const unreceived = totes
@@ -87,36 +116,6 @@ export const completeTotes = async (db, store, totes) => {
   });
 };
 
-/** Totes with what their invoice says they hold summed up, in place of lines. */
-export const summarizeTotes = async (db, totes) => {
-  const lines = db('invoice_lines')
-    .select('toteId', 'productId')
-    .sum({ qty: 'qtyShipped' })
-    .whereIn(
-      'toteId',
-      totes.map(tote => tote.id),
-    )
-    .groupBy('toteId', 'productId')
-    .having('qty', '>', 0);
-  const sums = keyBy(
-    await db
-      .from(lines.as('expected'))
-      .join('products', 'products.id', 'productId')
-      .select('toteId')
-      .count({ lineCount: '*', controlledCount: 'deaSchedule' })
-      .sum({ itemCount: 'qty', refrigeratedCount: 'refrigerated' })
-      .groupBy('toteId'),
-    'toteId',
-  );
-  return sortBy(totes, 'barcode').map(tote => ({
-    ...tote,
-    lineCount: sums[tote.id]?.lineCount ?? 0,
-    itemCount: Number(sums[tote.id]?.itemCount ?? 0),
-    hasRefrigerated: sums[tote.id]?.refrigeratedCount > 0,
-    hasControlled: sums[tote.id]?.controlledCount > 0,
-  }));
-};
-
 export const findTote = async (db, store, id) =>
   found(await storeTotes(db, store).where('totes.id', id).first(), 'tote');
 
@@ -139,26 +138,18 @@ const loadAddedLines = async (db, store, { id, invoiceId }) =>
 
 const loadSharers = async (db, store, tote) =>
   (
-    await storeTotes(db, store)
+    await totesLabelledLike(db, store, tote.barcode)
       .where({ date: tote.invoiceDate })
       .whereNot({ invoiceId: tote.invoiceId })
-      .whereRaw(TOTE_IS_IN_USE)
   ).filter(other => shareContainer(tote, other));
 
 export const loadTote = async (db, store, id) => {
-  const [tote] = await completeTotes(db, store, [
-    await findTote(db, store, id),
+  const row = await findTote(db, store, id);
+  const [[tote], counters, addedLines, sharedWith] = await Promise.all([
+    completeTotes(db, store, [row]),
+    row.status === 'in_progress' ? loadCounters(db, row) : [],
+    isReceived(row) ? loadAddedLines(db, store, row) : [],
+    loadSharers(db, store, row),
   ]);
-  return {
-    ...tote,
-    counters: tote.status === 'in_progress' ? await loadCounters(db, tote) : [],
-    addedLines: isReceived(tote) ? await loadAddedLines(db, store, tote) : [],
-    sharedWith: await loadSharers(db, store, tote),
-  };
+  return { ...tote, counters, addedLines, sharedWith };
 };
-
-/** Devices hear of a change to a tote, its receipts or its claim through its invoice's `updatedAt`. */
-export const touchInvoice = (trx, id) =>
-  trx('invoices')
-    .where({ id })
-    .update({ updatedAt: trx.fn.now(3) });

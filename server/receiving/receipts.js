@@ -1,10 +1,15 @@
 import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
 import { loadClaims } from '../claims/queries.js';
 
 export const selectReceipts = db =>
   db('receipts')
     .select('receipts.*', { receivedBy: 'users.displayName' })
     .join('users', 'users.id', 'receipts.userId');
+
+/** SQL for how much there is to a receipt, in lines. An unknown item takes at least 20 bytes. */
+export const LINES_OF_RECEIPT = `(SELECT COUNT(*) FROM receipt_lines WHERE receiptId = receipts.id)
+  + (SELECT COUNT(*) FROM packs WHERE receiptId = receipts.id) + LENGTH(unknownItems) DIV 20`;
 
 const lineKey = ({ receiptId, productId }) => `${receiptId} ${productId}`;
 
@@ -33,8 +38,8 @@ export const withLines = async (db, rows, describe = lines => lines) => {
     isRecount: Boolean(row.isRecount),
     unknownItems: JSON.parse(row.unknownItems),
     lines: (lines[row.id] ?? []).map(line => ({
-      ...line,
       toteId: row.toteId,
+      ...line,
       overage: Boolean(line.overage),
       units: (packs[lineKey(line)] ?? []).map(toUnit),
     })),
@@ -47,9 +52,12 @@ export const completeReceipts = async (db, rows, describe) => {
     return [];
   }
   const ids = rows.map(row => row.id);
-  const claims = await loadClaims(db, all => all.whereIn('receiptId', ids));
+  const claims = keyBy(
+    await loadClaims(db, all => all.whereIn('receiptId', ids)),
+    'receiptId',
+  );
   return (await withLines(db, rows, describe)).map(receipt => ({
     ...receipt,
-    claim: claims.find(claim => claim.receiptId === receipt.id) ?? null,
+    claim: claims[receipt.id] ?? null,
   }));
 };

@@ -125,17 +125,24 @@ test('of two receipts at the same moment, one stands and the other is 409', asyn
   expect(replies.map(reply => reply.status).sort()).toEqual([200, 409]);
 });
 
-test("the wholesaler sees a recount's counts and lots, and it claims nothing", async () => {
-  await receive([{ productId, receivedQty: 10 }]);
-  await receive(
-    [{ productId, receivedQty: 7, units: [{ lot: 'AB17' }] }],
-    server.colleague,
-  );
+describe('a recount', () => {
+  beforeEach(async () => {
+    await receive([{ productId, receivedQty: 10 }]);
+    await receive(
+      [{ productId, receivedQty: 7, units: [{ lot: 'AB17' }] }],
+      server.colleague,
+    );
+  });
 
-  expect((await receipts())[0]).toMatchObject({
-    isRecount: true,
-    claim: null,
-    lines: [{ receivedQty: 7, units: [{ lot: 'AB17' }] }],
+  test('reaches the wholesaler with its counts and lots', async () => {
+    expect((await receipts())[0]).toMatchObject({
+      isRecount: true,
+      lines: [{ receivedQty: 7, units: [{ lot: 'AB17' }] }],
+    });
+  });
+
+  test('claims nothing', async () => {
+    expect((await receipts())[0].claim).toBeNull();
   });
 });
 
@@ -218,10 +225,10 @@ test('lines with no tote are expected together', async () => {
   ]);
 });
 
-test('so are those that the portal wrote', async () => {
+test('lines that the portal wrote with no tote are given one', async () => {
   await server.db('invoice_lines').update({ toteId: null });
 
-  await followPortalInvoices(server.db);
+  await followPortalInvoices(server);
 
   expect((await shipments())[0].totes).toMatchObject([{ barcode: 'No tote' }]);
 });

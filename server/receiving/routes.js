@@ -1,16 +1,16 @@
 import { PACK_REASONS } from '@amberline/rules/claims';
 import { countInput, noteInput, textUpTo } from '@amberline/rules/inputs';
-import { MAX_CODE_LENGTH, MAX_LINES } from '@amberline/rules/limits';
 import {
-  recentSince,
-  toteKey,
-  totesWithLabel,
-} from '@amberline/rules/receiving';
+  MAX_CODE_LENGTH,
+  MAX_LINES,
+  MAX_RECEIPT_PACKS,
+} from '@amberline/rules/limits';
+import { totesWithLabel } from '@amberline/rules/receiving';
+import { withCommas } from '@amberline/rules/words';
 import { Router } from 'express';
-import groupBy from 'lodash/groupBy.js';
+import sumBy from 'lodash/sumBy.js';
 import { z } from 'zod';
 import { requireRole } from '../auth/guards.js';
-import { containing } from '../database.js';
 import { Refusal } from '../http/errors.js';
 import {
   clearable,
@@ -21,18 +21,12 @@ import {
   instantInput,
   parse,
 } from '../http/input.js';
-import { datedPage, pageByDate } from '../http/paging.js';
+import { datedPage } from '../http/paging.js';
 import { answerWrite, newIdFor, writeOnce } from '../http/writeOnce.js';
-import {
-  completeTotes,
-  findTote,
-  loadTote,
-  storeTotes,
-  summarizeTotes,
-  TOTE_IS_IN_USE,
-  touchInvoice,
-} from './queries.js';
+import { touchInvoice } from '../invoices/queries.js';
+import { findTote, loadTote, totesLabelledLike } from './queries.js';
 import { saveReceipt } from './saveReceipt.js';
+import { pageOfShipments } from './shipments.js';
 
 const unit = z.object({
   lot: textUpTo(MAX_CODE_LENGTH).nullable().default(null),
@@ -55,12 +49,23 @@ const receiptLine = z
     'More are damaged than were received.',
   );
 
+// Counting the packs is quick, and so comes before checking each.
+const receiptLines = z
+  .array(z.unknown())
+  .max(2 * MAX_LINES)
+  .refine(
+    lines =>
+      sumBy(lines, line => line?.units?.length ?? 0) <= MAX_RECEIPT_PACKS,
+    `A receipt holds up to ${withCommas(MAX_RECEIPT_PACKS)} lots and serials.`,
+  )
+  .pipe(z.array(receiptLine));
+
 const shownLine = z.object({ productId: idInput, expectedQty: countInput });
 
 const receiptBody = z.object({
   note: clearable(noteInput),
   receivedAt: instantInput.optional(),
-  lines: eachOnce(z.array(receiptLine).max(2 * MAX_LINES), 'productId'),
+  lines: eachOnce(receiptLines, 'productId'),
   shown: eachOnce(
     z.array(shownLine).max(2 * MAX_LINES),
     'productId',
@@ -79,56 +84,21 @@ const shipmentsQuery = datedPage.extend({
   lines: z.stringbool().default(true),
 });
 
-// Written with EXISTS, MySQL would work this out for every store's totes first.
-const HAS_TOTE_TO_RECEIVE = `(SELECT TRUE FROM totes
-  WHERE invoiceId = invoices.id AND status <> 'received' AND ${TOTE_IS_IN_USE} LIMIT 1)`;
-
 export const receivingRoutes = ({ db }) => {
   const router = Router();
   const receiver = requireRole('receiver');
 
   router.get('/shipments', async (req, res) => {
-    const { lines, ...page } = parse(shipmentsQuery, req.query);
-    const unfinished = db('invoices')
-      .where({ storeId: req.store.id })
-      .whereRaw(HAS_TOTE_TO_RECEIVE);
-    const { items, nextCursor } = await pageByDate(unfinished, page, {
-      table: 'invoices',
-      column: 'date',
-    });
-    const shipped = storeTotes(db, req.store)
-      .whereRaw(TOTE_IS_IN_USE)
-      .whereIn(
-        'invoiceId',
-        items.map(invoice => invoice.id),
-      );
-    if (!lines) {
-      shipped.whereRaw("(status <> 'received' OR date >= ?)", [
-        recentSince(req.store.today),
-      ]);
-    }
-    const rows = await shipped;
-    const totes = groupBy(
-      await (lines
-        ? completeTotes(db, req.store, rows)
-        : summarizeTotes(db, rows)),
-      'invoiceId',
+    res.json(
+      await pageOfShipments(db, req.store, parse(shipmentsQuery, req.query)),
     );
-    res.json({
-      items: items.map(invoice => ({
-        ...invoice,
-        totes: totes[invoice.id] ?? [],
-      })),
-      nextCursor,
-    });
   });
 
   router.get('/totes', async (req, res) => {
     const { label } = parse(labelQuery, req.query);
-    const alike = await storeTotes(db, req.store)
-      .where('barcode', 'like', containing(toteKey(label)))
-      .whereRaw(TOTE_IS_IN_USE)
-      .orderBy('date', 'desc');
+    const alike = await totesLabelledLike(db, req.store, label)
+      .orderBy('date', 'desc')
+      .orderBy('totes.id', 'desc');
     res.json({ items: totesWithLabel(alike, label), nextCursor: null });
   });
 
@@ -161,7 +131,11 @@ export const receivingRoutes = ({ db }) => {
     await writeOnce(db, req, trx => saveReceipt(trx, req, receipt));
 
     const tote = await loadTote(db, req.store, receipt.toteId);
-    if (tote.recounts.some(recount => recount.id === receipt.id)) {
+    if (
+      await db('receipts')
+        .where({ id: receipt.id, isRecount: true })
+        .first('id')
+    ) {
       const message = `${tote.receivedBy ?? 'Someone'} had already received this tote. Your counts are kept as a recount.`;
       throw new Refusal(409, 'tote_received', message, { tote });
     }

@@ -3,9 +3,11 @@ import { min } from 'date-fns';
 import keyBy from 'lodash/keyBy.js';
 import { v7 as uuid } from 'uuid';
 import { followInvoice } from '../claims/followInvoice.js';
+import { loadClaimedPacks, packKey } from '../claims/queries.js';
 import { insertAll } from '../database.js';
 import { badInput } from '../http/errors.js';
-import { findTote, loadExpectedLines, touchInvoice } from './queries.js';
+import { touchInvoice } from '../invoices/queries.js';
+import { findTote, loadExpectedLines } from './queries.js';
 
 const checkedUnits = (product, { units, receivedQty }) => {
   if (!product) {
@@ -41,10 +43,10 @@ const compareWithExpected = async (trx, toteId, { lines, shown }) => {
   const expected = keyBy(await loadSeenLines(trx, toteId, shown), 'productId');
   const counted = keyBy(lines, 'productId');
   const ids = Object.keys({ ...expected, ...counted });
-  const products = keyBy(
-    await trx('products').select('id', 'name', 'serialized').whereIn('id', ids),
-    'id',
-  );
+  const rows = await trx('products')
+    .select('id', 'name', 'serialized')
+    .whereIn('id', ids);
+  const products = new Map(rows.map(row => [row.id, row]));
   return ids.map(productId => {
     const line = {
       productId,
@@ -55,8 +57,34 @@ const compareWithExpected = async (trx, toteId, { lines, shown }) => {
       ...expected[productId],
       ...counted[productId],
     };
-    return { ...line, units: checkedUnits(products[productId], line) };
+    return { ...line, units: checkedUnits(products.get(productId), line) };
   });
+};
+
+/** A recount claims nothing, and no serial is claimed twice. */
+const savePacks = async (trx, store, { id, isRecount, lines }) => {
+  const packs = lines.flatMap(({ productId, units }) =>
+    units.map(unit => ({
+      storeId: store.id,
+      receiptId: id,
+      productId,
+      ...unit,
+    })),
+  );
+  const claimed = await loadClaimedPacks(
+    trx,
+    store,
+    packs.filter(pack => pack.claimReason),
+  );
+  await insertAll(
+    trx,
+    'packs',
+    packs.map(pack =>
+      isRecount || claimed.has(packKey(pack))
+        ? { ...pack, claimReason: null }
+        : pack,
+    ),
+  );
 };
 
 /** The first receipt of a tote stands. Any later one is kept beside it as a recount. */
@@ -98,18 +126,6 @@ export const saveReceipt = async (
       note: line.note ?? null,
     })),
   );
-  await insertAll(
-    trx,
-    'packs',
-    lines.flatMap(({ productId, units }) =>
-      units.map(unit => ({
-        ...unit,
-        storeId: store.id,
-        receiptId: id,
-        productId,
-        claimReason: isRecount ? null : unit.claimReason,
-      })),
-    ),
-  );
+  await savePacks(trx, store, { id, isRecount, lines });
   await followInvoice(trx, invoiceId);
 };

@@ -1,15 +1,22 @@
 import { Router } from 'express';
 import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
 import { z } from 'zod';
-import { loadClaims } from '../claims/queries.js';
 import { found } from '../http/errors.js';
 import { idOf, parse } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
-import { writeOnce } from '../http/writeOnce.js';
-import { touchInvoice } from './queries.js';
-import { completeReceipts, selectReceipts } from './receipts.js';
+import { answerWrite, writeOnce } from '../http/writeOnce.js';
+import {
+  completeReceipts,
+  LINES_OF_RECEIPT,
+  selectReceipts,
+} from './receipts.js';
 
-const statusBody = z.object({ status: z.enum(['credited', 'declined']) });
+const listQuery = datedPage.extend({
+  status: z.enum(['new', 'collected']).optional(),
+});
+
+const statusBody = z.strictObject({ status: z.literal('collected') });
 
 const withItemNumbers = async (db, lines) => {
   const products = keyBy(
@@ -22,59 +29,59 @@ const withItemNumbers = async (db, lines) => {
     'id',
   );
   return lines.map(line => ({
-    ...line,
     itemNumber: products[line.productId].itemNumber,
+    ...line,
   }));
 };
 
-const settleClaim = async (trx, id, status) => {
-  const { invoiceId } = found(
-    await trx('claims').where({ id }).first(),
-    'claim',
+/** In the order of `ids`. */
+const loadReceipts = async (db, ids) => {
+  const rows = await selectReceipts(db)
+    .select('accountNumber', {
+      toteBarcode: 'barcode',
+      invoiceNumber: 'number',
+      status: db.raw("IF(isCollected, 'collected', 'new')"),
+    })
+    .join('totes', 'totes.id', 'toteId')
+    .join('invoices', 'invoices.id', 'invoiceId')
+    .join('stores', 'stores.id', 'invoices.storeId')
+    .whereIn('receipts.id', ids);
+  return completeReceipts(
+    db,
+    sortBy(rows, row => ids.indexOf(row.id)),
+    lines => withItemNumbers(db, lines),
   );
-  await touchInvoice(trx, invoiceId);
-  await trx('claims').where({ id }).update({ status });
 };
 
 export const receivingWholesalerRoutes = ({ db }) => {
   const router = Router();
 
   router.get('/receipts', async (req, res) => {
+    const { status, ...page } = parse(listQuery, req.query);
     const { items, nextCursor } = await pageByDate(
-      db('receipts').select('id', 'createdAt'),
-      parse(datedPage, req.query),
+      db('receipts')
+        .select('id', 'createdAt')
+        .where(status ? { isCollected: status === 'collected' } : {}),
+      page,
       {
         table: 'receipts',
         column: 'createdAt',
+        order: status ? 'asc' : 'desc',
+        lineCount: LINES_OF_RECEIPT,
       },
     );
-    const rows = await selectReceipts(db)
-      .select(
-        { toteBarcode: 'barcode', invoiceNumber: 'number' },
-        'accountNumber',
-      )
-      .join('totes', 'totes.id', 'toteId')
-      .join('invoices', 'invoices.id', 'invoiceId')
-      .join('stores', 'stores.id', 'invoices.storeId')
-      .whereIn(
-        'receipts.id',
-        items.map(item => item.id),
-      )
-      .orderBy('createdAt', 'desc');
-    res.json({
-      items: await completeReceipts(db, rows, lines =>
-        withItemNumbers(db, lines),
-      ),
-      nextCursor,
-    });
+    const ids = items.map(item => item.id);
+    res.json({ items: await loadReceipts(db, ids), nextCursor });
   });
 
-  router.post('/claims/:id/status', async (req, res) => {
-    const id = idOf(req, 'claim');
-    const { status } = parse(statusBody, req.body);
-    await writeOnce(db, req, trx => settleClaim(trx, id, status));
-    const [claim] = await loadClaims(db, { 'claims.id': id });
-    res.json(found(claim, 'claim'));
+  router.post('/receipts/:id/status', async (req, res) => {
+    const id = idOf(req, 'receipt');
+    parse(statusBody, req.body);
+    found(await db('receipts').where({ id }).first('id'), 'receipt');
+    await writeOnce(db, req, trx =>
+      trx('receipts').where({ id }).update({ isCollected: true }),
+    );
+    await answerWrite(req, res, async () => (await loadReceipts(db, [id]))[0]);
   });
 
   return router;

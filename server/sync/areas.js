@@ -12,11 +12,12 @@ const OF_THE_STORE = {
   drafts: `SELECT SUM(${DRAFT}) FROM orders WHERE storeId = :storeId AND status = 'draft'`,
   orders: `SELECT SUM(CRC32(CONCAT(id, status, updatedAt))) FROM orders USE INDEX (byChange)
     WHERE storeId = :storeId AND updatedAt >= :ordersSince AND status <> 'draft'`,
+  dismissals: `SELECT SUM(CRC32(CONCAT(orderId, productId, dismissedQty)))
+    FROM dismissed_shorts WHERE storeId = :storeId`,
   batches:
     'SELECT SUM(CRC32(CONCAT(id, updatedAt))) FROM label_batches WHERE storeId = :storeId',
-  // The portal doesn't write these, so a count of our own writes will do.
   retailPrices:
-    'SELECT version FROM retail_price_versions WHERE storeId = :storeId',
+    'SELECT SUM(CRC32(CONCAT(productId, price))) FROM retail_prices WHERE storeId = :storeId',
   invoices:
     'SELECT SUM(CRC32(CONCAT(id, updatedAt))) FROM invoices WHERE storeId = :storeId',
   invoiceLines: `SELECT SUM(${INVOICE_LINE})
@@ -59,14 +60,12 @@ export const areaVersionsLoader = ({ db, sharedMs }) => {
       account: versionOf(user.displayName, user.roles, store),
       drafts: versionOf(own.drafts),
       orders: versionOf(own.orders),
+      // A short also leaves the list by growing old.
+      shorts: versionOf(own.dismissals, today),
       batches: versionOf(own.batches),
       retailPrices: versionOf(own.retailPrices),
       deliveries: versionOf(own.invoices, own.invoiceLines),
-      recalls: versionOf(
-        common.recalls,
-
-        own.acknowledgements,
-      ),
+      recalls: versionOf(common.recalls, own.acknowledgements),
       articles: versionOf(common.articles),
       promotions: versionOf(common.promotions),
     };

@@ -1,7 +1,6 @@
 // The `{ id, version }` of everything that a store has not finished with. A device asks for
 // one of these when its area has changed, and then fetches only what it doesn't have.
 import { storeBatches } from '../labels/batches.js';
-import { storeOrders } from '../orders/queries.js';
 import { storeTotes, TOTE_IS_IN_USE } from '../receiving/queries.js';
 import { DRAFT, INVOICE_LINE, versionOf } from './checksums.js';
 
@@ -10,9 +9,9 @@ const toVersions = rows =>
 
 const drafts = async (db, store) =>
   toVersions(
-    await storeOrders(db, store)
+    await db('orders')
       .select('id', { checksum: db.raw(DRAFT) })
-      .where({ status: 'draft' })
+      .where({ storeId: store.id, status: 'draft' })
       .orderBy('listedAt', 'desc'),
   );
 
@@ -37,7 +36,8 @@ const totes = async (db, store) =>
       })
       .whereNot({ status: 'received' })
       .whereRaw(TOTE_IS_IN_USE)
-      .orderBy('date', 'desc'),
+      .orderBy('date', 'desc')
+      .orderBy('totes.id'),
   );
 
 export const OPEN_WORK = { drafts, batches, totes };

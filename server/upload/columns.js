@@ -20,18 +20,18 @@ const MAX_COLUMNS = 200;
 
 const describeColumn = (index, heading, rows) => {
   const values = rows.map(({ cells }) => cells[index]).filter(Boolean);
-  const mostly = fits => values.filter(fits).length > values.length / 2;
+  const others = values.filter(value => !isCode(value));
+  const isMost = count => count > values.length / 2;
+  const mostly = fits => isMost(others.filter(fits).length);
   return {
     index,
     heading,
     kind: codeKindOf(heading),
     samples: values.slice(0, 3),
-    hasCodes: mostly(isCode),
-    hasQuantities: mostly(
-      value => !isCode(value) && readQuantity(value).number !== null,
-    ),
+    hasCodes: isMost(values.length - others.length),
+    hasQuantities: mostly(value => readQuantity(value).number !== null),
     hasNumbers: values.some(isQuantity),
-    hasWords: mostly(value => !isCode(value) && /\s|^\D+$/.test(value)),
+    hasWords: mostly(value => /\s|^\D+$/.test(value)),
   };
 };
 

@@ -1,42 +1,24 @@
 // Matches every row of an order file to a product, or says why it can't. No row is dropped,
 // and no product is guessed from its name.
 import { ifAnyOffered } from '@amberline/rules/barcodes';
-import { MAX_LINES } from '@amberline/rules/limits';
 import { whyNotOrderable } from '@amberline/rules/orders';
-import compact from 'lodash/compact.js';
 import { loadProducts } from '../catalog/products.js';
-import { codeOf, isRuinedCode, RUINED_CODE } from '../files/cells.js';
-import { checkRowCount, readTable } from '../files/readTable.js';
-import { findColumns } from './columns.js';
+import { isRuinedCode, RUINED_CODE } from '../files/cells.js';
+import { fileTooLarge } from '../files/errors.js';
+import { mapInTurns } from '../workers/mapInTurns.js';
 import { matchCell } from './matchCell.js';
 import { quantityProblem, readQuantity } from './quantities.js';
-import { splitTable } from './splitTable.js';
 
-const LIMITS = { maxUnpackedMb: 10, maxRows: MAX_LINES, maxCells: 4_000_000 };
+const READER = new URL('./readRows.js', import.meta.url);
 
 const HIDDEN = 'This row is hidden in the workbook, so it is left out.';
 
-// A separator inside a name pushes the rest of its row along, and so puts words where numbers belong.
-const isTangledRow = (cells, { headings, width, numbersBeforeQuantity }) =>
-  cells.length > width ||
-  cells.slice(headings).some(Boolean) ||
-  numbersBeforeQuantity.some(index => /[a-z]{3}/i.test(cells[index] ?? '')) ||
-  cells.some(cell => /\n.{0,2}\d{4}/.test(cell));
-
-const readRow = (catalog, { row, cells, isHidden }, columns) => {
-  const { index, kind } =
-    columns.codes.find(column => cells[column.index]) ?? columns.codes[0];
-  const code = codeOf(cells[index] ?? '');
-  return {
-    row,
-    code,
-    isHidden,
-    isTangled: isTangledRow(cells, columns),
-    qtyText: compact([cells[columns.quantity], cells[columns.unit]]).join(' '),
-    description: cells[columns.description] ?? '',
-    matches: matchCell(catalog, code, kind),
-  };
-};
+const readOnWorker = (workers, ...args) =>
+  workers.run(READER, 'readRows', ...args).catch(error => {
+    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY'
+      ? fileTooLarge('can be read at once')
+      : error;
+  });
 
 const doubtAbout = ({ code, matches, isTangled }, isMostlyBarcodes) => {
   if (isTangled) {
@@ -67,17 +49,22 @@ const productProblem = product =>
     : whyNotOrderable(product)?.message;
 
 export const readOrderFile = async (
-  { db, catalog },
+  { db, catalog, workers },
   store,
   bytes,
   chosenColumns,
 ) => {
-  const { titles, header, rows: table } = splitTable(readTable(bytes, LIMITS));
-  checkRowCount(table, LIMITS);
-  const columns = findColumns(header, table, chosenColumns);
+  const {
+    titles,
+    columns,
+    rows: table,
+  } = await readOnWorker(workers, bytes, chosenColumns);
 
   await catalog.refresh();
-  const rows = table.map(row => readRow(catalog, row, columns));
+  const rows = await mapInTurns(table, ({ kind, ...row }) => ({
+    ...row,
+    matches: matchCell(catalog, row.code, kind),
+  }));
   const allMatches = rows.flatMap(row => row.matches);
   const products = await loadProducts(db, store, [
     ...new Set(allMatches.map(match => match.id)),
@@ -115,10 +102,10 @@ export const readOrderFile = async (
   };
 
   return {
-    rows: rows.map(toResult),
+    rows: await mapInTurns(rows, toResult),
     columns: columns.filled,
     codeColumn: columns.codes[0].index,
     qtyColumn: columns.quantity,
-    titles: titles.map(({ cells }) => cells.filter(Boolean).join(' ')),
+    titles,
   };
 };

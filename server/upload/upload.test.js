@@ -2,6 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/universal';
 import { makeProduct, products } from '../../test/products';
 import { setUpServer } from '../../test/server';
+import { until } from '../../test/time';
 
 const server = setUpServer();
 const { atorvastatin, brandStatin, discontinued, scheduleTwo } = products;
@@ -283,4 +284,19 @@ describe('a workbook', () => {
 
     expect(await orderIn(workbook)).toEqual(CLEAN_ORDER);
   });
+});
+
+test('a search is answered while a large file is being read', async () => {
+  const run = jest.spyOn(server.workers, 'run');
+  const row = `${atorvastatin.ndc},3${',note'.repeat(190)}\n`;
+  const uploaded = upload(row.repeat(5000));
+  await until(() => run.mock.results.length > 0);
+
+  const first = await Promise.race([
+    run.mock.results[0].value.then(() => 'the reading'),
+    server.north.get('/products?q=atorv').then(() => 'the search'),
+  ]);
+
+  expect(first).toBe('the search');
+  expect((await uploaded).body.rows).toHaveLength(5000);
 });

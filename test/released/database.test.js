@@ -51,10 +51,25 @@ test('a receipt has its lots, serials, notes and recount', async () => {
   });
 });
 
+test('every receipt waits to be collected, since the ERP may have missed any', async () => {
+  const { items } = await bodyOf(server.wholesaler.get('/receipts?status=new'));
+
+  expect(items.map(receipt => receipt.status)).toEqual(
+    (await server.db('receipts')).map(() => 'new'),
+  );
+});
+
 test('claims keep their amounts and outcomes', async () => {
   expect(sortBy((await invoice('9000')).claims, 'amount')).toMatchObject([
     { amount: '3.10', status: 'credited' },
     { amount: '4.50', status: 'open' },
+  ]);
+});
+
+test('claims are in the list, and a credited one was credited in full', async () => {
+  expect(sortBy((await get('/claims')).items, 'amount')).toMatchObject([
+    { creditedAmount: '3.10', invoiceNumber: '9000' },
+    { creditedAmount: null, invoiceNumber: '9000' },
   ]);
 });
 

@@ -2,7 +2,7 @@
 // 1.0's own code wrote both, so the files are never edited.
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { migrate } from '../../server/database';
+import { migrate } from '../../server/migrations/migrate';
 import { setUpEmptyServer } from '../server';
 import { createMemoryKeychain, createMemoryStorage } from '../storage';
 import { travelTo } from '../time';
@@ -11,18 +11,27 @@ const read = name => readFileSync(join(__dirname, '1.0', name), 'utf8');
 
 const TABLET = JSON.parse(read('device.json'));
 
-const restoreDatabase = db =>
+const runUnchecked = (db, statements) =>
   db.transaction(async trx => {
-    const [tables] = await trx.raw('SHOW TABLES');
     await trx.raw('SET FOREIGN_KEY_CHECKS = 0');
-    for (const table of tables.flatMap(Object.values)) {
-      await trx.schema.dropTable(table);
-    }
-    for (const statement of read('database.sql').split(';\n').filter(Boolean)) {
+    for (const statement of statements) {
       await trx.raw(statement);
     }
     await trx.raw('SET FOREIGN_KEY_CHECKS = 1');
   });
+
+export const dropTables = async db => {
+  const [tables] = await db.raw('SHOW TABLES');
+  await runUnchecked(
+    db,
+    tables.flatMap(Object.values).map(table => `DROP TABLE ${table}`),
+  );
+};
+
+export const restoreDatabase = async db => {
+  await dropTables(db);
+  await runUnchecked(db, read('database.sql').split(';\n').filter(Boolean));
+};
 
 /** Today's server on 1.0's database, just migrated, on the day that it was saved. */
 export const setUpUpgradedServer = () => {

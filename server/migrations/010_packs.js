@@ -28,13 +28,8 @@ const copyUnits = async db => {
 };
 
 // Lots and serials move out of each receipt line's JSON, to where they can be looked up.
-export const up = async db => {
-  // The copy is long on a large database. If it was cut off, it starts again.
-  if (!(await db.schema.hasColumn('receipt_lines', 'units'))) {
-    return;
-  }
-  await db.raw('DROP TABLE IF EXISTS packs');
-  await db.raw(`CREATE TABLE packs (
+export default [
+  `CREATE TABLE packs (
     id BIGINT UNSIGNED AUTO_INCREMENT PRIMARY KEY,
     storeId CHAR(36) CHARACTER SET ascii NOT NULL,
     receiptId CHAR(36) CHARACTER SET ascii NOT NULL,
@@ -49,11 +44,7 @@ export const up = async db => {
     INDEX bySerial (storeId, serial(20)),
     INDEX byProduct (storeId, productId),
     FOREIGN KEY (receiptId, productId) REFERENCES receipt_lines (receiptId, productId)
-  ) ${OPTIONS}`);
-  await copyUnits(db);
-  await db.raw('ALTER TABLE receipt_lines DROP units');
-};
-
-export const down = () => {
-  throw new Error('To go back to before the packs table, restore a backup.');
-};
+  ) ${OPTIONS}`,
+  copyUnits,
+  'ALTER TABLE receipt_lines DROP units',
+];

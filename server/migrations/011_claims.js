@@ -43,25 +43,43 @@ const linesOf = async (db, claim) => {
   });
 };
 
+const addClaimLines = async db => {
+  for (const claim of await db('claims')) {
+    for (const line of await linesOf(db, claim)) {
+      await db('claim_lines').insert(line);
+    }
+  }
+};
+
 // A claim belongs to an invoice, and has lines with reasons. It need not come from a receipt.
-export const up = async db => {
-  await db.raw(`ALTER TABLE claims
+// A return that takes several invoices is several claims, each `madeWithId` of the first.
+export default [
+  `ALTER TABLE claims
     MODIFY receiptId CHAR(36) CHARACTER SET ascii,
     ADD invoiceId CHAR(36) CHARACTER SET ascii,
     ADD createdAt DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3),
     ADD invoiceChecksum BIGINT UNSIGNED INVISIBLE,
-    ADD INDEX byStatus (status, createdAt)`);
-  await db.raw(`UPDATE claims
+    ADD userId CHAR(36) CHARACTER SET ascii,
+    ADD madeWithId CHAR(36) CHARACTER SET ascii INVISIBLE,
+    ADD note VARCHAR(1000),
+    ADD creditedAmount DECIMAL(12, 2),
+    ADD wholesalerNote VARCHAR(1000),
+    ADD settledAt DATETIME(3),
+    ADD INDEX byStatus (status, createdAt),
+    ADD INDEX (madeWithId)`,
+  `UPDATE claims
     JOIN receipts ON receipts.id = receiptId JOIN totes ON totes.id = toteId
     SET claims.invoiceId = totes.invoiceId, claims.createdAt = receipts.createdAt,
+      creditedAmount = CASE claims.status WHEN 'credited' THEN amount WHEN 'declined' THEN 0 END,
       invoiceChecksum = (
         SELECT IFNULL(SUM(CRC32(CONCAT_WS(' ', productId, qtyShipped, unitPrice, billed.toteId))), 0)
-        FROM invoice_lines billed WHERE billed.invoiceId = totes.invoiceId)`);
-  await db.raw(`ALTER TABLE claims
+        FROM invoice_lines billed WHERE billed.invoiceId = totes.invoiceId)`,
+  `ALTER TABLE claims
     MODIFY invoiceId CHAR(36) CHARACTER SET ascii NOT NULL,
-    ADD FOREIGN KEY (invoiceId) REFERENCES invoices (id)`);
+    ADD FOREIGN KEY (invoiceId) REFERENCES invoices (id),
+    ADD FOREIGN KEY (userId) REFERENCES users (id) ON DELETE SET NULL`,
 
-  await db.raw(`CREATE TABLE claim_lines (
+  `CREATE TABLE claim_lines (
     claimId CHAR(36) CHARACTER SET ascii NOT NULL,
     lineNo INT NOT NULL,
     productId CHAR(36) CHARACTER SET ascii NOT NULL,
@@ -73,25 +91,6 @@ export const up = async db => {
     PRIMARY KEY (claimId, lineNo),
     FOREIGN KEY (claimId) REFERENCES claims (id),
     FOREIGN KEY (productId) REFERENCES products (id)
-  ) ${OPTIONS}`);
-  for (const claim of await db('claims')) {
-    for (const line of await linesOf(db, claim)) {
-      await db('claim_lines').insert(line);
-    }
-  }
-
-  // Who has begun to count a tote, and where: two tablets may share a login.
-  await db.raw(`CREATE TABLE tote_counters (
-    toteId CHAR(36) CHARACTER SET ascii NOT NULL,
-    deviceId VARCHAR(100) NOT NULL,
-    userId CHAR(36) CHARACTER SET ascii NOT NULL,
-    startedAt DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3),
-    PRIMARY KEY (toteId, deviceId, userId),
-    FOREIGN KEY (toteId) REFERENCES totes (id) ON DELETE CASCADE,
-    FOREIGN KEY (userId) REFERENCES users (id) ON DELETE CASCADE
-  ) ${OPTIONS}`);
-};
-
-export const down = () => {
-  throw new Error("To go back to before claims' lines, restore a backup.");
-};
+  ) ${OPTIONS}`,
+  addClaimLines,
+];

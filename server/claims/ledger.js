@@ -1,0 +1,41 @@
+import { toCents, toMoney } from '@amberline/rules/money';
+import { unclaimedOn, worthOf } from '@amberline/rules/returns';
+import groupBy from 'lodash/groupBy.js';
+import memoize from 'lodash/memoize.js';
+
+/** Keeps count of what an invoice still has to give, once `claims` have had theirs. */
+export const openLedger = async (db, invoiceId, claims) => {
+  const billed = groupBy(
+    await db('invoice_lines').where({ invoiceId }),
+    'productId',
+  );
+  const claimed = groupBy(
+    claims.flatMap(({ status, lines }) =>
+      lines.map(line => ({ status, lines: [line] })),
+    ),
+    ({ lines }) => lines[0].productId,
+  );
+
+  /** A product's `{ qty, amount }`. */
+  const left = memoize(productId =>
+    unclaimedOn(
+      { lines: billed[productId] ?? [], claims: claimed[productId] ?? [] },
+      productId,
+    ),
+  );
+
+  /** Uses up a claim's line, and answers with it, cut down to the amount that was left. */
+  const take = line => {
+    const rest = left(line.productId);
+    const cents = Math.min(toCents(line.amount), toCents(rest.amount));
+    rest.qty = Math.max(rest.qty - line.qty, 0);
+    rest.amount = toMoney(toCents(rest.amount) - cents);
+    return { ...line, amount: toMoney(cents) };
+  };
+
+  /** As `take`, for a line that is worth its share of what is left. */
+  const takeShare = line =>
+    take({ ...line, amount: worthOf(line.qty, left(line.productId)) });
+
+  return { left, take, takeShare };
+};

@@ -1,0 +1,71 @@
+import { dollars, toCents } from '@amberline/rules/money';
+import { badInput, found, Refusal } from '../http/errors.js';
+import { followPortalInvoice } from '../invoices/followPortal.js';
+import { touchInvoice } from '../invoices/queries.js';
+import { followInvoice } from './followInvoice.js';
+import { loadClaim } from './queries.js';
+import { invoicesAheadOfClaims } from './saveClaim.js';
+
+/** A settled claim stays as it was settled. Saying the same again is no fault. */
+const checkRepeat = (
+  claim,
+  { status, creditedAmount = claim.creditedAmount },
+) => {
+  if (status !== claim.status || creditedAmount !== claim.creditedAmount) {
+    const outcome =
+      claim.status === 'credited'
+        ? `credited with ${dollars(claim.creditedAmount)}`
+        : claim.status;
+    throw new Refusal(
+      409,
+      'claim_settled',
+      `This claim has already been ${outcome}.`,
+    );
+  }
+};
+
+/** Takes the claim's invoice, and answers with the claim as that invoice now stands. */
+const lockClaim = async (trx, id) => {
+  const { invoiceId } = found(
+    await trx('claims').where({ id }).first(),
+    'claim',
+  );
+  await touchInvoice(trx, invoiceId);
+  if ((await invoicesAheadOfClaims(trx).where({ id })).length > 0) {
+    await followPortalInvoice(trx, invoiceId);
+  }
+  return loadClaim(trx, id);
+};
+
+export const settleClaim = async (trx, id, { seenAmount, ...outcome }) => {
+  const claim = await lockClaim(trx, id);
+  if (claim.status !== 'open') {
+    return checkRepeat(claim, outcome);
+  }
+  if (seenAmount && seenAmount !== claim.amount) {
+    throw new Refusal(
+      409,
+      'claim_changed',
+      `This claim is now for ${dollars(claim.amount)}, so it was not settled.`,
+      { claim },
+    );
+  }
+
+  const most = outcome.status === 'credited' ? claim.amount : '0.00';
+  const { status, creditedAmount = most, note = null } = outcome;
+  if (toCents(creditedAmount) > toCents(most)) {
+    throw badInput(
+      `creditedAmount: A ${status} claim for ${dollars(claim.amount)} can have up to ${dollars(most)}.`,
+    );
+  }
+  await trx('claims')
+    .where({ id })
+    .update({
+      status,
+      creditedAmount,
+      wholesalerNote: note,
+      settledAt: trx.fn.now(3),
+    });
+  // What a declined claim had taken is free for the others.
+  await followInvoice(trx, claim.invoiceId);
+};

@@ -1,0 +1,127 @@
+// The portal shares the database, and may keep a transaction open on any row.
+import times from 'lodash/times';
+import { givenDraft, givenInvoice, quantitiesOn } from '../test/given';
+import { products } from '../test/products';
+import { setUpServer } from '../test/server';
+import { until } from '../test/time';
+import { connect } from './database.js';
+
+const server = setUpServer();
+const { atorvastatin, lisinopril } = products;
+
+const TABLETS = 70;
+const BUSY = { status: 429, body: { code: 'busy' } };
+
+let portalDb;
+let portal;
+
+beforeEach(async () => {
+  portalDb = connect(server.settings.DATABASE_URL);
+  portal = await portalDb.transaction();
+});
+
+afterEach(async () => {
+  await portal.commit();
+  await portalDb.destroy();
+});
+
+const hold = (table, ...rows) =>
+  portal(table)
+    .whereIn(
+      'id',
+      rows.map(row => row.id),
+    )
+    .forUpdate();
+
+const add = (client, draft, { id: productId }) =>
+  client.patch(`/orders/${draft.id}`, { lines: [{ productId, add: 1 }] });
+
+const untilWaitingOn = table =>
+  until(() =>
+    portalDb('information_schema.processlist')
+      .whereRaw('db = DATABASE() AND id <> CONNECTION_ID()')
+      .where('info', 'like', `%\`${table}\`%`)
+      .first(),
+  );
+
+const givenDrafts = count =>
+  Promise.all(times(count, () => givenDraft(server.north)));
+
+test('while many tablets add a held product, another store orders without waiting for them', async () => {
+  const drafts = await givenDrafts(TABLETS);
+  await hold('products', atorvastatin);
+  const adds = drafts.map(draft => add(server.north, draft, atorvastatin));
+  await untilWaitingOn('order_lines');
+
+  const first = await Promise.race([
+    givenDraft(server.south, [[lisinopril, 1]], 'Unhindered'),
+    ...adds,
+  ]);
+  await portal.commit();
+  await Promise.all(adds);
+
+  expect(first.name).toBe('Unhindered');
+});
+
+test.each([
+  ['reads', () => server.south.get('/invoices')],
+  ['orders', () => givenDraft(server.south, [[lisinopril, 1]])],
+])(
+  'while many tablets edit as many held drafts, another store %s without waiting for them',
+  async (_what, work) => {
+    const drafts = await givenDrafts(TABLETS);
+    await hold('orders', ...drafts);
+    const edits = drafts.map(({ id }) =>
+      server.north.patch(`/orders/${id}`, { note: 'Held' }),
+    );
+    await untilWaitingOn('orders');
+
+    const first = await Promise.race([
+      work().then(() => 'Unhindered'),
+      ...edits,
+    ]);
+    await portal.commit();
+    await Promise.all(edits);
+
+    expect(first).toBe('Unhindered');
+  },
+);
+
+test('adds that waited for a product each land once when it is let go', async () => {
+  const drafts = await givenDrafts(7);
+  await hold('products', atorvastatin);
+  const gaveUp = new Promise(resolve => server.db.once('query-error', resolve));
+  const adds = drafts.map(draft => add(server.north, draft, atorvastatin));
+  await gaveUp;
+
+  await portal.commit();
+  await Promise.all(adds);
+
+  expect(
+    await Promise.all(drafts.map(draft => quantitiesOn(server.north, draft))),
+  ).toEqual(times(7, () => ({ [atorvastatin.name]: 1 })));
+});
+
+test('an edit to an order that stays held is told to try again', async () => {
+  const draft = await givenDraft(server.north);
+  await hold('orders', draft);
+
+  expect(await add(server.north, draft, atorvastatin)).toMatchObject(BUSY);
+});
+
+test('a receipt for an invoice that stays held is told to try again', async () => {
+  const invoice = await givenInvoice(server, [[atorvastatin, 1]]);
+  await hold('invoices', invoice);
+
+  expect(
+    await server.north.post(`/totes/${invoice.totes[0].id}/receipt`, {
+      lines: [],
+    }),
+  ).toMatchObject(BUSY);
+});
+
+test('a sign-in to an account that stays held is told to try again', async () => {
+  await portal('users').where({ username: 'north' }).forUpdate();
+
+  expect((await server.signIn('north')).code).toBe('busy');
+});

@@ -1,0 +1,74 @@
+import groupBy from 'lodash/groupBy.js';
+import keyBy from 'lodash/keyBy.js';
+import { pageByDate } from '../http/paging.js';
+import { inBatches } from '../http/sendList.js';
+
+const CHARACTERS_PER_LINE = 50;
+
+export const activePromotions = (db, store) =>
+  db('promotions')
+    .where('startsAt', '<=', store.today)
+    .where('endsAt', '>=', store.today);
+
+const linesOf = (db, promotions) =>
+  db('promotion_items').whereIn(
+    'promotionId',
+    promotions.map(({ id }) => id),
+  );
+
+/** One page of `query`, in `order` of their last days, for `sendList`. `withLines` is one of the two below. */
+export const pagePromotions = async (db, query, page, { order, withLines }) => {
+  const { items, nextCursor } = await pageByDate(query, page, {
+    table: 'promotions',
+    column: 'endsAt',
+    order,
+  });
+  const counts = keyBy(
+    await linesOf(db, items)
+      .select('promotionId')
+      .count({ lines: '*' })
+      .groupBy('promotionId'),
+    'promotionId',
+  );
+  return {
+    batches: inBatches(
+      items,
+      ({ id }) => (counts[id]?.lines ?? 0) * CHARACTERS_PER_LINE,
+      batch => withLines(db, batch),
+    ),
+    nextCursor,
+  };
+};
+
+export const withProductIdLists = async (db, promotions) => {
+  const lines = groupBy(
+    await linesOf(db, promotions).select('promotionId', 'productId'),
+    'promotionId',
+  );
+  return promotions.map(promotion => ({
+    ...promotion,
+    productIds: (lines[promotion.id] ?? []).map(line => line.productId),
+  }));
+};
+
+/** As the wholesaler wrote them. */
+export const withItems = async (db, promotions) => {
+  const linesById = groupBy(
+    await linesOf(db, promotions)
+      .select('promotionId', 'productId', 'itemNumber', 'promoPrice')
+      .join('products', 'products.id', 'productId')
+      .orderBy('itemNumber'),
+    'promotionId',
+  );
+  return promotions.map(promotion => {
+    const lines = linesById[promotion.id] ?? [];
+    return {
+      ...promotion,
+      productIds: lines.map(line => line.productId),
+      items: lines.map(({ itemNumber, promoPrice }) => ({
+        itemNumber,
+        promoPrice,
+      })),
+    };
+  });
+};
