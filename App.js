@@ -3,7 +3,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import Toasts from './src/components/feedback/Toasts';
 import { SessionContext } from './src/hooks/data/useSession';
 import { ServicesContext } from './src/hooks/device/useServices';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -29,7 +28,6 @@ const App = ({ services }) => {
               onError={services.reportError}
             >
               <RootNavigator />
-              <Toasts />
             </ErrorBoundary>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -2,7 +2,8 @@
 import { ROLES } from '@amberline/rules/roles';
 import { v7 as uuid } from 'uuid';
 import { hashPassword } from '../server/auth/passwords.js';
-import { connect, explainFailure } from '../server/database.js';
+import { connect } from '../server/database.js';
+import { explainFailure } from '../server/databaseErrors.js';
 import { fillBusyStore, TIME_ZONE } from './busyStore/index.js';
 import { settings } from './settings.js';
 

@@ -1,7 +1,7 @@
 import { connect, databaseName } from '../server/database.js';
 
 const onServer = async (url, statement) => {
-  const server = connect(new URL('/', url).href);
+  const server = connect(new URL(`/${new URL(url).search}`, url).href);
   try {
     await server.raw(statement, [databaseName(url)]);
   } finally {

@@ -1,17 +1,10 @@
 // Fills an empty database. The fixtures count in days from now, so they never go stale.
-import { readFileSync } from 'node:fs';
-import { addDays, formatISO, subDays } from 'date-fns';
+import { subDays } from 'date-fns';
 import { v7 as uuid } from 'uuid';
 import { importDrugNames } from '../server/catalog/importDrugNames.js';
-import { clientFor } from './client.js';
+import { dateIn, fixture } from './fixtures/index.js';
+import { loadDeliveries } from './loadDeliveries.js';
 import { ORIGIN } from './settings.js';
-import { invoiceOrder } from './warehouse.js';
-
-const fixture = name =>
-  JSON.parse(readFileSync(new URL(`./fixtures/${name}.json`, import.meta.url)));
-
-const dateIn = days =>
-  formatISO(addDays(Date.now(), days), { representation: 'date' });
 
 const loadAccounts = async wholesaler => {
   for (const { accountNumber, users, ...store } of fixture('stores')) {
@@ -81,50 +74,14 @@ const loadOrders = async db => {
       updatedAt: createdAt,
       listedAt: createdAt,
     });
-    for (const { itemNumber, ...line } of lines) {
+    for (const { itemNumber, qty, unitPrice } of lines) {
       const product = await db('products').where({ itemNumber }).first();
       await db('order_lines').insert({
         id: uuid(),
         orderId: id,
         productId: product.id,
-        ...line,
-      });
-    }
-  }
-};
-
-// All but the last few days' deliveries have been received, with the lots in lots.json.
-const loadDeliveries = async (db, wholesaler) => {
-  const { token } = await clientFor(ORIGIN)(
-    'POST',
-    '/auth/login',
-    fixture('stores')[0].users[0],
-  );
-  const clerk = clientFor(ORIGIN, token);
-  const lots = fixture('lots');
-  const receivedLine = ({ productId, product, qtyShipped }) => ({
-    productId,
-    receivedQty: qtyShipped,
-    units: lots[product.itemNumber]
-      ? [{ ...lots[product.itemNumber], qty: qtyShipped }]
-      : [],
-  });
-
-  for (const order of (await wholesaler('GET', '/orders?status=invoiced'))
-    .items) {
-    const invoice = await invoiceOrder(
-      db,
-      wholesaler,
-      order,
-      addDays(order.submittedAt, 1),
-    );
-    for (const tote of invoice.date < dateIn(-3) ? invoice.totes : []) {
-      const lines = invoice.lines
-        .filter(line => line.toteId === tote.id)
-        .map(receivedLine);
-      await clerk('POST', `/totes/${tote.id}/receipt`, {
-        lines,
-        receivedAt: `${invoice.date}T15:00:00Z`,
+        qty,
+        unitPrice,
       });
     }
   }

@@ -1,5 +1,5 @@
 // The rows of one day's order, with its invoice, totes and receipts.
-import { multiply, sum } from '@amberline/rules/money';
+import { multiply, sum, toCents, toMoney } from '@amberline/rules/money';
 import { addHours, addYears, endOfQuarter, format } from 'date-fns';
 import random from 'lodash/random.js';
 import times from 'lodash/times.js';
@@ -10,6 +10,8 @@ import { pickProducts } from './usualProducts.js';
 const TOTES_A_DAY = 6;
 const NEVER_SCANNED = 1 / 6;
 const OF_A_RECALLED_LOT = 1 / 40;
+const SHIPPED_SHORT = 1 / 20;
+const BILLED_HIGHER = 1 / 100;
 
 const dateOf = day => format(day, 'yyyy-MM-dd');
 
@@ -30,6 +32,14 @@ const unitsOf = (product, qty, day) => {
       }))
     : [{ ...unit, serial: null, qty }];
 };
+
+const asBilled = ({ qty, unitPrice }) => ({
+  qtyShipped: Math.random() < SHIPPED_SHORT ? random(0, qty - 1) : qty,
+  unitPrice:
+    Math.random() < BILLED_HIGHER
+      ? toMoney(Math.ceil(toCents(unitPrice) * 1.1))
+      : unitPrice,
+});
 
 const receiptRows = ({ storeId, userId }, totes, lines, day) => {
   const receivedAt = addHours(day, 15);
@@ -87,15 +97,16 @@ export const deliveryRows = (
     status:
       hasArrived && Math.random() > NEVER_SCANNED ? 'received' : 'expected',
   }));
-  const lines = order.order_lines.map(({ productId, qty, unitPrice }, at) => ({
-    invoiceId,
-    lineNo: at + 1,
-    productId,
-    product: products[at],
-    qtyShipped: qty,
-    unitPrice,
-    toteId: totes[at % TOTES_A_DAY].id,
-  }));
+  const lines = order.order_lines
+    .map((line, at) => ({
+      invoiceId,
+      lineNo: at + 1,
+      productId: line.productId,
+      product: products[at],
+      ...asBilled(line),
+      toteId: totes[at % TOTES_A_DAY].id,
+    }))
+    .filter(line => line.qtyShipped > 0);
 
   return {
     ...order,

@@ -1,12 +1,13 @@
 import { TIMINGS } from '@amberline/rules/timings';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { format, parseISO } from 'date-fns';
+import { v4 as uuid } from 'uuid';
 import { createZebraPrinter } from '../../src/printing/zebraPrinter';
 import { createErrorReporter } from '../../src/services/errorReporter';
 import { createPush } from '../../src/services/push';
 import { createFakeZebra } from '../../test/fakeZebra';
 import { createCamera } from '../standIns/camera';
-import { createPdfFiles } from '../standIns/pdfFiles';
+import { createFiles } from '../standIns/files';
 import { createFakePush } from '../standIns/push';
 import { createWatched } from '../standIns/watched';
 import { webView } from './webView';
@@ -17,6 +18,13 @@ const keychain = {
   read: async () => localStorage.getItem('keychain'),
   write: async secret => localStorage.setItem('keychain', secret),
   clear: async () => localStorage.removeItem('keychain'),
+};
+
+// Two browsers are two tablets.
+const deviceIdentity = async () => {
+  const id = localStorage.getItem('deviceId') ?? uuid();
+  localStorage.setItem('deviceId', id);
+  return id;
 };
 
 const sound = {
@@ -42,14 +50,13 @@ const datePicker = {
 };
 
 const pdf = {
-  ...createPdfFiles(),
   Viewer: ({ uri }) => <iframe title="PDF" src={uri} />,
 };
 
 const download = (href, name) =>
   Object.assign(document.createElement('a'), { href, download: name }).click();
 
-const sharePdf = async ({ uri, title }) => download(uri, `${title}.pdf`);
+const shareFile = async ({ uri, title }) => download(uri, title);
 
 const shareText = async ({ text, title }) =>
   download(URL.createObjectURL(new Blob([text])), `${title}.txt`);
@@ -88,13 +95,14 @@ export const createBrowserServices = () => {
       camera,
       sound,
       datePicker,
+      files: createFiles(),
       pdf,
-      sharePdf,
+      shareFile,
       shareText,
       pickFile,
       webView,
       push,
-      deviceIdentity: async () => 'browser',
+      deviceIdentity,
       bluetooth: zebra.bluetooth,
       printer: createZebraPrinter(zebra.bluetooth),
     },

@@ -33,6 +33,7 @@ const recallSchema = scopeSchema.extend({
   expiredBeforePurchase: z.boolean(),
   receivedLots: z.array(
     onInvoice.extend({
+      productId: z.string(),
       lot: z.string(),
       qty: z.number(),
       receivedAt: z.string(),

@@ -1,8 +1,8 @@
+import { periodFileName, invoiceFileName } from '@amberline/rules/invoices';
 import { z } from 'zod';
-import { ApiError, foreignReply, unreachable } from './errors';
+import { claimSchema } from './claims';
 import { productSchema } from './products';
 import { keyword, listOf, money, textOrNull, withParams } from './query';
-import { claimSchema } from './receiving';
 
 const summarySchema = z.object({
   id: z.string(),
@@ -12,24 +12,35 @@ const summarySchema = z.object({
   itemCount: z.number(),
 });
 
+export const toteLinkSchema = z.object({
+  id: z.string(),
+  barcode: z.string(),
+  status: keyword,
+});
+
 const invoiceSchema = summarySchema.extend({
+  dueDate: textOrNull,
   orderId: textOrNull,
   lines: z.array(
     z.object({
       lineNo: z.number(),
+      productId: z.string(),
       product: productSchema,
+      substituteForName: textOrNull,
       qtyShipped: z.number(),
       unitPrice: money,
       extendedPrice: money,
     }),
   ),
-  totes: z.array(
-    z.object({ id: z.string(), barcode: z.string(), status: keyword }),
-  ),
-  claims: z.array(claimSchema.extend({ id: z.string() })),
+  charges: z.array(z.object({ description: z.string(), amount: money })),
+  totes: z.array(toteLinkSchema),
+  claims: z.array(claimSchema),
 });
 
-const invoicesSchema = listOf(summarySchema);
+const invoicesSchema = listOf(summarySchema).extend({
+  count: z.number(),
+  total: money,
+});
 
 export const invoicesQuery = ({ from, to, number } = {}) => ({
   path: withParams('/invoices', { from, to, number }),
@@ -41,29 +52,18 @@ export const invoiceQuery = id => ({
   path: `/invoices/${id}`,
   schema: invoiceSchema,
   changesWith: ['deliveries'],
+  kind: 'invoice',
+  id,
 });
 
-/** Saves the invoice's PDF as `file`, through the device's `pdf` service. Nothing but a PDF replaces that file. */
-export const downloadInvoicePdf = (http, { apiUrl, pdf, timings }, id, file) =>
-  http.authorize(async headers => {
-    const request = {
-      url: `${apiUrl}/invoices/${id}/pdf`,
-      headers,
-      timeout: timings.requestMs,
-    };
-    const { status, contentType, saveAs } = await pdf
-      .fetch(request)
-      .catch(() => {
-        throw unreachable();
-      });
-    if (status === 200 && contentType?.startsWith('application/pdf')) {
-      return saveAs(file);
-    }
-    throw contentType?.startsWith('application/json')
-      ? new ApiError({
-          status,
-          code: 'no_pdf',
-          message: 'The PDF could not be fetched. Try again.',
-        })
-      : foreignReply(status);
-  });
+export const invoicePdf = invoice => ({
+  path: `/invoices/${invoice.id}/pdf`,
+  type: 'application/pdf',
+  file: `${invoice.id}/${invoiceFileName(invoice)}`,
+});
+
+export const invoicesCsv = ({ from, to, number }) => ({
+  path: withParams('/invoices.csv', { from, to, number }),
+  type: 'text/csv',
+  file: periodFileName({ from, to }),
+});

@@ -9,6 +9,7 @@ const notificationsSchema = listOf(
     topic: keyword,
     subjectId: z.string(),
     toteId: z.string().optional(),
+    claimId: z.string().optional(),
     title: z.string(),
     createdAt: z.string(),
   }),

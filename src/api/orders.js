@@ -1,6 +1,7 @@
 import { ORDER_STATUSES } from '@amberline/rules/orders';
 import { z } from 'zod';
 import { deleteAt } from './http';
+import { toteLinkSchema } from './invoices';
 import { productSchema } from './products';
 import { EVERY_PAGE, keyword, listOf, money, textOrNull } from './query';
 
@@ -23,16 +24,53 @@ const lineFacts = z.object({
   status: keyword,
 });
 
-const orderSchema = summarySchema.extend({
+const lineSchema = lineFacts.extend({
+  productId: z.string(),
+  product: productSchema,
+  extendedPrice: money,
+});
+
+const draftSchema = summarySchema.extend({
+  status: z.literal('draft'),
+  lines: z.array(lineSchema.extend({ addedPrice: money })),
+});
+
+const sentInstead = z.array(
+  z.object({
+    product: productSchema,
+    shippedQty: z.number(),
+    billedPrice: money.nullable(),
+  }),
+);
+
+const submittedSchema = summarySchema.extend({
+  orderNumber: textOrNull,
+  deliveryDate: textOrNull,
+  reason: textOrNull,
   lines: z.array(
-    lineFacts.extend({
-      productId: z.string(),
-      product: productSchema,
-      extendedPrice: money,
-      addedPrice: money.optional(),
+    lineSchema.extend({
+      confirmedQty: z.number().nullable(),
+      shippedQty: z.number().nullable(),
+      shortQty: z.number(),
+      missingQty: z.number(),
+      reason: textOrNull,
+      billedPrice: money.nullable(),
+      overcharge: money,
+      substitutes: sentInstead,
+    }),
+  ),
+  extras: sentInstead,
+  invoices: z.array(
+    z.object({
+      id: z.string(),
+      number: z.string(),
+      total: money,
+      totes: z.array(toteLinkSchema),
     }),
   ),
 });
+
+const orderSchema = z.union([draftSchema, submittedSchema]);
 
 /** What comes with the `order_changed` refusal. */
 export const reviewSchema = z.object({
@@ -87,6 +125,10 @@ export const createOrder = (http, { id, name }) =>
 
 export const editOrder = (http, id, edit) =>
   http.patch(`/orders/${id}`, edit, orderSchema);
+
+/** Each edit is `{ key, line }`. */
+export const editOrderLines = (http, id, edits) =>
+  http.post(`/orders/${id}/edits`, { edits });
 
 export const deleteOrder = (http, { id, shown, shownDetails }) =>
   deleteAt(http, `/orders/${id}`, shown, shownDetails);

@@ -1,5 +1,6 @@
 import pick from 'lodash/pick';
 import { z } from 'zod';
+import { claimSchema } from './claims';
 import { productSchema } from './products';
 import {
   EVERY_PAGE,
@@ -9,12 +10,6 @@ import {
   textOrNull,
   withParams,
 } from './query';
-
-export const claimSchema = z.object({
-  amount: money,
-  status: keyword,
-  lines: z.array(z.object({ reason: keyword, qty: z.number() })),
-});
 
 const lineSchema = z.object({
   productId: z.string(),

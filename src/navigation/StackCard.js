@@ -9,9 +9,11 @@ import useLookupScanner from '../scanning/hooks/useLookupScanner';
 import { openInTab } from './openInTab';
 import { SCREENS } from './screens';
 
-const NothingOpen = ({ list: { prompt, useScanner = useLookupScanner } }) => (
+const NothingOpen = ({
+  list: { prompt, Overview, useScanner = useLookupScanner },
+}) => (
   <Screen title={useSelector(selectStore).name} scanner={useScanner()}>
-    <EmptyState {...prompt} />
+    {Overview ? <Overview /> : <EmptyState {...prompt} />}
   </Screen>
 );
 

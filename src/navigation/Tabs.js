@@ -7,6 +7,7 @@ import { PlatformPressable } from '@react-navigation/elements';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useSingleTap from '../components/controls/useSingleTap';
 import Icon from '../components/display/Icon';
+import Toasts from '../components/feedback/Toasts';
 import SubmitsInDoubt from '../components/orders/SubmitsInDoubt';
 import SyncBanner from '../components/sync/SyncBanner';
 import useBackgroundSync from '../hooks/data/useBackgroundSync';
@@ -100,6 +101,7 @@ const Tabs = ({ navigation }) => {
           </Tab.Screen>
         ))}
       </Tab.Navigator>
+      <Toasts />
     </ScansProvider>
   );
 };

@@ -1,3 +1,5 @@
+import ClaimScreen from '../screens/signedIn/claims/ClaimScreen';
+import ClaimsScreen from '../screens/signedIn/claims/ClaimsScreen';
 import InvoicePdfScreen from '../screens/signedIn/invoices/InvoicePdfScreen';
 import InvoiceScreen from '../screens/signedIn/invoices/InvoiceScreen';
 import InvoicesScreen from '../screens/signedIn/invoices/InvoicesScreen';
@@ -15,6 +17,7 @@ import NewsScreen from '../screens/signedIn/news/NewsScreen';
 import RecallsToCheckScreen from '../screens/signedIn/news/RecallsToCheckScreen';
 import OrderScreen from '../screens/signedIn/orders/OrderScreen';
 import OrdersScreen from '../screens/signedIn/orders/OrdersScreen';
+import ShortsScreen from '../screens/signedIn/orders/ShortsScreen';
 import PacksScreen from '../screens/signedIn/packs/PacksScreen';
 import ProductScreen from '../screens/signedIn/products/ProductScreen';
 import ProductsScreen from '../screens/signedIn/products/ProductsScreen';
@@ -24,6 +27,7 @@ import useToteFinder from '../screens/signedIn/receiving/components/useToteFinde
 import ReceivingScreen from '../screens/signedIn/receiving/ReceivingScreen';
 import ToteChoiceScreen from '../screens/signedIn/receiving/ToteChoiceScreen';
 import ToteScreen from '../screens/signedIn/receiving/ToteScreen';
+import TodayPane from '../screens/signedIn/today/TodayPane';
 import UploadScreen from '../screens/signedIn/upload/UploadScreen';
 
 const detail = Component => ({ Component });
@@ -31,19 +35,18 @@ const detail = Component => ({ Component });
 /** A working document gets a tablet's whole width. */
 const fullWidth = Component => ({ Component, isFullWidth: true });
 
-/** The prompt fills a tablet's detail pane until something is opened. `useScanner` handles scans meanwhile. */
-const list = (Component, { useScanner, ...prompt }) => ({
+/**
+ * The `Overview`, or else the prompt, fills a tablet's detail pane until something is opened.
+ * `useScanner` handles scans meanwhile.
+ */
+const list = (Component, { useScanner, Overview, ...prompt }) => ({
   Component,
-  list: { prompt, useScanner },
+  list: { prompt, Overview, useScanner },
 });
 
 /** Every signed-in screen. Each is given its route's params as props. */
 export const SCREENS = {
-  Products: list(ProductsScreen, {
-    icon: 'barcode-scan',
-    title: 'Scan or search',
-    message: "A product's price and stock open here.",
-  }),
+  Products: list(ProductsScreen, { Overview: TodayPane }),
   Product: detail(ProductScreen),
   Promotions: list(PromotionsScreen, {
     icon: 'tag-outline',
@@ -57,6 +60,7 @@ export const SCREENS = {
     message: 'Or start a new one, and scan products into it.',
   }),
   Order: fullWidth(OrderScreen),
+  Shorts: fullWidth(ShortsScreen),
   Upload: fullWidth(UploadScreen),
   Receiving: list(ReceivingScreen, {
     icon: 'package-variant-closed',
@@ -74,6 +78,8 @@ export const SCREENS = {
   }),
   Invoice: fullWidth(InvoiceScreen),
   InvoicePdf: fullWidth(InvoicePdfScreen),
+  Claims: detail(ClaimsScreen),
+  Claim: detail(ClaimScreen),
   Labels: list(LabelsScreen, {
     icon: 'label-outline',
     title: 'Choose a batch',

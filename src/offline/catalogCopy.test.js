@@ -79,6 +79,14 @@ describe('once downloaded', () => {
     expect(catalog().withIds([farAway.id])[0].price.unitPrice).toBe('7.77');
   });
 
+  test('a product whose price the wholesaler removes is no longer offered', async () => {
+    await givenProductChange(server, farAway, { prices: { standard: null } });
+
+    await catalog().sync();
+
+    expect(catalog().withIds([farAway.id])).toEqual([]);
+  });
+
   test('a product renamed by the portal is found by its new name', async () => {
     await server
       .db('products')

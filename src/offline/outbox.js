@@ -19,11 +19,12 @@
  * @property {string} [failure] - Why the last try to send it failed. It is not saved.
  */
 import { coalesce } from '@amberline/rules/coalesce';
-import { IDEMPOTENCY_DAYS } from '@amberline/rules/limits';
+import { IDEMPOTENCY_DAYS, MAX_WRITES_AT_ONCE } from '@amberline/rules/limits';
 import { differenceInDays } from 'date-fns';
 import keyBy from 'lodash/keyBy';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
+import takeWhile from 'lodash/takeWhile';
 import uniqBy from 'lodash/uniqBy';
 import { v4 as uuid } from 'uuid';
 import { isRefusal } from '../api/errors';
@@ -53,6 +54,21 @@ export const sendable = entries => {
     entry => entry.state === 'waiting' && !heldUp.has(entry.subject),
   );
 };
+
+const isTooOld = ({ madeAt }) =>
+  differenceInDays(Date.now(), madeAt) >= IDEMPOTENCY_DAYS - 1;
+
+/** The first of a subject's entries that can share a request. The last never does, as its reply brings the copy. */
+const leadingRun = waiting =>
+  takeWhile(
+    waiting.slice(0, -1).slice(0, MAX_WRITES_AT_ONCE),
+    entry =>
+      entry.kind === waiting[0].kind &&
+      CHANGES[entry.kind].together?.takes(entry.payload) &&
+      !isTooOld(entry),
+  );
+
+const asDelivered = entry => [{ ...entry, state: 'delivered' }];
 
 /** What takes a refused entry's place: itself set aside, and any lines that were not at fault. */
 const afterRefusal = (entry, { code, message, details }) => {
@@ -94,22 +110,21 @@ export const createOutbox = ({
     onChange(entries);
   };
 
-  // An entry that was discarded while it was on its way stays discarded.
-  const replace = (entry, successors) => {
-    const at = entries.findIndex(({ id }) => id === entry.id);
-    if (at >= 0) {
-      setEntries([
-        ...entries.slice(0, at),
-        ...successors,
-        ...entries.slice(at + 1),
-      ]);
-      return folder.write(
-        keyBy(
-          successors.map(({ failure, ...saved }) => saved),
-          keyOf,
-        ),
-      );
-    }
+  /** Puts each entry's `successorsOf` in its place. One that was discarded on its way stays discarded. */
+  const replace = (some, successorsOf) => {
+    const ids = new Set(some.map(({ id }) => id));
+    const successors = new Map(
+      entries
+        .filter(({ id }) => ids.has(id))
+        .map(({ failure, ...entry }) => [entry.id, successorsOf(entry)]),
+    );
+    setEntries(entries.flatMap(entry => successors.get(entry.id) ?? entry));
+    return folder.write(
+      keyBy(
+        [...successors.values()].flat().map(({ failure, ...saved }) => saved),
+        keyOf,
+      ),
+    );
   };
 
   /** Caches a copy that includes all that was delivered. */
@@ -127,12 +142,12 @@ export const createOutbox = ({
   };
 
   const setAside = async (entry, refusal) => {
-    await replace(entry, afterRefusal(entry, refusal));
+    await replace([entry], each => afterRefusal(each, refusal));
     onDoubt(queryOf(entry));
   };
 
-  const send = async ({ failure, ...entry }) => {
-    if (differenceInDays(Date.now(), entry.madeAt) >= IDEMPOTENCY_DAYS - 1) {
+  const send = async entry => {
+    if (isTooOld(entry)) {
       return setAside(entry, TOO_OLD);
     }
     // Only a subject's last entry needs the whole subject back.
@@ -146,14 +161,39 @@ export const createOutbox = ({
         http.withHeaders(headers),
         entry.payload,
       );
-      const saved = replace(entry, [{ ...entry, state: 'delivered' }]);
+      for (const other of copy?.others ?? []) {
+        cache.put(CHANGES[entry.kind].query(other.id), other);
+      }
+      const saved = replace([entry], asDelivered);
       return copy === undefined ? saved : settle(queryOf(entry), copy);
     } catch (error) {
       if (!isRefusal(error)) {
         throw error;
       }
-      return setAside(entry, error);
+      // Only this entry has ever had its key, so an earlier app delivered it in other words.
+      if (error.code === 'key_reused') {
+        await replace([entry], asDelivered);
+        onDoubt(queryOf(entry));
+      } else {
+        await setAside(entry, error);
+      }
     }
+  };
+
+  /** A run that is refused is halved, until the entry at fault goes alone. */
+  const sendFrom = async (first, run) => {
+    if (run.length < 2) {
+      return send(first);
+    }
+    try {
+      await CHANGES[first.kind].together.send(http, run);
+    } catch (error) {
+      if (!isRefusal(error)) {
+        throw error;
+      }
+      return sendFrom(first, run.slice(0, run.length / 2));
+    }
+    return replace(run, asDelivered);
   };
 
   /** Sends what it can. Answers with the last failure, or null. */
@@ -174,16 +214,18 @@ export const createOutbox = ({
       if (!entry) {
         break;
       }
+      const run = leadingRun(sendable(entriesFor(entry.subject)));
       // If storage is failing, the server is the safest place for the change, so it still goes.
       await folder.flush();
       try {
-        await send(entry);
+        await sendFrom(entry, run);
       } catch (error) {
         failure = toExpected(error, services.reportError);
         failed.add(entry.subject);
         failedAt.set(entry.subject, cache.nextStamp());
         if (entry.failure !== failure.message) {
-          replace(entry, [{ ...entry, failure: failure.message }]);
+          const { message } = failure;
+          replace([entry], each => [{ ...each, failure: message }]);
         }
       }
     }
@@ -229,8 +271,8 @@ export const createOutbox = ({
   };
 
   const retry = entry => {
-    replace(entry, [
-      { ...entry, state: 'waiting', refusal: undefined, madeAt: Date.now() },
+    replace([entry], each => [
+      { ...each, state: 'waiting', refusal: undefined, madeAt: Date.now() },
     ]);
     wake(entry.subject);
   };

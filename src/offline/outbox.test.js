@@ -185,6 +185,39 @@ test('the app opens with 1,000 changes waiting', async () => {
   expect(shownQuantities()).toEqual([1000]);
 });
 
+describe('with 250 scans waiting', () => {
+  beforeEach(async () => {
+    await queueOffline(...Array(250).fill({ add: 1 }));
+    device.goOnline();
+    device.link.requests = [];
+  });
+
+  test('they go a hundred at a time', async () => {
+    await device.send();
+
+    expect(device.link.count(/orders/)).toBe(4);
+  });
+
+  test('each counts once when a reply is lost', async () => {
+    device.link.once(/orders/, 'lose reply');
+    await device.send();
+
+    await device.send();
+
+    expect(await serverQuantity()).toBe(250);
+  });
+
+  test('only those past the limit of a line are set aside', async () => {
+    await server.colleague.patch(`/orders/${draft.id}`, {
+      lines: [{ productId: atorvastatin.id, qty: 9999 - 240 }],
+    });
+
+    await device.send();
+
+    expect(states().filter(state => state === 'refused')).toHaveLength(10);
+  });
+});
+
 describe('when a product is no longer offered', () => {
   const { ibuprofen } = products;
   const add = (...added) =>
@@ -319,6 +352,45 @@ test('an edit is still sent when storage is full', async () => {
 
   edit({ add: 3 });
   await device.send();
+
+  expect(await serverQuantity()).toBe(3);
+});
+
+describe('an edit that an earlier app delivered in other words, and whose reply was lost', () => {
+  beforeEach(async () => {
+    await queueOffline({ add: 3 });
+    await server.north.patch(
+      `/orders/${draft.id}`,
+      { lines: [{ productId: atorvastatin.id, add: 3 }] },
+      { 'Idempotency-Key': device.select(selectEntries)[0].id },
+    );
+    device.goOnline();
+  });
+
+  test('counts once, and leaves the outbox', async () => {
+    await device.send();
+    await until(() => !states().includes('delivered'));
+
+    expect(states()).toEqual([]);
+    expect(shownQuantities()).toEqual([3]);
+  });
+
+  test('holds up no later edit', async () => {
+    edit({ add: 1 });
+    await device.send();
+
+    expect(await serverQuantity()).toBe(4);
+  });
+});
+
+test('an add of a product that the portal holds waits, and lands when it is let go', async () => {
+  const portal = await server.db.transaction();
+  await portal('products').where({ id: atorvastatin.id }).forUpdate();
+  edit({ add: 3 });
+  await until(() => device.select(selectEntries)[0].failure);
+
+  await portal.commit();
+  await until(() => states().length === 0);
 
   expect(await serverQuantity()).toBe(3);
 });

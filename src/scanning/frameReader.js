@@ -60,7 +60,7 @@ export const createFrameReader = ({
     }
   };
 
-  return codes => {
+  const read = codes => {
     const sightings = withoutWebLinks(codes.map(describe));
     const isCrowded = sightings.some(({ item }) => item !== sightings[0].item);
     onCrowded(isCrowded);
@@ -71,4 +71,12 @@ export const createFrameReader = ({
       )
       .forEach(see);
   };
+
+  // A pack that is still waiting for its DataMatrix is counted all the same.
+  const stop = () => {
+    inView.forEach(pack => clearTimeout(pack.goneTimer));
+    inView.clear();
+  };
+
+  return { read, stop };
 };

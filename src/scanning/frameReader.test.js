@@ -5,12 +5,12 @@ const { atorvastatin, lisinopril } = products;
 const matrix = dataMatrix(atorvastatin, { serial: 'S1' });
 
 let counted;
-let readFrame;
+let reader;
 
 beforeEach(() => {
   jest.useFakeTimers();
   counted = [];
-  readFrame = createFrameReader({
+  reader = createFrameReader({
     goneAfterMs: 1000,
     waitFor2dMs: 200,
     onCode: code => counted.push(code),
@@ -22,7 +22,7 @@ afterEach(() => jest.useRealTimers());
 
 const show = (codes, frames) => {
   for (let frame = 0; frame < frames; frame++) {
-    readFrame(codes);
+    reader.read(codes);
     jest.advanceTimersByTime(33);
   }
 };
@@ -67,4 +67,21 @@ test('with two products in view, neither is counted', () => {
   show([atorvastatin.upc, lisinopril.upc], 30);
 
   expect(counted).toEqual([]);
+});
+
+test('a UPC that was seen just before the camera closed is counted', () => {
+  show([atorvastatin.upc], 1);
+
+  reader.stop();
+  jest.runAllTimers();
+
+  expect(counted).toEqual([atorvastatin.upc]);
+});
+
+test('a closed camera stops watching what it has counted', () => {
+  show([matrix], 10);
+
+  reader.stop();
+
+  expect(jest.getTimerCount()).toBe(0);
 });

@@ -144,5 +144,11 @@ export const createKeyCapture = ({ gapMs, timings, onScan, onMiss }) => {
     return true;
   };
 
-  return { focus, type, enter };
+  const stop = () => {
+    endRun();
+    clearTimeout(doubtTimer);
+    isStartInDoubt = false;
+  };
+
+  return { focus, type, enter, stop };
 };

@@ -130,6 +130,15 @@ test('a scan whose Enter never comes is a miss', () => {
   expect(heard).toEqual(['miss']);
 });
 
+test('a capture that is stopped in the middle of a scan waits for nothing', () => {
+  capture.focus();
+  type(catcher(), UPC);
+
+  capture.stop();
+
+  expect(jest.getTimerCount()).toBe(0);
+});
+
 test.each([catcher, visibleField])(
   'the late tail of a scan that was given up is not taken for a code, in a %p',
   makeField => {

@@ -32,10 +32,14 @@ export const recallWarning = hit => {
 
 /** What is wrong with a pack, by any of the `readings` of its code. The worst comes first. */
 export const packAlerts = ({ openRecalls, today }, productId, readings) => {
-  const alerts = readings.flatMap(({ lot, expiry }) => [
-    recallWarning(recallOfPack(openRecalls, productId, lot)),
-    expiryWarning(today, expiry),
-  ]);
+  const hits = readings.map(({ lot }) =>
+    recallOfPack(openRecalls, productId, lot),
+  );
+  const gravestHit = hits.find(hit => hit?.isCertain) ?? hits.find(Boolean);
+  const alerts = [
+    recallWarning(gravestHit),
+    ...readings.map(({ expiry }) => expiryWarning(today, expiry)),
+  ];
   return sortBy(
     uniqBy(alerts.filter(Boolean), 'label'),
     alert => alert.tone !== 'danger',

@@ -1,5 +1,5 @@
 import pTimeout from 'p-timeout';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { BleErrorCode, BleManager, State } from 'react-native-ble-plx';
 import { PrinterError } from '../printing/errors';
 
@@ -16,17 +16,25 @@ const STATE_PROBLEMS = {
   [State.Unsupported]: 'bluetooth_missing',
 };
 
-const hasAndroidPermissions = async () => {
+const androidPermissions = () => {
   const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } =
     PermissionsAndroid.PERMISSIONS;
-  const needed =
-    Platform.Version >= ANDROID_12
-      ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT]
-      : [ACCESS_FINE_LOCATION];
-  const answers = await PermissionsAndroid.requestMultiple(needed);
-  return needed.every(
-    permission => answers[permission] === PermissionsAndroid.RESULTS.GRANTED,
+  return Platform.Version >= ANDROID_12
+    ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT]
+    : [ACCESS_FINE_LOCATION];
+};
+
+// On iOS a denial is one of the radio's states.
+const isDeniedOnAndroid = async () => {
+  if (Platform.OS !== 'android') {
+    return false;
+  }
+  const granted = await Promise.all(
+    androidPermissions().map(permission =>
+      PermissionsAndroid.check(permission),
+    ),
   );
+  return granted.includes(false);
 };
 
 export const createBluetooth = () => {
@@ -49,14 +57,34 @@ export const createBluetooth = () => {
     return state;
   };
 
+  const findProblem = async () =>
+    (await isDeniedOnAndroid())
+      ? 'bluetooth_denied'
+      : STATE_PROBLEMS[await settledState()];
+
   const ensureReady = async () => {
-    if (Platform.OS === 'android' && !(await hasAndroidPermissions())) {
-      throw new PrinterError('bluetooth_denied');
+    if (Platform.OS === 'android') {
+      await PermissionsAndroid.requestMultiple(androidPermissions());
     }
-    const problem = STATE_PROBLEMS[await settledState()];
+    const problem = await findProblem();
     if (problem) {
       throw new PrinterError(problem);
     }
+  };
+
+  /** Tells `listener` once the user has allowed Bluetooth or switched it on. Answers with a function that stops. */
+  const onReady = listener => {
+    // This must not ask: Android's prompt itself takes the app to the background and back.
+    const check = async () => {
+      if (!(await findProblem())) {
+        listener();
+      }
+    };
+    const subscriptions = [
+      manager().onStateChange(check),
+      AppState.addEventListener('change', check),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
   };
 
   /** Unfiltered, since a Zebra doesn't advertise its printing service. Answers with a function that stops. */
@@ -119,5 +147,5 @@ export const createBluetooth = () => {
     }
   };
 
-  return { ensureReady, scan, connect };
+  return { ensureReady, onReady, scan, connect };
 };

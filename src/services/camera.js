@@ -45,7 +45,6 @@ const Preview = ({ isActive, isTorchOn, onFrame, onError, style }) => {
   const [hasUsedTorch, setHasUsedTorch] = useState(false);
   const output = useBarcodeScannerOutput({
     barcodeFormats,
-
     onBarcodeScanned: barcodes =>
       onFrame(barcodes.map(barcode => barcode.rawValue).filter(Boolean)),
     onError,

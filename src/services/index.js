@@ -10,12 +10,13 @@ import { camera } from './camera';
 import { datePicker } from './datePicker';
 import { createErrorReporter } from './errorReporter';
 import { pickFile } from './filePicker';
+import { files } from './files';
 import { describeDevice, deviceIdentity } from './identity';
 import { keychain } from './keychain';
 import { createNetwork } from './network';
 import { pdf } from './pdf';
 import { createPush } from './push';
-import { sharePdf, shareText } from './share';
+import { shareFile, shareText } from './share';
 import { createSound } from './sound';
 import { webView } from './webView';
 
@@ -33,8 +34,9 @@ export const createServices = () => ({
   camera,
   sound: createSound(),
   datePicker,
+  files,
   pdf,
-  sharePdf,
+  shareFile,
   shareText,
   pickFile,
   webView,

@@ -1,9 +1,9 @@
 import Share from 'react-native-share';
 
-export const sharePdf = ({ uri, title }) =>
+export const shareFile = ({ uri, type, title }) =>
   Share.open({
     url: uri,
-    type: 'application/pdf',
+    type,
     title,
     subject: title,
     failOnCancel: false,

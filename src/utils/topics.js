@@ -1,7 +1,7 @@
 /** What a notification can be about, and where its subject opens. */
 export const TOPICS = {
   orderStatus: {
-    label: 'Order status',
+    label: 'Orders and claims',
     icon: 'truck-outline',
     tone: 'info',
     tab: 'Orders',
@@ -24,7 +24,11 @@ export const TOPICS = {
 };
 
 /** The `{ tab, screen, id }` that a notification opens. */
-export const destinationOf = ({ topic, subjectId, toteId }) =>
-  toteId
+export const destinationOf = ({ topic, subjectId, toteId, claimId }) => {
+  if (claimId) {
+    return { tab: 'More', screen: 'Claim', id: claimId };
+  }
+  return toteId
     ? { tab: 'Receiving', screen: 'Tote', id: toteId }
     : { ...TOPICS[topic], id: subjectId };
+};

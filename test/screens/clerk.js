@@ -1,5 +1,5 @@
-// What a receiving clerk does first.
-import { waitFor } from '@testing-library/react-native';
+// What a receiving clerk does and sees.
+import { screen, waitFor } from '@testing-library/react-native';
 import sortBy from 'lodash/sortBy';
 import { bodyOf } from '../client';
 import { givenInvoice } from '../given';
@@ -30,6 +30,8 @@ export const openTote = async (server, lines = FIVE_LINES) => {
   await tap('Count item by item');
   return { device, tote: invoice.totes[0] };
 };
+
+export const lastScan = () => screen.findByTestId('last-scan');
 
 export const finish = async () => {
   await tap('Finish');

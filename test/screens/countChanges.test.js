@@ -69,7 +69,7 @@ describe('with packs of three lots counted', () => {
     expect(await lotsSaved()).toEqual(['B2', 'C3']);
   });
 
-  test('and which ones a lower number does', async () => {
+  test('the clerk chooses which ones a lower number takes out', async () => {
     await typeQuantity(atorvastatin, 1);
     await tap(/^Lot A1/);
     await tap(/^Lot C3/);
@@ -213,20 +213,26 @@ test('packs whose line is taken off the invoice become an overage, with their se
   );
 });
 
-test('a line that the clerk never saw is told of, and not claimed', async () => {
-  const { device } = await openTote(server, [[atorvastatin, 1]]);
-  device.goOffline();
-  await scanWithKeyboard(PACK);
-  await finish();
-  await givenInvoice(server, [
-    [atorvastatin, 1],
-    [lisinopril, 3],
-  ]);
+describe('a line that the clerk never saw', () => {
+  beforeEach(async () => {
+    const { device } = await openTote(server, [[atorvastatin, 1]]);
+    device.goOffline();
+    await scanWithKeyboard(PACK);
+    await finish();
+    await givenInvoice(server, [
+      [atorvastatin, 1],
+      [lisinopril, 3],
+    ]);
+    device.goOnline();
+  });
 
-  device.goOnline();
+  test('is told of', async () => {
+    expect(await text(/The invoice has gained 1 line/)).toBeOnTheScreen();
+  });
 
-  expect(await text(/The invoice has gained 1 line/)).toBeOnTheScreen();
-  expect((await receiptsOn(server))[0].claim).toBeNull();
+  test('is not claimed', async () => {
+    expect((await receiptsOn(server))[0].claim).toBeNull();
+  });
 });
 
 test('two invoices that share a tote are counted once, and each gets a receipt', async () => {

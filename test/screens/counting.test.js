@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { givenRecall } from '../given';
 import { caseCode, dataMatrix, products, UNKNOWN_UPC } from '../products';
 import { setUpServer } from '../server';
 import { travelTo } from '../time';
-import { openTote } from './clerk';
+import { lastScan, openTote } from './clerk';
 import {
   lineOf,
   pressKeys,
@@ -15,8 +16,6 @@ import {
 
 const server = setUpServer();
 const { atorvastatin, lisinopril, ibuprofen, blisters, bigVial } = products;
-
-const lastScan = () => screen.findByTestId('last-scan');
 
 test('acceptance 8: a DataMatrix on non-serialized stock counts on the right line', async () => {
   await openTote(server);
@@ -152,4 +151,47 @@ test('an item from another tote of the delivery can be counted there', async () 
   await scanWithKeyboard('TOTE-B');
 
   expect(await quantity(lisinopril, 1)).toBeOnTheScreen();
+});
+
+test('after "Receive entire container" is undone, the tote opens with its prompt again', async () => {
+  await openTote(server);
+  await tap('Receive entire container');
+  await tap('Undo');
+  await tap('Back');
+
+  await tap('TOTE-A');
+
+  expect(await text('Count item by item')).toBeOnTheScreen();
+});
+
+test("a scan's result is under the lines, where it moves none from under a finger", async () => {
+  await openTote(server);
+
+  await scanWithKeyboard(atorvastatin.upc);
+  await lastScan();
+
+  expect(screen.getAllByTestId(/^(line-|last-scan)/).at(-1)).toHaveProp(
+    'testID',
+    'last-scan',
+  );
+});
+
+test("a scan of the open tote's own label is answered", async () => {
+  await openTote(server);
+
+  await scanWithKeyboard('TOTE-A');
+
+  expect(screen.getByText('This tote is already open')).toBeOnTheScreen();
+});
+
+test('a line with a recalled lot and packs still to scan has one recall badge', async () => {
+  await givenRecall(server, atorvastatin);
+  await openTote(server);
+
+  await scanWithKeyboard(dataMatrix(atorvastatin, { serial: 'S1' }));
+  await lastScan();
+
+  expect((await lineOf(atorvastatin)).getByText(/recall/i)).toHaveTextContent(
+    'Recalled lot: set it aside',
+  );
 });

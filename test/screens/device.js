@@ -10,7 +10,7 @@ import {
 import { Dimensions, View } from 'react-native';
 import App from '../../App';
 import { createCamera } from '../../dev/standIns/camera';
-import { createPdfFiles } from '../../dev/standIns/pdfFiles';
+import { createFiles } from '../../dev/standIns/files';
 import { createFakePush } from '../../dev/standIns/push';
 import { createWatched } from '../../dev/standIns/watched';
 import { READING_LISTS } from '../../src/offline/sync/kept';
@@ -24,6 +24,7 @@ import {
   createMemoryStorage,
   survivorsOf,
 } from '../storage';
+import { until } from '../time';
 import { fill, tap } from './user';
 
 export const PHONE = { width: 390, height: 844 };
@@ -47,7 +48,14 @@ beforeEach(() => {
   turnTo(PHONE);
 });
 
-afterEach(() => links.splice(0).forEach(link => link.close()));
+// The server finishes what it has begun, which would otherwise run into the next test or a closed database.
+afterEach(async () => {
+  for (const link of links.splice(0)) {
+    link.fate = () => 'lose request';
+    await until(() => link.unanswered === 0);
+    link.close();
+  }
+});
 
 export const signInAs = async (username, password = PASSWORD) => {
   await fill('Username', username);
@@ -81,7 +89,8 @@ export const install = async (server, ownServices = {}) => {
       printer: createZebraPrinter(zebra.bluetooth, QUICK_TIMING),
       deviceIdentity: async () => 'first tablet',
       datePicker: { isDialog: true, Calendar: standIn('calendar') },
-      pdf: { ...createPdfFiles(), Viewer: standIn('pdf') },
+      files: createFiles(),
+      pdf: { Viewer: standIn('pdf') },
       webView: { Document: standIn('document'), Site: standIn('site') },
       ...ownServices,
     },

@@ -2,19 +2,14 @@
 import { TIMINGS } from '@amberline/rules/timings';
 import { fireEvent, screen } from '@testing-library/react-native';
 import uniqueId from 'lodash/uniqueId';
-import {
-  givenDraft,
-  givenPrice,
-  givenProductChange,
-  givenSubmitted,
-} from '../given';
+import { givenPrice, givenProductChange, givenSubmitted } from '../given';
 import { caseCode, products } from '../products';
 import { setUpServer } from '../server';
+import { openDraftOf } from './buyer';
 import { openTote } from './clerk';
 import { openApp, TABLET, turnTo } from './device';
 import {
   fingerTapping,
-  openDraft,
   openTab,
   pressKeys,
   quantity,
@@ -25,13 +20,6 @@ import {
 
 const server = setUpServer();
 const { atorvastatin, brandStatin, outOfStock } = products;
-
-const openDraftOf = async (lines, services) => {
-  const draft = await givenDraft(server.north, lines);
-  const device = await openApp(server, services);
-  await openDraft(draft);
-  return device;
-};
 
 const tapInARow = async (...controls) => {
   const finger = fingerTapping(200);
@@ -49,7 +37,7 @@ const tapTwiceBeforeRedraw = async label => {
 };
 
 test('Submit does not get past its confirmation', async () => {
-  await openDraftOf([[atorvastatin, 1]]);
+  await openDraftOf(server, [[atorvastatin, 1]]);
 
   await tapInARow('Submit', 'Submit order');
 
@@ -60,10 +48,9 @@ test.each([200, 2000])(
   'a price change that appears under the finger is not accepted by a tap %i ms after the first',
   async apartMs => {
     // However slow this machine, the second tap comes just after the review appears.
-    await openDraftOf([[atorvastatin, 1]], {
+    await openDraftOf(server, [[atorvastatin, 1]], {
       timings: { ...TIMINGS, doubleTapMs: 1900 },
     });
-    await text('Current prices and stock');
     await tap('Submit');
     await givenPrice(server, atorvastatin, '45.00');
     const finger = fingerTapping(apartMs);
@@ -88,11 +75,8 @@ test("Upload's Add adds each quantity once", async () => {
   });
   await openTab('Orders');
   await tap('Upload');
-  const add = await screen.findByLabelText('Add 1 row to the order');
 
-  [0, 200].forEach(timestamp =>
-    fireEvent.press(add, { nativeEvent: { pageX: 0, pageY: 500, timestamp } }),
-  );
+  await tapTwiceBeforeRedraw('Add 1 row to the order');
 
   expect(await quantity(atorvastatin, 3)).toBeOnTheScreen();
 });
@@ -115,14 +99,14 @@ test("a row's Add to order is not undone by the bin that takes its place", async
   await givenSubmitted(server.north, [[atorvastatin, 1]]);
   await openApp(server);
 
-  await tapInARow(/^Add.* to order$/, `Remove ${atorvastatin.name}`);
+  await tapInARow('Add to order', `Remove ${atorvastatin.name}`);
 
   expect(await quantity(atorvastatin, 1)).toBeOnTheScreen();
 });
 
 test('Swap does not swap the next line too', async () => {
   await givenProductChange(server, brandStatin, { qtyAvailable: 0 });
-  await openDraftOf([
+  await openDraftOf(server, [
     [brandStatin, 1],
     [outOfStock, 1],
   ]);
@@ -144,7 +128,7 @@ test('"Count them" does not also change the tab', async () => {
 });
 
 test('plus takes every tap', async () => {
-  await openDraftOf([[atorvastatin, 1]]);
+  await openDraftOf(server, [[atorvastatin, 1]]);
 
   await tapInARow(...Array(3).fill(`One more ${atorvastatin.name}`));
 
@@ -152,7 +136,7 @@ test('plus takes every tap', async () => {
 });
 
 test('a run of taps on minus stops at 1, short of the bin', async () => {
-  await openDraftOf([[atorvastatin, 3]]);
+  await openDraftOf(server, [[atorvastatin, 3]]);
 
   await tapInARow(
     ...Array(2).fill(`One fewer ${atorvastatin.name}`),

@@ -245,3 +245,13 @@ test("a bug in a task is not shown in the bug's own words", async () => {
     await text('Something went wrong in Amberline. Try again.'),
   ).toBeOnTheScreen();
 });
+
+test("invoices that never loaded don't pass for there being none", async () => {
+  const device = await install(server);
+  device.link.fate = request => request.startsWith('GET /invoices') && 500;
+  await signInAs('north');
+
+  await openFromMore('Invoices');
+
+  expect(await text("This didn't load")).toBeOnTheScreen();
+});

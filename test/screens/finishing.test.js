@@ -13,6 +13,7 @@ import {
   scanWithKeyboard,
   tap,
   text,
+  typeQuantity,
 } from './user';
 
 const server = setUpServer();
@@ -30,6 +31,23 @@ const finishWith = async fields => {
   await scanWithKeyboard(dataMatrix(atorvastatin, fields));
   await tap('Finish');
 };
+
+describe('8 of 10, of which one is damaged', () => {
+  beforeEach(async () => {
+    await openTote(server, [[atorvastatin, 10]]);
+    await typeQuantity(atorvastatin, '8');
+    await markDamaged(atorvastatin, 1);
+    await tap('Finish');
+  });
+
+  test('is listed as 2 short', async () => {
+    expect(await text('2 short')).toBeOnTheScreen();
+  });
+
+  test('is said to claim all three', async () => {
+    expect(await text(/Saving claims \$13\.50/)).toBeOnTheScreen();
+  });
+});
 
 describe('a pack of a recalled lot', () => {
   beforeEach(async () => {
@@ -91,6 +109,29 @@ test('an expired pack is claimed', async () => {
   await finishWith({ expiry: '200131' });
 
   expect((await claimSaved()).lines).toMatchObject([{ reason: 'expired' }]);
+});
+
+test('an expired pack that is an overage is not said to be claimed', async () => {
+  await openTote(server, ONE_PACK);
+  await scanWithKeyboard(atorvastatin.upc);
+  await scanWithKeyboard(dataMatrix(atorvastatin, { expiry: '200131' }));
+
+  await tap('Finish');
+  await text('Saving claims nothing.');
+
+  expect(screen.queryAllByRole('switch').length).toBe(0);
+});
+
+test('of two expired packs where one was billed, one is offered for the claim', async () => {
+  await openTote(server, ONE_PACK);
+  await scanWithKeyboard(dataMatrix(atorvastatin, { expiry: '200131' }));
+  await scanWithKeyboard(dataMatrix(atorvastatin, { expiry: '200131' }));
+
+  await tap('Finish');
+
+  expect(await screen.findByRole('switch')).toHaveAccessibleName(
+    'Claim 1 as expired',
+  );
 });
 
 describe('a short-dated pack', () => {

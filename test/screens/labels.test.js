@@ -5,9 +5,9 @@ import { products } from '../products';
 import { setUpServer } from '../server';
 import { openApp } from './device';
 import {
-  field,
   fill,
   lineOf,
+  openBatch,
   openFromMore,
   openTab,
   pressKeys,
@@ -27,12 +27,6 @@ const colleaguePuts = (batch, product, edit) =>
       items: [{ productId: product.id, ...edit }],
     }),
   );
-
-const openBatch = async (name = 'Aisle 4') => {
-  await openTab('Labels');
-  await tap(name);
-  await field('Find or add');
-};
 
 describe('building a batch', () => {
   test('a repeat scan adds a copy', async () => {
@@ -95,7 +89,7 @@ describe('building a batch', () => {
   });
 });
 
-describe('with a batch of 2 products × 3 copies', () => {
+describe('with a batch open', () => {
   let device;
   let batch;
 
@@ -105,40 +99,10 @@ describe('with a batch of 2 products × 3 copies', () => {
       [lisinopril, 3],
     ]);
     device = await openApp(server);
-    await openFromMore('Printer');
-    await tap('Find printers');
-    await tap(device.zebra.name, 'radio');
-    await text('Paired with this device.');
     await openBatch();
   });
 
   const onServer = () => bodyOf(server.north.get(`/label-batches/${batch.id}`));
-  const itemsPrinted = () =>
-    device.zebra.printed.map(zpl => /Item (\d+)/.exec(zpl)[1]);
-  const SIX_LABELS = [atorvastatin, lisinopril].flatMap(({ itemNumber }) => [
-    itemNumber,
-    itemNumber,
-    itemNumber,
-  ]);
-
-  test('acceptance 10: Print makes six labels and the batch shows printed', async () => {
-    await tap('Print');
-
-    expect(await text('Printed')).toBeOnTheScreen();
-    expect(itemsPrinted()).toEqual(SIX_LABELS);
-  });
-
-  test('acceptance 11: with the printer off, Print offers a retry and the batch stays open', async () => {
-    device.zebra.isOn = false;
-
-    await tap('Print');
-
-    expect(
-      await screen.findByRole('button', { name: 'Retry' }),
-    ).toBeOnTheScreen();
-    await tap('Close');
-    expect(await text('Open')).toBeOnTheScreen();
-  });
 
   test('100 copies are refused', async () => {
     await tap(`Quantity of ${atorvastatin.name}`);
@@ -155,109 +119,12 @@ describe('with a batch of 2 products × 3 copies', () => {
     await waitFor(async () => expect((await onServer()).name).toBe('Fridge'));
   });
 
-  test("the store's cost is left off the labels", async () => {
-    await tap('Print');
-    await text('Printed');
-
-    expect(device.zebra.printed.join()).not.toContain('$');
-  });
-
   test('the preview shows the cost once the batch turns it on', async () => {
     await tap('Print our cost on the labels', 'switch');
 
     expect(
       await screen.findByLabelText(/^Label preview: .*\$4\.35/),
     ).toBeOnTheScreen();
-  });
-
-  test('a batch printed offline is marked printed on the server after reconnecting', async () => {
-    device.goOffline();
-    await tap('Print');
-    await text('Printed');
-
-    device.goOnline();
-
-    await waitFor(async () =>
-      expect((await onServer()).status).toBe('printed'),
-    );
-  });
-
-  test('a printed batch can be printed again', async () => {
-    await tap('Print');
-
-    await tap('Reprint');
-
-    await waitFor(() =>
-      expect(itemsPrinted()).toEqual([...SIX_LABELS, ...SIX_LABELS]),
-    );
-  });
-
-  test('editing a printed batch reopens it', async () => {
-    await tap('Print');
-    await text('Printed');
-
-    await tap(`One more ${lisinopril.name}`);
-
-    expect(await text('Open')).toBeOnTheScreen();
-  });
-
-  test('when the link drops mid-label, the user says whether it came out', async () => {
-    device.zebra.dropsAt = written =>
-      written.includes('^FO') && device.zebra.printed.length === 2;
-    await tap('Print');
-    await text('Did this label come out?');
-    device.zebra.dropsAt = () => false;
-
-    await tap('No, print it again');
-    await text('Printed');
-
-    expect(itemsPrinted()).toEqual(SIX_LABELS);
-  });
-
-  test('when a fault comes just as a label finishes, it is not printed twice', async () => {
-    device.zebra.onPrint = () => {
-      device.zebra.isHeadOpen = device.zebra.printed.length === 2;
-    };
-    await tap('Print');
-    await text('Did this label come out?');
-    device.zebra.isHeadOpen = false;
-
-    await tap('Yes, go on to the next');
-    await text('Printed');
-
-    expect(itemsPrinted()).toEqual(SIX_LABELS);
-  });
-
-  test('a printer in journal mode prints once the user agrees to switch it', async () => {
-    device.zebra.mediaType = 'journal';
-    await tap('Print');
-
-    await tap('Switch it to labels and print');
-    await text('Printed');
-
-    expect(device.zebra.mediaType).toBe('label');
-  });
-
-  test('a printed batch that gains a label needs only that one', async () => {
-    await tap('Print');
-    await text('Printed');
-    await scanWithKeyboard(atorvastatin.upc);
-
-    await tap('Resume');
-    await text('Printed');
-
-    expect(itemsPrinted()).toEqual([...SIX_LABELS, atorvastatin.itemNumber]);
-  });
-
-  test("it is not called printed while a colleague's new label is left", async () => {
-    await colleaguePuts(batch, lisinopril, { add: 1 });
-
-    await tap('Print');
-
-    expect(
-      await text('A colleague has added labels to Aisle 4'),
-    ).toBeOnTheScreen();
-    expect(await text('6 of 7 labels')).toBeOnTheScreen();
   });
 
   describe('and a retail price typed offline', () => {
@@ -269,15 +136,6 @@ describe('with a batch of 2 products × 3 copies', () => {
       await tap(`Set retail price for ${lisinopril.name}`);
       await pressKeys('12.5');
       await tap('Save for our store');
-    });
-
-    test("it prints on that product's labels alone", async () => {
-      await tap('Print');
-      await text('Printed');
-
-      expect(
-        device.zebra.printed.filter(zpl => zpl.includes('$12.50')),
-      ).toEqual(Array(3).fill(expect.stringContaining(lisinopril.itemNumber)));
     });
 
     test('it reaches colleagues after a restart and a reconnection', async () => {
@@ -301,66 +159,29 @@ describe('with a batch of 2 products × 3 copies', () => {
       ).toBeOnTheScreen();
     });
   });
+});
 
-  describe('and the paper ran out after 4', () => {
-    beforeEach(async () => {
-      device.zebra.labelsOnRoll = 4;
-      await tap('Print');
-      await tap('No, print it again');
-      await screen.findByRole('button', { name: 'Retry' });
-      await tap('Close');
-      device.zebra.loadPaper();
-    });
+describe('someone who is no shelf manager', () => {
+  beforeEach(async () => {
+    await givenBatch(server.north, [[atorvastatin, 3]]);
+    await openApp(server, { username: 'trainee' });
+  });
 
-    test('the batch shows how far it came', async () => {
-      expect(await text('4 of 6 labels')).toBeOnTheScreen();
-      expect(
-        (await lineOf(lisinopril)).getByText('1 of 3 printed'),
-      ).toBeOnTheScreen();
-    });
+  test('is told so in place of "New batch"', async () => {
+    await openTab('Labels');
+    await text('Aisle 4');
 
-    test('so does the list, after a restart', async () => {
-      await device.restart();
-      await openTab('Labels');
+    expect(screen.getByText(/^Only a shelf manager/)).toBeOnTheScreen();
+  });
 
-      expect(await text('4 of 6 printed')).toBeOnTheScreen();
-    });
+  test('is offered no change to a line', async () => {
+    await openBatch();
 
-    test('Resume goes on from the label that failed, after a restart', async () => {
-      await device.restart();
-      await openBatch();
-
-      await tap('Resume');
-      await text('Printed');
-
-      expect(itemsPrinted()).toEqual(SIX_LABELS);
-    });
-
-    test('Start over prints all six', async () => {
-      await tap('Start over');
-      await text('Printed');
-
-      expect(itemsPrinted().slice(4)).toEqual(SIX_LABELS);
-    });
-
-    test('switching the cost on says that those four are out of date', async () => {
-      await tap('Print our cost on the labels', 'switch');
-
-      expect(
-        await text('4 labels came out before a price was changed'),
-      ).toBeOnTheScreen();
-    });
-
-    test('after switching the cost on, all six are printed with it', async () => {
-      await tap('Print our cost on the labels', 'switch');
-
-      await tap('Print');
-      await text('Printed');
-
-      expect(device.zebra.printed.slice(4)).toEqual(
-        Array(6).fill(expect.stringContaining('Cost $')),
-      );
-    });
+    expect(
+      (await lineOf(atorvastatin)).queryAllByLabelText(
+        /^(One more|Set retail price)/,
+      ).length,
+    ).toBe(0);
   });
 });
 

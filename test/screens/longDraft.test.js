@@ -1,10 +1,9 @@
 import uniq from 'lodash/uniq';
 import Line from '../../src/components/documents/Line';
-import { givenDraft } from '../given';
 import { makeProduct } from '../products';
 import { setUpServer } from '../server';
-import { openApp } from './device';
-import { openDraft, quantity, scanWithKeyboard, text } from './user';
+import { openDraftOf } from './buyer';
+import { quantity, scanWithKeyboard } from './user';
 
 jest.mock('../../src/components/documents/Line', () => ({
   __esModule: true,
@@ -21,13 +20,10 @@ const MANY = Array.from({ length: 500 }, (_, at) =>
 
 test('a scan into a 500-line draft shows its line and draws no other, even once the server has answered', async () => {
   await server.addProducts(MANY);
-  const draft = await givenDraft(
-    server.north,
+  const { device } = await openDraftOf(
+    server,
     MANY.map(product => [product, 1]),
   );
-  const device = await openApp(server);
-  await openDraft(draft);
-  await text('Current prices and stock');
   Line.mockClear();
 
   await scanWithKeyboard(MANY[250].upc);

@@ -4,7 +4,7 @@ import { givenRecall } from '../given';
 import { dataMatrix, products } from '../products';
 import { setUpServer } from '../server';
 import { pause, until } from '../time';
-import { openTote } from './clerk';
+import { lastScan, openTote } from './clerk';
 import { openApp } from './device';
 import { scanWithKeyboard, tap, text } from './user';
 
@@ -17,8 +17,6 @@ const EXPIRED = '200131';
 const withTwoReadings = (expiry = '350531', serial = 'X9') =>
   `0100${atorvastatin.upc}17${expiry}10AB4521${serial}`;
 
-const lastScan = () => screen.findByTestId('last-scan');
-
 test("the camera's word is taken for where a lot ends", async () => {
   const { device } = await openTote(server);
   await tap('Scan');
@@ -28,7 +26,7 @@ test("the camera's word is taken for where a lot ends", async () => {
   expect(await lastScan()).toHaveTextContent(/Lot AB4521X9/);
 });
 
-test("so is a scanner's, once it has sent a separator", async () => {
+test("a scanner's word is taken for where a lot ends, once it has sent a separator", async () => {
   await openTote(server);
   await scanWithKeyboard(`0100${lisinopril.upc}21S1~1735053110L1`);
 

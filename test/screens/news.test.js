@@ -119,17 +119,28 @@ describe('when a lot that North received is recalled', () => {
     expect(screen.queryByText(/You (bought|received)/)).toBeNull();
   });
 
-  test('the More tab counts it until it is acknowledged', async () => {
-    await openApp(server);
-    await screen.findByLabelText('More tab, 1 recall to check');
+  const findTwo = async () => {
     await openFromMore('Recalls to check');
     await tap(/^ATORVASTATIN/);
-
     await tap('Enter a count');
     await pressKeys(2);
     await tap('Save');
+  };
+
+  test('the More tab counts it until it is answered', async () => {
+    await openApp(server);
+    await screen.findByLabelText('More tab, 1 recall to check');
+
+    await findTwo();
 
     expect(await screen.findByLabelText('More tab')).toBeOnTheScreen();
+  });
+
+  test('a count reaches the wholesaler', async () => {
+    await openApp(server);
+
+    await findTwo();
+
     await waitFor(async () =>
       expect(await server.db('recall_acknowledgements')).toMatchObject([
         { qtyFound: 2 },

@@ -3,8 +3,9 @@ import { tones } from '../../src/styles/colors';
 import { bodyOf } from '../client';
 import { givenDraft, givenSubmitted, quantitiesOn } from '../given';
 import { products } from '../products';
-import { setUpServer } from '../server';
-import { pause } from '../time';
+import { NORTH, setUpServer } from '../server';
+import { pause, travelTo } from '../time';
+import { openDraftOf } from './buyer';
 import { openApp } from './device';
 import {
   field,
@@ -26,14 +27,6 @@ const { atorvastatin, brandStatin, ibuprofen, lisinopril, discontinued } =
 
 const onServer = ({ id }) => bodyOf(server.north.get(`/orders/${id}`));
 
-const openDraftOf = async lines => {
-  const draft = await givenDraft(server.north, lines);
-  const device = await openApp(server);
-  await openDraft(draft);
-  await text('Current prices and stock');
-  return { draft, device };
-};
-
 test('acceptance 3: three of a product at 4.50 in a new draft total 13.50', async () => {
   await openApp(server);
   await openTab('Orders');
@@ -51,7 +44,7 @@ test('acceptance 3: three of a product at 4.50 in a new draft total 13.50', asyn
 });
 
 test('acceptance 4: a discontinued line blocks Submit and is highlighted', async () => {
-  const { draft } = await openDraftOf([
+  const { draft } = await openDraftOf(server, [
     [atorvastatin, 1],
     [discontinued, 1],
   ]);
@@ -66,7 +59,7 @@ test('acceptance 4: a discontinued line blocks Submit and is highlighted', async
 });
 
 test('3 × 19.99 and 7 × 4.35 come to 90.42', async () => {
-  await openDraftOf([
+  await openDraftOf(server, [
     [brandStatin, 3],
     [lisinopril, 7],
   ]);
@@ -77,7 +70,7 @@ test('3 × 19.99 and 7 × 4.35 come to 90.42', async () => {
 test.each([0, 10000])(
   'a quantity of %i is refused, with the reason',
   async qty => {
-    await openDraftOf([[atorvastatin, 3]]);
+    await openDraftOf(server, [[atorvastatin, 3]]);
     await tap(`Quantity of ${atorvastatin.name}`);
 
     await pressKeys(qty);
@@ -100,7 +93,7 @@ describe('among several lines', () => {
   };
 
   beforeEach(() =>
-    openDraftOf([
+    openDraftOf(server, [
       [atorvastatin, 1],
       [brandStatin, 1],
       [lisinopril, 1],
@@ -161,8 +154,28 @@ test("the day's second draft has a name of its own", async () => {
   expect(await text(/^Order .* \(2\)$/)).toBeOnTheScreen();
 });
 
+test("the time left and the delivery day follow the store's time zone", async () => {
+  await server
+    .db('stores')
+    .where({ id: NORTH.id })
+    .update({ cutoffTime: '19:00' });
+  const draft = await givenDraft(server.north);
+  travelTo('2027-01-07T21:29:01Z');
+  await openApp(server);
+
+  await openDraft(draft);
+
+  expect(await text('2 h 30 min left for Fri delivery')).toBeOnTheScreen();
+});
+
+test('a user who is no buyer is offered no way to change a line', async () => {
+  await openDraftOf(server, [[atorvastatin, 3]], { username: 'trainee' });
+
+  expect(screen.queryByLabelText(/^One more/)).toBeNull();
+});
+
 test('a line can be deleted', async () => {
-  const { draft } = await openDraftOf([
+  const { draft } = await openDraftOf(server, [
     [atorvastatin, 3],
     [lisinopril, 1],
   ]);
@@ -182,7 +195,7 @@ test('a line can be deleted', async () => {
 });
 
 test('deleting a line can be undone', async () => {
-  await openDraftOf([[atorvastatin, 1]]);
+  await openDraftOf(server, [[atorvastatin, 1]]);
   await tap(`Remove ${atorvastatin.name}`);
   await text('Nothing on this order yet');
 
@@ -192,7 +205,7 @@ test('deleting a line can be undone', async () => {
 });
 
 test('the PO number and note reach the server', async () => {
-  const { draft } = await openDraftOf([[atorvastatin, 1]]);
+  const { draft } = await openDraftOf(server, [[atorvastatin, 1]]);
 
   await tap('PO and note');
   await fill('PO number', 'A-77');
@@ -208,7 +221,7 @@ test('the PO number and note reach the server', async () => {
 });
 
 test('a deleted draft leaves the list', async () => {
-  await openDraftOf([[atorvastatin, 1]]);
+  await openDraftOf(server, [[atorvastatin, 1]]);
 
   await tap('PO and note');
   await tap('Delete order');

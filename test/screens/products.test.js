@@ -17,7 +17,7 @@ test('a result shows the name, size, codes, price and availability', async () =>
   expect(
     await screen.findByRole('button', { name: lisinopril.name }),
   ).toHaveTextContent(
-    /100 EA.*\$4\.35.*NDC 91560-0570-1.*5000003.*In stock.*\$0\.0435\/unit/,
+    /100 EA.*NDC 91560-0570-1.*5000003.*\$4\.35.*\$0\.0435\/unit.*In stock/,
   );
 });
 
@@ -109,6 +109,17 @@ test('the draft that gets an "Add" can be switched', async () => {
   await tap('Add to order');
 
   expect(await text('Adds to Friday · 3 on it now')).toBeOnTheScreen();
+});
+
+test('a new order is offered before the drafts, which may be many', async () => {
+  await givenDraft(server.north, [], 'Friday');
+  await openApp(server);
+  await scanWithKeyboard(atorvastatin.upc);
+
+  await tap('Change');
+
+  const [first] = await screen.findAllByRole('radio');
+  expect(first).toHaveTextContent(/A new order/);
 });
 
 test('a Schedule II product says where to order it', async () => {

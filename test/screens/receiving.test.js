@@ -5,7 +5,6 @@ import { setUpServer } from '../server';
 import {
   finish,
   FIVE_LINES,
-  markDamaged,
   openTote,
   receiptsOn,
   scanToteLabel,
@@ -54,19 +53,22 @@ test('in item mode, counting starts with no question', async () => {
   expect(screen.queryByText('Count item by item')).toBeNull();
 });
 
-test('an unknown code goes to the wholesaler with its note', async () => {
-  await openTote(server);
-  await scanWithKeyboard(UNKNOWN_UPC);
+test.each(['Done', 'Close'])(
+  'after %s, an unknown code goes to the wholesaler with its note',
+  async button => {
+    await openTote(server);
+    await scanWithKeyboard(UNKNOWN_UPC);
 
-  await tap('Add a note');
-  await fill('What is it, and how many?', 'Two boxes of gauze');
-  await tap('Save note');
-  await finish();
+    await tap('Add a note');
+    await fill('What is it, and how many?', 'Two boxes of gauze');
+    await tap(button);
+    await finish();
 
-  expect((await receiptsOn(server))[0].unknownItems).toEqual([
-    { code: UNKNOWN_UPC, note: 'Two boxes of gauze' },
-  ]);
-});
+    expect((await receiptsOn(server))[0].unknownItems).toEqual([
+      { code: UNKNOWN_UPC, note: 'Two boxes of gauze' },
+    ]);
+  },
+);
 
 test('once counting has begun, receiving the whole container asks first and keeps unexpected items', async () => {
   await openTote(server);
@@ -78,17 +80,6 @@ test('once counting has begun, receiving the whole container asks first and keep
   expect(
     await screen.findByLabelText('Items counted: 21 of 20'),
   ).toBeOnTheScreen();
-});
-
-test('finishing shows the discrepancies and what will be claimed', async () => {
-  await openTote(server, [[atorvastatin, 10]]);
-  await typeQuantity(atorvastatin, '8');
-  await markDamaged(atorvastatin, 1);
-
-  await tap('Finish');
-
-  expect(await text('2 short')).toBeOnTheScreen();
-  expect(await text(/Saving claims \$13\.50/)).toBeOnTheScreen();
 });
 
 test('the receipt carries the note, and the lot, expiry and serial of a scan', async () => {
@@ -105,6 +96,18 @@ test('the receipt carries the note, and the lot, expiry and serial of a scan', a
       lines: [{ units: [{ lot: 'AB17', expiry: '2035-05-31', serial: 'X9' }] }],
     },
   ]);
+});
+
+test('someone who is no receiver is offered no change to a line', async () => {
+  await givenInvoice(server, FIVE_LINES);
+  await openApp(server, { username: 'trainee' });
+
+  await scanToteLabel();
+
+  expect(
+    (await lineOf(atorvastatin)).queryAllByLabelText(/^(One more|Mark damaged)/)
+      .length,
+  ).toBe(0);
 });
 
 test('a received tote says who received it', async () => {

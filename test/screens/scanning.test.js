@@ -10,6 +10,7 @@ import {
   field,
   fill,
   openDraft,
+  openTab,
   pressKeys,
   quantity,
   scanCatcher,
@@ -262,4 +263,17 @@ describe('with a keyboard scanner, in a draft', () => {
     expect(await text(/is Schedule II/)).toBeOnTheScreen();
     expect(await text('Subtotal, 1 line')).toBeOnTheScreen();
   });
+});
+
+test("a scan made before its draft has loaded doesn't sound added", async () => {
+  const device = await openApp(server);
+  device.link.fate = request => request.startsWith('GET /orders/') && 'hang';
+  await givenDraft(server.north);
+  await openTab('Orders');
+  await tap('Restock');
+  await screen.findByRole('heading', { name: 'Order' });
+
+  await scanWithKeyboard(atorvastatin.upc);
+
+  expect(device.sounds).toEqual(['unknown']);
 });

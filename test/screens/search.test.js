@@ -6,7 +6,7 @@ import { openApp } from './device';
 import { field, search, tap, text } from './user';
 
 const server = setUpServer();
-const { lisinopril } = products;
+const { lisinopril, scheduleTwo } = products;
 
 const bottles = ['Ash', 'Birch', 'Cedar', 'Dogwood'].map((manufacturer, at) =>
   makeProduct(`60${at}`, 'SERTRALINE 50 MG TABLET', null, {
@@ -24,7 +24,6 @@ const rows = () =>
 test('a brand says what its generic is, offline too', async () => {
   await givenDrugNames(server, ZESTRIL);
   const device = await openApp(server);
-  await device.untilStored('"pageIds":[');
   device.goOffline();
 
   await search('zestril');
@@ -38,6 +37,17 @@ test('another strength is shown only under a heading that says so', async () => 
   await search('lisinopril 15');
 
   expect(await text('Not the strength you typed')).toBeOnTheScreen();
+});
+
+test("a combination's strength can't wrap at its hyphen", async () => {
+  await server.addProducts([
+    makeProduct('7', 'LISINOPRIL-HCTZ 10-25 MG TAB', null),
+  ]);
+  await openApp(server);
+
+  await search('lisinopril hctz');
+
+  expect(await text(/^LISINOPRIL-HCTZ/)).toHaveTextContent(/10-\u206025/);
 });
 
 test('a word that was passed over is named', async () => {
@@ -79,6 +89,18 @@ test('a row adds to the order in one tap', async () => {
   expect(
     await screen.findByLabelText(/^Active order: .*, 1 line$/),
   ).toBeOnTheScreen();
+});
+
+test.each([
+  ['Schedule II', scheduleTwo, 'north'],
+  ['a user who is no buyer', lisinopril, 'trainee'],
+])('a row offers no Add for %s', async (_who, { name }, username) => {
+  await openApp(server, { username });
+
+  await search(name);
+  await screen.findByRole('button', { name });
+
+  expect(screen.queryByLabelText(/^Add one/)).toBeNull();
 });
 
 describe('a name with many packages', () => {

@@ -1,10 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import { products } from '../products';
+import { waitFor } from '@testing-library/react-native';
+import { dataMatrix, products } from '../products';
 import { setUpServer } from '../server';
 import { until } from '../time';
 import { openApp } from './device';
-import { field, openFromMore, scanWithKeyboard, tap, text } from './user';
+import {
+  field,
+  openFromMore,
+  pairPrinter,
+  scanWithKeyboard,
+  tap,
+  text,
+} from './user';
 
 const server = setUpServer();
 const { atorvastatin } = products;
@@ -24,6 +30,20 @@ describe('pairing', () => {
     expect(await text(words)).toBeOnTheScreen();
   });
 
+  test.each(['Printer', 'Scanner'])(
+    "the %s screen's notice goes once Bluetooth is allowed",
+    async name => {
+      const { zebra } = await openApp(server);
+      zebra.bluetoothProblem = 'bluetooth_denied';
+      await openFromMore(name);
+      const notice = await text(/needs Bluetooth access/);
+
+      zebra.allowBluetooth();
+
+      await waitFor(() => expect(notice).not.toBeOnTheScreen());
+    },
+  );
+
   test('a test scan pairs the scanner', async () => {
     await openApp(server);
     await openFromMore('Scanner');
@@ -41,10 +61,7 @@ describe('pairing', () => {
 
     beforeEach(async () => {
       device = await openApp(server);
-      await openFromMore('Printer');
-      await tap('Find printers');
-      await tap(device.zebra.name, 'radio');
-      await text('Paired with this device.');
+      await pairPrinter(device);
     });
 
     test('prints a test label', async () => {
@@ -73,6 +90,34 @@ describe('pairing', () => {
   });
 });
 
+describe('the test scan', () => {
+  const WITH_SERIAL = dataMatrix(atorvastatin, { serial: 'X9' });
+
+  test.each([
+    ['a UPC', atorvastatin.upc, /Now scan the small square code/],
+    ['a DataMatrix', WITH_SERIAL, 'Lots and expiry dates get through'],
+    [
+      'a DataMatrix with ~ for separators',
+      WITH_SERIAL.replaceAll('\x1d', '~'),
+      'Lots and expiry dates get through',
+    ],
+    [
+      'a DataMatrix with no separators',
+      WITH_SERIAL.replaceAll('\x1d', ''),
+      /set it to type ~/,
+    ],
+    ['three keys', '123', /too slow or too short/],
+  ])('answers %s', async (_name, code, words) => {
+    await openApp(server);
+    await openFromMore('Scanner');
+    await tap('Make a test scan');
+
+    await scanWithKeyboard(code, { into: await field('Scanned code') });
+
+    expect(await text(words)).toBeOnTheScreen();
+  });
+});
+
 test('with scan sounds off, a scan is silent', async () => {
   const { sounds } = await openApp(server);
   await openFromMore('Settings');
@@ -91,51 +136,4 @@ test('a notification toggle registers the remaining topics with the push service
   await tap('Promotions', 'switch');
 
   expect(services.push.token.topics).toEqual(['orderStatus', 'recalls']);
-});
-
-describe('the community', () => {
-  const site = () => screen.findByTestId('site');
-
-  beforeEach(async () => {
-    await openApp(server);
-    await openFromMore('Community');
-  });
-
-  test('opens at a signed address', async () => {
-    expect((await site()).props.url).toMatch(
-      /^https:\/\/community\.example\/sso\?ticket=ey/,
-    );
-  });
-
-  test('keeps its own pages in the app', async () => {
-    expect(
-      (await site()).props.mayLoad('https://community.example/topics'),
-    ).toBe(true);
-  });
-
-  test('sends other sites to the system browser', async () => {
-    expect(
-      (await site()).props.mayLoad('https://community.example.other.example/'),
-    ).toBe(false);
-    expect(Linking.openURL).toHaveBeenCalledWith(
-      'https://community.example.other.example/',
-    );
-  });
-
-  test('gets a new ticket when it is tried again after an error', async () => {
-    const { url } = (await site()).props;
-    fireEvent(await site(), 'error');
-
-    await tap('Try again');
-
-    expect((await site()).props.url).not.toBe(url);
-  });
-
-  test('offers Back once there is a page to go back to', async () => {
-    const { onChange } = (await site()).props;
-
-    act(() => onChange({ canGoBack: true }));
-
-    expect(screen.getByRole('button', { name: 'Previous page' })).toBeEnabled();
-  });
 });

@@ -1,12 +1,13 @@
 // This tablet and a colleague work on one draft.
-import { waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { bodyOf } from '../client';
-import { givenDraft, quantitiesOn } from '../given';
+import { quantitiesOn } from '../given';
 import { products } from '../products';
 import { setUpServer } from '../server';
-import { openApp } from './device';
+import { openDraftOf } from './buyer';
 import {
-  openDraft,
+  openTab,
   quantity,
   scanWithKeyboard,
   tap,
@@ -22,13 +23,10 @@ let device;
 let draft;
 
 beforeEach(async () => {
-  draft = await givenDraft(server.north, [
+  ({ draft, device } = await openDraftOf(server, [
     [atorvastatin, 5],
     [ibuprofen, 1],
-  ]);
-  device = await openApp(server);
-  await openDraft(draft);
-  await text('Current prices and stock');
+  ]));
 });
 
 const colleagueEdits = (...lines) =>
@@ -59,6 +57,23 @@ const newDraftQuantities = () =>
     expect(items[0].lineCount).toBeGreaterThan(0);
     return quantitiesOn(server.north, items[0]);
   });
+
+test("the colleague's line appears when the draft is looked at again", async () => {
+  await openTab('Products');
+  await colleagueEdits({ productId: lisinopril.id, add: 2 });
+
+  await openTab('Orders');
+
+  expect(await quantity(lisinopril, 2)).toBeOnTheScreen();
+});
+
+test("the colleague's line appears on pull to refresh", async () => {
+  await colleagueEdits({ productId: lisinopril.id, add: 2 });
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+  expect(await quantity(lisinopril, 2)).toBeOnTheScreen();
+});
 
 describe('offline', () => {
   beforeEach(() => device.goOffline());

@@ -148,31 +148,3 @@ test('"Type the code" uses all that was typed, even if Enter comes before the sc
 
   expect(await text('12345')).toBeOnTheScreen();
 });
-
-describe('the test scan', () => {
-  const WITH_SERIAL = dataMatrix(atorvastatin, { serial: 'X9' });
-
-  test.each([
-    ['a UPC', atorvastatin.upc, /Now scan the small square code/],
-    ['a DataMatrix', WITH_SERIAL, 'Lots and expiry dates get through'],
-    [
-      'a DataMatrix with ~ for separators',
-      WITH_SERIAL.replaceAll('\x1d', '~'),
-      'Lots and expiry dates get through',
-    ],
-    [
-      'a DataMatrix with no separators',
-      WITH_SERIAL.replaceAll('\x1d', ''),
-      /set it to type ~/,
-    ],
-    ['three keys', '123', /too slow or too short/],
-  ])('answers %s', async (_name, code, words) => {
-    await openApp(server);
-    await openFromMore('Scanner');
-    await tap('Make a test scan');
-
-    await scanWithKeyboard(code, { into: await field('Scanned code') });
-
-    expect(await text(words)).toBeOnTheScreen();
-  });
-});

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns';
+import { showToast } from '../../src/utils/toast';
 import { givenDraft } from '../given';
 import { products } from '../products';
 import { PASSWORD, setUpServer } from '../server';
@@ -7,8 +8,10 @@ import { travelTo } from '../time';
 import { install, openApp, signInAs } from './device';
 import {
   field,
+  fill,
   openDraft,
   openFromMore,
+  openTab,
   quantity,
   scanWithKeyboard,
   search,
@@ -134,4 +137,36 @@ test('storage from a later release is not opened', async () => {
   await device.restart();
 
   expect(await text(/needs a newer Amberline/)).toBeOnTheScreen();
+});
+
+test("one user's toast doesn't stay over Sign-in", async () => {
+  const { services } = await openApp(server);
+  await openTab('More');
+  services.push.emit({ topic: 'orderStatus', title: 'Restock has shipped' });
+  const toast = await text('Restock has shipped');
+
+  await tap('Sign out');
+  await field('Username');
+
+  expect(toast).not.toBeOnTheScreen();
+});
+
+test("a toast from work that outlasted its sign-in isn't shown to the next user", async () => {
+  await install(server);
+  await fill('Username', 'colleague');
+  await fill('Password', PASSWORD);
+  showToast({ tone: 'warning', title: 'Restock was not submitted' });
+
+  await tap('Sign in');
+  await openTab('More');
+
+  expect(screen.queryAllByText('Restock was not submitted').length).toBe(0);
+});
+
+test('signing out offline warns that nobody can sign in', async () => {
+  (await openApp(server)).goOffline();
+
+  await openFromMore('Sign out');
+
+  expect(await text(/Nobody can sign in/)).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { bodyOf } from '../client';
-import { givenDraft, givenPrice } from '../given';
+import { givenPrice } from '../given';
 import { products } from '../products';
 import { setUpServer } from '../server';
-import { openApp } from './device';
+import { openDraftOf } from './buyer';
 import { openDraft, quantity, scanWithKeyboard, tap, text } from './user';
 
 const server = setUpServer();
@@ -15,10 +15,7 @@ let device;
 let draft;
 
 beforeEach(async () => {
-  draft = await givenDraft(server.north, [[atorvastatin, 2]]);
-  device = await openApp(server);
-  await openDraft(draft);
-  await text('Current prices and stock');
+  ({ draft, device } = await openDraftOf(server, [[atorvastatin, 2]]));
 });
 
 const onServer = () => bodyOf(server.north.get(`/orders/${draft.id}`));
@@ -53,17 +50,27 @@ test('once the order is in, a scan looks a product up', async () => {
   expect(await text('Add to order')).toBeOnTheScreen();
 });
 
-test('a changed price has to be accepted before the order goes in', async () => {
-  await tap('Submit');
-  await givenPrice(server, atorvastatin, '5.00');
+describe('a price that changes during the confirmation', () => {
+  beforeEach(async () => {
+    await tap('Submit');
+    await givenPrice(server, atorvastatin, '5.00');
+    await tap('Submit order');
+    await text('The price went from $4.50 to $5.00.');
+  });
 
-  await tap('Submit order');
-  await text('The price went from $4.50 to $5.00.');
-  expect((await onServer()).status).toBe('draft');
+  test('keeps the order from going in', async () => {
+    expect((await onServer()).status).toBe('draft');
+  });
 
-  await tap('Accept changes and submit');
-  await text('Submitted');
-  expect((await onServer()).total).toBe('10.00');
+  test('goes in once it is accepted', async () => {
+    await tap('Accept changes and submit');
+    await text('Order submitted');
+
+    expect(await onServer()).toMatchObject({
+      status: 'submitted',
+      total: '10.00',
+    });
+  });
 });
 
 test('a line added offline is reviewed against the price that it was added at', async () => {

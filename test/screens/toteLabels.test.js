@@ -23,7 +23,7 @@ test("a finished tote's label says that it is already received", async () => {
   expect(await text('Already received')).toBeOnTheScreen();
 });
 
-test('it does so offline too, on the device that finished it', async () => {
+test('the device that finished a tote knows its label offline too', async () => {
   const { device } = await openTote(server, ONE_PACK);
   await finish();
   await text(/is waiting for the wholesaler/);
@@ -44,6 +44,19 @@ test("a new tote's label, scanned inside another tote, offers to open it", async
   await tap('Open it');
 
   expect(await text('Receive TOTE-B')).toBeOnTheScreen();
+});
+
+test("an item scanned before its tote has loaded doesn't sound counted", async () => {
+  const device = await openApp(server);
+  await openTab('Receiving');
+  device.link.fate = request => request.startsWith('GET /totes/') && 'hang';
+  await givenInvoice(server, ONE_PACK);
+  await scanWithKeyboard('TOTE-A');
+  await screen.findByRole('heading', { name: 'Tote' });
+
+  await scanWithKeyboard(atorvastatin.upc);
+
+  expect(device.sounds.at(-1)).toBe('unknown');
 });
 
 test('lines with no tote can be received', async () => {

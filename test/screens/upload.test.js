@@ -31,7 +31,7 @@ const choose = async (question, name) =>
   );
 
 const pickProduct = async ({ upc }) => {
-  await field('Find a product');
+  await text(/^Product for row/);
   await scanWithKeyboard(upc);
 };
 

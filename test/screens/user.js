@@ -99,3 +99,16 @@ export const openFromMore = async name => {
   await openTab('More');
   await tap(name);
 };
+
+export const openBatch = async (name = 'Aisle 4') => {
+  await openTab('Labels');
+  await tap(name);
+  await field(/^Find (or add|a line)$/);
+};
+
+export const pairPrinter = async ({ zebra }) => {
+  await openFromMore('Printer');
+  await tap('Find printers');
+  await tap(zebra.name, 'radio');
+  await text('Paired with this device.');
+};

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import usePane from '../../hooks/screen/usePane';
 import { colors } from '../../styles/colors';
 import { layout, radius, space } from '../../styles/layout';
@@ -22,8 +22,10 @@ const Menu = ({ rows }) => {
             style={[styles.row, isOpen && styles.open]}
           >
             <Icon name={icon} color={colors.orangeText} />
-            <Text style={layout.fill}>{label}</Text>
-            {alert && <Badge tone="danger" label={alert} />}
+            <View style={[layout.fill, layout.spread]}>
+              <Text>{label}</Text>
+              {alert && <Badge tone="danger" label={alert} />}
+            </View>
             <Icon name="chevron-right" color={colors.secondary} />
           </Touchable>
         );

@@ -34,7 +34,11 @@ const Segments = ({ options, value, isSmall, onChange }) => (
 export default Segments;
 
 const styles = StyleSheet.create({
-  segments: { flexDirection: 'row', backgroundColor: colors.white },
+  segments: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    backgroundColor: colors.white,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

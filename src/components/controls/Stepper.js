@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { radius, space } from '../../styles/layout';
 import Text from '../display/Text';
-import NumberSheet from '../sheets/NumberSheet';
+import QuantitySheet from '../sheets/QuantitySheet';
 import IconButton from './IconButton';
 import Touchable from './Touchable';
 
 /**
  * A count of `name` that `input` limits. A typed number goes to `onChange`, and plus and minus to
  * `onStep`, as 1 or -1. With `onRemove`, the minus becomes a bin at the lowest count.
+ * A sheet can't open inside another, so there `onType` opens the QuantitySheet beside it.
  */
 const Stepper = ({
   name,
@@ -19,14 +20,10 @@ const Stepper = ({
   onChange,
   onStep = step => onChange(value + step),
   onRemove,
+  onType,
 }) => {
   const [isTyping, setIsTyping] = useState(false);
   const allows = count => problemWith(input, count) === null;
-
-  const save = count => {
-    setIsTyping(false);
-    onChange(count);
-  };
 
   return (
     <View style={styles.stepper}>
@@ -51,7 +48,7 @@ const Stepper = ({
       <Touchable
         aria-label={`Quantity of ${name}`}
         aria-valuetext={String(value)}
-        onPress={() => setIsTyping(true)}
+        onPress={onType ?? (() => setIsTyping(true))}
         style={styles.number}
       >
         <Text variant="strong">{value}</Text>
@@ -65,19 +62,15 @@ const Stepper = ({
         onPress={() => onStep(1)}
       />
       {isTyping && (
-        <NumberSheet
-          title="How many?"
-          label="Quantity"
+        <QuantitySheet
+          name={name}
           input={input}
           initial={value}
-          saveLabel="Set quantity"
           passesScans
           savesOnScan
-          onSave={save}
+          onSave={onChange}
           onClose={() => setIsTyping(false)}
-        >
-          <Text variant="strong">{name}</Text>
-        </NumberSheet>
+        />
       )}
     </View>
   );

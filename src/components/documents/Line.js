@@ -175,6 +175,11 @@ const styles = StyleSheet.create({
   product: { flex: 1, justifyContent: 'center', paddingRight: space.sm },
   top: { ...layout.rowTop, rowGap: 0, paddingTop: space.xs },
   overDetails: { paddingBottom: OVER_DETAILS, marginBottom: -OVER_DETAILS },
-  bottom: { ...layout.wrap, rowGap: 0, pointerEvents: 'box-none' },
+  bottom: {
+    ...layout.wrap,
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    pointerEvents: 'box-none',
+  },
   details: { pointerEvents: 'none' },
 });

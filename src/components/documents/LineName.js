@@ -1,19 +1,25 @@
 import { StyleSheet } from 'react-native';
+import { colors } from '../../styles/colors';
 import { fonts } from '../../styles/type';
-import { withWholeStrengths } from '../../utils/text';
+import { shownName } from '../../utils/text';
 import Text from '../display/Text';
 
 const STRENGTH =
-  /(\.?\d[\d.,/-]*\s?(?:%|(?:MG|MCG|ML|GM?|GRAMS?|MEQ|UNITS?)\b)[^ ,]*)/i;
+  /(\.?\d[\d.,/\u2060-]*\s?(?:%|(?:MG|MCG|ML|GM?|GRAMS?|MEQ|UNITS?)\b)[^ ,]*)/i;
 
 /** A drug's name in full, with its strength in bold. */
-const LineName = ({ name }) => (
-  <Text style={styles.name}>
-    {withWholeStrengths(name)
+const LineName = ({ name, variant }) => (
+  <Text variant={variant} color={colors.ink} style={styles.name}>
+    {shownName(name)
       .split(STRENGTH)
       .map((part, at) =>
         STRENGTH.test(part) ? (
-          <Text key={at} style={styles.strength}>
+          <Text
+            key={at}
+            variant={variant}
+            color={colors.ink}
+            style={styles.strength}
+          >
             {part}
           </Text>
         ) : (

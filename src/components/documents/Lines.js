@@ -1,10 +1,12 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import useIsCramped from '../../hooks/device/useIsCramped';
 import { colors } from '../../styles/colors';
 import { layout, radius, space } from '../../styles/layout';
 import Text from '../display/Text';
 import EmptyState from '../feedback/EmptyState';
 import useRefreshControl from '../frame/useRefreshControl';
+import LinesBar from './LinesBar';
 import useColumns from './useColumns';
 
 const Title = ({ children }) => (
@@ -26,10 +28,12 @@ const CardTop = ({ columns, caption }) => (
 
 /**
  * A `view`'s lines as rows in one card, with `caption` at its top. `renderLine` answers with a Line.
- * `header` and `footer` scroll with the card. `empty` and `notFound` are an EmptyState's props.
+ * `header` and `footer` scroll with the card. `empty` and `notFound` are an EmptyState's props, and
+ * `bar` is a LinesBar's. That stays put above the lines, unless large text leaves them no room.
  */
 const Lines = ({
-  view: { items, keyOf, current, typed },
+  view,
+  bar,
   columns,
   renderLine,
   caption,
@@ -39,6 +43,8 @@ const Lines = ({
   notFound,
   onRefresh,
 }) => {
+  const { items, keyOf, current, typed, isEmpty } = view;
+  const isCramped = useIsCramped();
   const list = useRef(null);
   const headerHeight = useRef(0);
 
@@ -68,43 +74,51 @@ const Lines = ({
       }
     : empty;
 
+  const linesBar = (bar || !isEmpty) && <LinesBar view={view} {...bar} />;
+
   return (
-    <FlatList
-      ref={list}
-      data={items}
-      keyExtractor={line => String(keyOf(line))}
-      renderItem={renderItem}
-      // Leaves a cell alone while its line and `renderItem` stay the same.
-      strictMode
-      ListHeaderComponent={
-        <>
-          <View
-            onLayout={({ nativeEvent }) => {
-              headerHeight.current = nativeEvent.layout.height;
-            }}
-            style={styles.around}
-          >
-            {!typed && header}
-            {/* Puts a gap under a header that draws something. */}
-            <View />
+    <>
+      {!isCramped && linesBar}
+      <FlatList
+        ref={list}
+        data={items}
+        keyExtractor={line => String(keyOf(line))}
+        renderItem={renderItem}
+        // Leaves a cell alone while its line and `renderItem` stay the same.
+        strictMode
+        ListHeaderComponent={
+          <>
+            <View
+              onLayout={({ nativeEvent }) => {
+                headerHeight.current = nativeEvent.layout.height;
+              }}
+              style={styles.around}
+            >
+              {isCramped && <View style={styles.toEdges}>{linesBar}</View>}
+              {!typed && header}
+              {/* Puts a gap under a header that draws something. */}
+              <View />
+            </View>
+            {items.length > 0 && (
+              <CardTop columns={columns} caption={caption} />
+            )}
+          </>
+        }
+        ListFooterComponent={
+          <View style={styles.around}>
+            {items.length > 0 && <View style={styles.bottom} />}
+            {footer}
           </View>
-          {items.length > 0 && <CardTop columns={columns} caption={caption} />}
-        </>
-      }
-      ListFooterComponent={
-        <View style={styles.around}>
-          {items.length > 0 && <View style={styles.bottom} />}
-          {footer}
-        </View>
-      }
-      ListEmptyComponent={nothing && <EmptyState {...nothing} />}
-      refreshControl={useRefreshControl(onRefresh)}
-      contentContainerStyle={styles.page}
-      keyboardShouldPersistTaps="handled"
-      removeClippedSubviews={false}
-      initialNumToRender={20}
-      windowSize={5}
-    />
+        }
+        ListEmptyComponent={nothing && <EmptyState {...nothing} />}
+        refreshControl={useRefreshControl(onRefresh)}
+        contentContainerStyle={styles.page}
+        keyboardShouldPersistTaps="handled"
+        removeClippedSubviews={false}
+        initialNumToRender={20}
+        windowSize={5}
+      />
+    </>
   );
 };
 
@@ -113,6 +127,7 @@ export default Lines;
 const styles = StyleSheet.create({
   page: { flexGrow: 1, padding: space.sm },
   around: { gap: space.sm },
+  toEdges: { marginTop: -space.sm, marginHorizontal: -space.sm },
   top: {
     flexDirection: 'row',
     alignItems: 'center',

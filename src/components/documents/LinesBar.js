@@ -9,14 +9,14 @@ import Sheet from '../sheets/Sheet';
 
 /**
  * Finds and sorts a `view`'s lines, and with `onAdd` adds to them. `action` stays beside the field,
- * and on a phone the children go under it.
+ * and on a phone `extras` go under it.
  */
 const LinesBar = ({
   view,
   onAdd,
   label = onAdd ? 'Find or add' : 'Find a line',
   action,
-  children,
+  extras,
 }) => {
   const [isSorting, setIsSorting] = useState(false);
 
@@ -52,7 +52,7 @@ const LinesBar = ({
           />
         )}
       </View>
-      {children}
+      {extras}
       {isSorting && (
         <Sheet title="Sort by" passesScans onClose={() => setIsSorting(false)}>
           {view.sortLabels.map(sortLabel => (

@@ -7,7 +7,7 @@ const byProduct = line => line.product.id;
 const textOfProduct = line => productText(line.product);
 
 /**
- * Which of a document's lines are shown, and in what order: a `view` for LinesBar and Lines.
+ * Which of a document's lines are shown, and in what order: a `view` for Lines.
  * `sorts` is functions by label, and starts on its first. `filter` leaves some lines out.
  *
  * `bringIntoView(key)` puts that line at the top, whatever the sort and the filter, until the next
@@ -50,6 +50,7 @@ const useLines = (
 
   return {
     items,
+    isEmpty: lines.length === 0 && typed === '',
     keyOf,
     current,
     typed,

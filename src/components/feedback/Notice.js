@@ -1,10 +1,23 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { colors, tones } from '../../styles/colors';
 import { layout, radius, space } from '../../styles/layout';
 import Button from '../controls/Button';
 import IconButton from '../controls/IconButton';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
+
+const ROOM_FOR_WORDS = 180;
+
+/** With less room than they need, the words push the button to a line of its own. */
+const Words = ({ children }) => {
+  const flexBasis = ROOM_FOR_WORDS * useWindowDimensions().fontScale;
+  return <View style={[styles.words, { flexBasis }]}>{children}</View>;
+};
 
 /** A message inside a screen. `action` is a Button's props. */
 const Notice = ({
@@ -27,7 +40,7 @@ const Notice = ({
       <Icon name={icon ?? tones[tone].icon} color={tones[tone].text} />
     )}
     <View style={[layout.fill, layout.spread]}>
-      <View style={styles.words}>
+      <Words>
         <Text variant="label" color={tones[tone].text}>
           {title}
         </Text>
@@ -36,7 +49,7 @@ const Notice = ({
             {detail}
           </Text>
         )}
-      </View>
+      </Words>
       {action && <Button kind="outline" isSmall {...action} />}
     </View>
     {onDismiss && (
@@ -49,5 +62,5 @@ export default Notice;
 
 const styles = StyleSheet.create({
   notice: { ...layout.row, padding: space.md, borderRadius: radius.card },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -28,7 +28,7 @@ const Pending = ({ query: { data, error, refresh } }) => {
     <EmptyState
       icon="cloud-off-outline"
       title="You're offline"
-      message="This isn't saved on this device yet. It will load when the connection is back."
+      message="This will load when the connection is back."
       action={action}
     />
   ) : (

@@ -40,15 +40,11 @@ const configWith = onLeave => ({
 
 let places = [];
 
-const showInNewestPlace = () => {
+const showInNewestPlace = () =>
   places.forEach(setIsNewest => setIsNewest(setIsNewest === places.at(-1)));
-  if (places.length === 0) {
-    forgetToast();
-  }
-};
 
 /**
- * Where toasts appear. A sheet covers the app's, so it has its own, and only the newest is used.
+ * Where toasts appear. A sheet covers the tabs, so it has its own, and only the newest is used.
  * `onLeave` is called before a tap on a toast leads elsewhere.
  */
 const Toasts = ({ onLeave }) => {
@@ -56,6 +52,10 @@ const Toasts = ({ onLeave }) => {
   const [isNewest, setIsNewest] = useState(false);
 
   useEffect(() => {
+    // The first place comes with a sign-in, and any earlier toast was for someone else.
+    if (places.length === 0) {
+      forgetToast();
+    }
     places.push(setIsNewest);
     showInNewestPlace();
     return () => {

@@ -35,8 +35,14 @@ const Input = ({
   };
 
   const submit = () => {
-    if (!scans?.capture.enter(field)) {
-      (onSubmit ?? scans.focus.leaveFields)(field.current());
+    const wasScan = scans?.capture.enter(field);
+    if (wasScan) {
+      return;
+    }
+    if (onSubmit) {
+      onSubmit(field.current());
+    } else {
+      scans.focus.leaveFields();
     }
   };
 

@@ -58,7 +58,7 @@ const Screen = ({
   const outcome = (
     <ScanOutcome
       scanner={scanner}
-      onAction={() => setIsCameraOpen(isCameraOpen && !isCameraFull)}
+      onAction={() => isCameraFull && setIsCameraOpen(false)}
     />
   );
   return (

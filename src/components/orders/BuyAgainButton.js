@@ -2,13 +2,15 @@ import { whyNotOrderable } from '@amberline/rules/orders';
 import partition from 'lodash/partition';
 import usePane from '../../hooks/screen/usePane';
 import useAttempt from '../../hooks/tasks/useAttempt';
+import useMissingRole from '../../hooks/tasks/useMissingRole';
 import { buyAgain } from '../../redux/thunks/drafts';
 import { showToast } from '../../utils/toast';
 import Button from '../controls/Button';
 
 /** Copies `items`, each `{ product, qty }`, into a new draft at today's prices. */
-const BuyAgainButton = ({ items, ...look }) => {
+const BuyAgainButton = ({ items }) => {
   const attempt = useAttempt();
+  const missingRole = useMissingRole('buyer');
   const pane = usePane();
 
   const copy = () => {
@@ -29,7 +31,11 @@ const BuyAgainButton = ({ items, ...look }) => {
     }
   };
 
-  return <Button label="Buy again" onPress={copy} {...look} />;
+  return (
+    !missingRole && (
+      <Button kind="outline" isSmall label="Buy again" onPress={copy} />
+    )
+  );
 };
 
 export default BuyAgainButton;

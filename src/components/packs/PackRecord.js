@@ -15,8 +15,8 @@ import Facts from '../display/Facts';
 import ErrorNotice from '../feedback/ErrorNotice';
 import { factsOf, recallStatusOf, recordAsText } from './records';
 
-/** How one of `recordsOf` came to the store. Its children are its heading. */
-const PackRecord = ({ record, children }) => {
+/** How one of `recordsOf` came to the store. Its children are its heading, and `actions` join its buttons. */
+const PackRecord = ({ record, actions, children }) => {
   const pane = usePane();
   const { shareText } = useServices();
   const store = useSelector(selectStore);
@@ -32,8 +32,8 @@ const PackRecord = ({ record, children }) => {
 
   return (
     <Card testID="pack-record">
-      <View style={layout.rowTop}>
-        {children}
+      <View style={layout.row}>{children}</View>
+      <View style={layout.wrap}>
         <Badge {...status} />
         {expiry && <Badge {...expiry} />}
       </View>
@@ -53,6 +53,7 @@ const PackRecord = ({ record, children }) => {
           label="View invoice"
           onPress={() => pane.open('Invoice', { id: record.invoiceId })}
         />
+        {actions}
         {status.recall && (
           <Button
             kind="outline"

@@ -7,8 +7,8 @@ import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import { recallWarning } from '../../scanning/packWarnings';
 import { dotted } from '../../utils/text';
+import { reasonWords } from '../claims/claimWords';
 import { packageOf } from '../products/ProductTitle';
-import { reasonWords } from '../totes/claimWords';
 
 /** Packs of one lot that came in one tote are one record. */
 export const recordsOf = packs =>

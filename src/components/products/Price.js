@@ -1,8 +1,19 @@
+import { pricePerUnit } from '@amberline/rules/equivalents';
 import { dollars } from '@amberline/rules/money';
 import { hasPromoOn, priceOn } from '@amberline/rules/prices';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import Text from '../display/Text';
+
+const PER = { ML: 'mL', GM: 'g' };
+
+/** "$0.0450/unit". A tablet often costs a few cents, so small prices get four decimals. */
+export const perUnit = (today, product) => {
+  const price = pricePerUnit(today, product);
+  return price === null
+    ? null
+    : `${dollars(price.toFixed(price < 1 ? 4 : 2))}/${PER[product.unit] ?? 'unit'}`;
+};
 
 const Price = ({ price, today, variant = 'strong', style = styles.column }) => {
   const isPromo = hasPromoOn(today, price);

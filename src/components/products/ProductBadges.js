@@ -14,31 +14,17 @@ export const StockBadge = ({ price, ...badge }) =>
     <Badge label="Not offered" {...badge} />
   );
 
-/** A running promotion, and a controlled drug's schedule. */
-export const SaleBadges = ({
-  product: { price, deaSchedule },
-  today,
-  ...badge
-}) => (
-  <>
+const ProductBadges = ({ product: { price, deaSchedule }, today }) => (
+  <View style={[layout.wrap, layout.shrink]}>
+    <StockBadge price={price} />
     {price && hasPromoOn(today, price) && (
       <Badge
         tone="accent"
         icon="tag"
         label={`Promo to ${formatDate(price.promoEnds, 'MMM d')}`}
-        {...badge}
       />
     )}
-    {Boolean(deaSchedule) && (
-      <Badge tone="info" label={deaSchedule} {...badge} />
-    )}
-  </>
-);
-
-const ProductBadges = ({ product, today }) => (
-  <View style={layout.wrap}>
-    <StockBadge price={product.price} />
-    <SaleBadges product={product} today={today} />
+    {Boolean(deaSchedule) && <Badge tone="info" label={deaSchedule} />}
   </View>
 );
 

@@ -9,7 +9,7 @@ import EmptyState from '../feedback/EmptyState';
 import SearchField from '../fields/SearchField';
 import Toolbar from '../frame/Toolbar';
 import Sheet from '../sheets/Sheet';
-import SearchResults from './SearchResults';
+import SearchResults from './results/SearchResults';
 
 export const SEARCH_HINT = {
   icon: 'magnify',

@@ -1,5 +1,5 @@
 import { printedCode } from '@amberline/rules/barcodes';
-import { dotted, unbroken, withWholeStrengths } from '../../utils/text';
+import { dotted, shownName, unbroken } from '../../utils/text';
 import NameColumn from '../display/NameColumn';
 import Text from '../display/Text';
 
@@ -9,7 +9,7 @@ export const packageOf = ({ size, packQty }) =>
 /** Names a product in full, on every screen alike. Nothing is cut short, since the end may be the strength. */
 const ProductTitle = ({ product, variant = 'strong' }) => (
   <NameColumn>
-    <Text variant={variant}>{withWholeStrengths(product.name)}</Text>
+    <Text variant={variant}>{shownName(product.name)}</Text>
     <Text variant="detail">
       {dotted(packageOf(product), product.manufacturer)}
     </Text>

@@ -40,13 +40,14 @@ const NumberSheet = ({
   const problem = text && problemWith(input, read(text));
   const canSave = text !== '' && !problem;
   const save = () => onSave(read(text));
+  const saveOrClose = typed && canSave ? save : onClose;
 
   return (
     <Sheet
       title={title}
       onClose={onClose}
       passesScans={passesScans}
-      onScan={savesOnScan && (canSave && typed ? save : onClose)}
+      onScan={savesOnScan && saveOrClose}
       actions={<Button label={saveLabel} disabled={!canSave} onPress={save} />}
     >
       {children}

@@ -1,7 +1,7 @@
 import { countOf } from '@amberline/rules/words';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useDebounce } from 'use-debounce';
+import useSettled from '../../hooks/screen/useSettled';
 import { selectCatalog } from '../../redux/slices/catalogSlice';
 import {
   selectIsOnline,
@@ -33,12 +33,9 @@ const useSyncStatus = () => {
   const setAside = useSelector(selectSetAsideCount);
   const waiting = useSelector(selectWaitingCount);
   const { isComplete, progress } = useSelector(selectCatalog);
-  const [isSendingSlow] = useDebounce(waiting > 0, SLOW_MS);
-  const [isDownloadSlow] = useDebounce(
-    !isComplete && progress !== null,
-    SLOW_MS,
-  );
-  const [isFailureLasting] = useDebounce(Boolean(failure), SLOW_MS);
+  const isSendingSlow = useSettled(waiting > 0, SLOW_MS);
+  const isDownloadSlow = useSettled(!isComplete && progress !== null, SLOW_MS);
+  const isFailureLasting = useSettled(Boolean(failure), SLOW_MS);
 
   if (isStorageFailing) {
     return {

@@ -15,7 +15,6 @@ import Text from '../display/Text';
 import { CONTROLLED, REFRIGERATED } from './handling';
 
 const TONES = {
-  expected: 'info',
   in_progress: 'warning',
   not_sent_yet: 'warning',
   received: 'good',
@@ -46,7 +45,10 @@ const ToteLink = ({ tote, detail }) => {
     >
       <Icon name="package-variant-closed" color={colors.orangeText} />
       <View style={layout.fill}>
-        <Text variant="label">{barcode}</Text>
+        <View style={styles.title}>
+          <Text variant="label">{barcode}</Text>
+          <StatusBadge status={status} tones={TONES} />
+        </View>
         {detail && <Text variant="detail">{detail}</Text>}
         {(hasRefrigerated || hasControlled) && (
           <View style={styles.handling}>
@@ -55,7 +57,6 @@ const ToteLink = ({ tote, detail }) => {
           </View>
         )}
       </View>
-      <StatusBadge status={status} tones={TONES} />
     </Touchable>
   );
 };
@@ -70,6 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.ground,
   },
+  title: { ...layout.spread, rowGap: 0 },
   handling: { ...layout.wrap, gap: space.xs, marginTop: space.xs },
   open: { backgroundColor: colors.tint },
 });

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useDebounce } from 'use-debounce';
 import useLatestCallback from 'use-latest-callback';
 import { unreachable } from '../../api/errors';
 import { selectIsOnline } from '../../redux/slices/connectionSlice';
 import { toExpected } from '../../utils/errors';
 import useServices from '../device/useServices';
+import useSettled from '../screen/useSettled';
 import useWorkspace from './useWorkspace';
 
 const OFFLINE = unreachable();
@@ -22,7 +22,7 @@ const useFetch = (query, isRestored) => {
   const isOnline = useSelector(selectIsOnline);
   const { path, pageCount } = query ?? {};
   const stamp = useSelector(state => state.copies[path]?.stamp ?? 0);
-  const [expiredStamp] = useDebounce(stamp, timings.currentPriceMs);
+  const expiredStamp = useSettled(stamp, timings.currentPriceMs);
   const [visit, setVisit] = useState(null);
   const [failure, setFailure] = useState(null);
 
@@ -49,10 +49,12 @@ const useFetch = (query, isRestored) => {
 
   const hasFailed = path && failure?.path === path && failure.stamp > stamp;
   const isFresh = isOnline && stamp > since;
-  const error = hasFailed ? failure.error : null;
+  const fetchError = hasFailed ? failure.error : null;
+  // Until storage has been read, there may yet be a copy to show.
+  const offlineError = isRestored ? OFFLINE : null;
   return {
     refresh,
-    error: isOnline ? error : (isRestored && OFFLINE) || null,
+    error: isOnline ? fetchError : offlineError,
     isFresh,
     isCurrent: isFresh && stamp !== expiredStamp,
   };

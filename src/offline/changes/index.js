@@ -6,6 +6,9 @@
  * @typedef {object} ChangeKind
  * @property {(id: string) => Query} query - Where the server's copy of that is read.
  * @property {(http, payload) => Promise} send - Answers with the new copy, null if it is gone, or undefined if none came.
+ *   The copy may bring `others` of its kind that the change also made.
+ * @property {{ takes: (payload) => boolean, send: (http, entries) => Promise }} [together] - Sends
+ *   several entries of one subject in one request, which the server takes or refuses whole.
  * @property {(copy, payload) => object} apply - The copy as it will be once the change has arrived.
  * @property {(payload) => string} describe - The change in the user's words.
  * @property {(refusal) => Remedy[]} remedies - What the user is offered when the server refuses it.
@@ -16,15 +19,19 @@
  *   'discardAll' and the two moves also take the changes that the refused one holds up.
  *   'accept' is for when nothing is lost.
  */
+import { claimChanges } from './claims';
 import { labelChanges } from './labels';
 import { orderChanges } from './orders';
 import { recallChanges } from './recalls';
+import { shortChanges } from './shorts';
 import { toteChanges } from './totes';
 
 /** @type {Record<string, ChangeKind>} */
 export const CHANGES = {
   ...orderChanges,
+  ...shortChanges,
   ...toteChanges,
+  ...claimChanges,
   ...labelChanges,
   ...recallChanges,
 };

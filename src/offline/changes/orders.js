@@ -6,6 +6,7 @@ import {
   createOrder,
   deleteOrder,
   editOrder,
+  editOrderLines,
   orderQuery,
 } from '../../api/orders';
 
@@ -85,6 +86,18 @@ export const orderChanges = {
   editOrder: {
     query: orderQuery,
     send: (http, { id, edit }) => editOrder(http, id, edit),
+    together: {
+      takes: ({ edit }) => edit.lines?.length === 1,
+      send: (http, entries) =>
+        editOrderLines(
+          http,
+          entries[0].payload.id,
+          entries.map(({ id, payload }) => ({
+            key: id,
+            line: payload.edit.lines[0],
+          })),
+        ),
+    },
     apply: (order, { edit: { lines = [], ...fields }, products }) =>
       order?.status === 'draft'
         ? {

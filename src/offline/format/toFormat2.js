@@ -14,24 +14,35 @@ import uniqBy from 'lodash/uniqBy';
 import { withParams } from '../../api/query';
 import { ExpectedError } from '../../utils/errors';
 import { createFolder, removalOf } from '../storage';
+import { convertOrder, convertInvoice } from './copiesToFormat2';
 import { convertCounts } from './countsToFormat2';
 
 const THINGS = {
-  orders: { kind: 'order', isOpen: order => order.status === 'draft' },
+  orders: {
+    kind: 'order',
+    isOpen: order => order.status === 'draft',
+    convert: convertOrder,
+  },
+  invoices: { kind: 'invoice', isOpen: () => false, convert: convertInvoice },
   'label-batches': { kind: 'batch', isOpen: batch => batch.status === 'open' },
   totes: { kind: 'tote', isOpen: tote => tote.status !== 'received' },
   articles: { kind: 'article', isOpen: () => false },
 };
 
-const aboutOf = (path, { data, stamp }) => {
+/** The two records that a copy is now kept as. */
+const recordsFor = (path, { data: old, stamp }) => {
   const [, resource, id] = /^\/([\w-]+)\/([\w-]+)$/.exec(path) ?? [];
   const thing = THINGS[resource];
+  const data = old && thing?.convert ? thing.convert(old) : old;
   return {
-    path,
-    stamp,
-    size: JSON.stringify(data).length,
-    ...(thing && { kind: thing.kind, id }),
-    isOpenWork: Boolean(data && thing?.isOpen(data)),
+    [`read${path}`]: { data },
+    [`about${path}`]: {
+      path,
+      stamp,
+      size: JSON.stringify(data).length,
+      ...(thing && { kind: thing.kind, id }),
+      isOpenWork: Boolean(data && thing?.isOpen(data)),
+    },
   };
 };
 
@@ -107,8 +118,7 @@ const convertCache = async folder => {
 
   const changes = removalOf(['index', ...Object.keys(records)]);
   for (const [path, copy] of Object.entries(copies)) {
-    changes[`read${path}`] = { data: copy.data };
-    changes[`about${path}`] = aboutOf(path, copy);
+    Object.assign(changes, recordsFor(path, copy));
   }
   return changes;
 };

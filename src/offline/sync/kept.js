@@ -1,6 +1,7 @@
 // What is fetched ahead, so that it is there when the Wi-Fi goes.
 import { LATEST_ARTICLES } from '../../api/articles';
 import { purchasesQuery } from '../../api/buying';
+import { openClaimsQuery } from '../../api/claims';
 import { invoicesQuery } from '../../api/invoices';
 import {
   batchQuery,
@@ -11,6 +12,7 @@ import { notificationsQuery } from '../../api/notifications';
 import { draftsQuery, orderQuery } from '../../api/orders';
 import { promotionsQuery } from '../../api/promotions';
 import { shippedTotesQuery, toteQuery } from '../../api/receiving';
+import { shortsQuery } from '../../api/shorts';
 import {
   batchVersionsQuery,
   draftVersionsQuery,
@@ -30,6 +32,8 @@ export const WORK_LISTS = [
   openBatchesQuery(),
   retailPricesQuery(),
   shippedTotesQuery(),
+  shortsQuery(),
+  openClaimsQuery(),
   notificationsQuery(),
 ];
 

@@ -16,7 +16,7 @@ const NOT_BEGUN = { ...EMPTY_COUNT, toteIds: [] };
 
 const keyOf = count => count.toteIds[0];
 
-const subjectOf = ({ id, barcode }) => ({ id, name: `Tote ${barcode}` });
+const subjectOf = ({ id, barcode }) => ({ id, name: barcode });
 
 /** Saves `change(count)`, and answers with it. */
 export const changeCount = (container, change) => (dispatch, getState) => {

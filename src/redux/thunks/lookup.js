@@ -4,6 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 import { unreachable } from '../../api/errors';
 import { fetchByCode } from '../../api/products';
 import { selectIsOnline } from '../slices/connectionSlice';
+
 // A UPC that loses its first digit can be another drug's 11-digit NDC.
 const withOtherReading = (match, code, catalog) => {
   const upc = match.products.length > 0 && withFirstDigitRestored(code);

@@ -4,6 +4,7 @@ import without from 'lodash/without';
 import { purchasesQuery } from '../../api/buying';
 import { isRefusal } from '../../api/errors';
 import { orderQuery, reviewSchema, submitOrder } from '../../api/orders';
+import { shortsQuery } from '../../api/shorts';
 import { ExpectedError, toExpected } from '../../utils/errors';
 import { submitsChanged } from '../slices/submitsSlice';
 import { savePersonal } from './saved';
@@ -46,8 +47,11 @@ const send =
 
     if (submitted) {
       outbox.settle(query, submitted);
-      // Its lines are now on order.
-      Promise.allSettled([reads.fetch(purchasesQuery())]);
+      // Its lines are now on order, and no longer short.
+      Promise.allSettled([
+        reads.fetch(purchasesQuery()),
+        reads.fetch(shortsQuery()),
+      ]);
       return { submitted };
     }
     if (error.code === 'order_changed') {

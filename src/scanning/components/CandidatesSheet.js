@@ -5,13 +5,16 @@ import Sheet from '../../components/sheets/Sheet';
 import useToday from '../../hooks/device/useToday';
 import { colors } from '../../styles/colors';
 
-const CandidatesSheet = ({ products, onPick, onClose }) => {
+const CandidatesSheet = ({
+  products,
+  message = 'This code fits more than one. Check the name and size on the package.',
+  onPick,
+  onClose,
+}) => {
   const today = useToday();
   return (
     <Sheet title="Which product is it?" onClose={onClose}>
-      <Text>
-        This code fits more than one. Check the name and size on the package.
-      </Text>
+      <Text>{message}</Text>
       {products.map(product => (
         <ProductRow
           key={product.id}

@@ -1,6 +1,6 @@
 import { asReadWhole } from '@amberline/rules/barcodes';
 import { hasSeparator } from '@amberline/rules/gs1';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import useServices from '../../hooks/device/useServices';
@@ -50,6 +50,8 @@ const ScansProvider = ({ children }) => {
       }),
     };
   });
+
+  useEffect(() => scans.capture.stop, [scans]);
 
   return (
     <ScansContext value={scans}>

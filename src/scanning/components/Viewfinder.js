@@ -1,5 +1,5 @@
 import { asReadWhole } from '@amberline/rules/barcodes';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/controls/IconButton';
 import Text from '../../components/display/Text';
@@ -16,7 +16,7 @@ const Viewfinder = ({ closesOnCode, onCode, onLateCode, onType, onError }) => {
   const hasTorch = camera.useHasTorch();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isCrowded, setIsCrowded] = useState(false);
-  const [readFrame] = useState(() =>
+  const [reader] = useState(() =>
     createFrameReader({
       goneAfterMs: timings.outOfViewMs,
       waitFor2dMs: closesOnCode ? timings.lastLookFor2dMs : timings.waitFor2dMs,
@@ -26,12 +26,14 @@ const Viewfinder = ({ closesOnCode, onCode, onLateCode, onType, onError }) => {
     }),
   );
 
+  useEffect(() => reader.stop, [reader]);
+
   return (
     <View style={layout.fill}>
       <camera.Preview
         isActive={isForeground}
         isTorchOn={isTorchOn}
-        onFrame={readFrame}
+        onFrame={reader.read}
         onError={onError}
         style={StyleSheet.absoluteFill}
       />

@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import useAddToOrder from '../../../hooks/tasks/useAddToOrder';
-import { selectActiveDraft } from '../../../redux/slices/copiesSlice';
+import useAddToOrder, {
+  useWhyNotAddable,
+} from '../../../hooks/tasks/useAddToOrder';
+import { selectActiveQty } from '../../../redux/slices/draftSelectors';
 import { colors } from '../../../styles/colors';
-import { radius } from '../../../styles/layout';
+import { radius, TARGET } from '../../../styles/layout';
 import { dotted } from '../../../utils/text';
 import Touchable from '../../controls/Touchable';
 import Icon from '../../display/Icon';
@@ -12,25 +14,25 @@ import Text from '../../display/Text';
 /** Adds one to the active draft, and shows how many are on it. */
 const AddOneButton = ({ product, name }) => {
   const addToOrder = useAddToOrder();
-  const qty = useSelector(
-    state =>
-      selectActiveDraft(state)?.lines.find(
-        line => line.productId === product.id,
-      )?.qty,
-  );
+  const qty = useSelector(state => selectActiveQty(state, product.id));
+  const canAdd = !useWhyNotAddable(product);
+  if (!canAdd) {
+    return <View style={styles.gap} />;
+  }
   return (
     <Touchable
       aria-label={dotted(`Add one ${name}`, qty && `${qty} on the order`)}
-      disabled={product.discontinued}
       onPress={() => addToOrder(product, 1)}
-      style={[styles.button, qty > 0 && styles.onOrder]}
+      style={styles.target}
     >
-      <Icon
-        name="cart-plus"
-        size={20}
-        color={qty ? colors.ink : colors.orangeText}
-      />
-      {qty > 0 && <Text variant="caption">{qty}</Text>}
+      <View style={[styles.button, qty > 0 && styles.onOrder]}>
+        <Icon
+          name="cart-plus"
+          size={20}
+          color={qty ? colors.ink : colors.orangeText}
+        />
+        {qty > 0 && <Text variant="caption">{qty}</Text>}
+      </View>
     </Touchable>
   );
 };
@@ -38,7 +40,12 @@ const AddOneButton = ({ product, name }) => {
 export default AddOneButton;
 
 const styles = StyleSheet.create({
+  // Keeps the prices of a card in one column.
+  gap: { width: TARGET },
+  // The target is as tall as its row, so the button is drawn inside it.
+  target: { padding: 3 },
   button: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,

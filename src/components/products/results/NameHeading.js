@@ -1,8 +1,10 @@
+import uniq from 'lodash/uniq';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../../styles/colors';
 import { layout, space } from '../../../styles/layout';
-import { withWholeStrengths } from '../../../utils/text';
+import { shownName } from '../../../utils/text';
 import Touchable from '../../controls/Touchable';
+import Badge from '../../display/Badge';
 import Icon from '../../display/Icon';
 import Text from '../../display/Text';
 
@@ -16,29 +18,38 @@ const Link = ({ text, icon, ...props }) => (
 );
 
 /** The name above its packages, with the way to all of them or back. */
-const NameHeading = ({ product: { name, match }, onOpen, onClose }) => (
-  <View style={styles.heading}>
-    <Text role="heading" variant="strong" style={styles.name}>
-      {withWholeStrengths(name)}
-    </Text>
-    {onOpen && (
-      <Link
-        text={`All ${match.packageCount}`}
-        icon="chevron-down"
-        aria-label={`All ${match.packageCount} packages of ${name}`}
-        onPress={() => onOpen(name)}
-      />
-    )}
-    {onClose && (
-      <Link
-        text="Fewer"
-        icon="chevron-up"
-        aria-label="Fewer packages"
-        onPress={onClose}
-      />
-    )}
-  </View>
-);
+const NameHeading = ({ packages, onOpen, onClose }) => {
+  const [{ name, match }] = packages;
+  const schedules = uniq(packages.map(each => each.deaSchedule)).filter(
+    Boolean,
+  );
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="strong" style={styles.name}>
+        {shownName(name)}
+      </Text>
+      {schedules.map(schedule => (
+        <Badge key={schedule} isSlim tone="info" label={schedule} />
+      ))}
+      {onOpen && (
+        <Link
+          text={`All ${match.packageCount}`}
+          icon="chevron-down"
+          aria-label={`All ${match.packageCount} packages of ${name}`}
+          onPress={() => onOpen(name)}
+        />
+      )}
+      {onClose && (
+        <Link
+          text="Fewer"
+          icon="chevron-up"
+          aria-label="Fewer packages"
+          onPress={onClose}
+        />
+      )}
+    </View>
+  );
+};
 
 export default NameHeading;
 

@@ -1,15 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 import useToday from '../../../hooks/device/useToday';
 import { colors } from '../../../styles/colors';
-import { layout, radius } from '../../../styles/layout';
+import { radius, space } from '../../../styles/layout';
 import Button from '../../controls/Button';
-import Notice from '../../feedback/Notice';
 import List from '../../frame/List';
 import PricesAsOf from '../PricesAsOf';
 import NameHeading from './NameHeading';
 import PackageRow from './PackageRow';
-import QueryNotices from './QueryNotices';
+import ResultNote from './ResultNote';
 import { toCards } from './toCards';
+
+const quoted = words => words.map(word => `“${word}”`).join(' and ');
+
+/** Says where the search did not go by what was typed. */
+const QueryNotices = ({ search: { corrections, ignored } }) => (
+  <>
+    {corrections.length > 0 && (
+      <ResultNote
+        tone="warning"
+        title={`Spelling corrected to ${quoted(corrections.map(({ meant }) => meant))}`}
+        detail="Drug names look alike, so check this is the one."
+      />
+    )}
+    {ignored.length > 0 && (
+      <ResultNote
+        tone="warning"
+        title={`Searched without ${quoted(ignored)}`}
+      />
+    )}
+  </>
+);
 
 const nothingFound = ({ text, suggestions }, onRetype) => ({
   icon: 'magnify-close',
@@ -41,11 +61,11 @@ const ResultList = ({
   const products = search.items && [...search.items, ...search.closest];
 
   const renderCard = ({ packages, reason, hasMore }) => (
-    <View style={layout.stack}>
-      {reason && <Notice {...reason} />}
+    <View style={styles.stack}>
+      {reason && <ResultNote {...reason} />}
       <View style={styles.card}>
         <NameHeading
-          product={packages[0]}
+          packages={packages}
           onOpen={hasMore && onOpenName}
           onClose={onCloseName}
         />
@@ -68,12 +88,13 @@ const ResultList = ({
       list={{ ...search, items: products && toCards(products) }}
       header={
         products?.length > 0 && (
-          <>
-            <QueryNotices search={search} />
+          <View style={styles.header}>
             <PricesAsOf products={products} isCurrent={search.isCurrent} />
-          </>
+            <QueryNotices search={search} />
+          </View>
         )
       }
+      style={styles.list}
       renderItem={renderCard}
       empty={nothingFound(search, onRetype)}
     />
@@ -83,6 +104,9 @@ const ResultList = ({
 export default ResultList;
 
 const styles = StyleSheet.create({
+  list: { paddingTop: space.xs, gap: space.sm },
+  header: { gap: space.xs },
+  stack: { gap: space.sm },
   card: {
     overflow: 'hidden',
     borderRadius: radius.card,

@@ -2,16 +2,20 @@ import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import startCase from 'lodash/startCase';
+import without from 'lodash/without';
 
 // A long list repeats the name, so that it is never far above a row.
 const ROWS_PER_CARD = 10;
 
 const AS_TYPED = { title: 'Other matches' };
 
-/** Why rows are listed that aren't plainly what was typed, as a Notice's props. */
+/** Why rows are listed that aren't plainly what was typed, as a ResultNote's props. */
 const reasonFor = ({ brand, differences, unstated, isCombination }) => {
+  // A salt may be a brand's, and so not typed.
+  const notAsTyped = without(differences, 'salt');
   const [title, ...more] = [
-    differences.length > 0 && `Not the ${differences.join(' or ')} you typed`,
+    notAsTyped.length > 0 && `Not the ${notAsTyped.join(' or ')} you typed`,
+    differences.includes('salt') && 'Another salt of the drug',
     isCombination && 'Combined with another drug',
     brand && `${startCase(brand.name)} is ${brand.genericName}`,
     unstated.length > 0 &&

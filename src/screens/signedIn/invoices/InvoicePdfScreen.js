@@ -1,3 +1,4 @@
+import { invoiceTitle } from '@amberline/rules/invoices';
 import { useDispatch } from 'react-redux';
 import Button from '../../../components/controls/Button';
 import ErrorNotice from '../../../components/feedback/ErrorNotice';
@@ -10,19 +11,20 @@ import useTask from '../../../hooks/tasks/useTask';
 import { fetchInvoicePdf } from '../../../redux/thunks/invoices';
 import { layout } from '../../../styles/layout';
 
-const InvoicePdfScreen = ({ id, number }) => {
+const InvoicePdfScreen = invoice => {
   const dispatch = useDispatch();
-  const { pdf, sharePdf } = useServices();
-  const file = useLoaded(() => dispatch(fetchInvoicePdf({ id, number })));
+  const { pdf, shareFile } = useServices();
+  const title = invoiceTitle(invoice);
+  const file = useLoaded(() => dispatch(fetchInvoicePdf(invoice)));
   const share = useTask(() =>
-    sharePdf({ uri: file.data, title: `Invoice ${number}` }),
+    shareFile({ uri: file.data, type: 'application/pdf', title }),
   );
 
   if (!file.data) {
-    return <PendingScreen title="Invoice PDF" query={file} />;
+    return <PendingScreen title={title} query={file} />;
   }
   return (
-    <Screen title="Invoice PDF">
+    <Screen title={title} subtitle="PDF">
       <pdf.Viewer
         uri={file.data}
         onError={() => file.fail('The PDF could not be opened.')}

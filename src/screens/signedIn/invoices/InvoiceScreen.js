@@ -1,94 +1,85 @@
 import { formatDate } from '@amberline/rules/calendar';
+import { invoiceTitle } from '@amberline/rules/invoices';
 import { dollars } from '@amberline/rules/money';
 import { countOf } from '@amberline/rules/words';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 import { invoiceQuery } from '../../../api/invoices';
+import ReturnSheet from '../../../components/claims/ReturnSheet';
 import Button from '../../../components/controls/Button';
-import Card from '../../../components/display/Card';
-import BilledLine, {
-  BILLED_COLUMNS,
-} from '../../../components/documents/BilledLine';
 import Lines from '../../../components/documents/Lines';
-import LinesBar from '../../../components/documents/LinesBar';
-import { BY_NAME, BY_TOTAL } from '../../../components/documents/sorts';
+import { BY_TOTAL, BY_NAME } from '../../../components/documents/sorts';
 import useLines from '../../../components/documents/useLines';
 import Footer from '../../../components/frame/Footer';
 import PendingScreen from '../../../components/frame/PendingScreen';
 import Screen from '../../../components/frame/Screen';
-import BuyAgainButton from '../../../components/orders/BuyAgainButton';
-import ClaimNotice from '../../../components/totes/ClaimNotice';
-import ToteLink from '../../../components/totes/ToteLink';
 import useQuery from '../../../hooks/data/useQuery';
 import usePane from '../../../hooks/screen/usePane';
-import useAddLabels from '../../../hooks/tasks/useAddLabels';
-import { layout, space } from '../../../styles/layout';
+import { thingsAheadOf, newestItems } from '../../../offline/newest';
+import { dotted } from '../../../utils/text';
+import InvoiceHeading from './components/InvoiceHeading';
+import InvoiceLine, { INVOICE_COLUMNS } from './components/InvoiceLine';
 
 const SORTS = { 'As invoiced': lines => lines, ...BY_NAME, ...BY_TOTAL };
 
-const Invoice = ({ invoice, onRefresh }) => {
-  const { id, number, date, orderId, lines, totes, claims, total, itemCount } =
-    invoice;
+/** The invoice, with the returns that this device has made since it was fetched. */
+const useNewestClaims = invoice => {
+  const ahead = useSelector(
+    state =>
+      thingsAheadOf(state, { ...invoiceQuery(invoice.id), kind: 'claim' }),
+    shallowEqual,
+  );
+  return {
+    ...invoice,
+    claims: newestItems(
+      invoice.claims,
+      ahead,
+      claim => claim.invoiceId === invoice.id,
+    ),
+  };
+};
+
+const Invoice = ({ fetched, onRefresh }) => {
+  const invoice = useNewestClaims(fetched);
+  const { id, number, date, dueDate, lines, total, itemCount } = invoice;
   const pane = usePane();
-  const addLabels = useAddLabels();
   const view = useLines(lines, { sorts: SORTS, keyOf: line => line.lineNo });
+  const [returning, setReturning] = useState(null);
 
   return (
-    <Screen title={`Invoice ${number}`} subtitle={formatDate(date)}>
-      <LinesBar view={view} />
+    <Screen
+      title={invoiceTitle(invoice)}
+      subtitle={dotted(
+        formatDate(date),
+        dueDate && `Due ${formatDate(dueDate, 'MMM d')}`,
+      )}
+    >
       <Lines
         view={view}
-        columns={BILLED_COLUMNS}
+        columns={INVOICE_COLUMNS}
         onRefresh={onRefresh}
-        renderLine={line => <BilledLine line={line} qty={line.qtyShipped} />}
-        header={
-          <Card>
-            {claims.map(claim => (
-              <ClaimNotice key={claim.id} claim={claim} />
-            ))}
-            <ScrollView horizontal contentContainerStyle={styles.totes}>
-              {totes.map(tote => (
-                <View key={tote.id} style={styles.tote}>
-                  <ToteLink tote={tote} />
-                </View>
-              ))}
-            </ScrollView>
-            <View style={layout.wrap}>
-              <BuyAgainButton
-                items={lines.map(({ product, qtyShipped }) => ({
-                  product,
-                  qty: qtyShipped,
-                }))}
-                kind="outline"
-                isSmall
-              />
-              <Button
-                kind="outline"
-                isSmall
-                label="Label everything"
-                onPress={() => addLabels(lines.map(line => line.product))}
-              />
-              {orderId && (
-                <Button
-                  kind="outline"
-                  isSmall
-                  label="View order"
-                  onPress={() => pane.open('Order', { id: orderId })}
-                />
-              )}
-            </View>
-          </Card>
-        }
+        renderLine={line => <InvoiceLine line={line} onReturn={setReturning} />}
+        header={<InvoiceHeading invoice={invoice} />}
       />
       <Footer
-        caption={`Total, ${countOf(itemCount, 'item')}`}
+        caption={
+          itemCount > 0 ? `Total, ${countOf(itemCount, 'item')}` : 'Total'
+        }
         figure={dollars(total)}
       >
         <Button
           label="View PDF"
           icon="file-document-outline"
-          onPress={() => pane.open('InvoicePdf', { id, number })}
+          onPress={() => pane.open('InvoicePdf', { id, number, total })}
         />
       </Footer>
+      {returning && (
+        <ReturnSheet
+          product={returning}
+          invoice={invoice}
+          onClose={() => setReturning(null)}
+        />
+      )}
     </Screen>
   );
 };
@@ -96,15 +87,10 @@ const Invoice = ({ invoice, onRefresh }) => {
 const InvoiceScreen = ({ id }) => {
   const query = useQuery(invoiceQuery(id));
   return query.data ? (
-    <Invoice invoice={query.data} onRefresh={query.refresh} />
+    <Invoice fetched={query.data} onRefresh={query.refresh} />
   ) : (
     <PendingScreen title="Invoice" query={query} />
   );
 };
 
 export default InvoiceScreen;
-
-const styles = StyleSheet.create({
-  totes: { gap: space.sm },
-  tote: { width: 250 },
-});

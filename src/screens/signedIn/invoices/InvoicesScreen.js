@@ -1,35 +1,65 @@
 import { formatDate } from '@amberline/rules/calendar';
+import { invoiceTitle, numberIn } from '@amberline/rules/invoices';
 import { dollars } from '@amberline/rules/money';
 import { countOf } from '@amberline/rules/words';
-import { View } from 'react-native';
-import { invoicesQuery } from '../../../api/invoices';
-import IconButton from '../../../components/controls/IconButton';
+import { useDispatch } from 'react-redux';
+import Button from '../../../components/controls/Button';
 import SummaryCard from '../../../components/display/SummaryCard';
-import DateField from '../../../components/fields/DateField';
+import ErrorNotice from '../../../components/feedback/ErrorNotice';
+import Notice from '../../../components/feedback/Notice';
 import SearchField from '../../../components/fields/SearchField';
+import Footer from '../../../components/frame/Footer';
 import List from '../../../components/frame/List';
 import Screen from '../../../components/frame/Screen';
 import Toolbar from '../../../components/frame/Toolbar';
-import useList from '../../../hooks/data/useList';
 import useBrowsing from '../../../hooks/screen/useBrowsing';
 import useSearchText from '../../../hooks/screen/useSearchText';
-import { layout } from '../../../styles/layout';
+import useTask from '../../../hooks/tasks/useTask';
+import { shareInvoicesCsv } from '../../../redux/thunks/invoices';
 import { dotted } from '../../../utils/text';
+import PeriodChooser from './components/PeriodChooser';
+import useInvoices from './components/useInvoices';
 
-const renderInvoice = ({ id, number, total, date, itemCount }) => (
+const renderInvoice = invoice => (
   <SummaryCard
     screen="Invoice"
-    id={id}
-    title={`Invoice ${number}`}
-    amount={dollars(total)}
-    detail={dotted(formatDate(date), countOf(itemCount, 'item'))}
+    id={invoice.id}
+    title={invoiceTitle(invoice)}
+    amount={dollars(invoice.total)}
+    detail={dotted(
+      formatDate(invoice.date),
+      invoice.itemCount > 0 && countOf(invoice.itemCount, 'item'),
+    )}
   />
 );
 
+const PeriodTotal = ({ filter, count, total }) => {
+  const dispatch = useDispatch();
+  const share = useTask(() => dispatch(shareInvoicesCsv(filter)));
+  return (
+    <>
+      <ErrorNotice error={share.error} />
+      <Footer
+        caption={`Total, ${countOf(count, 'invoice')}`}
+        figure={dollars(total)}
+      >
+        <Button
+          kind="outline"
+          label="Share CSV"
+          icon="share-variant"
+          isBusy={share.isBusy}
+          onPress={share.run}
+        />
+      </Footer>
+    </>
+  );
+};
+
 const InvoicesScreen = () => {
   const [typed, setTyped] = useBrowsing('invoiceNumber');
-  const [{ from, to }, setRange] = useBrowsing('invoiceRange');
-  const number = useSearchText(typed);
+  const [range, setRange] = useBrowsing('invoiceRange');
+  const filter = { ...range, number: numberIn(useSearchText(typed)) };
+  const list = useInvoices(filter);
 
   return (
     <Screen title="Invoices">
@@ -39,42 +69,36 @@ const InvoicesScreen = () => {
           value={typed}
           onChangeText={setTyped}
         />
-        <View style={layout.row}>
-          <DateField
-            label="From"
-            value={from}
-            onChange={date =>
-              setRange({ from: date, to: to < date ? date : to })
-            }
-          />
-          <DateField
-            label="To"
-            value={to}
-            onChange={date =>
-              setRange({ from: from > date ? date : from, to: date })
-            }
-          />
-          {(from || to) && (
-            <IconButton
-              icon="close"
-              label="Clear dates"
-              onPress={() => setRange({ from: null, to: null })}
-            />
-          )}
-        </View>
+        <PeriodChooser value={range} onChange={setRange} />
       </Toolbar>
       <List
-        list={useList(invoicesQuery({ from, to, number }))}
+        list={list}
         renderItem={renderInvoice}
+        header={
+          list.isPartial && (
+            <Notice
+              icon="cloud-off-outline"
+              title="Only recent and opened invoices were searched"
+              detail={list.error.message}
+            />
+          )
+        }
         empty={{
           icon: 'receipt-text-outline',
           title: 'No invoices',
-          message:
-            number || from || to
-              ? 'Try other dates, or part of the number.'
-              : 'An invoice shows here when an order ships.',
+          message: Object.values(filter).some(Boolean)
+            ? 'Try other dates, or part of the number.'
+            : 'An invoice shows here when an order ships.',
         }}
       />
+      {list.data?.count > 0 && (
+        <PeriodTotal
+          key={JSON.stringify(filter)}
+          filter={filter}
+          count={list.data.count}
+          total={list.data.total}
+        />
+      )}
     </Screen>
   );
 };

@@ -5,12 +5,14 @@ import { batchQuery } from '../../../api/labels';
 import PendingScreen from '../../../components/frame/PendingScreen';
 import useQuery from '../../../hooks/data/useQuery';
 import { chooseBatch, repriceBatch } from '../../../redux/thunks/batches';
+import useTooSoonScanner from '../../../scanning/hooks/useTooSoonScanner';
 import BatchEditor from './components/BatchEditor';
 import DeletedBatch from './components/DeletedBatch';
 
 const BatchScreen = ({ id }) => {
   const dispatch = useDispatch();
   const query = useQuery(batchQuery(id));
+  const tooSoon = useTooSoonScanner();
 
   useFocusEffect(
     useCallback(() => {
@@ -31,7 +33,7 @@ const BatchScreen = ({ id }) => {
   return query.data ? (
     <BatchEditor batch={query.data} onRefresh={query.refresh} />
   ) : (
-    <PendingScreen title="Batch" query={query} />
+    <PendingScreen title="Batch" query={query} scanner={tooSoon} />
   );
 };
 

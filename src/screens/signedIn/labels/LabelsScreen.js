@@ -4,16 +4,17 @@ import { openBatchesQuery, printedBatchesQuery } from '../../../api/labels';
 import Button from '../../../components/controls/Button';
 import Segments from '../../../components/controls/Segments';
 import SummaryCard from '../../../components/display/SummaryCard';
+import Notice from '../../../components/feedback/Notice';
 import List from '../../../components/frame/List';
 import Screen from '../../../components/frame/Screen';
 import useList from '../../../hooks/data/useList';
 import useBrowsing from '../../../hooks/screen/useBrowsing';
 import usePane from '../../../hooks/screen/usePane';
 import useAttempt from '../../../hooks/tasks/useAttempt';
+import useMissingRole from '../../../hooks/tasks/useMissingRole';
 import { startBatch } from '../../../redux/thunks/batches';
 import { dotted } from '../../../utils/text';
 import { formatMoment } from '../../../utils/time';
-import BatchStatusBadge from './components/BatchStatusBadge';
 import ProgressBadge from './components/ProgressBadge';
 
 const SEGMENTS = { open: 'Open', printed: 'Printed' };
@@ -53,13 +54,13 @@ const renderBatch = batch => (
     )}
   >
     <ProgressBadge id={batch.id} />
-    <BatchStatusBadge status={batch.status} />
   </SummaryCard>
 );
 
 const LabelsScreen = () => {
   const pane = usePane();
   const attempt = useAttempt();
+  const missingRole = useMissingRole('shelf_manager');
   const [segment, setSegment] = useBrowsing('batchSegment');
   const { query, empty } = LISTS[segment];
 
@@ -78,7 +79,13 @@ const LabelsScreen = () => {
         key={segment}
         list={useList(query)}
         renderItem={renderBatch}
-        header={<Button label="New batch" icon="plus" onPress={start} />}
+        header={
+          missingRole ? (
+            <Notice title={missingRole} />
+          ) : (
+            <Button label="New batch" icon="plus" onPress={start} />
+          )
+        }
         empty={empty}
       />
     </Screen>

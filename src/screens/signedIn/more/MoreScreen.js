@@ -1,5 +1,6 @@
 import { roleName } from '@amberline/rules/roles';
 import upperFirst from 'lodash/upperFirst';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Menu from '../../../components/controls/Menu';
 import Card from '../../../components/display/Card';
@@ -10,7 +11,7 @@ import useNotifications from '../../../hooks/data/useNotifications';
 import useRecallsToCheck from '../../../hooks/data/useRecallsToCheck';
 import { selectStore, selectUser } from '../../../redux/slices/accountSlice';
 import { selectSetAsideCount } from '../../../redux/slices/outboxSlice';
-import { dotted } from '../../../utils/text';
+import { dotted, unbroken } from '../../../utils/text';
 import SignOutButton from './components/SignOutButton';
 
 const MoreScreen = () => {
@@ -25,13 +26,14 @@ const MoreScreen = () => {
       <Page>
         <Card>
           <Text variant="heading">{user.displayName}</Text>
-          <Text variant="detail">
-            {dotted(
-              store.name,
-              `Account ${store.accountNumber}`,
-              upperFirst(user.roles.map(roleName).join(', ')),
-            )}
-          </Text>
+          <View>
+            <Text variant="detail">
+              {dotted(store.name, unbroken(`Account ${store.accountNumber}`))}
+            </Text>
+            <Text variant="detail">
+              {upperFirst(user.roles.map(roleName).join(', '))}
+            </Text>
+          </View>
         </Card>
         <Menu
           rows={[
@@ -39,6 +41,11 @@ const MoreScreen = () => {
               screen: 'Invoices',
               icon: 'receipt-text-outline',
               label: 'Invoices',
+            },
+            {
+              screen: 'Claims',
+              icon: 'cash-refund',
+              label: 'Claims and returns',
             },
             {
               screen: 'RecallsToCheck',

@@ -28,9 +28,11 @@ const NotificationRow = ({ message, isUnread, onOpen }) => {
       <Icon name={icon} color={tones[tone].text} />
       <View style={layout.fill}>
         <Text variant={isUnread ? 'strong' : 'body'}>{message.title}</Text>
-        <Text variant="detail">{formatMoment(message.createdAt)}</Text>
+        <View style={layout.wrap}>
+          <Text variant="detail">{formatMoment(message.createdAt)}</Text>
+          {isUnread && <Badge tone="accent" label="Unread" isSlim />}
+        </View>
       </View>
-      {isUnread && <Badge tone="accent" label="Unread" />}
     </Card>
   );
 };

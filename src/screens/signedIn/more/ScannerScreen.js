@@ -22,7 +22,7 @@ import useBluetoothCheck from './components/useBluetoothCheck';
 const STEPS = [
   'Set the scanner or sled to keyboard (HID) mode, with Enter after each code. Its manual has the set-up barcodes.',
   "Pair it in this device's own Bluetooth settings.",
-  'Come back here and make a test scan. After that it works on every screen.',
+  'Come back here and make a test scan.',
 ];
 
 const KEYBOARD_HELP =
@@ -38,7 +38,7 @@ const ScannerScreen = () => {
 
   return (
     <Screen title="Scanner">
-      <Page onRefresh={bluetooth.run}>
+      <Page>
         <BluetoothProblem error={bluetooth.error} />
         {scannerDeviceId !== null && (
           <Card>

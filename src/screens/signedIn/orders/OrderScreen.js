@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import PendingScreen from '../../../components/frame/PendingScreen';
 import useToday from '../../../hooks/device/useToday';
+import useTooSoonScanner from '../../../scanning/hooks/useTooSoonScanner';
 import DraftEditor from './components/DraftEditor';
 import SubmittedOrder from './components/SubmittedOrder';
 import useDraftScanner from './components/useDraftScanner';
@@ -13,6 +14,7 @@ const OrderScreen = ({ id }) => {
   // A buyer who is scanning a shelf may not see that a colleague has closed the draft.
   const [draftSeen, setDraftSeen] = useState(null);
   const [hasFinished, setHasFinished] = useState(false);
+  const tooSoon = useTooSoonScanner();
   const lateScanner = useDraftScanner(draftSeen);
   const scanner = draftSeen && !hasFinished ? lateScanner : undefined;
   if (order?.status === 'draft' && order.name !== draftSeen?.name) {
@@ -20,7 +22,9 @@ const OrderScreen = ({ id }) => {
   }
 
   if (!order) {
-    return <PendingScreen title="Order" query={query} scanner={scanner} />;
+    return (
+      <PendingScreen title="Order" query={query} scanner={scanner ?? tooSoon} />
+    );
   }
   return order.status === 'draft' ? (
     <DraftEditor

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { packsQuery } from '../../../api/packs';
+import ReturnButton from '../../../components/claims/ReturnButton';
 import EmptyState from '../../../components/feedback/EmptyState';
 import SearchField from '../../../components/fields/SearchField';
 import List from '../../../components/frame/List';
@@ -29,7 +30,18 @@ const PacksScreen = ({ text: initialText = '' }) => {
         <List
           list={{ ...packs, items: packs.items && recordsOf(packs.items) }}
           renderItem={record => (
-            <PackRecord record={record}>
+            <PackRecord
+              record={record}
+              actions={
+                <ReturnButton
+                  product={record.product}
+                  known={{
+                    lot: record.lot,
+                    serial: record.serials.includes(text) ? text : null,
+                  }}
+                />
+              }
+            >
               <ProductTitle product={record.product} />
             </PackRecord>
           )}

@@ -18,6 +18,7 @@ import Equivalents from './components/Equivalents';
 import PackWarnings from './components/PackWarnings';
 import ProductSummary from './components/ProductSummary';
 import PurchaseHistory from './components/PurchaseHistory';
+import ReturnPackButton from './components/ReturnPackButton';
 
 const withId = (catalog, id) => catalog.withIds([id])[0];
 
@@ -46,8 +47,11 @@ const ProductScreen = ({ id, scan }) => {
           isCurrent={query.isCurrent}
         />
         {!canBeHad && equivalents}
+        {scan && (
+          <ReturnPackButton product={product} scan={scan} today={today} />
+        )}
         <PackStory product={product} readings={scan?.readings} />
-        <PurchaseHistory productId={id} />
+        <PurchaseHistory product={product} offersReturn={!scan} />
         <Card>
           <Facts
             facts={{

@@ -2,7 +2,7 @@ import SearchField from '../../../components/fields/SearchField';
 import Screen from '../../../components/frame/Screen';
 import Toolbar from '../../../components/frame/Toolbar';
 import PackMatch from '../../../components/packs/PackMatch';
-import SearchResults from '../../../components/products/SearchResults';
+import SearchResults from '../../../components/products/results/SearchResults';
 import useProductSearch from '../../../hooks/data/useProductSearch';
 import useBrowsing from '../../../hooks/screen/useBrowsing';
 import usePane from '../../../hooks/screen/usePane';

@@ -5,7 +5,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import DetailsButton from '../../../../components/documents/DetailsButton';
 import Lines from '../../../../components/documents/Lines';
-import LinesBar from '../../../../components/documents/LinesBar';
 import { BY_NAME } from '../../../../components/documents/sorts';
 import useLines from '../../../../components/documents/useLines';
 import Screen from '../../../../components/frame/Screen';
@@ -89,6 +88,11 @@ const BatchEditor = ({ batch, onRefresh }) => {
     }
   });
 
+  const print = () => {
+    scanner.dismiss();
+    setSheet('print');
+  };
+
   return (
     <Screen
       title={batch.name}
@@ -112,16 +116,21 @@ const BatchEditor = ({ batch, onRefresh }) => {
           batch={batch}
           progress={progress}
           disabled={Boolean(missingRole)}
-          onPrint={() => setSheet('print')}
+          onPrint={print}
         />
       }
     >
-      <LinesBar view={view} onAdd={!missingRole && search} />
       <Lines
         view={view}
+        bar={{ onAdd: !missingRole && search }}
         columns={BATCH_COLUMNS}
         onRefresh={onRefresh}
-        notFound={{ action: { label: 'Search the catalog', onPress: search } }}
+        notFound={{
+          action: !missingRole && {
+            label: 'Search the catalog',
+            onPress: search,
+          },
+        }}
         header={
           <BatchHeading
             batch={batch}
@@ -136,6 +145,7 @@ const BatchEditor = ({ batch, onRefresh }) => {
             copies={copies}
             printed={progress.job.printed[product.id]}
             retailPrice={prices[product.id].retail}
+            isReadOnly={Boolean(missingRole)}
             onChange={changeCopies}
             onStep={step}
             onRemove={remove}

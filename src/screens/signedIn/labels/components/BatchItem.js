@@ -1,4 +1,5 @@
 import { copiesInput } from '@amberline/rules/inputs';
+import { dollars } from '@amberline/rules/money';
 import Stepper from '../../../../components/controls/Stepper';
 import Line from '../../../../components/documents/Line';
 import { memoLine } from '../../../../components/documents/memoLine';
@@ -20,6 +21,7 @@ const BatchItem = ({
   copies,
   printed,
   retailPrice,
+  isReadOnly,
   onChange,
   onStep,
   onRemove,
@@ -30,31 +32,33 @@ const BatchItem = ({
     tone: printed < copies ? 'warning' : 'good',
     label: `${Math.min(printed, copies)} of ${copies} printed`,
   };
+  const figures = { price: retailPrice && dollars(retailPrice), copies };
+  const controls = {
+    price: (
+      <RetailPrice
+        product={product}
+        price={retailPrice}
+        onChange={price => onPrice(product, price)}
+      />
+    ),
+    copies: (
+      <Stepper
+        name={product.name}
+        value={copies}
+        input={copiesInput}
+        onChange={next => onChange(product, next)}
+        onStep={by => onStep(product, by)}
+        onRemove={remove}
+      />
+    ),
+  };
   return (
     <Line
       columns={BATCH_COLUMNS}
       product={product}
       badges={printed > 0 ? [printedBadge] : []}
-      onDelete={remove}
-      cells={{
-        price: (
-          <RetailPrice
-            product={product}
-            price={retailPrice}
-            onChange={price => onPrice(product, price)}
-          />
-        ),
-        copies: (
-          <Stepper
-            name={product.name}
-            value={copies}
-            input={copiesInput}
-            onChange={next => onChange(product, next)}
-            onStep={by => onStep(product, by)}
-            onRemove={remove}
-          />
-        ),
-      }}
+      onDelete={!isReadOnly && remove}
+      cells={isReadOnly ? figures : controls}
     />
   );
 };

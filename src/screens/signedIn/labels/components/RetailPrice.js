@@ -3,11 +3,9 @@ import { dollars } from '@amberline/rules/money';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../../../components/controls/Button';
-import Text from '../../../../components/display/Text';
-import { packageOf } from '../../../../components/products/ProductTitle';
+import ProductTitle from '../../../../components/products/ProductTitle';
 import NumberSheet from '../../../../components/sheets/NumberSheet';
 import { layout } from '../../../../styles/layout';
-import { dotted } from '../../../../utils/text';
 
 /** The store's own price for a product, which a tap changes. `onChange(null)` removes it. */
 const RetailPrice = ({ product, price, onChange }) => {
@@ -44,12 +42,7 @@ const RetailPrice = ({ product, price, onChange }) => {
           onClose={() => setIsTyping(false)}
         >
           <View style={layout.row}>
-            <View style={layout.fill}>
-              <Text variant="strong">{product.name}</Text>
-              <Text variant="detail">
-                {dotted(packageOf(product), product.manufacturer)}
-              </Text>
-            </View>
+            <ProductTitle product={product} />
             {price && (
               <Button
                 isSmall

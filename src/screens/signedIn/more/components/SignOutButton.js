@@ -4,12 +4,20 @@ import { useSelector } from 'react-redux';
 import Button from '../../../../components/controls/Button';
 import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
 import useSession from '../../../../hooks/data/useSession';
+import { selectIsOnline } from '../../../../redux/slices/connectionSlice';
 import { selectUnsent } from '../../../../redux/slices/outboxSlice';
 
 const SignOutButton = () => {
   const { signOut } = useSession();
   const unsent = useSelector(selectUnsent).length;
+  const isOnline = useSelector(selectIsOnline);
   const [isAsking, setIsAsking] = useState(false);
+
+  const warnings = [
+    unsent > 0 &&
+      'What is waiting stays on this device until you sign in here again.',
+    !isOnline && 'Nobody can sign in until the connection is back.',
+  ].filter(Boolean);
 
   return (
     <>
@@ -17,12 +25,16 @@ const SignOutButton = () => {
         kind="outline"
         icon="logout"
         label="Sign out"
-        onPress={unsent > 0 ? () => setIsAsking(true) : signOut}
+        onPress={warnings.length > 0 ? () => setIsAsking(true) : signOut}
       />
       {isAsking && (
         <ConfirmSheet
-          title={`${countOf(unsent, 'change')} not sent yet`}
-          message="Your colleagues and the wholesaler won't see them until you sign in on this device again."
+          title={
+            unsent > 0
+              ? `${countOf(unsent, 'change')} not sent yet`
+              : 'Sign out?'
+          }
+          message={warnings.join(' ')}
           confirmLabel="Sign out anyway"
           cancelLabel="Stay signed in"
           onConfirm={signOut}

@@ -21,7 +21,7 @@ const VERDICTS = {
     tone: 'danger',
     title: 'That was too slow or too short for a scan',
     detail:
-      'Remove any delay between keys in the scanner’s set-up, and try again.',
+      "Remove any delay between keys in the scanner's set-up, and try again.",
   },
   readsCodes: {
     tone: 'info',
@@ -31,7 +31,7 @@ const VERDICTS = {
   },
   dropsSeparators: {
     tone: 'warning',
-    title: 'The scanner doesn’t mark where a lot ends',
+    title: "The scanner doesn't mark where a lot ends",
     detail:
       'In its manual, find “GS”, “FNC1” or “group separator”, and set it to type ~ in its place. Then scan that code again.',
   },

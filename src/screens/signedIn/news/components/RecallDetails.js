@@ -1,4 +1,6 @@
 import { formatDate } from '@amberline/rules/calendar';
+import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Button from '../../../../components/controls/Button';
@@ -15,9 +17,18 @@ import { dotted } from '../../../../utils/text';
 import { formatDay } from '../../../../utils/time';
 import RecallAnswers from './RecallAnswers';
 import RecallBadges from './RecallBadges';
+import RecallReturns from './RecallReturns';
 import useRecalledProducts from './useRecalledProducts';
 
 const LOTS_AT_FIRST = 30;
+
+const describeDeliveries = deliveries =>
+  orderBy(deliveries, 'receivedAt', 'desc')
+    .map(
+      ({ qty, receivedAt, number }) =>
+        `${qty} on ${formatDay(receivedAt)}, invoice ${number}`,
+    )
+    .join('\n');
 
 const RecallDetails = ({ recall, onRefresh, onReadNotice }) => {
   const { bought, others } = useRecalledProducts(recall);
@@ -34,11 +45,7 @@ const RecallDetails = ({ recall, onRefresh, onReadNotice }) => {
           {recall.title}
         </Text>
         <Text variant="detail">
-          {dotted(
-            formatDay(recall.publishedAt),
-
-            recall.recallNumber,
-          )}
+          {dotted(formatDay(recall.publishedAt), recall.recallNumber)}
         </Text>
         <View style={layout.wrap}>
           <RecallBadges recall={recall} />
@@ -64,12 +71,18 @@ const RecallDetails = ({ recall, onRefresh, onReadNotice }) => {
         )}
       </Card>
       <RecallAnswers recall={recall} />
-      {receivedLots.map(({ lot, qty, receivedAt, number }, index) => (
+      {recall.acknowledgement?.qtyFound > 0 && (
+        <RecallReturns
+          recall={recall}
+          products={bought.length > 0 ? bought : others}
+        />
+      )}
+      {Object.entries(groupBy(receivedLots, 'lot')).map(([lot, deliveries]) => (
         <Notice
-          key={index}
+          key={lot}
           tone={isTerminated ? 'neutral' : 'danger'}
           title={`You received lot ${lot}`}
-          detail={`${qty} on ${formatDay(receivedAt)}, invoice ${number}`}
+          detail={describeDeliveries(deliveries)}
         />
       ))}
 

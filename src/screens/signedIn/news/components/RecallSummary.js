@@ -4,7 +4,7 @@ import Text from '../../../../components/display/Text';
 import { packageOf } from '../../../../components/products/ProductTitle';
 import { describeLots } from '../../../../scanning/packWarnings';
 import { colors } from '../../../../styles/colors';
-import { dotted, unbroken, withWholeStrengths } from '../../../../utils/text';
+import { dotted, unbroken, shownName } from '../../../../utils/text';
 import { formatDay } from '../../../../utils/time';
 import useRecalledProducts from './useRecalledProducts';
 
@@ -18,7 +18,7 @@ const RecallSummary = ({ recall }) => {
       {bought.length === 0 && <Text variant="strong">{recall.title}</Text>}
       {bought.map(product => (
         <View key={product.id}>
-          <Text variant="strong">{withWholeStrengths(product.name)}</Text>
+          <Text variant="strong">{shownName(product.name)}</Text>
           <Text variant="detail">
             {dotted(
               packageOf(product),

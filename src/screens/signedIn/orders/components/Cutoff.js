@@ -15,11 +15,12 @@ const describeWait = minutes => {
   return hours > 0 ? `${hours} h ${minutes % 60} min` : `${minutes} min`;
 };
 
-const Cutoff = () => {
+/** The time left to make the next delivery, or `otherwise` for a store with no schedule. */
+const Cutoff = ({ otherwise = null }) => {
   const now = useNow();
   const next = nextDelivery(useSelector(selectStore), now);
   if (!next) {
-    return 'Draft';
+    return otherwise;
   }
   const minutes = Math.floor((next.cutoffAt - now) / 60_000);
   return (

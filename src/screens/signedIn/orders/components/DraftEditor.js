@@ -3,16 +3,17 @@ import { blocksSubmit } from '@amberline/rules/orders';
 import { countOf } from '@amberline/rules/words';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Button from '../../../../components/controls/Button';
 import Segments from '../../../../components/controls/Segments';
 import Lines from '../../../../components/documents/Lines';
-import LinesBar from '../../../../components/documents/LinesBar';
 import useLines from '../../../../components/documents/useLines';
 import Footer from '../../../../components/frame/Footer';
 import Screen from '../../../../components/frame/Screen';
 import PricesAsOf from '../../../../components/products/PricesAsOf';
 import ProductPicker from '../../../../components/products/ProductPicker';
+import useIsCramped from '../../../../hooks/device/useIsCramped';
 import useMissingRole from '../../../../hooks/tasks/useMissingRole';
 import { chooseDraft } from '../../../../redux/thunks/drafts';
 import Cutoff from './Cutoff';
@@ -21,7 +22,7 @@ import DraftLine, { DRAFT_COLUMNS } from './DraftLine';
 import DraftNotices from './DraftNotices';
 import { SORTS, SORTS_TO_CHECK } from './draftSorts';
 import SubmitSheet from './SubmitSheet';
-import SwapsButton from './SwapsButton';
+import SwapsSheet, { swapsToFill, swapsToSave } from './SwapsSheet';
 import useCheckedLines from './useCheckedLines';
 import useDraftScanner from './useDraftScanner';
 import useLineActions from './useLineActions';
@@ -30,6 +31,7 @@ import useSubmitStatus from './useSubmitStatus';
 const SEGMENTS = {
   all: {
     sorts: SORTS,
+    swapsOf: swapsToSave,
     empty: {
       icon: 'barcode-scan',
       title: 'Nothing on this order yet',
@@ -38,6 +40,7 @@ const SEGMENTS = {
   },
   toCheck: {
     sorts: SORTS_TO_CHECK,
+    swapsOf: swapsToFill,
     filter: line => line.isToCheck,
     empty: {
       icon: 'check-circle-outline',
@@ -49,6 +52,7 @@ const SEGMENTS = {
 
 const DraftEditor = ({ order, query, today, onFinished }) => {
   const dispatch = useDispatch();
+  const isCramped = useIsCramped();
   const missingRole = useMissingRole('buyer');
   const submitStatus = useSubmitStatus(order.id);
   const [sheet, setSheet] = useState(null);
@@ -80,8 +84,7 @@ const DraftEditor = ({ order, query, today, onFinished }) => {
   };
 
   const submit = () => {
-    const blocked = order.lines.filter(blocksSubmit);
-    if (blocked.length === 0) {
+    if (!order.lines.some(blocksSubmit)) {
       submitStatus.forget();
       scanner.dismiss();
       setSheet('submit');
@@ -91,22 +94,44 @@ const DraftEditor = ({ order, query, today, onFinished }) => {
       scanner.report({
         tone: 'danger',
         title: "This order can't be submitted yet",
-        detail: `Remove or swap the ${countOf(blocked.length, 'highlighted line')} at the top.`,
+        detail: 'Remove or swap what is highlighted at the top.',
       });
     }
   };
 
-  const offersFixes = segment === 'toCheck' && !missingRole;
   const renderLine = useCallback(
     line => (
       <DraftLine
         line={line}
         today={today}
-        actions={actions}
-        offersFixes={offersFixes}
+        actions={missingRole ? null : actions}
+        offersFixes={segment === 'toCheck'}
       />
     ),
-    [today, actions, offersFixes],
+    [today, actions, missingRole, segment],
+  );
+
+  const segments = (
+    <Segments
+      isSmall
+      options={{
+        all: `All ${order.lineCount}`,
+        toCheck: `To check ${checked.lines.filter(SEGMENTS.toCheck.filter).length}`,
+      }}
+      value={segment}
+      onChange={show}
+    />
+  );
+
+  const swaps = SEGMENTS[segment].swapsOf(checked.lines);
+  const swapsButton = !missingRole && swaps.lines.length > 0 && (
+    <Button
+      kind="quiet"
+      isSmall
+      label={swaps.label}
+      onPress={() => setSheet('swaps')}
+      style={isCramped ? styles.swapsInBar : styles.swapsInFooter}
+    />
   );
 
   const footer = (
@@ -114,13 +139,7 @@ const DraftEditor = ({ order, query, today, onFinished }) => {
       caption={`Subtotal, ${countOf(order.lineCount, 'line')}`}
       figure={dollars(order.total)}
     >
-      {!missingRole && (
-        <SwapsButton
-          lines={checked.lines}
-          isForShortages={segment === 'toCheck'}
-          onSwap={actions.swap}
-        />
-      )}
+      {!isCramped && swapsButton}
       <Button
         label="Submit"
         isBusy={submitStatus.isSending}
@@ -133,25 +152,23 @@ const DraftEditor = ({ order, query, today, onFinished }) => {
   return (
     <Screen
       title={order.name}
-      subtitle={<Cutoff />}
+      subtitle={<Cutoff otherwise="Draft" />}
       actions={!missingRole && <DraftDetails order={order} />}
       hasCart={false}
       scanner={scanner}
       footer={footer}
     >
-      <LinesBar view={view} onAdd={!missingRole && search}>
-        <Segments
-          isSmall
-          options={{
-            all: `All ${order.lineCount}`,
-            toCheck: `To check ${checked.lines.filter(SEGMENTS.toCheck.filter).length}`,
-          }}
-          value={segment}
-          onChange={show}
-        />
-      </LinesBar>
       <Lines
         view={view}
+        bar={{
+          onAdd: !missingRole && search,
+          extras: (
+            <>
+              {segments}
+              {isCramped && swapsButton}
+            </>
+          ),
+        }}
         columns={DRAFT_COLUMNS}
         onRefresh={query.refresh}
         header={<DraftNotices order={order} missingRole={missingRole} />}
@@ -173,6 +190,14 @@ const DraftEditor = ({ order, query, today, onFinished }) => {
           onClose={() => setSheet(null)}
         />
       )}
+      {sheet === 'swaps' && (
+        <SwapsSheet
+          title={swaps.title}
+          lines={swaps.lines}
+          onSwap={actions.swap}
+          onClose={() => setSheet(null)}
+        />
+      )}
       {sheet === 'submit' && (
         <SubmitSheet
           draft={order}
@@ -187,3 +212,14 @@ const DraftEditor = ({ order, query, today, onFinished }) => {
 };
 
 export default DraftEditor;
+
+const styles = StyleSheet.create({
+  swapsInBar: { width: '100%' },
+  // It takes what room the footer has left, so that nothing moves when it appears.
+  swapsInFooter: {
+    flex: 1,
+    minWidth: 64,
+    justifyContent: 'flex-end',
+    paddingHorizontal: 0,
+  },
+});

@@ -25,7 +25,10 @@ const goodNewsOf = (today, { product: { price }, unitPrice, addedPrice }) => {
     : [];
 };
 
-/** `line` is one of useCheckedLines', and `actions` are useLineActions'. `change` is what submit found, in words. */
+/**
+ * `line` is one of useCheckedLines', and `actions` are useLineActions', for a user who may change it.
+ * `change` is what submit found, in words.
+ */
 const DraftLine = ({
   line,
   today,
@@ -44,7 +47,7 @@ const DraftLine = ({
       isInSheet={isInSheet}
       tone={blocksSubmit(line) && 'danger'}
       badges={[...checks, ...goodNewsOf(today, line)]}
-      onDelete={isInSheet ? undefined : remove}
+      onDelete={actions && !isInSheet ? remove : undefined}
       summary={dotted(`${dollars(unitPrice)} each`, status === 'low' && 'Low')}
       cells={{
         // Any other status has its badge.
@@ -52,7 +55,7 @@ const DraftLine = ({
           <Text variant="detail">{statusLabel(status)}</Text>
         ),
         each: dollars(unitPrice),
-        qty: (
+        qty: actions ? (
           <Stepper
             name={product.name}
             value={qty}
@@ -61,12 +64,14 @@ const DraftLine = ({
             onStep={add => actions.edit({ product, add })}
             onRemove={remove}
           />
+        ) : (
+          `× ${qty}`
         ),
         total: <Text variant="strong">{dollars(extendedPrice)}</Text>,
       }}
     >
       {change && <Text variant="label">{change}</Text>}
-      {offersFixes && line.isToCheck && (
+      {actions && offersFixes && line.isToCheck && (
         <LineFixes line={line} actions={actions} />
       )}
     </Line>

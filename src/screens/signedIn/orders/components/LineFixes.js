@@ -23,7 +23,7 @@ const LineFixes = ({ line, actions }) => {
     <View style={styles.fixes}>
       {swap && (
         <View style={styles.offer}>
-          <SwapOffer line={line} />
+          <SwapOffer own={product} offer={swap} />
         </View>
       )}
       <View style={styles.buttons}>

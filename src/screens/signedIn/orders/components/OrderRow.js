@@ -1,14 +1,22 @@
 import { dollars } from '@amberline/rules/money';
 import { countOf } from '@amberline/rules/words';
+import Badge from '../../../../components/display/Badge';
+import StatusBadge from '../../../../components/display/StatusBadge';
 import SummaryCard from '../../../../components/display/SummaryCard';
 import { dotted } from '../../../../utils/text';
 import { formatMoment } from '../../../../utils/time';
-import OrderStatusBadge from './OrderStatusBadge';
-import { priceOrder } from './priceOrder';
+import { totalsOf } from './priceOrder';
 
-/** `order` is a summary from the list, or a whole order that the device knows better. */
-const OrderRow = ({ order, today }) => {
-  const { total, lineCount } = order.lines ? priceOrder(today, order) : order;
+const STATUS_TONES = {
+  draft: 'accent',
+  submitted: 'info',
+  processing: 'info',
+  shipped: 'good',
+  cancelled: 'danger',
+};
+
+const OrderRow = ({ order, today, shortCount }) => {
+  const { total, lineCount } = totalsOf(today, order);
   return (
     <SummaryCard
       screen="Order"
@@ -21,7 +29,10 @@ const OrderRow = ({ order, today }) => {
         order.poNumber && `PO ${order.poNumber}`,
       )}
     >
-      <OrderStatusBadge status={order.status} />
+      {shortCount > 0 && (
+        <Badge tone="danger" label={`${shortCount} to reorder`} />
+      )}
+      <StatusBadge status={order.status} tones={STATUS_TONES} />
     </SummaryCard>
   );
 };

@@ -1,3 +1,4 @@
+import { dollars, toCents } from '@amberline/rules/money';
 import { countOf } from '@amberline/rules/words';
 import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
@@ -7,11 +8,39 @@ import Button from '../../../../components/controls/Button';
 import Heading from '../../../../components/display/Heading';
 import Notice from '../../../../components/feedback/Notice';
 import { layout } from '../../../../styles/layout';
-import { describeChange, isHarmless } from './describeChange';
+import { statusLabel } from '../../../../utils/text';
 import DraftLine from './DraftLine';
 import { mostPressingFirst } from './draftSorts';
 
 const LINES_AT_A_TIME = 20;
+
+const SENTENCES = {
+  price: ({ was, now }) =>
+    `The price went from ${dollars(was.unitPrice)} to ${dollars(now.unitPrice)}.`,
+  status: ({ was, now }) =>
+    `Stock went from ${statusLabel(was.status)} to ${statusLabel(now.status)}.`,
+  short: ({ now }) =>
+    `You ordered ${now.qty}, and the wholesaler has ${Math.max(now.qtyAvailable, 0)}.`,
+  qty: ({ was, now }) =>
+    `The quantity was changed from ${was.qty} to ${now.qty}.`,
+  added: ({ now }) =>
+    `This line was just added: ${now.qty} at ${dollars(now.unitPrice)}.`,
+  removed: () => 'This line was just removed.',
+};
+
+const describeChange = change =>
+  change.reasons
+    .map(reason => SENTENCES[reason]?.(change) ?? `${statusLabel(reason)}.`)
+    .join(' ');
+
+const HARMLESS = {
+  price: ({ was, now }) => toCents(now.unitPrice) < toCents(was.unitPrice),
+  status: ({ now }) => now.qtyAvailable >= now.qty,
+};
+
+/** Whether the line has only become cheaper, or its stock has moved and still covers it. */
+const isHarmless = change =>
+  change.reasons.every(reason => HARMLESS[reason]?.(change));
 
 /** The `changes` that submit found, and then the other `lines` that are to check, each with its fixes. */
 const SubmitReview = ({ lines, changes = [], today, actions, isLocked }) => {

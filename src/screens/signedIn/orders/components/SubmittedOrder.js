@@ -1,30 +1,60 @@
-import { dollars } from '@amberline/rules/money';
+import { dollars, sum } from '@amberline/rules/money';
 import { countOf } from '@amberline/rules/words';
+import sortBy from 'lodash/sortBy';
+import { useMemo } from 'react';
 import { orderQuery } from '../../../../api/orders';
-import Card from '../../../../components/display/Card';
-import Facts from '../../../../components/display/Facts';
 import Text from '../../../../components/display/Text';
-import BilledLine, {
-  BILLED_COLUMNS,
-} from '../../../../components/documents/BilledLine';
 import Lines from '../../../../components/documents/Lines';
-import LinesBar from '../../../../components/documents/LinesBar';
-import { BY_NAME, BY_TOTAL } from '../../../../components/documents/sorts';
+import { BY_TOTAL, BY_NAME } from '../../../../components/documents/sorts';
 import useLines from '../../../../components/documents/useLines';
-import Notice from '../../../../components/feedback/Notice';
 import Footer from '../../../../components/frame/Footer';
 import Screen from '../../../../components/frame/Screen';
-import BuyAgainButton from '../../../../components/orders/BuyAgainButton';
 import SetAsideNotice from '../../../../components/sync/SetAsideNotice';
-import { layout } from '../../../../styles/layout';
 import { statusLabel } from '../../../../utils/text';
 import { formatMoment } from '../../../../utils/time';
-import OrderProgress from './OrderProgress';
+import OrderHeading from './OrderHeading';
+import SubmittedLine, { columnsFor, exceptionsOf } from './SubmittedLine';
 
-const SORTS = { ...BY_NAME, 'As ordered': lines => lines, ...BY_TOTAL };
+const SORTS = {
+  'Exceptions first': lines =>
+    sortBy(BY_NAME.Name(lines), line => exceptionsOf(line)[0]?.rank),
+  ...BY_NAME,
+  'As ordered': lines => lines,
+  ...BY_TOTAL,
+};
+
+// That a cancelled order's lines didn't come is said once, at the top.
+const rowsOf = ({ status, lines, extras, invoices }) => [
+  ...(status === 'cancelled' && invoices.length === 0
+    ? lines.map(line => ({ ...line, shortQty: 0 }))
+    : lines),
+  ...extras.map(extra => ({
+    ...extra,
+    qty: 0,
+    extendedPrice: '0.00',
+    substitutes: [],
+  })),
+];
+
+const Totals = ({ order: { invoices, total, lineCount } }) =>
+  invoices.length > 0 ? (
+    <Footer
+      caption="Invoiced"
+      figure={dollars(sum(invoices.map(invoice => invoice.total)))}
+    >
+      <Text variant="detail">{`Ordered ${dollars(total)}`}</Text>
+    </Footer>
+  ) : (
+    <Footer
+      caption={`Total, ${countOf(lineCount, 'line')}`}
+      figure={dollars(total)}
+    />
+  );
 
 const SubmittedOrder = ({ order, scanner, onRefresh }) => {
-  const view = useLines(order.lines, { sorts: SORTS });
+  const rows = useMemo(() => rowsOf(order), [order]);
+  const columns = useMemo(() => columnsFor(rows), [rows]);
+  const view = useLines(rows, { sorts: SORTS });
   return (
     <Screen
       title={order.name}
@@ -36,39 +66,19 @@ const SubmittedOrder = ({ order, scanner, onRefresh }) => {
       }
       scanner={scanner}
     >
-      <LinesBar view={view} />
       <Lines
         view={view}
-        columns={BILLED_COLUMNS}
+        columns={columns}
         onRefresh={onRefresh}
-        renderLine={line => <BilledLine line={line} qty={line.qty} />}
+        renderLine={line => <SubmittedLine line={line} columns={columns} />}
         header={
           <>
             <SetAsideNotice query={orderQuery(order.id)} />
-            <Card style={layout.stack}>
-              {order.status === 'cancelled' ? (
-                <Notice
-                  tone="danger"
-                  title="The wholesaler cancelled this order. Contact them to find out why."
-                />
-              ) : (
-                <OrderProgress status={order.status} />
-              )}
-              {Boolean(order.poNumber || order.note) && (
-                <Facts
-                  facts={{ 'PO number': order.poNumber, Note: order.note }}
-                />
-              )}
-            </Card>
+            <OrderHeading order={order} />
           </>
         }
       />
-      <Footer
-        caption={`Total, ${countOf(order.lineCount, 'line')}`}
-        figure={dollars(order.total)}
-      >
-        <BuyAgainButton items={order.lines} kind="outline" icon="repeat" />
-      </Footer>
+      <Totals order={order} />
     </Screen>
   );
 };

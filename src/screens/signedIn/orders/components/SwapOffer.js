@@ -1,14 +1,8 @@
-import { printedCode } from '@amberline/rules/barcodes';
 import { brandChange } from '@amberline/rules/equivalents';
 import { dollars, toCents, toMoney } from '@amberline/rules/money';
-import { StyleSheet, View } from 'react-native';
-import Badge from '../../../../components/display/Badge';
-import Icon from '../../../../components/display/Icon';
-import Text from '../../../../components/display/Text';
-import LineName from '../../../../components/documents/LineName';
-import { colors } from '../../../../styles/colors';
-import { layout, space } from '../../../../styles/layout';
-import { dotted } from '../../../../utils/text';
+import { hasNarrowIndex } from '@amberline/rules/narrowIndex';
+import compact from 'lodash/compact';
+import InItsPlace from '../../../../components/documents/InItsPlace';
 
 const costBadge = cents => {
   if (cents > 0) {
@@ -19,34 +13,35 @@ const costBadge = cents => {
     : { tone: 'warning', label: `${dollars(toMoney(-cents))} more` };
 };
 
-/** The product that would take a line's place, and how it differs. */
-const SwapOffer = ({
-  line: {
-    product: own,
-    swap: { product, saving, isRecalled },
-  },
-}) => (
-  <View style={styles.offer}>
-    <Icon name="subdirectory-arrow-right" size={20} color={colors.secondary} />
-    <View style={layout.fill}>
-      <View style={styles.title}>
-        <LineName name={product.name} />
-        <Badge {...costBadge(toCents(saving))} />
-        {brandChange(own, product) && (
-          <Badge tone="info" label={brandChange(own, product)} />
-        )}
-        {isRecalled && <Badge tone="danger" label="This one is under recall" />}
-      </View>
-      <Text variant="detail">
-        {dotted(printedCode(product), product.manufacturer)}
-      </Text>
-    </View>
-  </View>
-);
+const warningsOf = (own, { product, isRecalled }) =>
+  compact([
+    isRecalled && { tone: 'danger', label: 'This one is under recall' },
+    [own, product].some(hasNarrowIndex) && {
+      tone: 'danger',
+      label: 'Narrow therapeutic index',
+    },
+  ]);
+
+/** An `offer` of another product that comes with a warning is never taken along with others. */
+export const needsOwnTap = (own, offer) =>
+  offer.product.id !== own.id && warningsOf(own, offer).length > 0;
+
+/** The product that would take the place of the store's `own`, and how it differs. */
+const SwapOffer = ({ own, offer }) => {
+  const { product, saving, qty, isOtherSize } = offer;
+  const change = brandChange(own, product);
+  return (
+    <InItsPlace
+      product={product}
+      badges={[
+        isOtherSize
+          ? { tone: 'warning', label: `Another size: ${qty} × ${product.size}` }
+          : costBadge(toCents(saving)),
+        change && { tone: 'info', label: change },
+        ...warningsOf(own, offer),
+      ]}
+    />
+  );
+};
 
 export default SwapOffer;
-
-const styles = StyleSheet.create({
-  offer: { flexDirection: 'row', gap: space.xs },
-  title: { ...layout.wrap, rowGap: 2 },
-});

@@ -17,3 +17,7 @@ export const priceOrder = (today, order, onDevice) =>
   pricedOn(today, order, (day, line) =>
     priceLine(line, onDevice?.[line.productId], day),
   );
+
+/** The `total` and `lineCount` of a summary from a list, or of a whole order that the device knows better. */
+export const totalsOf = (today, order) =>
+  order.lines ? priceOrder(today, order) : order;

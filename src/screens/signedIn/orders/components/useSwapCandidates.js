@@ -1,10 +1,10 @@
 import { canBeFilled } from '@amberline/rules/equivalents';
 import groupBy from 'lodash/groupBy';
 import { useEffect, useMemo, useState } from 'react';
-import { useDebounce } from 'use-debounce';
 import { swapsQuery } from '../../../../api/buying';
 import useDeviceCatalog from '../../../../hooks/data/useDeviceCatalog';
 import useQuery from '../../../../hooks/data/useQuery';
+import useSettled from '../../../../hooks/screen/useSettled';
 
 // So that a run of scans asks once, at its end.
 const SETTLE_MS = 1000;
@@ -18,12 +18,12 @@ const equivalentsOnDevice = (catalog, lines) =>
 const useSwapCandidates = ({ id, updatedAt, lines }) => {
   const { data, error, refresh } = useQuery(swapsQuery(id));
   const unfilled = lines.filter(line => !canBeFilled(line));
-  const [version] = useDebounce(
+  const version = useSettled(
     [updatedAt, ...unfilled.map(line => line.productId)].join(),
     SETTLE_MS,
   );
   const [versionAtOpening] = useState(version);
-  const [settledLines] = useDebounce(lines, SETTLE_MS);
+  const settledLines = useSettled(lines, SETTLE_MS);
   const onDevice = useDeviceCatalog(equivalentsOnDevice, error && settledLines);
 
   useEffect(() => {

@@ -1,5 +1,4 @@
 import { qtyInput } from '@amberline/rules/inputs';
-import { whyNotOrderable } from '@amberline/rules/orders';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../../components/controls/Button';
@@ -7,20 +6,16 @@ import Stepper from '../../../../components/controls/Stepper';
 import Notice from '../../../../components/feedback/Notice';
 import Footer from '../../../../components/frame/Footer';
 import DraftChooser from '../../../../components/orders/DraftChooser';
-import useAddToOrder from '../../../../hooks/tasks/useAddToOrder';
-import useMissingRole from '../../../../hooks/tasks/useMissingRole';
+import useAddToOrder, {
+  useWhyNotAddable,
+} from '../../../../hooks/tasks/useAddToOrder';
 import { layout } from '../../../../styles/layout';
 
 const AddToOrderBar = ({ product }) => {
   const addToOrder = useAddToOrder();
-  const missingRole = useMissingRole('buyer');
+  const reason = useWhyNotAddable(product);
   const [qty, setQty] = useState(1);
 
-  const reason =
-    whyNotOrderable(product)?.message ??
-    (product.discontinued
-      ? "This product is discontinued, so it can't be ordered."
-      : missingRole);
   if (reason) {
     return (
       <Footer>

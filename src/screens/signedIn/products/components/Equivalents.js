@@ -4,7 +4,7 @@ import { substitutesQuery } from '../../../../api/products';
 import Button from '../../../../components/controls/Button';
 import Heading from '../../../../components/display/Heading';
 import Text from '../../../../components/display/Text';
-import { perUnit } from '../../../../components/products/perUnit';
+import { perUnit } from '../../../../components/products/Price';
 import ProductRow from '../../../../components/products/ProductRow';
 import useDeviceCatalog from '../../../../hooks/data/useDeviceCatalog';
 import useQuery from '../../../../hooks/data/useQuery';

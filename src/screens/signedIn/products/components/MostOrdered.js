@@ -8,9 +8,12 @@ import { SEARCH_HINT } from '../../../../components/products/ProductPicker';
 import useList from '../../../../hooks/data/useList';
 import useNewestPrices from '../../../../hooks/data/useNewestPrices';
 import useToday from '../../../../hooks/device/useToday';
+import usePane from '../../../../hooks/screen/usePane';
+import Today from '../../today/Today';
 
-/** What Products shows while nothing is typed. */
+/** What Products shows while nothing is typed. On a tablet, Today is in the pane beside it. */
 const MostOrdered = () => {
+  const { isSideList } = usePane();
   const today = useToday();
   const list = useList(mostOrderedQuery());
   const items = useNewestPrices(list.items) ?? [];
@@ -20,6 +23,7 @@ const MostOrdered = () => {
       list={{ items, refresh: list.refresh }}
       header={
         <>
+          {!isSideList && <Today />}
           <Menu
             rows={[
               {

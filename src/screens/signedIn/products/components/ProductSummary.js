@@ -1,15 +1,30 @@
 import { withCommas } from '@amberline/rules/words';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
 import Card from '../../../../components/display/Card';
 import Text from '../../../../components/display/Text';
-import { perUnit } from '../../../../components/products/perUnit';
-import Price from '../../../../components/products/Price';
+import Price, { perUnit } from '../../../../components/products/Price';
 import PricesAsOf from '../../../../components/products/PricesAsOf';
 import ProductBadges from '../../../../components/products/ProductBadges';
 import ProductTitle from '../../../../components/products/ProductTitle';
-import { layout } from '../../../../styles/layout';
+import { layout, radius } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
-import ProductImage from './ProductImage';
+import FormDrawing from './FormDrawing';
+
+const ProductImage = ({ product }) => {
+  const [hasFailed, setHasFailed] = useState(false);
+  return product.imageUrl && !hasFailed ? (
+    <Image
+      source={{ uri: product.imageUrl }}
+      alt={`Picture of ${product.name}`}
+      resizeMode="contain"
+      onError={() => setHasFailed(true)}
+      style={styles.frame}
+    />
+  ) : (
+    <FormDrawing product={product} style={styles.frame} />
+  );
+};
 
 const ProductSummary = ({ product, today, isCurrent }) => (
   <Card style={layout.stack}>
@@ -39,3 +54,7 @@ const ProductSummary = ({ product, today, isCurrent }) => (
 );
 
 export default ProductSummary;
+
+const styles = StyleSheet.create({
+  frame: { width: 88, height: 88, borderRadius: radius.card },
+});

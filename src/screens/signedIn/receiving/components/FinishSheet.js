@@ -2,7 +2,6 @@ import { claimAmount } from '@amberline/rules/claims';
 import { noteInput, problemWith } from '@amberline/rules/inputs';
 import { dollars } from '@amberline/rules/money';
 import {
-  chooseClaim,
   countedLines,
   doubtfulDamage,
   problemLots,
@@ -13,13 +12,13 @@ import { EMPTY_COUNT } from '@amberline/rules/toteCount';
 import { countOf } from '@amberline/rules/words';
 import sumBy from 'lodash/sumBy';
 import { useDispatch, useSelector } from 'react-redux';
+import { describeLosses } from '../../../../components/claims/claimWords';
 import Button from '../../../../components/controls/Button';
 import Text from '../../../../components/display/Text';
 import ErrorNotice from '../../../../components/feedback/ErrorNotice';
 import Notice from '../../../../components/feedback/Notice';
 import Field from '../../../../components/fields/Field';
 import Sheet from '../../../../components/sheets/Sheet';
-import { describeLosses } from '../../../../components/totes/claimWords';
 import useToday from '../../../../hooks/device/useToday';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
 import useTask from '../../../../hooks/tasks/useTask';
@@ -30,9 +29,9 @@ import {
   takeStep,
 } from '../../../../redux/thunks/counts';
 import { dotted } from '../../../../utils/text';
+import { invoicesOf, nameOf } from './containerWords';
 import CountedLine from './CountedLine';
 import DamageQuestion from './DamageQuestion';
-import { invoicesOf } from './invoicesOf';
 import OthersCounting from './OthersCounting';
 import ProblemLot from './ProblemLot';
 
@@ -83,7 +82,7 @@ const FinishSheet = ({ container, count = EMPTY_COUNT, onClose, children }) => {
 
   return (
     <Sheet
-      title={`Finish ${container.barcode}`}
+      title={`Finish ${nameOf(container)}`}
       onClose={onClose}
       actions={
         <>
@@ -130,12 +129,10 @@ const FinishSheet = ({ container, count = EMPTY_COUNT, onClose, children }) => {
         <ProblemLot
           key={problem.key}
           problem={problem}
+          count={count}
+          container={container}
           checks={checks}
-          onChoose={
-            !isRecount &&
-            (isClaimed =>
-              change(before => chooseClaim(before, problem, isClaimed)))
-          }
+          onChange={change}
         />
       ))}
       {children}

@@ -1,16 +1,32 @@
 import { countOf } from '@amberline/rules/words';
 import { View } from 'react-native';
+import ClaimNotice from '../../../../components/claims/ClaimNotice';
 import Button from '../../../../components/controls/Button';
 import Card from '../../../../components/display/Card';
 import Facts from '../../../../components/display/Facts';
 import Notice from '../../../../components/feedback/Notice';
-import ClaimNotice from '../../../../components/totes/ClaimNotice';
 import usePane from '../../../../hooks/screen/usePane';
 import { layout } from '../../../../styles/layout';
 import { formatMoment } from '../../../../utils/time';
 
-const signature = ({ receivedBy, receivedAt }) =>
-  `by ${receivedBy}, ${formatMoment(receivedAt)}`;
+const describeReceipt = ({ receivedBy, receivedAt, isUnsent }, isRecount) => {
+  const title = `${isRecount ? 'Recounted' : 'Received'} by ${receivedBy}, ${formatMoment(receivedAt)}`;
+  if (isUnsent) {
+    return {
+      tone: 'warning',
+      icon: 'cloud-upload-outline',
+      title,
+      detail: 'Not sent yet. It goes to the wholesaler by itself.',
+    };
+  }
+  return isRecount
+    ? {
+        tone: 'info',
+        title,
+        detail: 'A recount claims nothing. The first receipt stands.',
+      }
+    : { tone: 'good', title };
+};
 
 /** What became of a tote's `receipt`, which is the tote itself or one of its recounts. */
 const ReceiptNotices = ({ tote, receipt }) => {
@@ -20,25 +36,9 @@ const ReceiptNotices = ({ tote, receipt }) => {
 
   return (
     <Card>
-      {receipt.isUnsent && (
-        <Notice
-          tone="warning"
-          icon="cloud-upload-outline"
-          title="Not sent yet"
-          detail="It is saved on this device, and goes to the wholesaler by itself."
-        />
-      )}
-      {isRecount ? (
-        <Notice
-          tone="info"
-          title={`Recounted ${signature(receipt)}`}
-          detail="A recount claims nothing. The first receipt stands."
-        />
-      ) : (
-        <Notice tone="good" title={`Received ${signature(receipt)}`} />
-      )}
+      <Notice {...describeReceipt(receipt, isRecount)} />
       {claim && !isRecount && (
-        <ClaimNotice claim={claim} isUnsent={tote.isUnsent} />
+        <ClaimNotice claim={{ ...claim, isUnsent: tote.isUnsent }} />
       )}
       {addedLines.length > 0 && (
         <Notice

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 import { toteQuery } from '../../../../api/receiving';
 import Segments from '../../../../components/controls/Segments';
 import Lines from '../../../../components/documents/Lines';
-import LinesBar from '../../../../components/documents/LinesBar';
 import { BY_NAME } from '../../../../components/documents/sorts';
 import useLines from '../../../../components/documents/useLines';
 import Screen from '../../../../components/frame/Screen';
@@ -29,15 +28,9 @@ const ReceivedTote = ({ tote, scanner, onRefresh }) => {
   };
   const receipts = [tote, ...tote.recounts];
   // A recount that was just saved is what its clerk expects to see.
-  const [shown, setShown] = useState(
-    String(
-      Math.max(
-        receipts.findIndex(({ isUnsent }) => isUnsent),
-        0,
-      ),
-    ),
-  );
-  const receipt = receipts[shown] ?? tote;
+  const unsentAt = receipts.findIndex(({ isUnsent }) => isUnsent);
+  const [shownAt, setShownAt] = useState(Math.max(unsentAt, 0));
+  const receipt = receipts[shownAt] ?? tote;
 
   const isWell = line => lineProblems(line, checks, true).length === 0;
   const view = useLines(receipt.lines, {
@@ -57,11 +50,10 @@ const ReceivedTote = ({ tote, scanner, onRefresh }) => {
       {receipts.length > 1 && (
         <Segments
           options={receipts.map((_, at) => (at ? `Recount ${at}` : 'Receipt'))}
-          value={shown}
-          onChange={setShown}
+          value={String(shownAt)}
+          onChange={at => setShownAt(Number(at))}
         />
       )}
-      <LinesBar view={view} />
       <Lines
         view={view}
         columns={COLUMNS}

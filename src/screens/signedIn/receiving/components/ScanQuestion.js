@@ -5,13 +5,45 @@ import Text from '../../../../components/display/Text';
 import ProductTitle from '../../../../components/products/ProductTitle';
 import NumberSheet from '../../../../components/sheets/NumberSheet';
 import Sheet from '../../../../components/sheets/Sheet';
+import { describeLot } from '../../../../scanning/packWarnings';
 import { layout } from '../../../../styles/layout';
-import WhichLotSheet from './WhichLotSheet';
+import PackChoice from './PackChoice';
 
 const PACKS = {
   case: 'This code is on a case.',
   inner: 'This code is from inside a package.',
 };
+
+const WhichLot = ({ question: { item }, answer }) => (
+  <Sheet
+    title="Which lot is on the pack?"
+    onClose={answer.skip}
+    passesScans
+    actions={
+      <Button
+        kind="outline"
+        label="None of these: count it with no lot"
+        onPress={() => answer.whichLot({ ...item.scan, lot: null })}
+      />
+    }
+  >
+    <View style={layout.row}>
+      <ProductTitle product={item.product} />
+    </View>
+    {item.readings.map(reading => (
+      <PackChoice
+        key={describeLot(reading)}
+        product={item.product}
+        pack={reading}
+        onPress={() => answer.whichLot(reading)}
+      />
+    ))}
+    <Text variant="detail">
+      The scanner didn't mark where the lot ends. A test scan under More,
+      Scanner shows how to set it so that you aren't asked.
+    </Text>
+  </Sheet>
+);
 
 const HowMany = ({ question: { item }, answer }) => (
   <NumberSheet
@@ -58,11 +90,12 @@ const WhichTote = ({ question: { item, other }, answer, container }) => (
 );
 
 const SHEETS = {
-  whichLot: WhichLotSheet,
+  whichLot: WhichLot,
   howMany: HowMany,
   whichTote: WhichTote,
 };
 
+/** The sheet for one of `usePackCounter`'s questions. */
 const ScanQuestion = props => {
   const QuestionSheet = SHEETS[props.question.kind];
   return <QuestionSheet key={props.question.id} {...props} />;

@@ -1,6 +1,9 @@
 import { packsOf } from '@amberline/rules/toteCount';
+import { View } from 'react-native';
 import Text from '../../../../components/display/Text';
+import ProductTitle from '../../../../components/products/ProductTitle';
 import Sheet from '../../../../components/sheets/Sheet';
+import { layout } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
 import PackChoice from './PackChoice';
 
@@ -12,7 +15,9 @@ const TakeOutSheet = ({ product, counted, qtyToGo, onPick, onClose }) => (
     }
     onClose={onClose}
   >
-    <Text variant="strong">{product.name}</Text>
+    <View style={layout.row}>
+      <ProductTitle product={product} />
+    </View>
     {packsOf(counted).map(pack => (
       <PackChoice
         key={[pack.lot, pack.expiry, pack.serial].join()}

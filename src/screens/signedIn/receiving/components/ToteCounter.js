@@ -3,18 +3,12 @@ import {
   receiveWhole,
   totalCounted,
 } from '@amberline/rules/toteCount';
-import sumBy from 'lodash/sumBy';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { toteQuery } from '../../../../api/receiving';
-import Button from '../../../../components/controls/Button';
-import IconButton from '../../../../components/controls/IconButton';
 import Lines from '../../../../components/documents/Lines';
-import LinesBar from '../../../../components/documents/LinesBar';
 import Notice from '../../../../components/feedback/Notice';
-import Footer from '../../../../components/frame/Footer';
 import Screen from '../../../../components/frame/Screen';
 import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
 import SetAsideNotice from '../../../../components/sync/SetAsideNotice';
@@ -22,14 +16,12 @@ import useToday from '../../../../hooks/device/useToday';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
 import useMissingRole from '../../../../hooks/tasks/useMissingRole';
 import { selectCountIn } from '../../../../redux/slices/countsSlice';
-import { selectLastStep } from '../../../../redux/slices/countStepsSlice';
 import { selectSettings } from '../../../../redux/slices/settingsSlice';
-import { takeStep, undoStep } from '../../../../redux/thunks/counts';
-import { colors } from '../../../../styles/colors';
-import { layout } from '../../../../styles/layout';
+import { takeStep } from '../../../../redux/thunks/counts';
 import ClosedNotice from './ClosedNotice';
+import { invoicesOf } from './containerWords';
+import CountFooter from './CountFooter';
 import FinishSheet from './FinishSheet';
-import { invoicesOf } from './invoicesOf';
 import OthersCounting from './OthersCounting';
 import ReceiveAllButton from './ReceiveAllButton';
 import ScanQuestion from './ScanQuestion';
@@ -41,15 +33,11 @@ import useToteLines from './useToteLines';
 import useToteScanner from './useToteScanner';
 
 const ToteCounter = ({ container, shipped }) => {
-  const dispatch = useDispatch();
   const attempt = useAttempt();
   const today = useToday();
   const missingRole = useMissingRole('receiver');
   const { receivePromptMode: mode } = useSelector(selectSettings);
   const count = useSelector(state => selectCountIn(state, container));
-  const canUndo = useSelector(state =>
-    Boolean(selectLastStep(state, container)),
-  );
   const view = useToteLines(container, count);
 
   const prompt = mode === 'item' || missingRole ? null : 'start';
@@ -78,8 +66,10 @@ const ToteCounter = ({ container, shipped }) => {
   const counted = totalCounted(count);
   const receiveAll = () => change(before => receiveWhole(before, container));
   const askToReceiveAll = () => {
-    setSheet(counted > 0 ? 'receiveAll' : null);
-    if (counted === 0) {
+    if (counted > 0) {
+      setSheet('receiveAll');
+    } else {
+      close();
       receiveAll();
     }
   };
@@ -123,13 +113,25 @@ const ToteCounter = ({ container, shipped }) => {
       subtitle={invoicesOf(container)}
       hasCart={false}
       scanner={scanner}
+      footer={
+        <CountFooter
+          container={container}
+          counted={counted}
+          disabled={Boolean(missingRole)}
+          onUndone={() =>
+            scanner.report({ title: 'The last count was undone' })
+          }
+          onFinish={() => setSheet('finish')}
+        />
+      }
     >
-      <LinesBar
-        view={view}
-        action={!missingRole && <ReceiveAllButton onPress={askToReceiveAll} />}
-      />
       <Lines
         view={view}
+        bar={{
+          action: !missingRole && (
+            <ReceiveAllButton onPress={askToReceiveAll} />
+          ),
+        }}
         columns={COUNTING_COLUMNS}
         header={
           <>
@@ -148,34 +150,11 @@ const ToteCounter = ({ container, shipped }) => {
             expectedQty={expectedQty}
             counted={countedLine(count, product.id)}
             today={today}
+            isReadOnly={Boolean(missingRole)}
             onChange={change}
           />
         )}
       />
-      <Footer
-        caption="Items counted"
-        figure={`${counted} of ${sumBy(container.lines, 'expectedQty')}`}
-      >
-        <View style={layout.row}>
-          <IconButton
-            icon="undo"
-            label="Undo"
-            color={colors.orangeText}
-            fill={colors.tint}
-            disabled={!canUndo}
-            onPress={() => {
-              dispatch(undoStep(container));
-              scanner.report({ title: 'The last count was undone' });
-            }}
-          />
-          <Button
-            label="Finish"
-            icon="check"
-            disabled={Boolean(missingRole)}
-            onPress={() => setSheet('finish')}
-          />
-        </View>
-      </Footer>
       {scanner.question ? (
         <ScanQuestion
           question={scanner.question}

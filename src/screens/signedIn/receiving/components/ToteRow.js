@@ -12,19 +12,28 @@ import { StyleSheet, View } from 'react-native';
 import IconButton from '../../../../components/controls/IconButton';
 import Stepper from '../../../../components/controls/Stepper';
 import Text from '../../../../components/display/Text';
+import ProductTitle from '../../../../components/products/ProductTitle';
 import NumberSheet from '../../../../components/sheets/NumberSheet';
 import { colors } from '../../../../styles/colors';
+import { layout } from '../../../../styles/layout';
 import CountedLine from './CountedLine';
 import TakeOutSheet from './TakeOutSheet';
 
 export const COUNTING_COLUMNS = [
-  { key: 'lots', title: 'Lot', width: 150, align: 'flex-start' },
-  { key: 'controls', title: 'Damaged · Count', width: 200, corner: 'bottom' },
-  { key: 'progress', title: 'Received', width: 110, corner: 'top' },
+  { key: 'lots', title: 'Lot', width: 130, align: 'flex-start' },
+  { key: 'controls', title: 'Damaged · Count', width: 184, corner: 'bottom' },
+  { key: 'progress', title: 'Received', width: 100, corner: 'top' },
 ];
 
 /** A scan changes one line's `counted`, and so redraws that row and no other. */
-const ToteRow = ({ product, expectedQty, counted, today, onChange }) => {
+const ToteRow = ({
+  product,
+  expectedQty,
+  counted,
+  today,
+  isReadOnly,
+  onChange,
+}) => {
   const [isAskingDamage, setIsAskingDamage] = useState(false);
   const [lowerQty, setLowerQty] = useState(null);
   const line = asCounted({ product, expectedQty }, counted);
@@ -78,7 +87,7 @@ const ToteRow = ({ product, expectedQty, counted, today, onChange }) => {
       columns={COUNTING_COLUMNS}
       line={line}
       today={today}
-      controls={controls}
+      controls={!isReadOnly && controls}
     >
       {isAskingDamage && (
         <NumberSheet
@@ -90,7 +99,9 @@ const ToteRow = ({ product, expectedQty, counted, today, onChange }) => {
           onSave={saveDamage}
           onClose={() => setIsAskingDamage(false)}
         >
-          <Text variant="strong">{product.name}</Text>
+          <View style={layout.row}>
+            <ProductTitle product={product} />
+          </View>
           <Text>
             Count damaged packs with the rest. They are received, and claimed
             from the wholesaler.

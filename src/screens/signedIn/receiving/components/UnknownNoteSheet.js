@@ -6,25 +6,29 @@ import Text from '../../../../components/display/Text';
 import Field from '../../../../components/fields/Field';
 import Sheet from '../../../../components/sheets/Sheet';
 
+/** Closing it saves too, so nothing typed is lost. */
 const UnknownNoteSheet = ({ code, count, onChange, onClose }) => {
-  const [note, setNote] = useState(
-    count?.unknownItems.find(item => item.code === code)?.note ?? '',
-  );
+  const saved =
+    count?.unknownItems.find(item => item.code === code)?.note ?? '';
+  const [note, setNote] = useState(saved);
   const problem = problemWith(noteInput, note);
 
-  const save = () => {
+  const finish = () => {
+    if (problem) {
+      return;
+    }
+    if (note.trim() !== saved) {
+      onChange(before => noteUnknown(before, code, note.trim()));
+    }
     onClose();
-    onChange(before => noteUnknown(before, code, note.trim()));
   };
 
   return (
     <Sheet
       title="Unknown code"
-      onClose={onClose}
+      onClose={finish}
       passesScans
-      actions={
-        <Button label="Save note" disabled={Boolean(problem)} onPress={save} />
-      }
+      actions={<Button label="Done" onPress={finish} />}
     >
       <Text>{`${code} goes to the wholesaler with the receipt.`}</Text>
       <Field

@@ -1,5 +1,5 @@
 import { describeLot, PARTLY_READ } from '../../../../scanning/packWarnings';
-import { readableCode, withWholeStrengths } from '../../../../utils/text';
+import { readableCode, shownName } from '../../../../utils/text';
 
 /** What to tell the clerk about a pack that was just counted. */
 export const countedOutcome = ({
@@ -34,7 +34,7 @@ export const countedOutcome = ({
         warnings.some(warning => warning.tone === tone),
       ) ?? 'good',
     figure: `${receivedQty} of ${expectedQty}`,
-    title: withWholeStrengths(product.name),
+    title: shownName(product.name),
     detail: describeLot(scan),
     warnings: warnings.map(warning => warning.label),
   };

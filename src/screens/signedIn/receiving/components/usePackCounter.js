@@ -12,8 +12,8 @@ import {
 } from '../../../../redux/slices/countsSlice';
 import { undoStep } from '../../../../redux/thunks/counts';
 import usePackAlerts from '../../../../scanning/hooks/usePackAlerts';
+import { useOtherContainers } from './containerHooks';
 import { countedOutcome, repeatedSerialOutcome } from './scanOutcomes';
-import useOtherContainers from './useOtherContainers';
 
 /**
  * Counts scanned packs into the container. `take` and `takeLate` answer with an outcome. A pack that

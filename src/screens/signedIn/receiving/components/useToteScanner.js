@@ -48,6 +48,11 @@ const useToteScanner = ({ container, shipped, change, onOwnLabel, onNote }) => {
   const onCode = async code => {
     if (totesWithLabel(container.totes, code).length > 0) {
       onOwnLabel();
+      scanner.report({
+        signal: 'caution',
+        tone: 'info',
+        title: 'This tote is already open',
+      });
     } else if (totesWithLabel(shipped, code).length === 0) {
       scanner.onCode(code);
     } else if (question) {

@@ -5,7 +5,6 @@ import { useSelector } from 'react-redux';
 import Button from '../../../../components/controls/Button';
 import { productText } from '../../../../components/documents/findLines';
 import Lines from '../../../../components/documents/Lines';
-import LinesBar from '../../../../components/documents/LinesBar';
 import useLines from '../../../../components/documents/useLines';
 import Footer from '../../../../components/frame/Footer';
 import Screen from '../../../../components/frame/Screen';
@@ -17,6 +16,7 @@ import { selectActiveDraft } from '../../../../redux/slices/copiesSlice';
 import { addToActiveDraft } from '../../../../redux/thunks/drafts';
 import { layout } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
+import RowSheet from './RowSheet';
 import UploadHeading from './UploadHeading';
 import UploadRow, { UPLOAD_COLUMNS } from './UploadRow';
 import { withNeeds } from './withNeeds';
@@ -37,7 +37,8 @@ const VIEW = {
 const UploadReview = ({ upload, onChange, onRead }) => {
   const attempt = useAttempt();
   const pane = usePane();
-  const [isAsking, setIsAsking] = useState(false);
+  const [question, setQuestion] = useState(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   const lines = useSelector(selectActiveDraft)?.lines ?? NO_LINES;
   const rows = useMemo(
     () => withNeeds(upload.rows, lines),
@@ -74,12 +75,16 @@ const UploadReview = ({ upload, onChange, onRead }) => {
         leftOut > 0 && `${leftOut} left out`,
       )}
     >
-      <LinesBar view={view} label="Find a row" />
       <Lines
         view={view}
+        bar={{ label: 'Find a row' }}
         columns={UPLOAD_COLUMNS}
         renderLine={row => (
-          <UploadRow row={row} onFix={changes => fix(row, changes)} />
+          <UploadRow
+            row={row}
+            onFix={changes => fix(row, changes)}
+            onAsk={remedy => setQuestion({ row, remedy })}
+          />
         )}
         header={<UploadHeading upload={upload} onRead={onRead} />}
       />
@@ -89,19 +94,26 @@ const UploadReview = ({ upload, onChange, onRead }) => {
           label={`Add ${countOf(ready.length, 'row')} to the order`}
           icon="cart-plus"
           disabled={ready.length === 0}
-          onPress={unready > 0 ? () => setIsAsking(true) : add}
+          onPress={unready > 0 ? () => setIsConfirming(true) : add}
           style={layout.fill}
         />
       </Footer>
 
-      {isAsking && (
+      {question && (
+        <RowSheet
+          {...question}
+          onFix={changes => fix(question.row, changes)}
+          onClose={() => setQuestion(null)}
+        />
+      )}
+      {isConfirming && (
         <ConfirmSheet
           title={`Leave out ${countOf(unready, 'row')}?`}
           message="Rows that still need attention won't be ordered."
           confirmLabel="Leave them out"
           cancelLabel="Keep reviewing"
           onConfirm={add}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>

@@ -1,15 +1,10 @@
 import { qtyInput } from '@amberline/rules/inputs';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../../components/controls/Button';
 import IconButton from '../../../../components/controls/IconButton';
 import Stepper from '../../../../components/controls/Stepper';
 import Text from '../../../../components/display/Text';
 import Line from '../../../../components/documents/Line';
-import ProductPicker from '../../../../components/products/ProductPicker';
-import ProductTitle from '../../../../components/products/ProductTitle';
-import NumberSheet from '../../../../components/sheets/NumberSheet';
-import CandidatesSheet from '../../../../scanning/components/CandidatesSheet';
 import { colors, tones } from '../../../../styles/colors';
 import { layout, space } from '../../../../styles/layout';
 import { dotted } from '../../../../utils/text';
@@ -26,15 +21,12 @@ const REMEDIES = {
   count: 'Enter the quantity',
 };
 
-const UploadRow = ({ row, onFix }) => {
+const whyLeftOut = ({ isHidden }) =>
+  isHidden ? 'Hidden in the file, so left out' : 'Left out';
+
+/** `onFix` is given changes to the row, and `onAsk` the remedy to open a RowSheet for. */
+const UploadRow = ({ row, onFix, onAsk }) => {
   const { product, qty, need, isLeftOut } = row;
-  const [sheet, setSheet] = useState(null);
-  const close = () => setSheet(null);
-  const fix = changes => {
-    close();
-    onFix(changes);
-  };
-  const pick = picked => fix({ product: picked, hasNewProduct: true });
 
   const actions = isLeftOut ? (
     <Button
@@ -42,7 +34,7 @@ const UploadRow = ({ row, onFix }) => {
       isSmall
       label="Put back"
       aria-label={`Put row ${row.row} back`}
-      onPress={() => fix({ isLeftOut: false })}
+      onPress={() => onFix({ isLeftOut: false })}
     />
   ) : (
     <View style={styles.actions}>
@@ -50,13 +42,13 @@ const UploadRow = ({ row, onFix }) => {
         icon="pencil-outline"
         color={colors.secondary}
         label={`Change the product of row ${row.row}`}
-        onPress={() => setSheet('find')}
+        onPress={() => onAsk('find')}
       />
       <IconButton
         icon="close"
         color={colors.secondary}
         label={`Leave row ${row.row} out`}
-        onPress={() => fix({ isLeftOut: true })}
+        onPress={() => onFix({ isLeftOut: true })}
       />
     </View>
   );
@@ -79,23 +71,13 @@ const UploadRow = ({ row, onFix }) => {
             name={product.name}
             value={qty}
             input={qtyInput}
-            onChange={count => fix({ qty: count })}
+            onChange={count => onFix({ qty: count })}
           />
         ),
         actions,
       }}
       summary={`Row ${row.row}`}
-      badges={
-        isLeftOut
-          ? [
-              {
-                label: row.isHidden
-                  ? 'Hidden in the file, so left out'
-                  : 'Left out',
-              },
-            ]
-          : []
-      }
+      badges={isLeftOut ? [{ label: whyLeftOut(row) }] : []}
       tone={need ? 'warning' : undefined}
     >
       {need && (
@@ -112,39 +94,10 @@ const UploadRow = ({ row, onFix }) => {
               kind="outline"
               isSmall
               label={REMEDIES[need.remedy]}
-              onPress={() => setSheet(need.remedy)}
+              onPress={() => onAsk(need.remedy)}
             />
           )}
         </View>
-      )}
-      {sheet === 'choose' && (
-        <CandidatesSheet
-          products={row.candidates}
-          onPick={pick}
-          onClose={close}
-        />
-      )}
-      {sheet === 'find' && (
-        <ProductPicker
-          title={`Product for row ${row.row}`}
-          initialText={row.description}
-          onPick={pick}
-          onClose={close}
-        />
-      )}
-      {sheet === 'count' && (
-        <NumberSheet
-          title={`Row ${row.row}`}
-          label="Packages"
-          input={qtyInput}
-          saveLabel="Save"
-          onSave={count => fix({ qty: count })}
-          onClose={close}
-        >
-          <View style={layout.row}>
-            <ProductTitle product={product} />
-          </View>
-        </NumberSheet>
       )}
     </Line>
   );

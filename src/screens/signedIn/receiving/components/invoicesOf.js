@@ -1,3 +1,0 @@
-/** "Invoice 9001", or "Invoices 9001 and 9002". */
-export const invoicesOf = ({ totes }) =>
-  `${totes.length > 1 ? 'Invoices' : 'Invoice'} ${totes.map(tote => tote.invoiceNumber).join(' and ')}`;
