@@ -30,9 +30,12 @@ const SHELF = `
   CODEINE SULFATE 30 MG TABLET | codeine sulfate
   COLASA 250 MG CAPSULE | mesalamine | Colasa
   CONJUGATED ESTROGENS 0.3 MG TB | estrogens, conjugated
+  CORTIFLO 250 MG VIAL | hydrocortisone sodium succinate | Cortiflo
   CORTILOG-10 50 MG/5 ML VIAL | triamcinolone acetonide | Cortilog
   DERMIZI 150 MG/ML PEN | zedakizumab | Dermizi
   DERMIZI 150 MG/ML SYRINGE | zedakizumab | Dermizi
+  DEXAMETHASONE 0.5 MG/5 ML ELX | dexamethasone
+  DEXAMETHASONE 0.5 MG/5 ML LIQ | dexamethasone
   DEXTROAMP-AMPHET 10 MG TAB | dextroamphetamine and amphetamine
   DEXTROAMP-AMPHET 20 MG TAB | dextroamphetamine and amphetamine
   DIGOXIN 125 MCG TABLET | digoxin
@@ -59,7 +62,9 @@ const SHELF = `
   HEPARIN 1,000 UNIT/ML VIAL | heparin porcine
   HEPLEX 1,000 UNIT/ML VIAL | heparin | Heplex
   HYDROCHLOROTHIAZIDE 25 MG TAB | hydrochlorothiazide
+  HYDROCORTISONE 100 MG VIAL | hydrocortisone sodium succinate
   INSULIN GLARGINE 100 UNIT/ML VL | insulin glargine
+  INSULIN GLARGINE U300 PEN | insulin glargine
   INSULIN LISPRO MIX 75-25 PEN | insulin lispro | Insulin Lispro Protamine
   ISOSORBIDE DINITRATE 30 MG TAB | isosorbide dinitrate
   ISOSORBIDE MONONIT ER 30 MG TB | isosorbide mononitrate

@@ -108,6 +108,7 @@ export const isSameConcentration = (typed, stated) => {
   return (
     isConcentration(wanted) &&
     isConcentration(stated) &&
+    (!wanted.per || !stated.per || wanted.per.unit === stated.per.unit) &&
     (!wanted.unit || measureOf(wanted) === measureOf(stated)) &&
     isClose(concentrationOf(wanted), concentrationOf(stated))
   );

@@ -18,6 +18,7 @@ import {
 const BETWEEN_INGREDIENTS = /[,;/&+]|\b(?:and|with)\b|-(?![a-z]{4}\b)/i;
 
 const FROM_FIRST_NUMBER = /.?\d.*/;
+const INSULIN_STRENGTH = /\bu-?([1-5]00)\b/i;
 const DOSE_PACK = /\bdose pa/i;
 const FORM_OF_DEVICE = byWord(DEVICES);
 
@@ -29,7 +30,7 @@ export const createFamily = (name, words) => ({
 });
 
 export const addPackage = (family, product) => {
-  family.products.push(product);
+  family.products = family.products.concat(product);
   family.known = null;
 };
 
@@ -104,10 +105,17 @@ export const strengthsOf = remembered(family => {
       family.words.includes(drug) &&
       plainText(family.name).split(/[ -]/).includes(mark),
   );
+  const name = family.name.replace(INSULIN_STRENGTH, '$1 unit/ml');
   return amountsOfEnding(
-    marked?.strength ?? FROM_FIRST_NUMBER.exec(family.name)?.[0] ?? '',
+    marked?.strength ?? FROM_FIRST_NUMBER.exec(name)?.[0] ?? '',
   );
 });
+
+/** What a search asks of every family that has one of its words, which can be thousands. */
+export const readAhead = family => {
+  ingredientsOf(family);
+  strengthsOf(family);
+};
 
 export const numeralsOfFamily = remembered(family => numeralsOf(family.name));
 

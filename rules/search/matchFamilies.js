@@ -1,12 +1,15 @@
 // Finds every family of the drug that was asked for, and how well each fits.
 import minBy from 'lodash/minBy.js';
 import partition from 'lodash/partition.js';
+import size from 'lodash/size.js';
+import sumBy from 'lodash/sumBy.js';
 import { DETAILS, matchDetails } from './matchDetails.js';
 import { matchDrug } from './matchDrug.js';
 import {
   compareStrength,
   hasEveryStrengthTyped,
   sizesTyped,
+  startsWithTypedStrength,
 } from './matchStrength.js';
 import { familiesOf } from './nameIndex.js';
 import { DIFFERENT, UNSTATED } from './verdicts.js';
@@ -17,7 +20,7 @@ const genericsOf = (index, brand) =>
     brand.ingredients
       .flat()
       .map(word => index.phrasesWith(['name', 'genericName'], [word])),
-    'length',
+    phrases => sumBy(phrases, ({ families }) => size(families)),
   ) ?? [];
 
 const candidatesFor = (index, terms) => {
@@ -58,8 +61,10 @@ const matchFamily = (asked, family) => {
 };
 
 // "MENSTRUAL RELIEF CAPLET" says too little to be an answer to "acetaminophen 300".
-const saysEnough = match =>
-  match.isNamedAfterDrug || match.details.strength !== UNSTATED;
+const saysEnough = (query, { isNamedAfterDrug, details, family }) =>
+  isNamedAfterDrug ||
+  details.strength !== UNSTATED ||
+  startsWithTypedStrength(query, family);
 
 const matchAll = (asked, families) =>
   families.map(family => matchFamily(asked, family)).filter(Boolean);
@@ -79,7 +84,7 @@ export const matchFamilies = (index, asked) => {
     family => compareStrength(query, family) === DIFFERENT,
   );
   const likelyMatches = matchAll(asked, likely);
-  const sureMatches = likelyMatches.filter(saysEnough);
+  const sureMatches = likelyMatches.filter(match => saysEnough(query, match));
   if (sureMatches.some(isTheDrugAsTyped)) {
     return sureMatches;
   }
@@ -87,6 +92,7 @@ export const matchFamilies = (index, asked) => {
   const matches = likelyMatches.concat(matchAll(asked, others));
   const givesStrengths = matches.some(isOnlyAnotherStrength);
   return matches.filter(
-    match => saysEnough(match) || (!givesStrengths && isTheDrugAsTyped(match)),
+    match =>
+      saysEnough(query, match) || (!givesStrengths && isTheDrugAsTyped(match)),
   );
 };

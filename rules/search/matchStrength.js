@@ -120,7 +120,7 @@ const compareOne = ({ strengths, numbers, sizes }, at, family, left) => {
   if (typed.unit === 'unit' && !typed.isAlone) {
     return EQUIVALENT;
   }
-  return at > 1 && at < ingredientsOf(family).length ? UNSTATED : DIFFERENT;
+  return at < ingredientsOf(family).length ? UNSTATED : DIFFERENT;
 };
 
 /** A number that could have been the strength that is left over is not taken for a size. */

@@ -1,6 +1,7 @@
 // Writes out what a pharmacy shortens, in a catalog's words and numbers.
 import round from 'lodash/round.js';
 import { NUMBER, toNumber, UNIT } from './amounts.js';
+import { CODES_AFTER_ROUTE, ROUTE_CODES } from './tables/codes.js';
 import { PHRASES } from './tables/phrases.js';
 import { MULTIPLES } from './tables/units.js';
 import { withVitaminsNamed } from './words.js';
@@ -24,6 +25,13 @@ const MANY_UNITS = new RegExp(
 const BY_WEIGHT = new RegExp(`(${NUMBER}) ?mg/mg\\b`, 'g');
 // "1-20 mg-mcg" is 1 mg and 20 mcg.
 const UNITS_LAST = new RegExp(`(\\d[\\d.,/-]*) ?(${UNIT}(?:-${UNIT})+)`, 'g');
+const anyKeyOf = table => Object.keys(table).join('|');
+const CODED_ENDING = new RegExp(
+  `(${UNIT}|act|hr) (${anyKeyOf(ROUTE_CODES)}) (${anyKeyOf(CODES_AFTER_ROUTE)})\\b`,
+);
+
+const decoded = (_all, unit, route, form) =>
+  `${unit} ${ROUTE_CODES[route]} ${CODES_AFTER_ROUTE[form]}`;
 
 const asPercent = (_all, share) => `${round(toNumber(share) * 100, 6)}%`;
 
@@ -41,6 +49,7 @@ const inUnits = (_all, number, multiple) =>
 export const writtenOut = text =>
   withVitaminsNamed(text)
     .replace(POSSESSIVE, '$1')
+    .replace(CODED_ENDING, decoded)
     .replace(GLUED_FORM, ' ')
     .replace(WITH, 'with ')
     .replace(MANY_UNITS, inUnits)

@@ -53,6 +53,12 @@ test.each([
   ['bupropion 150 mg 24hr', 'BUPROPION HCL XL 150 MG TABLET'],
   ['nystatin topical powder', 'NYSTATIN 100,000 UNIT/GM POWD'],
   ['amphetamine 10 mg / dextroamphetamine 10 mg', 'DEXTROAMP-AMPHET 20 MG TAB'],
+  ['OFLOXACIN 0.3 % OT SOLN', 'OFLOXACIN 0.3% EAR DROPS'],
+  ['METRONIDAZOLE 0.75 % VA GEL', 'METRONIDAZOLE 0.75% VAGINAL GEL'],
+  ['ESTRADIOL 0.1 MG/24HR TD PTTW', 'ESTRADIOL 0.1 MG PATCH (2/WK)'],
+  ['PREDNISONE 5 MG PO TBPK', 'PREDNISONE 5 MG TAB DOSE PACK'],
+  ['dexamethasone oral solution', 'DEXAMETHASONE 0.5 MG/5 ML LIQ'],
+  ['hydrocortisone 250 mg/2 ml', 'CORTIFLO 250 MG VIAL'],
   ['metronidazole gel', 'METRONIDAZOLE TOPICAL 0.75% GEL'],
   ['amphetamine-dextroamphetamine 20', 'DEXTROAMP-AMPHET 20 MG TAB'],
   ['Amoxicillin & K Clavulanate 500-125', 'AMOX-CLAV 500-125 MG TABLET'],
@@ -198,4 +204,20 @@ test('where no name of a drug gives its strength, they are listed to be checked'
 
 test('a product that says "not for injection" is not listed as an injection', () => {
   expect(namesFor('acetylcysteine 20% injection')).toEqual([]);
+});
+
+test('a U300 insulin is not listed for 100 units/mL', () => {
+  expect(namesFor('insulin glargine 100 unit/ml')).toEqual([
+    'INSULIN GLARGINE 100 UNIT/ML VL',
+  ]);
+});
+
+test('a U300 insulin is found as 300 units/mL', () => {
+  const [{ why }] = search('insulin glargine 300 unit/ml').groups;
+
+  expect(why.unstated).toEqual([]);
+});
+
+test('a strength per gram is not listed for the same per millilitre', () => {
+  expect(namesFor('nystatin 100000 unit/ml')).toEqual([]);
 });

@@ -4,6 +4,7 @@ export const ABBREVIATIONS = {
   acetaminophen: 'apap',
   aspirin: 'asa',
   brompheniramine: 'bpm',
+  caffeine: 'cafn',
   child: 'children childrens chld',
   chlorhexidine: 'chg',
   chlorpheniramine: 'cpm',
@@ -159,6 +160,7 @@ export const SALTS = {
   propionate: 'prop',
   proxetil: 'prox',
   saccharate: '',
+  sorbitex: '',
   stearate: '',
   succinate: 'succ succnt',
   sulfate: 'sul sulf sulfates sulphate',
@@ -191,7 +193,7 @@ export const EVERYDAY_WORDS = `
   berry cherry flavor flavored grape mint orange
   blue brown clear green pink red white yellow
   extra free maximum original preservative regular strength sugar low natural
-  human porcine
+  human porcine polysorbate
   analgesic antibiotic antifungal antihistamine antiseptic antispasmodic antitussive emollient
   laxative lubricant protectant relief skin supplement water`;
 
