@@ -34,15 +34,6 @@ export const withFirstDigitRestored = code =>
 export const printedCode = ({ ndc, upc }) =>
   ndc ? `NDC ${ndc}` : upc && `UPC ${upc}`;
 
-/** Every code under which a product can be found. */
-export const codesOf = product => [
-  product.upc,
-  product.ndc,
-  product.gtin,
-  product.itemNumber,
-  ...product.innerNdcs,
-];
-
 const ownNdcDigits = product => {
   const gtin = toGtin(product.upc ?? product.gtin ?? '');
   return gtin && ndcDigitsOf(gtin);
@@ -96,14 +87,14 @@ const productsFor = (
 ];
 
 /**
- * `productsWithCode(code)` gives the products that have that very text among their `codesOf`.
+ * `productsWithCode(code)` gives the products that have that very text as one of their codes.
  * The answer's `pack` is 'unit', 'case' or 'inner', and `field` is the one that matched.
  */
 export const matchCode = (code, productsWithCode) => {
   const text = cleanCode(code);
-  const { lot, serial, expiry, count, readings, isPartlyRead, ...fields } =
-    readGs1(text);
-  const gtin = fields.gtin ?? toGtin(text);
+  const gs1 = readGs1(text);
+  const { lot, serial, expiry, count, readings, isPartlyRead } = gs1;
+  const gtin = gs1.gtin ?? toGtin(text);
   const scan = { lot, serial, expiry };
 
   for (const step of [...matchingSteps(text, gtin), ...caseSteps(gtin)]) {

@@ -1,7 +1,8 @@
 // The catalog, searchable in memory. The server and the app each keep one, a page at a
 // time, which is why a search or a scan gives the same answer online and off.
 import groupBy from 'lodash/groupBy.js';
-import { codesOf, matchCode } from './barcodes.js';
+import { matchCode } from './barcodes.js';
+import { createCodeIndex } from './codeIndex.js';
 import { createDrugNames } from './search/drugNames.js';
 import { findNames } from './search/findNames.js';
 import { createNameIndex } from './search/nameIndex.js';
@@ -35,45 +36,21 @@ const byName = products =>
 
 export const createCatalogIndex = () => {
   const pages = new Map();
-  const byCode = new Map();
+  const codes = createCodeIndex();
   const names = createNameIndex();
   const ndcs = createNdcIndex();
   const drugNames = createDrugNames();
 
-  const productsWithCode = code => byCode.get(code) ?? [];
-
-  const add = product => {
-    names.add(product);
-    ndcs.add(product);
-    // Nearly every code has one product, so its codes share one list.
-    const alone = [product];
-    for (const code of codesOf(product)) {
-      if (code) {
-        const others = byCode.get(code);
-        byCode.set(code, others?.length ? [...others, product] : alone);
-      }
-    }
-  };
-
-  const remove = product => {
-    names.remove(product);
-    ndcs.remove(product);
-    codesOf(product).forEach(code => {
-      byCode.set(
-        code,
-        productsWithCode(code).filter(other => other !== product),
-      );
-    });
-  };
-
   /** Replaces whatever the page held before. */
   const setPage = (pageId, products) => {
-    pages.get(pageId)?.forEach(remove);
-    products.forEach(add);
+    for (const { add, remove } of [codes, names, ndcs]) {
+      pages.get(pageId)?.forEach(remove);
+      products.forEach(add);
+    }
     pages.set(pageId, products);
   };
 
-  const match = code => matchCode(code, productsWithCode);
+  const match = code => matchCode(code, codes.withCode);
 
   const find = (text, options) => {
     const isNumber = ONLY_DIGITS.test(text);
@@ -112,8 +89,9 @@ export const createCatalogIndex = () => {
   return {
     setPage,
     setDrugNames: drugNames.setPage,
+    families: names.families,
     match,
     search,
-    withCode: productsWithCode,
+    withCode: codes.withCode,
   };
 };

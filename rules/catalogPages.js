@@ -11,34 +11,61 @@ export const rowRangeOf = pageNo => [
 ];
 
 export const packRows = (fields, records) => {
-  const places = new Map();
-  const placeOf = value => {
-    const key = JSON.stringify(value);
-    if (!places.has(key)) {
-      places.set(key, places.size);
+  const values = [];
+  const [places, placesOfLists] = [new Map(), new Map()];
+  const placeIn = (known, key, value) => {
+    if (!known.has(key)) {
+      known.set(key, values.push(value) - 1);
     }
-    return places.get(key);
+    return known.get(key);
   };
+  const placeOf = value =>
+    Array.isArray(value)
+      ? placeIn(placesOfLists, JSON.stringify(value), value)
+      : placeIn(places, value, value);
   const rows = records.map(record =>
     fields.map(field => placeOf(record[field])),
   );
-  return {
-    fields,
-    values: [...places.keys()].map(key => JSON.parse(key)),
-    rows,
-  };
+  return { fields, values, rows };
 };
 
-export const unpackRows = ({ fields, values, rows }) => {
-  // Records copied from one blank share their layout, which saves memory.
-  const blank = Object.fromEntries(fields.map(field => [field, null]));
-  return rows.map(row => {
-    const record = { ...blank };
-    for (let column = 0; column < fields.length; column++) {
-      record[fields[column]] = values[row[column]];
-    }
+export const unpackRows = ({ fields, values, rows }) =>
+  rows.map(row => {
+    const record = {};
+    fields.forEach((field, column) => {
+      record[field] = values[row[column]];
+    });
     return record;
   });
+
+/** As `unpackRows`. Written out, a product is quicker to make and to read, and takes less memory. */
+export const unpackProducts = ({ fields, values, rows }) => {
+  const at = Object.fromEntries(fields.map((field, column) => [field, column]));
+  return rows.map(row => ({
+    rowNo: values[row[at.rowNo]],
+    id: values[row[at.id]],
+    itemNumber: values[row[at.itemNumber]],
+    ndc: values[row[at.ndc]],
+    innerNdcs: values[row[at.innerNdcs]],
+    upc: values[row[at.upc]],
+    gtin: values[row[at.gtin]],
+    name: values[row[at.name]],
+    genericName: values[row[at.genericName]],
+    brandName: values[row[at.brandName]],
+    manufacturer: values[row[at.manufacturer]],
+    units: values[row[at.units]],
+    discontinued: values[row[at.discontinued]],
+    size: values[row[at.size]],
+    unit: values[row[at.unit]],
+    packQty: values[row[at.packQty]],
+    description: values[row[at.description]],
+    imageUrl: values[row[at.imageUrl]],
+    rx: values[row[at.rx]],
+    deaSchedule: values[row[at.deaSchedule]],
+    serialized: values[row[at.serialized]],
+    refrigerated: values[row[at.refrigerated]],
+    equivalenceGroup: values[row[at.equivalenceGroup]],
+  }));
 };
 
 /** Stock travels as one array of quantities for each page, in the order of the page's rows. */

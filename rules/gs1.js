@@ -99,8 +99,11 @@ export const readGs1 = code => {
     splits.length > 0
       ? agreedOn(splits)
       : pick(splitFields(text), GTIN, SHIPPING_UNIT, EXPIRY);
+  const { lot, serial, expiry } = toReading(sure);
   return {
-    ...toReading(sure),
+    lot,
+    serial,
+    expiry,
     gtin: GTIN in sure ? toGtin(sure[GTIN]) : survivingGtin(code),
     shippingUnit: sure[SHIPPING_UNIT] ?? null,
     count: COUNTS.map(id => Number(sure[id])).find(Boolean) ?? null,

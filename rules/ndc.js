@@ -39,14 +39,13 @@ export const printedSpellings = tenDigits =>
 
 /** Every way that a catalog may hold this one NDC. */
 export const ndcSpellings = ndc11 => {
-  const withoutPadding = [0, 5, 9].map((place, index) =>
-    hyphenate(
-      ndc11.slice(0, place) + ndc11.slice(place + 1),
-      PRINTED_LAYOUTS[index],
-    ),
+  const printed = [0, 5, 9].flatMap((place, index) =>
+    ndc11[place] === '0'
+      ? hyphenate(
+          ndc11.slice(0, place) + ndc11.slice(place + 1),
+          PRINTED_LAYOUTS[index],
+        )
+      : [],
   );
-  return [
-    ...paddedSpellings(ndc11),
-    ...withoutPadding.filter(printed => toNdc11(printed) === ndc11),
-  ];
+  return [...paddedSpellings(ndc11), ...printed];
 };

@@ -34,12 +34,12 @@ export const cleanUp = async db => {
 /** Answers a function that stops the jobs. One that fails is logged, and runs again in its turn. */
 export const startJobs = context => {
   const { db, catalog, priceGuide, logger } = context;
-  const attempt = (job, run) =>
-    run().catch(err => logger.error({ err, job }, 'job failed'));
-  const every = (ms, ...job) => setInterval(attempt, ms, ...job);
+  const every = (ms, job, run) =>
+    setInterval(
+      () => run().catch(err => logger.error({ err, job }, 'job failed')),
+      ms,
+    );
 
-  // Search works without it, so the server doesn't wait for the first.
-  attempt('price guide', priceGuide.refresh);
   const timers = [
     every(INDEX_EVERY_MS, 'search index', catalog.refresh),
     every(PRICE_GUIDE_EVERY_MS, 'price guide', priceGuide.refresh),

@@ -16,9 +16,9 @@ const CLOSE_MS = 1000;
 
 const serve = async () => {
   const context = createContext(readSettings(serverSettings, process.env));
-  const { catalog, db, logger, settings } = context;
+  const { catalog, db, logger, priceGuide, settings } = context;
   await refuseOldSchema(db);
-  await catalog.refresh();
+  await Promise.all([catalog.refresh(), priceGuide.refresh()]);
 
   const server = createApp(context).listen(settings.PORT);
   server.keepAliveTimeout = KEEP_ALIVE_MS;

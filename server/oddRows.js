@@ -27,8 +27,6 @@ const readDate = (text, column) => {
   return OPTIONAL_DATES.includes(column) ? null : UNKNOWN_DATE;
 };
 
-const BY_TYPE = { DATE: readDate, DATETIME: readDate };
-
 const BY_COLUMN = new Map([
   ['timeZone', checkerOf(timeZoneInput)],
   ['cutoffTime', checkerOf(timeOfDayInput)],
@@ -36,7 +34,8 @@ const BY_COLUMN = new Map([
 
 // The driver calls a CHAR a STRING.
 const isId = ({ type, name }) =>
-  type === 'STRING' && /^id$|Id$|^createdBy$/.test(name);
+  type === 'STRING' &&
+  (name === 'id' || name === 'createdBy' || name.endsWith('Id'));
 
 /** The options for mysql2 that have it read values this way. */
 export const readingOptions = (logOddRow = () => {}) => {
@@ -50,7 +49,8 @@ export const readingOptions = (logOddRow = () => {}) => {
   };
 
   const readValue = ({ type, table, name: column }, stored) => {
-    const read = BY_TYPE[type] ?? BY_COLUMN.get(column);
+    const read =
+      type === 'DATE' || type === 'DATETIME' ? readDate : BY_COLUMN.get(column);
     const value = read ? read(stored, column) : stored;
     if (value !== stored) {
       logOddRow({ table, column, value: stored }, { readAs: value });

@@ -1,5 +1,5 @@
 // A product's fields are listed in several places, and one that is missed in any would go stale on devices.
-import { unpackRows } from '@amberline/rules/catalogPages';
+import { unpackProducts } from '@amberline/rules/catalogPages';
 import without from 'lodash/without';
 import { COLUMNS } from '../server/catalog/catalogColumns';
 import { listPages, loadPage } from '../server/catalog/pages';
@@ -59,6 +59,6 @@ test("a device's page holds the product that the API answers", async () => {
   const [{ pageNo }] = await listPages(server.db, 'products');
 
   expect(
-    unpackRows(await loadPage(server.db, `products-${pageNo}`)),
+    unpackProducts(await loadPage(server.db, `products-${pageNo}`)),
   ).toContainEqual(expect.objectContaining(product));
 });

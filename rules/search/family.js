@@ -8,6 +8,8 @@ import {
   byWord,
   ingredientWordsOf,
   isNameWord,
+  isTraitWord,
+  listed,
   NOT_FOR,
   plainText,
   traitsOf,
@@ -71,10 +73,14 @@ const commonest = (products, field) => {
 };
 
 const wordsOfShared = shared(wordsOf);
-const traitsOfShared = shared(text => traitsOf(wordsOf(text)));
+const traitsOfListed = shared(text => traitsOf(listed(text)));
+const traitsAmong = words =>
+  traitsOfListed(words.filter(isTraitWord).join(' '));
+const traitsOfShared = shared(text => traitsAmong(wordsOf(text)));
 const amountsOfEnding = shared(text => amountsOf(plainText(text)));
+const wordsOfIngredient = shared(ingredientWordsOf);
 const ingredientsIn = parts =>
-  parts.map(ingredientWordsOf).filter(words => words.length > 0);
+  parts.map(wordsOfIngredient).filter(words => words.length > 0);
 const ingredientsOfGeneric = shared(text =>
   ingredientsIn(text.split(BETWEEN_INGREDIENTS)),
 );
@@ -95,9 +101,7 @@ export const drugWordsOf = remembered(family =>
   family.words.concat(wordsOfShared(genericNameOf(family))),
 );
 
-export const nameWordsOf = remembered(family =>
-  family.words.filter(isNameWord),
-);
+export const nameWordsOf = family => family.words.filter(isNameWord);
 
 export const strengthsOf = remembered(family => {
   const marked = MARKED_STRENGTHS.find(
@@ -125,7 +129,7 @@ export const numeralsOfFamily = remembered(family => numeralsOf(family.name));
  */
 export const traitsOfFamily = remembered(family => {
   const barred = NOT_FOR.exec(family.name)?.[1].toLowerCase() ?? '';
-  const named = traitsOf(
+  const named = traitsAmong(
     family.words
       .filter(word => word !== barred)
       .map(word => FORM_OF_DEVICE.get(word) ?? word)

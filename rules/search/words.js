@@ -82,9 +82,10 @@ export const isQualifier = word => QUALIFIER_WORDS.has(word);
 
 export const isPill = form => form === 'tablet' || form === 'capsule';
 
+export const isTraitWord = word => TRAIT_WORDS.has(word);
+
 /** Whether a word says which drug it is, rather than how that drug is made up. */
-export const isNameWord = word =>
-  !TRAIT_WORDS.has(word) && !FILLER_WORDS.has(word);
+export const isNameWord = word => !isTraitWord(word) && !FILLER_WORDS.has(word);
 
 /** The words that name one ingredient: "losartan" without its potassium, but "potassium chloride" whole. */
 export const ingredientWordsOf = text => {
@@ -104,7 +105,7 @@ export const traitsOf = words => {
     releaseMarks: [],
     salts: [],
   };
-  for (const word of words.filter(each => TRAIT_WORDS.has(each))) {
+  for (const word of words.filter(isTraitWord)) {
     TRAITS.forEach(([trait, table]) => {
       if (table.has(word)) {
         traits[trait].push(table.get(word));

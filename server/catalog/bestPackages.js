@@ -19,7 +19,7 @@ const shortlist = async (priceGuide, store, timesBought, names) => {
   );
   const priceOf = await priceGuide.estimatorFor(
     store,
-    crowded.flatMap(({ group }) => group.products),
+    crowded.map(({ group }) => group),
   );
   const buyer = { today: store.today, timesBought, priceOf };
   return new Map(

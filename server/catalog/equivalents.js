@@ -2,7 +2,7 @@ import { cheapestFirst, swapFor } from '@amberline/rules/equivalents';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import { loadRecalledIds } from '../articles/queries.js';
-import { selectProducts } from './products.js';
+import { loadProducts, selectProducts } from './products.js';
 
 // A line may have dozens of candidates.
 const LINES_PER_QUERY = 250;
@@ -35,10 +35,24 @@ const MAY_REPLACE_A_LINE = `products.id IN (
   JOIN products other USING (equivalenceGroup, size, packQty)
   WHERE own.id IN (:ids))`;
 
-const loadSomeSwaps = async (db, store, lines) => {
-  const candidates = await selectBuyable(db, store, MAY_REPLACE_A_LINE, {
-    ids: lines.map(line => line.productId),
-  });
+const SWAP_FIELDS = [
+  'id',
+  'equivalenceGroup',
+  'size',
+  'packQty',
+  'deaSchedule',
+];
+
+const chooseSwaps = async (db, store, lines) => {
+  const candidates = await selectBuyable(
+    db,
+    store,
+    MAY_REPLACE_A_LINE,
+    {
+      ids: lines.map(line => line.productId),
+    },
+    SWAP_FIELDS,
+  );
   const byGroup = groupBy(candidates, 'equivalenceGroup');
   // A line's own product is among these, unless it needs a swap anyway.
   const recalledIds = await loadRecalledIds(
@@ -59,7 +73,16 @@ const loadSomeSwaps = async (db, store, lines) => {
 export const loadSwaps = async (db, store, lines) => {
   const swaps = [];
   for (const some of chunk(lines, LINES_PER_QUERY)) {
-    swaps.push(...(await loadSomeSwaps(db, store, some)));
+    swaps.push(...(await chooseSwaps(db, store, some)));
   }
-  return swaps;
+  const chosen = await loadProducts(
+    db,
+    store,
+    swaps.map(({ product }) => product.id),
+  );
+  // Each keeps the price that its saving was worked out from.
+  return swaps.map(({ product: { id, price }, ...swap }) => ({
+    product: { ...chosen.get(id), price },
+    ...swap,
+  }));
 };

@@ -1,15 +1,17 @@
 // The server's search index. It never holds a price or stock, and
 // follows the products and drug names by their page checksums.
 import { createCatalogIndex } from '@amberline/rules/catalogIndex';
-import { unpackRows } from '@amberline/rules/catalogPages';
+import { unpackProducts, unpackRows } from '@amberline/rules/catalogPages';
 import { coalesce } from '@amberline/rules/coalesce';
+import { readAhead } from '@amberline/rules/search/family';
 import chunk from 'lodash/chunk.js';
 import union from 'lodash/union.js';
+import { mapInTurns } from '../workers/mapInTurns.js';
 import { listPages, loadPage } from './pages.js';
 
 const PAGES_AT_ONCE = 3;
 
-/** Answers a function that hands `setPage` each page of a kind that has changed since it last ran. */
+/** Answers a function that hands `setPage` each page of a kind that has changed since it last ran, and says if any had. */
 const follow = (db, kind, setPage) => {
   const checksums = new Map();
   return async () => {
@@ -23,20 +25,31 @@ const follow = (db, kind, setPage) => {
         pageNos.map(pageNo => loadPage(db, `${kind}-${pageNo}`)),
       );
       pageNos.forEach((pageNo, at) => {
-        setPage(pageNo, unpackRows(loaded[at]));
+        setPage(pageNo, loaded[at]);
         checksums.set(pageNo, current.get(pageNo));
       });
     }
+    return changed.length > 0;
   };
 };
 
 export const createLiveIndex = db => {
   const index = createCatalogIndex();
-  const followProducts = follow(db, 'products', index.setPage);
-  const followDrugNames = follow(db, 'names', index.setDrugNames);
+  const followProducts = follow(db, 'products', (pageNo, page) =>
+    index.setPage(pageNo, unpackProducts(page)),
+  );
+  const followDrugNames = follow(db, 'names', (pageNo, page) =>
+    index.setDrugNames(pageNo, unpackRows(page)),
+  );
 
   const refresh = coalesce(async () => {
-    await Promise.all([followProducts(), followDrugNames()]);
+    const [hasChanged] = await Promise.all([
+      followProducts(),
+      followDrugNames(),
+    ]);
+    if (hasChanged) {
+      await mapInTurns(index.families(), readAhead);
+    }
   });
 
   const { match, search, withCode } = index;

@@ -52,13 +52,16 @@ const readOffers = async db =>
     'rowNo',
   );
 
-const loadTierPrices = async (db, { priceTier }, products) => {
-  if (priceTier === 'standard' || products.length === 0) {
+const loadTierPrices = async (db, { priceTier }, groups) => {
+  if (priceTier === 'standard' || groups.length === 0) {
     return new Map();
   }
   const [rows] = await db.raw(
     'SELECT productId, unitPrice FROM prices WHERE tier = :priceTier AND productId IN (:ids)',
-    { priceTier, ids: products.map(({ id }) => id) },
+    {
+      priceTier,
+      ids: groups.flatMap(({ products }) => products.map(({ id }) => id)),
+    },
   );
   return new Map(rows.map(row => [row.productId, row.unitPrice]));
 };
@@ -73,10 +76,10 @@ export const createPriceGuide = db => {
   const covers = ({ rowNo }) =>
     reading.pages.get(pageNoOf(rowNo))?.prices[rowNo % PAGE_SIZE] > UNREAD;
 
-  /** Answers a function that gives the store's likely price for one of these covered products, or null. */
-  const estimatorFor = async (store, products) => {
+  /** Answers a function that gives the store's likely price for a covered product of these groups, or null. */
+  const estimatorFor = async (store, groups) => {
     const { pages, offers } = reading;
-    const tierPrices = await loadTierPrices(db, store, products);
+    const tierPrices = await loadTierPrices(db, store, groups);
     return ({ id, rowNo, discontinued }) => {
       const { prices, stock } = pages.get(pageNoOf(rowNo));
       const unitPrice = tierPrices.get(id) ?? prices[rowNo % PAGE_SIZE];

@@ -50,5 +50,6 @@ export const readDelimited = (bytes, onRow) => {
       cells: delimiter === ';' ? data.map(withDecimalPoint) : data,
     });
   };
-  Papa.parse(text, { delimiter, step });
+  // Its fast mode first makes a list of every line, and there may be millions.
+  Papa.parse(text, { delimiter, step, fastMode: false });
 };

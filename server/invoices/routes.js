@@ -34,16 +34,15 @@ export const invoiceRoutes = ({ db, settings, workers }) => {
       req.store,
       parse(filterQuery, req.query),
     );
-    const { items, nextCursor } = await pageByDate(
-      invoices.clone().select(INVOICE_COLUMNS),
-      parse(datedPage, req.query),
-      { table: 'invoices', column: 'date' },
-    );
-    const [counted, sums] = await Promise.all([
-      withItemCounts(db, items),
+    const [{ items, nextCursor }, sums] = await Promise.all([
+      pageByDate(
+        invoices.clone().select(INVOICE_COLUMNS),
+        parse(datedPage, req.query),
+        { table: 'invoices', column: 'date' },
+      ),
       addUp(invoices),
     ]);
-    res.json({ items: counted, nextCursor, ...sums });
+    res.json({ items: await withItemCounts(db, items), nextCursor, ...sums });
   });
 
   router.get('/invoices.csv', async (req, res) => {

@@ -43,16 +43,18 @@ const loadUnmatchedProducts = async (db, lines, billed) => {
 const IS_ITEMIZED = `((SELECT COUNT(*) FROM invoice_lines WHERE invoiceId = invoices.id) > 0
   OR total = (SELECT IFNULL(SUM(amount), 0) FROM invoice_charges WHERE invoiceId = invoices.id))`;
 
-/** Gives each billed line its `missingQty`: how much of it was then claimed as short. */
-const withMissing = async (db, orderIds, billed) => {
-  const keyOf = ({ invoiceId, productId }) => `${invoiceId} ${productId}`;
-  const claimed = await invoicesOfOrders(db, orderIds)
+const loadClaimedShort = (db, orderIds) =>
+  invoicesOfOrders(db, orderIds)
     .select('invoiceId', 'productId')
     .sum({ qty: 'qty' })
     .joinRaw('STRAIGHT_JOIN claims ON invoiceId = invoices.id')
     .joinRaw('STRAIGHT_JOIN claim_lines ON claimId = claims.id')
     .where({ reason: 'short' })
     .groupBy('invoiceId', 'productId');
+
+/** Gives each billed line its `missingQty`: how much of it was then `claimed` as short. */
+const withMissing = (billed, claimed) => {
+  const keyOf = ({ invoiceId, productId }) => `${invoiceId} ${productId}`;
   const left = new Map(claimed.map(row => [keyOf(row), Number(row.qty)]));
   return billed.map(line => {
     const qty = left.get(keyOf(line)) ?? 0;
@@ -62,32 +64,24 @@ const withMissing = async (db, orderIds, billed) => {
   });
 };
 
-const loadBilling = async (db, orders) => {
-  if (orders.length === 0) {
-    return { billed: [], products: {} };
-  }
-  const ids = orders.map(order => order.id);
-  const lines = orders.flatMap(order => order.lines);
-  const billed = await withMissing(db, ids, await loadBilled(db, ids));
-  return { billed, products: await loadUnmatchedProducts(db, lines, billed) };
-};
-
 /** Gives orders that have their lines what `outcomeOf` finds. */
 export const withOutcomes = async (db, orders) => {
   const ids = orders.map(order => order.id);
-  const invoicedIds = new Set(
-    await invoicesOfOrders(db, ids).whereRaw(IS_ITEMIZED).pluck('orderId'),
-  );
-  const { billed, products } = await loadBilling(
+  const [invoicedIds, billed, claimed] = await Promise.all([
+    invoicesOfOrders(db, ids).whereRaw(IS_ITEMIZED).pluck('orderId'),
+    loadBilled(db, ids),
+    loadClaimedShort(db, ids),
+  ]);
+  const billedByOrder = groupBy(withMissing(billed, claimed), 'orderId');
+  const products = await loadUnmatchedProducts(
     db,
-    orders.filter(order => invoicedIds.has(order.id)),
+    orders.flatMap(order => (billedByOrder[order.id] ? order.lines : [])),
+    billed,
   );
-
-  const billedByOrder = groupBy(billed, 'orderId');
   return orders.map(order => ({
     ...order,
     ...outcomeOf(
-      { ...order, hasInvoice: invoicedIds.has(order.id) },
+      { ...order, hasInvoice: invoicedIds.includes(order.id) },
       billedByOrder[order.id] ?? [],
       products,
     ),

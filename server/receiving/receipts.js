@@ -28,20 +28,21 @@ export const withLines = async (db, rows, describe = lines => lines) => {
   }
   const ids = rows.map(row => row.id);
   const ofReceipts = table => db(table).whereIn('receiptId', ids).orderBy('id');
-  const lines = groupBy(
-    await describe(await ofReceipts('receipt_lines')),
-    'receiptId',
-  );
-  const packs = groupBy(await ofReceipts('packs'), lineKey);
+  const [lines, packs] = await Promise.all([
+    ofReceipts('receipt_lines').then(describe),
+    ofReceipts('packs'),
+  ]);
+  const linesByReceipt = groupBy(lines, 'receiptId');
+  const packsByLine = groupBy(packs, lineKey);
   return rows.map(row => ({
     ...row,
     isRecount: Boolean(row.isRecount),
     unknownItems: JSON.parse(row.unknownItems),
-    lines: (lines[row.id] ?? []).map(line => ({
+    lines: (linesByReceipt[row.id] ?? []).map(line => ({
       toteId: row.toteId,
       ...line,
       overage: Boolean(line.overage),
-      units: (packs[lineKey(line)] ?? []).map(toUnit),
+      units: (packsByLine[lineKey(line)] ?? []).map(toUnit),
     })),
   }));
 };
@@ -52,12 +53,13 @@ export const completeReceipts = async (db, rows, describe) => {
     return [];
   }
   const ids = rows.map(row => row.id);
-  const claims = keyBy(
-    await loadClaims(db, all => all.whereIn('receiptId', ids)),
-    'receiptId',
-  );
-  return (await withLines(db, rows, describe)).map(receipt => ({
+  const [receipts, claims] = await Promise.all([
+    withLines(db, rows, describe),
+    loadClaims(db, all => all.whereIn('receiptId', ids)),
+  ]);
+  const claimOf = keyBy(claims, 'receiptId');
+  return receipts.map(receipt => ({
     ...receipt,
-    claim: claims[receipt.id] ?? null,
+    claim: claimOf[receipt.id] ?? null,
   }));
 };

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import { z } from 'zod';
 import { found } from '../http/errors.js';
 import { idOf, parse } from '../http/input.js';
@@ -22,10 +23,7 @@ const withItemNumbers = async (db, lines) => {
   const products = keyBy(
     await db('products')
       .select('id', 'itemNumber')
-      .whereIn(
-        'id',
-        lines.map(line => line.productId),
-      ),
+      .whereIn('id', uniq(lines.map(line => line.productId))),
     'id',
   );
   return lines.map(line => ({

@@ -54,18 +54,17 @@ export const readOrderFile = async (
   bytes,
   chosenColumns,
 ) => {
-  const {
-    titles,
-    columns,
-    rows: table,
-  } = await readOnWorker(workers, bytes, chosenColumns);
+  const { titles, columns, rows } = await readOnWorker(
+    workers,
+    bytes,
+    chosenColumns,
+  );
 
   await catalog.refresh();
-  const rows = await mapInTurns(table, ({ kind, ...row }) => ({
-    ...row,
-    matches: matchCell(catalog, row.code, kind),
-  }));
-  const allMatches = rows.flatMap(row => row.matches);
+  const nominees = await mapInTurns(rows, ({ code, kind }) =>
+    matchCell(catalog, code, kind),
+  );
+  const allMatches = nominees.flat();
   const products = await loadProducts(db, store, [
     ...new Set(allMatches.map(match => match.id)),
   ]);
@@ -74,28 +73,32 @@ export const readOrderFile = async (
     allMatches.filter(match => match.isItemNumber).length <
       allMatches.length / 5;
 
-  const toResult = ({ matches: nominated, qtyText, isTangled, ...row }) => {
+  const toResult = (
+    { row, code, description, qtyText, isTangled, isHidden },
+    at,
+  ) => {
+    const nominated = nominees[at];
     const candidates = ifAnyOffered(
       nominated.map(match => products.get(match.id)).filter(Boolean),
     );
     const matches = candidates.length > 0 ? nominated : [];
-    const doubt = doubtAbout(
-      { code: row.code, matches, isTangled },
-      isMostlyBarcodes,
-    );
+    const doubt = doubtAbout({ code, matches, isTangled }, isMostlyBarcodes);
     const product = doubt ? null : candidates[0];
     const qtyProblem = quantityProblem(qtyText, product);
     const isQtySure =
       !qtyProblem &&
       !isTangled &&
-      !row.isHidden &&
+      !isHidden &&
       matches.every(({ pack }) => pack === 'unit');
     return {
-      ...row,
+      row,
+      code,
+      description,
+      isHidden,
       qty: isQtySure ? readQuantity(qtyText).number : null,
       product,
       candidates: doubt ? candidates : [],
-      problem: row.isHidden
+      problem: isHidden
         ? HIDDEN
         : (doubt ?? productProblem(product) ?? qtyProblem),
     };

@@ -1,6 +1,7 @@
 // The half of reading an order file that needs no catalog. It runs on a worker thread.
 import { MAX_LINES } from '@amberline/rules/limits';
 import compact from 'lodash/compact.js';
+import truncate from 'lodash/truncate.js';
 import { codeOf } from '../files/cells.js';
 import { checkRowCount, readTable } from '../files/readTable.js';
 import { findColumns } from './columns.js';
@@ -15,17 +16,22 @@ const isTangledRow = (cells, { headings, width, numbersBeforeQuantity }) =>
   numbersBeforeQuantity.some(index => /[a-z]{3}/i.test(cells[index] ?? '')) ||
   cells.some(cell => /\n.{0,2}\d{4}/.test(cell));
 
+// The answer repeats these cells, so that the buyer knows the row.
+const short = (text = '') => truncate(text, { length: 200 });
+
 const readRow = ({ row, cells, isHidden }, columns) => {
   const { index, kind } =
     columns.codes.find(column => cells[column.index]) ?? columns.codes[0];
   return {
     row,
-    code: codeOf(cells[index] ?? ''),
+    code: codeOf(short(cells[index])),
     kind,
     isHidden,
     isTangled: isTangledRow(cells, columns),
-    qtyText: compact([cells[columns.quantity], cells[columns.unit]]).join(' '),
-    description: cells[columns.description] ?? '',
+    qtyText: short(
+      compact([cells[columns.quantity], cells[columns.unit]]).join(' '),
+    ),
+    description: short(cells[columns.description]),
   };
 };
 

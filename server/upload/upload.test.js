@@ -231,6 +231,14 @@ test('a first row with no code is kept', async () => {
   ).toEqual([2, 3]);
 });
 
+test('a very long description is cut short in the answer', async () => {
+  const [{ description }] = await rowsOf(
+    `NDC,Description,Qty\n${atorvastatin.ndc},${'Tablets '.repeat(250)},3`,
+  );
+
+  expect(description).toHaveLength(200);
+});
+
 test('the answer names the columns that were used', async () => {
   expect((await upload(CLEAN)).body).toMatchObject({
     codeColumn: 0,

@@ -8,8 +8,8 @@ const startLane = () => {
     filename: new URL('./thread.js', import.meta.url).href,
     // A thread can take 200 MB, and gives it back only when it stops.
     resourceLimits: {
-      maxOldGenerationSizeMb: 160,
-      maxYoungGenerationSizeMb: 16,
+      maxOldGenerationSizeMb: 96,
+      maxYoungGenerationSizeMb: 8,
     },
     maxThreads: 1,
     minThreads: 0,

@@ -2,7 +2,12 @@
 import { ifAnyOffered } from '@amberline/rules/barcodes';
 import { todayIn } from '@amberline/rules/calendar';
 import { createCatalogIndex } from '@amberline/rules/catalogIndex';
-import { pageNoOf, stockOf, unpackRows } from '@amberline/rules/catalogPages';
+import {
+  pageNoOf,
+  stockOf,
+  unpackProducts,
+  unpackRows,
+} from '@amberline/rules/catalogPages';
 import { cheapestFirst } from '@amberline/rules/equivalents';
 import { bestOffer, isAvailable, stockStatus } from '@amberline/rules/prices';
 import { rowsOf } from '@amberline/rules/search/packages';
@@ -18,7 +23,8 @@ export const createDeviceCatalog = timeZone => {
   /** Without a `page`, that page no longer exists. */
   const setPage = (id, page) => {
     const [kind, pageNo] = id.split('-');
-    const records = page ? unpackRows(page) : [];
+    const unpack = kind === 'products' ? unpackProducts : unpackRows;
+    const records = page ? unpack(page) : [];
     if (kind === 'products') {
       pages.products.set(pageNo, records);
       index.setPage(pageNo, records);
