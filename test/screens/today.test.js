@@ -35,6 +35,14 @@ test("the store's draft is one tap away", async () => {
   expect(await quantity(atorvastatin, 3)).toBeOnTheScreen();
 });
 
+test("a draft that Add wouldn't go to says so", async () => {
+  await givenDraft(server.colleague, [[atorvastatin, 3]]);
+
+  await openApp(server);
+
+  expect(await text(/Open it to add to it/)).toBeOnTheScreen();
+});
+
 test('the cut-off shows before there is any draft', async () => {
   await server.db('stores').update({ cutoffTime: '19:00' });
 

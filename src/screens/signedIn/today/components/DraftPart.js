@@ -8,6 +8,7 @@ import usePane from '../../../../hooks/screen/usePane';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
 import useMissingRole from '../../../../hooks/tasks/useMissingRole';
 import { selectStore } from '../../../../redux/slices/accountSlice';
+import { selectActiveDraft } from '../../../../redux/slices/copiesSlice';
 import {
   isInUse,
   selectDraftsInUse,
@@ -25,6 +26,7 @@ const DraftPart = () => {
   const today = useToday();
   const { cutoffTime } = useSelector(selectStore);
   const missingRole = useMissingRole('buyer');
+  const active = useSelector(selectActiveDraft);
   const inUse = useSelector(state => selectDraftsInUse(state)[0]);
   const listed = useSavedList(draftsQuery()).items;
   const draft = inUse ?? listed?.find(isInUse);
@@ -50,7 +52,11 @@ const DraftPart = () => {
       icon="cart-outline"
       tone="accent"
       title={`Draft: ${draft.name}`}
-      detail={dotted(countOf(lineCount, 'line'), dollars(total))}
+      detail={dotted(
+        countOf(lineCount, 'line'),
+        dollars(total),
+        !active && !missingRole && 'Open it to add to it',
+      )}
       note={<Cutoff />}
       onPress={() => open(draft)}
     />
