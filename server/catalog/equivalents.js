@@ -5,7 +5,7 @@ import { loadRecalledIds } from '../articles/queries.js';
 import { loadProducts, selectProducts } from './products.js';
 
 // A line may have dozens of candidates.
-const LINES_PER_QUERY = 250;
+const LINES_PER_QUERY = 500;
 
 export const selectBuyable = async (db, store, condition, values, fields) => {
   const inStock = `${condition} AND qtyAvailable > 0 AND NOT discontinued`;
@@ -30,10 +30,10 @@ export const rankEquivalents = async (db, store, { id, equivalenceGroup }) => {
 };
 
 // The rule is swapFor's. This only spares it the many products that could never pass.
-const MAY_REPLACE_A_LINE = `products.id IN (
+const SAME_PACKAGES = `
   SELECT other.id FROM products own
   JOIN products other USING (equivalenceGroup, size, packQty)
-  WHERE own.id IN (:ids))`;
+  WHERE own.id IN (:ids)`;
 
 const SWAP_FIELDS = [
   'id',
@@ -44,21 +44,19 @@ const SWAP_FIELDS = [
 ];
 
 const chooseSwaps = async (db, store, lines) => {
-  const candidates = await selectBuyable(
-    db,
-    store,
-    MAY_REPLACE_A_LINE,
-    {
-      ids: lines.map(line => line.productId),
-    },
-    SWAP_FIELDS,
-  );
+  const ids = lines.map(line => line.productId);
+  // A line's own product is among these too.
+  const [candidates, recalledIds] = await Promise.all([
+    selectBuyable(
+      db,
+      store,
+      `products.id IN (${SAME_PACKAGES})`,
+      { ids },
+      SWAP_FIELDS,
+    ),
+    loadRecalledIds(db, db.raw(SAME_PACKAGES, { ids })),
+  ]);
   const byGroup = groupBy(candidates, 'equivalenceGroup');
-  // A line's own product is among these, unless it needs a swap anyway.
-  const recalledIds = await loadRecalledIds(
-    db,
-    candidates.map(product => product.id),
-  );
   return lines.flatMap(line => {
     const swap = swapFor(
       store.today,
