@@ -1,4 +1,4 @@
-import argon2 from 'argon2';
+import * as argon2 from '@node-rs/argon2';
 import bcrypt from 'bcrypt';
 import pLimit from 'p-limit';
 
