@@ -14,7 +14,7 @@ import { runWarehouse } from './warehouse.js';
 
 const serve = async () => {
   const context = createContext(settings);
-  const { db, catalog } = context;
+  const { db, catalog, priceGuide } = context;
   await migrate(db);
 
   const app = express();
@@ -36,7 +36,7 @@ const serve = async () => {
     await loadFixtures(db, wholesaler);
     console.log('Filled the dev database.');
   }
-  await catalog.refresh();
+  await Promise.all([catalog.refresh(), priceGuide.refresh()]);
   startJobs(context);
   runWarehouse(db, wholesaler);
   console.log(`Ready on ${ORIGIN}`);

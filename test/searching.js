@@ -27,6 +27,8 @@ const SHELF = `
   CARBIDOPA-LEVODOPA 25-100 TAB | carbidopa and levodopa
   CARBIDOPA-LEVODOPA 25-250 TAB | carbidopa and levodopa
   CARBIDOPA-LEVODOPA-ENTA 25-100-200 MG | carbidopa, levodopa and entacapone
+  CHLORHEXIDINE 0.12% RINSE | chlorhexidine
+  CHLORHEXIDINE 4% LIQUID | chlorhexidine
   CODEINE SULFATE 30 MG TABLET | codeine sulfate
   COLASA 250 MG CAPSULE | mesalamine | Colasa
   CONJUGATED ESTROGENS 0.3 MG TB | estrogens, conjugated
@@ -80,6 +82,8 @@ const SHELF = `
   MECLIZINE 25 MG TABLET | meclizine
   METFORMIN HCL 1,000 MG TAB | metformin
   METFORMIN HCL ER 500 MG TABLET | metformin
+  METHYLPREDNISOLONE 4 MG DOSEPK | methylprednisolone
+  METHYLPREDNISOLONE 4 MG TABLET | methylprednisolone
   METOPROLOL SUCC ER 50 MG TAB | metoprolol succinate
   METOPROLOL TARTRATE 50 MG TAB | metoprolol tartrate
   METRONIDAZOLE 0.75% VAGINAL GEL | metronidazole
@@ -96,6 +100,7 @@ const SHELF = `
   NITROFURANTOIN MCR 100 MG CAP | nitrofurantoin macrocrystals
   NITROFURANTOIN MONO-MCR 100 MG CAP | nitrofurantoin (monohydrate/macrocrystals)
   NYSTATIN 100,000 UNIT/GM POWD | nystatin
+  NYSTATIN 100,000 UNIT/ML SUSP | nystatin
   OFLOXACIN 0.3% EAR DROPS | ofloxacin
   OFLOXACIN 0.3% EYE DROPS | ofloxacin
   ONDANSETRON HCL 4 MG TABLET | ondansetron
@@ -106,6 +111,7 @@ const SHELF = `
   POTASSIUM CL ER 20 MEQ TABLET | potassium chloride
   PREDNISONE 5 MG TAB DOSE PACK | prednisone
   PREDNISONE 5 MG TABLET | prednisone
+  PROMETHAZINE 12.5 MG SUPPOS | promethazine
   SOMATROPIN 5 MG VIAL | somatropin
   SUGAMET XR 50-500 MG TABLET | canagliflozin and metformin | Sugamet XR
   SULFAMETHOXAZOLE-TMP DS TABLET | sulfamethoxazole and trimethoprim

@@ -68,8 +68,10 @@ const isEqual = (a, b) => Math.abs(a - b) < 1e-9;
 
 const inMg = ({ value, unit }) => value * MG_IN[unit];
 
-export const isConcentration = ({ unit, per }) =>
-  unit === '%' || per?.unit === 'ml' || per?.unit === 'g';
+const isPerMlOrGram = ({ per }) => per?.unit === 'ml' || per?.unit === 'g';
+
+export const isConcentration = amount =>
+  amount.unit === '%' || isPerMlOrGram(amount);
 
 const concentrationOf = ({ value, unit, per }) =>
   unit === '%'
@@ -97,9 +99,10 @@ const isSameQuantity = (typed, stated) => {
 /** 0.125 mg is 125 mcg, and 40 mg is 40 mg/0.4 mL. But 10 mg/mL is not 10 mg/5 mL. */
 export const isSameAmount = (typed, stated) =>
   isSameQuantity(typed, stated) &&
-  (typed.per?.unit !== 'ml' ||
+  (!isPerMlOrGram(typed) ||
     !stated.per ||
-    (stated.per.unit === 'ml' && typed.per.value === stated.per.value));
+    (typed.per.unit === stated.per.unit &&
+      typed.per.value === stated.per.value));
 
 /** 2 mg/mL is 4 mg/2 mL, and is 0.2%. */
 export const isSameConcentration = (typed, stated) => {
@@ -108,7 +111,6 @@ export const isSameConcentration = (typed, stated) => {
   return (
     isConcentration(wanted) &&
     isConcentration(stated) &&
-    (!wanted.per || !stated.per || wanted.per.unit === stated.per.unit) &&
     (!wanted.unit || measureOf(wanted) === measureOf(stated)) &&
     isClose(concentrationOf(wanted), concentrationOf(stated))
   );

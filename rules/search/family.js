@@ -1,5 +1,5 @@
-// A family is the packages that share a name. Most are never searched for, so what a family is
-// made of is read on first use, and kept until its packages change.
+// A family is the packages that share a name. What it is made of is read on first use, so that a
+// device starts quickly, and is kept until its packages change.
 import memoize from 'lodash/memoize.js';
 import { amountsOf, numeralsOf } from './amounts.js';
 import { DEVICES } from './tables/forms.js';
@@ -22,6 +22,8 @@ const BETWEEN_INGREDIENTS = /[,;/&+]|\b(?:and|with)\b|-(?![a-z]{4}\b)/i;
 const FROM_FIRST_NUMBER = /.?\d.*/;
 const INSULIN_STRENGTH = /\bu-?([1-5]00)\b/i;
 const DOSE_PACK = /\bdose pa/i;
+// A liquid is oral if it comes by the teaspoon. Any other may be a skin wash.
+const BY_THE_TEASPOON = /\/5 ?ml liq/i;
 const FORM_OF_DEVICE = byWord(DEVICES);
 
 export const createFamily = (name, words) => ({
@@ -32,6 +34,7 @@ export const createFamily = (name, words) => ({
 });
 
 export const addPackage = (family, product) => {
+  // `push` would make room for 16 more, and most families have one or two.
   family.products = family.products.concat(product);
   family.known = null;
 };
@@ -115,7 +118,7 @@ export const strengthsOf = remembered(family => {
   );
 });
 
-/** What a search asks of every family that has one of its words, which can be thousands. */
+/** For a server, which has time to: a search may ask these of thousands of families. */
 export const readAhead = family => {
   ingredientsOf(family);
   strengthsOf(family);
@@ -133,7 +136,8 @@ export const traitsOfFamily = remembered(family => {
     family.words
       .filter(word => word !== barred)
       .map(word => FORM_OF_DEVICE.get(word) ?? word)
-      .concat(DOSE_PACK.test(family.name) ? 'dosepak' : []),
+      .concat(DOSE_PACK.test(family.name) ? 'dosepak' : [])
+      .concat(BY_THE_TEASPOON.test(family.name) ? 'oral' : []),
   );
   const generic = traitsOfShared(genericNameOf(family));
   const described = traitsOfShared(commonest(family.products, 'description'));

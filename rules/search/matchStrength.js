@@ -14,6 +14,8 @@ import { isPill } from './words.js';
 // The 28 of "YASMIN 28" is no strength.
 const isStrength = ({ unit, isAlone }) => Boolean(unit) || !isAlone;
 
+const isSolid = form => isPill(form) || form === 'suppository';
+
 const isInName = (typed, family) =>
   strengthsOf(family).some(stated => isSameAmount(typed, stated));
 
@@ -120,7 +122,7 @@ const compareOne = ({ strengths, numbers, sizes }, at, family, left) => {
   if (typed.unit === 'unit' && !typed.isAlone) {
     return EQUIVALENT;
   }
-  return at < ingredientsOf(family).length ? UNSTATED : DIFFERENT;
+  return at > 1 && at < ingredientsOf(family).length ? UNSTATED : DIFFERENT;
 };
 
 /** A number that could have been the strength that is left over is not taken for a size. */
@@ -146,7 +148,7 @@ export const compareStrength = (query, family) => {
   }
   if (
     strengths.some(isConcentration) &&
-    traitsOfFamily(family).forms.some(isPill)
+    traitsOfFamily(family).forms.some(isSolid)
   ) {
     return DIFFERENT;
   }

@@ -79,8 +79,10 @@ export const loadSwaps = async (db, store, lines) => {
     swaps.map(({ product }) => product.id),
   );
   // Each keeps the price that its saving was worked out from.
-  return swaps.map(({ product: { id, price }, ...swap }) => ({
-    product: { ...chosen.get(id), price },
-    ...swap,
-  }));
+  return swaps
+    .filter(({ product }) => chosen.has(product.id))
+    .map(({ product: { id, price }, ...swap }) => ({
+      product: { ...chosen.get(id), price },
+      ...swap,
+    }));
 };

@@ -66,8 +66,8 @@ export const settleClaim = async (trx, id, { seenAmount, ...outcome }) => {
       wholesalerNote: note,
       settledAt: trx.fn.now(3),
     });
-  // What it had taken and was not credited is free for the others.
-  if (status === 'declined' || creditedAmount !== claim.amount) {
+  // What a declined claim had taken is free for the others.
+  if (status === 'declined') {
     await followInvoice(trx, claim.invoiceId);
   }
 };

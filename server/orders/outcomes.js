@@ -64,24 +64,38 @@ const withMissing = (billed, claimed) => {
   });
 };
 
-/** Gives orders that have their lines what `outcomeOf` finds. */
-export const withOutcomes = async (db, orders) => {
+const loadBilling = async (db, orders) => {
+  if (orders.length === 0) {
+    return { billed: [], products: {} };
+  }
   const ids = orders.map(order => order.id);
-  const [invoicedIds, billed, claimed] = await Promise.all([
-    invoicesOfOrders(db, ids).whereRaw(IS_ITEMIZED).pluck('orderId'),
+  const lines = orders.flatMap(order => order.lines);
+  const [billed, claimed] = await Promise.all([
     loadBilled(db, ids),
     loadClaimedShort(db, ids),
   ]);
-  const billedByOrder = groupBy(withMissing(billed, claimed), 'orderId');
-  const products = await loadUnmatchedProducts(
-    db,
-    orders.flatMap(order => (billedByOrder[order.id] ? order.lines : [])),
-    billed,
+  return {
+    billed: withMissing(billed, claimed),
+    products: await loadUnmatchedProducts(db, lines, billed),
+  };
+};
+
+/** Gives orders that have their lines what `outcomeOf` finds. */
+export const withOutcomes = async (db, orders) => {
+  const ids = orders.map(order => order.id);
+  const invoicedIds = new Set(
+    await invoicesOfOrders(db, ids).whereRaw(IS_ITEMIZED).pluck('orderId'),
   );
+  const { billed, products } = await loadBilling(
+    db,
+    orders.filter(order => invoicedIds.has(order.id)),
+  );
+
+  const billedByOrder = groupBy(billed, 'orderId');
   return orders.map(order => ({
     ...order,
     ...outcomeOf(
-      { ...order, hasInvoice: invoicedIds.includes(order.id) },
+      { ...order, hasInvoice: invoicedIds.has(order.id) },
       billedByOrder[order.id] ?? [],
       products,
     ),

@@ -6,7 +6,7 @@ import { Refusal } from '../http/errors.js';
 const startLane = () => {
   const pool = new Piscina({
     filename: new URL('./thread.js', import.meta.url).href,
-    // A thread can take 200 MB, and gives it back only when it stops.
+    // A thread can take 130 MB, and gives it back only when it stops.
     resourceLimits: {
       maxOldGenerationSizeMb: 96,
       maxYoungGenerationSizeMb: 8,

@@ -5,12 +5,10 @@ export const ROUTE_CODES = {
   ex: 'topical',
   ij: 'injection',
   im: 'intramuscular',
-  in: 'inhalation',
   iv: 'intravenous',
   mt: 'oral',
   na: 'nasal',
   op: 'ophthalmic',
-  or: 'oral',
   ot: 'otic',
   po: 'oral',
   re: 'rectal',
@@ -20,7 +18,6 @@ export const ROUTE_CODES = {
 };
 
 export const CODES_AFTER_ROUTE = {
-  aepb: 'inhaler',
   aero: 'aerosol',
   aers: 'aerosol',
   caps: 'capsule',

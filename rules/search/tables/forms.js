@@ -21,7 +21,7 @@ export const FORMS = {
   concentrate: 'concentrate conc',
   drops: 'drops drop drp gtt gtts eyedrop eyedrops',
   spray: 'spray sprays spry spr',
-  inhaler: 'inhaler inhalers inhalr inhlr inh mdi hfa',
+  inhaler: 'inhaler inhalers inhalr inhlr inh mdi hfa aepb',
   aerosol: 'aerosol aero aers aer',
   nebulizer: 'nebulizer nebulization nebu neb nebs nebules',
 
@@ -107,9 +107,9 @@ export const ROUTES = {
 export const ROUTES_OF_FORM = {
   tablet: 'mouth',
   capsule: 'mouth lungs',
+  dosepak: 'mouth',
   lozenge: 'mouth',
   syrup: 'mouth',
-  liquid: 'mouth eye ear nose skin',
   solution: 'mouth eye ear nose lungs skin needle',
   suspension: 'mouth eye ear lungs skin rectum needle',
   drops: 'eye ear mouth nose',
