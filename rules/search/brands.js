@@ -15,11 +15,11 @@ import { ingredientWordsOf, isNameWord, traitsOf, wordsOf } from './words.js';
  */
 
 export const isMadeLike = (brand, family) =>
-  brand.ingredients.every(words =>
-    words.every(word => drugWordsOf(family).includes(word)),
-  ) &&
   ingredientsOf(family).every(words =>
     brand.ingredients.some(own => own.some(word => words.includes(word))),
+  ) &&
+  brand.ingredients.every(words =>
+    words.every(word => drugWordsOf(family).includes(word)),
   );
 
 // The DS of Bactrim DS is a strength, which a generic must have too.

@@ -1,7 +1,7 @@
 // A family is the packages that share a name. What it is made of is read on first use, so that a
 // device starts quickly, and is kept until its packages change.
 import memoize from 'lodash/memoize.js';
-import { amountsOf, numeralsOf } from './amounts.js';
+import { amountsOf } from './amounts.js';
 import { DEVICES } from './tables/forms.js';
 import { MARKED_STRENGTHS } from './tables/phrases.js';
 import {
@@ -30,30 +30,31 @@ export const createFamily = (name, words) => ({
   name,
   words,
   products: [],
-  known: null,
+  genericName: null,
+  ingredients: null,
+  drugWords: null,
+  strengths: null,
+  traits: null,
 });
 
-export const addPackage = (family, product) => {
-  // `push` would make room for 16 more, and most families have one or two.
-  family.products = family.products.concat(product);
-  family.known = null;
+const setPackages = (family, products) => {
+  family.products = products;
+  family.genericName = null;
+  family.ingredients = null;
+  family.drugWords = null;
+  family.strengths = null;
+  family.traits = null;
 };
 
-export const removePackage = (family, product) => {
-  family.products = family.products.filter(other => other !== product);
-  family.known = null;
-};
+// `push` would make room for 16 more, and most families have one or two.
+export const addPackage = (family, product) =>
+  setPackages(family, family.products.concat(product));
 
-let slotCount = 0;
-
-/** Gives `read` a slot of its own in what is known of each family. */
-const remembered = read => {
-  const slot = slotCount++;
-  return family => {
-    family.known ??= Array(slotCount);
-    return (family.known[slot] ??= read(family));
-  };
-};
+export const removePackage = (family, product) =>
+  setPackages(
+    family,
+    family.products.filter(other => other !== product),
+  );
 
 /** Thousands of families share their generic name, their description, or "10 MG TABLET". */
 const shared = read => Object.assign(memoize(read), { cache: new Map() });
@@ -88,25 +89,24 @@ const ingredientsOfGeneric = shared(text =>
   ingredientsIn(text.split(BETWEEN_INGREDIENTS)),
 );
 
-export const genericNameOf = remembered(family =>
-  commonest(family.products, 'genericName'),
-);
+export const genericNameOf = family =>
+  (family.genericName ??= commonest(family.products, 'genericName'));
 
 /** The words of each ingredient. Without a generic name, the start of the name has to do. */
-export const ingredientsOf = remembered(family =>
-  genericNameOf(family)
+export const ingredientsOf = family =>
+  (family.ingredients ??= genericNameOf(family)
     ? ingredientsOfGeneric(genericNameOf(family))
-    : ingredientsIn(family.name.replace(/ \d.*/, '').split(/[-/]/)),
-);
+    : ingredientsIn(family.name.replace(/ \d.*/, '').split(/[-/]/)));
 
 /** The words that hold for every package. */
-export const drugWordsOf = remembered(family =>
-  family.words.concat(wordsOfShared(genericNameOf(family))),
-);
+export const drugWordsOf = family =>
+  (family.drugWords ??= family.words.concat(
+    wordsOfShared(genericNameOf(family)),
+  ));
 
 export const nameWordsOf = family => family.words.filter(isNameWord);
 
-export const strengthsOf = remembered(family => {
+const readStrengths = family => {
   const marked = MARKED_STRENGTHS.find(
     ({ drug, mark }) =>
       family.words.includes(drug) &&
@@ -116,7 +116,10 @@ export const strengthsOf = remembered(family => {
   return amountsOfEnding(
     marked?.strength ?? FROM_FIRST_NUMBER.exec(name)?.[0] ?? '',
   );
-});
+};
+
+export const strengthsOf = family =>
+  (family.strengths ??= readStrengths(family));
 
 /** For a server, which has time to: a search may ask these of thousands of families. */
 export const readAhead = family => {
@@ -124,13 +127,11 @@ export const readAhead = family => {
   strengthsOf(family);
 };
 
-export const numeralsOfFamily = remembered(family => numeralsOf(family.name));
-
 /**
  * A name is often cut short before its form or release, which the generic name or description then
  * supplies. But only some makers put those there, so they never make a family a surer fit.
  */
-export const traitsOfFamily = remembered(family => {
+const readTraits = family => {
   const barred = NOT_FOR.exec(family.name)?.[1].toLowerCase() ?? '';
   const named = traitsAmong(
     family.words
@@ -154,4 +155,6 @@ export const traitsOfFamily = remembered(family => {
     releaseMarks: named.releaseMarks,
     salts: named.salts.concat(generic.salts),
   };
-});
+};
+
+export const traitsOfFamily = family => (family.traits ??= readTraits(family));

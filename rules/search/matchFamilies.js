@@ -1,8 +1,6 @@
 // Finds every family of the drug that was asked for, and how well each fits.
 import minBy from 'lodash/minBy.js';
 import partition from 'lodash/partition.js';
-import size from 'lodash/size.js';
-import sumBy from 'lodash/sumBy.js';
 import { DETAILS, matchDetails } from './matchDetails.js';
 import { matchDrug } from './matchDrug.js';
 import {
@@ -20,7 +18,7 @@ const genericsOf = (index, brand) =>
     brand.ingredients
       .flat()
       .map(word => index.phrasesWith(['name', 'genericName'], [word])),
-    phrases => sumBy(phrases, ({ families }) => size(families)),
+    'length',
   ) ?? [];
 
 const candidatesFor = (index, terms) => {

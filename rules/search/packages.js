@@ -66,9 +66,9 @@ export const rowsOf = (
   return bestOf(offered, count).map(each => ({
     price: each.price,
     match: {
-      ...why,
       timesBought: each.timesBought,
       packageCount: offered.length,
+      ...why,
     },
     ...each.product,
   }));

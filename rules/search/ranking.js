@@ -1,11 +1,10 @@
 // The order of the names that a search finds. The first rule that tells two matches apart decides,
 // and the lower answer comes first: false before true.
-import { isConcentration } from './amounts.js';
+import { isConcentration, numeralsOf } from './amounts.js';
 import { dosingHoursOf } from './dosing.js';
 import {
   ingredientsOf,
   nameWordsOf,
-  numeralsOfFamily,
   strengthsOf,
   traitsOfFamily,
 } from './family.js';
@@ -34,7 +33,7 @@ const NARROW = listed(NARROW_FORMS);
 
 /** Each of the name's numbers answers for one that was typed. */
 const countLacking = (numerals, family) => {
-  const left = [...numeralsOfFamily(family)];
+  const left = numeralsOf(family.name);
   return numerals.filter(
     numeral =>
       !left.includes(numeral) || !left.splice(left.indexOf(numeral), 1),

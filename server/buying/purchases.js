@@ -1,5 +1,6 @@
 // What a store has bought in the last year. Every search asks, and a year of lines is slow to add
 // up, so the sums are kept for as long as the store's orders and invoices stand as they were.
+import { setImmediate } from 'node:timers/promises';
 import { ON_ORDER_STATUSES } from '@amberline/rules/orders';
 import { subDays } from 'date-fns';
 import groupBy from 'lodash/groupBy.js';
@@ -74,7 +75,8 @@ export const createPurchases = db => {
   const using = async (store, work) => {
     const known = kept.get(store.id);
     const [current, answer] = await Promise.all([
-      of(store),
+      // Once the work has sent its own query.
+      setImmediate(store).then(of),
       known && work(known),
     ]);
     return current === known ? answer : work(current);
