@@ -68,13 +68,15 @@ const withRecallFacts = async (db, store, rows) => {
     .select('articleId', 'productId', 'addedAt')
     .whereIn('articleId', ids);
   const allProductIds = [...new Set(allLinks.map(link => link.productId))];
-  const [bought, received] = await Promise.all(
-    [loadPurchases, loadReceivedLots].map(async load =>
-      groupBy(await load(db, store, allProductIds), 'productId'),
-    ),
-  );
+  const [purchases, lots, answers] = await Promise.all([
+    loadPurchases(db, store, allProductIds),
+    loadReceivedLots(db, store, allProductIds),
+    loadAnswers(db, store, ids),
+  ]);
+  const bought = groupBy(purchases, 'productId');
+  const received = groupBy(lots, 'productId');
   const linksOf = groupBy(allLinks, 'articleId');
-  const answersOf = groupBy(await loadAnswers(db, store, ids), 'articleId');
+  const answersOf = groupBy(answers, 'articleId');
 
   return rows.map(({ updatedAt, ...row }) => {
     const links = linksOf[row.id] ?? [];

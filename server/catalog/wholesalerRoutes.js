@@ -16,14 +16,15 @@ import { mapInTurns } from '../workers/mapInTurns.js';
 import { withProductIds } from './products.js';
 
 const MAX_ITEMS = 10_000;
+const ITEMS_PER_CHECK = 50;
 const PRICES_PER_BATCH = 1000;
 
 const productsBody = z.strictObject({
   items: z.array(z.unknown()).max(MAX_ITEMS),
 });
 
-// Keyed by its place in the body, so that a refusal names that.
-const oneItem = z.strictObject({
+// Keyed by their places in the body, so that a refusal names those.
+const someItems = z.strictObject({
   items: z.record(
     z.string(),
     z.strictObject({
@@ -36,11 +37,13 @@ const oneItem = z.strictObject({
 });
 
 // With many tiers, a body holds a quarter of a million prices.
-const parseItems = body =>
-  mapInTurns(
-    parse(productsBody, body).items,
-    (item, at) => parse(oneItem, { items: { [at]: item } }).items[at],
+const parseItems = async body => {
+  const placed = Object.entries(parse(productsBody, body).items);
+  const checked = await mapInTurns(chunk(placed, ITEMS_PER_CHECK), some =>
+    parse(someItems, { items: Object.fromEntries(some) }),
   );
+  return checked.flatMap(({ items }) => Object.values(items));
+};
 
 // Where a product comes twice, the later price stands.
 const priceRowsOf = ([productId, items]) =>

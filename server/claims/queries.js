@@ -76,12 +76,16 @@ export const packKey = ({ productId, serial }) => `${productId} ${serial}`;
 
 /** A Set with the `packKey` of each of these packs whose serial is on a claim that was not declined. */
 export const loadClaimedPacks = async (db, store, packs) => {
+  const serials = packs.map(pack => pack.serial).filter(Boolean);
+  if (serials.length === 0) {
+    return new Set();
+  }
   const claimed = await db('invoices')
     .select('productId', 'serial')
     .join('claims', 'invoiceId', 'invoices.id')
     .join('claim_lines', 'claimId', 'claims.id')
     .where({ storeId: store.id })
     .whereNot({ status: 'declined' })
-    .whereIn('serial', packs.map(pack => pack.serial).filter(Boolean));
+    .whereIn('serial', serials);
   return new Set(claimed.map(packKey));
 };

@@ -72,19 +72,16 @@ export const invoicesOfOrders = (db, orderIds) =>
 
 /** Oldest first, each with its totes. */
 export const loadInvoicesOfOrder = async (db, orderId) => {
-  const invoices = await invoicesOfOrders(db, [orderId])
-    .select('id', 'number', 'date', 'total')
-    .orderBy(['date', 'id']);
-  const totes = groupBy(
-    await loadTotes(
-      db,
-      invoices.map(invoice => invoice.id),
-    ),
-    'invoiceId',
-  );
+  const [invoices, totes] = await Promise.all([
+    invoicesOfOrders(db, [orderId])
+      .select('id', 'number', 'date', 'total')
+      .orderBy(['date', 'id']),
+    loadTotes(db, invoicesOfOrders(db, [orderId]).select('id')),
+  ]);
+  const totesOf = groupBy(totes, 'invoiceId');
   return invoices.map(invoice => ({
     ...invoice,
-    totes: totes[invoice.id] ?? [],
+    totes: totesOf[invoice.id] ?? [],
   }));
 };
 

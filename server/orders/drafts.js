@@ -155,10 +155,8 @@ export const deleteDraft = async (
   { shown, shownDetails } = {},
 ) => {
   const order = await lockDraft(trx, store, id);
-  const lines = await trx('order_lines').where({ orderId: id });
-  const unseen = lines.filter(
-    line => shown && line.qty > (shown[line.productId] ?? 0),
-  );
+  const lines = shown ? await trx('order_lines').where({ orderId: id }) : [];
+  const unseen = lines.filter(line => line.qty > (shown[line.productId] ?? 0));
   if (unseen.length > 0) {
     throw draftChanged(
       'A colleague has added to this order, so it was not deleted.',

@@ -144,21 +144,26 @@ const withProductsSentInstead = async (db, store, order) => {
   };
 };
 
+const loadWithOutcome = async (db, store, row) => {
+  const [order] = await withOutcomes(db, await withLines(db, store, [row]));
+  return withProductsSentInstead(db, store, order);
+};
+
 /** The whole order, with what became of it. */
 export const loadOrder = async (db, store, id) => {
   const row = found(
     await storeOrders(db, store).where({ id }).first(),
     'order',
   );
-  const order = toOrder(row, await loadStoredLines(db, store, [id]), store);
-  if (order.status === 'draft') {
-    return withNoOutcome(order);
+  if (row.status === 'draft') {
+    const [draft] = await withLines(db, store, [row]);
+    return withNoOutcome(draft);
   }
-  const [[outcome], invoices] = await Promise.all([
-    withOutcomes(db, [order]),
+  const [order, invoices] = await Promise.all([
+    loadWithOutcome(db, store, row),
     loadInvoicesOfOrder(db, id),
   ]);
-  return { ...(await withProductsSentInstead(db, store, outcome)), invoices };
+  return { ...order, invoices };
 };
 
 /** Edits and submits take this lock, and so happen one after another. */

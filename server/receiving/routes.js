@@ -130,12 +130,11 @@ export const receivingRoutes = ({ db }) => {
     };
     await writeOnce(db, req, trx => saveReceipt(trx, req, receipt));
 
-    const tote = await loadTote(db, req.store, receipt.toteId);
-    if (
-      await db('receipts')
-        .where({ id: receipt.id, isRecount: true })
-        .first('id')
-    ) {
+    const [tote, recount] = await Promise.all([
+      loadTote(db, req.store, receipt.toteId),
+      db('receipts').where({ id: receipt.id, isRecount: true }).first('id'),
+    ]);
+    if (recount) {
       const message = `${tote.receivedBy ?? 'Someone'} had already received this tote. Your counts are kept as a recount.`;
       throw new Refusal(409, 'tote_received', message, { tote });
     }
