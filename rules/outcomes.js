@@ -133,7 +133,7 @@ const outcomeOfLine = (line, billed, { isFinal, products }) => {
 };
 
 /**
- * The order's `lines`, each with its LineOutcome, and the `extras` that came unasked. `billed` is its
+ * `ofLine` gives a line's LineOutcome, and the `extras` are what came unasked. `billed` is the order's
  * invoices' lines, oldest first, each with its `missingQty`. `products` is by id, and needs only
  * those not billed as ordered.
  */
@@ -143,17 +143,8 @@ export const outcomeOf = ({ status, hasInvoice, lines }, billed, products) => {
     status === 'cancelled' || (status === 'invoiced' && hasInvoice);
   const filling = groupByOrdered(lines, billed, products);
   return {
-    // Node takes ten times as long to add fields to a spread copy, and a month has thousands of lines.
-    lines: lines.map(line =>
-      Object.assign(
-        {},
-        line,
-        outcomeOfLine(line, filling[line.productId] ?? [], {
-          isFinal,
-          products,
-        }),
-      ),
-    ),
+    ofLine: line =>
+      outcomeOfLine(line, filling[line.productId] ?? [], { isFinal, products }),
     extras: byProduct(filling[NOT_ORDERED]),
   };
 };

@@ -2,9 +2,12 @@
 // its reader takes it, so that it is never all in memory and other requests get their turns.
 import { once } from 'node:events';
 import { finished, Readable } from 'node:stream';
+import { setImmediate as othersTurn } from 'node:timers/promises';
+import { stringifyChunked } from '@discoveryjs/json-ext';
 import { groupsUpTo } from '../manyLines.js';
 
 const CHARACTERS_PER_BATCH = 250_000;
+const LINES_AT_ONCE = 1000;
 
 /** Yields the items that `load` makes of `rows`, in order. `sizeOf` says about how many characters a row comes to. */
 export async function* inBatches(rows, sizeOf, load) {
@@ -39,3 +42,15 @@ export const sendList = async (res, { batches, nextCursor = null }) => {
   const { value: firstItems = [] } = await batches.next();
   await sendParts(res.type('json'), partsOf(firstItems, batches, nextCursor));
 };
+
+async function* inTurns(document) {
+  for (const part of stringifyChunked(document)) {
+    yield othersTurn(part);
+  }
+}
+
+/** Answers with one order, invoice or tote, which may have thousands of lines. */
+export const sendDocument = (res, document) =>
+  document.lines?.length > LINES_AT_ONCE
+    ? sendParts(res.type('json'), inTurns(document))
+    : res.json(document);

@@ -5,7 +5,7 @@ import { listen } from '../../test/listen';
 import { until } from '../../test/time';
 import { answerError } from './errors.js';
 import { createLogger, logRequests } from './logging.js';
-import { inBatches, sendList } from './sendList.js';
+import { inBatches, sendDocument, sendList } from './sendList.js';
 
 let listener;
 let failures;
@@ -98,4 +98,16 @@ test('an endless list starts to arrive, and ends quietly when its reader leaves'
 
   await until(() => hasEnded);
   expect(failures).toEqual([]);
+});
+
+test('a long document arrives as the JSON that a short one would', async () => {
+  const line = { name: 'é"\n😀', at: new Date(0), gone: undefined, none: null };
+  const document = { id: 1, lines: Array(3000).fill(line) };
+  listener = await listen(
+    express().use(compression(), (_req, res) => sendDocument(res, document)),
+  );
+
+  const reply = await fetch(listener.url);
+
+  expect(await reply.text()).toBe(JSON.stringify(document));
 });

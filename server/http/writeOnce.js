@@ -2,14 +2,18 @@
 // write's own transaction, so it is kept exactly when the write is, and of two servers
 // that race, the second waits for the first and then finds the key taken.
 import { createHmac } from 'node:crypto';
+import { setImmediate as othersTurn } from 'node:timers/promises';
 import { configure } from 'safe-stable-stringify';
 import { v5 as uuidFromName, v7 as uuid } from 'uuid';
 import { z } from 'zod';
 import { inTransaction, insertIfNew } from '../database.js';
 import { Refusal } from './errors.js';
 import { parse } from './input.js';
+import { sendDocument } from './sendList.js';
 
 const UUIDS = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/gi;
+// About a thousand lines, which is enough to tell one write from another.
+const SEARCHED_FOR_IDS = 100_000;
 
 const withSortedFields = configure({ maximumDepth: 20 });
 
@@ -25,16 +29,19 @@ const keyOf = req => {
   return key === undefined ? null : parse(keyInput, key);
 };
 
+const textOf = ({ method, path, query = {}, body = {} }) =>
+  withSortedFields([method, path, query, body]);
+
 // The wholesaler's requests may hold a password, which must not be guessable from the table.
-const fingerprintOf = (req, { method, path, query = {}, body = {} }) =>
+const fingerprintOf = (req, text) =>
   createHmac('sha256', req.callerSecret ?? '')
-    .update(withSortedFields([method, path, query, body]))
+    .update(text)
     .digest('hex');
 
-/** Uses up the write's key, and answers whether it is the first to. */
-const isFirst = async (trx, req, write) => {
-  const key = { callerId: req.callerId, requestKey: write.key };
-  const fingerprint = fingerprintOf(req, write);
+/** Uses up a write's key, and answers whether it is the first to. */
+const isFirst = async (trx, req, requestKey, text) => {
+  const key = { callerId: req.callerId, requestKey };
+  const fingerprint = fingerprintOf(req, text);
   if (await insertIfNew(trx, 'idempotency_keys', { ...key, fingerprint })) {
     return true;
   }
@@ -52,13 +59,16 @@ const isFirst = async (trx, req, write) => {
 /** Answers what `work` does, or undefined for a repeat. */
 export const writeOnce = async (db, req, work) => {
   const { method, baseUrl, path, query, body } = req;
-  const asked = { key: keyOf(req), method, path: baseUrl + path, query, body };
+  const key = keyOf(req);
+  // A large body has just been checked, and is about to be gone through again.
+  await othersTurn();
+  const text = textOf({ method, path: baseUrl + path, query, body });
   const write = () =>
     inTransaction(db, async trx =>
-      !asked.key || (await isFirst(trx, req, asked)) ? work(trx) : undefined,
+      !key || (await isFirst(trx, req, key, text)) ? work(trx) : undefined,
     );
   // Requests to one route that name the same id wait for the same row.
-  const ids = JSON.stringify([path, body]).match(UUIDS) ?? [];
+  const ids = text.slice(0, SEARCHED_FOR_IDS).match(UUIDS) ?? [];
   const rows = ids.map(id => req.route.path + id);
   return req.app.locals.inWriteTurn({ sender: req.store?.id, rows }, write);
 };
@@ -67,7 +77,7 @@ export const writeOnce = async (db, req, work) => {
 export const withoutRepeats = async (trx, req, writes) => {
   const firsts = [];
   for (const write of writes) {
-    if (await isFirst(trx, req, write)) {
+    if (await isFirst(trx, req, write.key, textOf(write))) {
       firsts.push(write);
     }
   }
@@ -87,6 +97,6 @@ export const answerWrite = async (req, res, load) => {
   if (wantsNoBody(req)) {
     res.status(204).end();
   } else {
-    res.json(await load());
+    await sendDocument(res, await load());
   }
 };

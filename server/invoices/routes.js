@@ -5,7 +5,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { dateInput, idOf, parse } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
-import { sendParts } from '../http/sendList.js';
+import { sendDocument, sendParts } from '../http/sendList.js';
 import { storeOrders } from '../orders/queries.js';
 import { writeInvoicesCsv } from './csv.js';
 import {
@@ -66,7 +66,10 @@ export const invoiceRoutes = ({ db, settings, workers }) => {
   });
 
   router.get('/invoices/:id', async (req, res) => {
-    res.json(await loadInvoice(db, req.store, idOf(req, 'invoice')));
+    await sendDocument(
+      res,
+      await loadInvoice(db, req.store, idOf(req, 'invoice')),
+    );
   });
 
   router.get('/invoices/:id/pdf', async (req, res) => {

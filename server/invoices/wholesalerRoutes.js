@@ -14,6 +14,7 @@ import {
   requiredText,
   signedMoneyInput,
 } from '../http/input.js';
+import { sendDocument } from '../http/sendList.js';
 import { writeOnce } from '../http/writeOnce.js';
 import { loadInvoice } from './queries.js';
 import { saveInvoice } from './saveInvoice.js';
@@ -60,7 +61,7 @@ export const invoiceWholesalerRoutes = ({ db }) => {
       await db('invoices').where({ number }).first(),
       'invoice',
     );
-    res.json(await loadInvoice(db, withToday(store), id));
+    await sendDocument(res, await loadInvoice(db, withToday(store), id));
   });
 
   return router;

@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import { invoicesOfOrders } from '../invoices/queries.js';
 import { groupByLines } from '../manyLines.js';
+import { mapInTurns } from '../workers/mapInTurns.js';
 
 const loadBilled = (db, orderIds) =>
   invoicesOfOrders(db, orderIds)
@@ -92,14 +93,20 @@ export const withOutcomes = async (db, orders) => {
   );
 
   const billedByOrder = groupBy(billed, 'orderId');
-  return orders.map(order => ({
-    ...order,
-    ...outcomeOf(
+  const outcomes = [];
+  for (const order of orders) {
+    const { ofLine, extras } = outcomeOf(
       { ...order, hasInvoice: invoicedIds.has(order.id) },
       billedByOrder[order.id] ?? [],
       products,
-    ),
-  }));
+    );
+    // Node takes ten times as long to add fields to a spread copy, and a month has thousands of lines.
+    const lines = await mapInTurns(order.lines, line =>
+      Object.assign({}, line, ofLine(line)),
+    );
+    outcomes.push({ ...order, lines, extras });
+  }
+  return outcomes;
 };
 
 const loadOutcomes = async (db, rows) => {

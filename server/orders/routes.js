@@ -21,6 +21,7 @@ import {
   parse,
 } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
+import { sendDocument } from '../http/sendList.js';
 import {
   answerWrite,
   keyInput,
@@ -126,7 +127,7 @@ export const orderRoutes = ({ db }) => {
   });
 
   router.get('/orders/:id', async (req, res) => {
-    res.json(await loadOrder(db, req.store, idOf(req, 'order')));
+    await sendDocument(res, await loadOrder(db, req.store, idOf(req, 'order')));
   });
 
   router.patch('/orders/:id', buyer, async (req, res) => {
@@ -181,7 +182,7 @@ export const orderRoutes = ({ db }) => {
       ...parse(submitBody, req.body),
     };
     await writeOnce(db, req, trx => submitOrder(trx, req.store, id, submit));
-    res.json(await loadOrder(db, req.store, id));
+    await sendDocument(res, await loadOrder(db, req.store, id));
   });
 
   return router;

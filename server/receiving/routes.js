@@ -22,6 +22,7 @@ import {
   parse,
 } from '../http/input.js';
 import { datedPage } from '../http/paging.js';
+import { sendDocument } from '../http/sendList.js';
 import { answerWrite, newIdFor, writeOnce } from '../http/writeOnce.js';
 import { touchInvoice } from '../invoices/queries.js';
 import { findTote, loadTote, totesLabelledLike } from './queries.js';
@@ -103,7 +104,7 @@ export const receivingRoutes = ({ db }) => {
   });
 
   router.get('/totes/:id', async (req, res) => {
-    res.json(await loadTote(db, req.store, idOf(req, 'tote')));
+    await sendDocument(res, await loadTote(db, req.store, idOf(req, 'tote')));
   });
 
   router.post('/totes/:id/start', receiver, async (req, res) => {
@@ -138,7 +139,7 @@ export const receivingRoutes = ({ db }) => {
       const message = `${tote.receivedBy ?? 'Someone'} had already received this tote. Your counts are kept as a recount.`;
       throw new Refusal(409, 'tote_received', message, { tote });
     }
-    res.json(tote);
+    await sendDocument(res, tote);
   });
 
   return router;
