@@ -204,5 +204,5 @@ export const withProductIds = async (db, items) => {
       `No product has the item number ${unknown.slice(0, 20).join(', ')}.`,
     );
   }
-  return items.map(item => ({ ...item, productId: ids.get(item.itemNumber) }));
+  return items.map(item => ({ productId: ids.get(item.itemNumber), ...item }));
 };

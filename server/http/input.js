@@ -2,6 +2,7 @@ import { textUpTo } from '@amberline/rules/inputs';
 import { MAX_IDS_IN_A_QUERY } from '@amberline/rules/limits';
 import { toCents, toMoney } from '@amberline/rules/money';
 import { z } from 'zod';
+import { mapInTurns } from '../workers/mapInTurns.js';
 import { badInput, found } from './errors.js';
 
 /** The id of something that the request creates. */
@@ -93,15 +94,20 @@ const firstFault = issues => {
     : issues[0];
 };
 
-/** Answers the checked value, or refuses with 400 and the field at fault. */
-export const parse = (schema, value) => {
+/** Answers the checked value, or refuses with 400 and the field at fault. `within` is the path to the value. */
+export const parse = (schema, value, within = []) => {
   const { data, error } = schema.safeParse(value ?? {});
   if (error) {
     const { path, message } = firstFault(error.issues);
-    throw badInput(path.length > 0 ? `${path.join('.')}: ${message}` : message);
+    const field = [...within, ...path].join('.');
+    throw badInput(field ? `${field}: ${message}` : message);
   }
   return data;
 };
+
+/** As `parse`, for each item of a body's list that may run to megabytes. */
+export const parseEach = (schema, items, name) =>
+  mapInTurns(items, (item, at) => parse(schema, item, [name, at]));
 
 /** The `:id` in the path. One that could be no id names nothing. */
 export const idOf = (req, thing) =>

@@ -2,11 +2,12 @@
 // write's own transaction, so it is kept exactly when the write is, and of two servers
 // that race, the second waits for the first and then finds the key taken.
 import { createHmac } from 'node:crypto';
-import { setImmediate as othersTurn } from 'node:timers/promises';
+import sortBy from 'lodash/sortBy.js';
 import { configure } from 'safe-stable-stringify';
 import { v5 as uuidFromName, v7 as uuid } from 'uuid';
 import { z } from 'zod';
 import { inTransaction, insertIfNew } from '../database.js';
+import { mapInTurns } from '../workers/mapInTurns.js';
 import { Refusal } from './errors.js';
 import { parse } from './input.js';
 import { sendDocument } from './sendList.js';
@@ -29,8 +30,14 @@ const keyOf = req => {
   return key === undefined ? null : parse(keyInput, key);
 };
 
-const textOf = ({ method, path, query = {}, body = {} }) =>
-  withSortedFields([method, path, query, body]);
+// A body's lists may run to megabytes, so they are written out an item at a time.
+const textOf = async ({ method, path, query = {}, body = {} }) => {
+  const fields = sortBy(Object.entries(body), ([name]) => name).flat(2);
+  const texts = await mapInTurns([method, path, query].concat(fields), part =>
+    withSortedFields(part),
+  );
+  return texts.join();
+};
 
 // The wholesaler's requests may hold a password, which must not be guessable from the table.
 const fingerprintOf = (req, text) =>
@@ -60,9 +67,7 @@ const isFirst = async (trx, req, requestKey, text) => {
 export const writeOnce = async (db, req, work) => {
   const { method, baseUrl, path, query, body } = req;
   const key = keyOf(req);
-  // A large body has just been checked, and is about to be gone through again.
-  await othersTurn();
-  const text = textOf({ method, path: baseUrl + path, query, body });
+  const text = await textOf({ method, path: baseUrl + path, query, body });
   const write = () =>
     inTransaction(db, async trx =>
       !key || (await isFirst(trx, req, key, text)) ? work(trx) : undefined,
@@ -77,7 +82,7 @@ export const writeOnce = async (db, req, work) => {
 export const withoutRepeats = async (trx, req, writes) => {
   const firsts = [];
   for (const write of writes) {
-    if (await isFirst(trx, req, write.key, textOf(write))) {
+    if (await isFirst(trx, req, write.key, await textOf(write))) {
       firsts.push(write);
     }
   }

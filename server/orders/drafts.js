@@ -12,6 +12,7 @@ import { v7 as uuid } from 'uuid';
 import { loadProducts, unknownProduct } from '../catalog/products.js';
 import { insertAll, upsertAll } from '../database.js';
 import { Refusal } from '../http/errors.js';
+import { mapInTurns } from '../workers/mapInTurns.js';
 import { findChangedDetails } from './changes.js';
 import { lockOrder } from './queries.js';
 
@@ -36,7 +37,7 @@ const addLines = async (trx, store, orderId, quantities, seenPrices) => {
     store,
     quantities.map(([productId]) => productId),
   );
-  const lines = quantities.map(([productId, qty]) => {
+  const lines = await mapInTurns(quantities, ([productId, qty]) => {
     const product = products.get(productId);
     if (!product) {
       throw unknownProduct(productId);

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import { loadClaims } from '../claims/queries.js';
+import { mapInTurns } from '../workers/mapInTurns.js';
 
 export const selectReceipts = db =>
   db('receipts')
@@ -32,19 +33,23 @@ export const withLines = async (db, rows, describe = lines => lines) => {
     ofReceipts('receipt_lines').then(describe),
     ofReceipts('packs'),
   ]);
-  const linesByReceipt = groupBy(lines, 'receiptId');
   const packsByLine = groupBy(packs, lineKey);
-  return rows.map(row => ({
-    ...row,
-    isRecount: Boolean(row.isRecount),
-    unknownItems: JSON.parse(row.unknownItems),
-    lines: (linesByReceipt[row.id] ?? []).map(line => ({
-      toteId: row.toteId,
-      ...line,
-      overage: Boolean(line.overage),
-      units: (packsByLine[lineKey(line)] ?? []).map(toUnit),
-    })),
-  }));
+  const linesByReceipt = groupBy(lines, 'receiptId');
+  const receipts = [];
+  for (const row of rows) {
+    receipts.push({
+      ...row,
+      isRecount: Boolean(row.isRecount),
+      unknownItems: JSON.parse(row.unknownItems),
+      lines: await mapInTurns(linesByReceipt[row.id] ?? [], line => ({
+        toteId: row.toteId,
+        units: (packsByLine[lineKey(line)] ?? []).map(toUnit),
+        ...line,
+        overage: Boolean(line.overage),
+      })),
+    });
+  }
+  return receipts;
 };
 
 /** As `withLines`, and with each receipt's `claim`. */

@@ -20,6 +20,7 @@ import {
   idOf,
   instantInput,
   parse,
+  parseEach,
 } from '../http/input.js';
 import { datedPage } from '../http/paging.js';
 import { sendDocument } from '../http/sendList.js';
@@ -58,15 +59,16 @@ const receiptLines = z
     lines =>
       sumBy(lines, line => line?.units?.length ?? 0) <= MAX_RECEIPT_PACKS,
     `A receipt holds up to ${withCommas(MAX_RECEIPT_PACKS)} lots and serials.`,
-  )
-  .pipe(z.array(receiptLine));
+  );
+
+const distinctLines = eachOnce(z.array(z.unknown()), 'productId');
 
 const shownLine = z.object({ productId: idInput, expectedQty: countInput });
 
 const receiptBody = z.object({
   note: clearable(noteInput),
   receivedAt: instantInput.optional(),
-  lines: eachOnce(receiptLines, 'productId'),
+  lines: receiptLines,
   shown: eachOnce(
     z.array(shownLine).max(2 * MAX_LINES),
     'productId',
@@ -76,6 +78,12 @@ const receiptBody = z.object({
     .max(MAX_LINES)
     .default([]),
 });
+
+const parseReceipt = async body => {
+  const receipt = parse(receiptBody, body);
+  const lines = await parseEach(receiptLine, receipt.lines, 'lines');
+  return { ...receipt, lines: parse(distinctLines, lines, ['lines']) };
+};
 
 const startBody = z.object({ deviceId: textUpTo(100).default('') });
 
@@ -125,7 +133,7 @@ export const receivingRoutes = ({ db }) => {
 
   router.post('/totes/:id/receipt', receiver, async (req, res) => {
     const receipt = {
-      ...parse(receiptBody, req.body),
+      ...(await parseReceipt(req.body)),
       id: newIdFor(req),
       toteId: idOf(req, 'tote'),
     };

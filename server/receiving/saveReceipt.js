@@ -7,6 +7,7 @@ import { loadClaimedPacks, packKey } from '../claims/queries.js';
 import { insertAll } from '../database.js';
 import { badInput } from '../http/errors.js';
 import { touchInvoice } from '../invoices/queries.js';
+import { mapInTurns } from '../workers/mapInTurns.js';
 import { findTote, loadExpectedLines } from './queries.js';
 
 const checkedUnits = (product, { units, receivedQty }) => {
@@ -47,7 +48,7 @@ const compareWithExpected = async (trx, toteId, { lines, shown }) => {
     .select('id', 'name', 'serialized')
     .whereIn('id', ids);
   const products = new Map(rows.map(row => [row.id, row]));
-  return ids.map(productId => {
+  return mapInTurns(ids, productId => {
     const line = {
       productId,
       expectedQty: 0,
@@ -115,7 +116,7 @@ export const saveReceipt = async (
   await insertAll(
     trx,
     'receipt_lines',
-    lines.map(line => ({
+    await mapInTurns(lines, line => ({
       id: uuid(),
       receiptId: id,
       productId: line.productId,
