@@ -38,6 +38,9 @@ beforeAll(async () => {
   });
 });
 
+// An open page would go on syncing after its server has stopped.
+afterEach(() => Promise.all(browser.contexts().map(each => each.close())));
+
 afterAll(async () => {
   await browser?.close();
   preview?.kill();
