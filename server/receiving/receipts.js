@@ -58,10 +58,9 @@ export const completeReceipts = async (db, rows, describe) => {
     return [];
   }
   const ids = rows.map(row => row.id);
-  const [receipts, claims] = await Promise.all([
-    withLines(db, rows, describe),
-    loadClaims(db, all => all.whereIn('receiptId', ids)),
-  ]);
+  // One after the other, since each can be 20,000 rows, and others get a turn between.
+  const receipts = await withLines(db, rows, describe);
+  const claims = await loadClaims(db, all => all.whereIn('receiptId', ids));
   const claimOf = keyBy(claims, 'receiptId');
   return receipts.map(receipt => ({
     ...receipt,
