@@ -43,9 +43,9 @@ export const withLines = async (db, rows, describe = lines => lines) => {
       unknownItems: JSON.parse(row.unknownItems),
       lines: await mapInTurns(linesByReceipt[row.id] ?? [], line => ({
         toteId: row.toteId,
-        units: (packsByLine[lineKey(line)] ?? []).map(toUnit),
         ...line,
         overage: Boolean(line.overage),
+        units: (packsByLine[lineKey(line)] ?? []).map(toUnit),
       })),
     });
   }
