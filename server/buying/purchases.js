@@ -76,7 +76,7 @@ export const createPurchases = db => {
     const known = kept.get(store.id);
     const [current, answer] = await Promise.all([
       // Once the work has sent its own query.
-      setImmediate(store).then(of),
+      setImmediate().then(() => of(store)),
       known && work(known),
     ]);
     return current === known ? answer : work(current);

@@ -45,7 +45,8 @@ export const sendList = async (res, { batches, nextCursor = null }) => {
 
 async function* inTurns(document) {
   for (const part of stringifyChunked(document)) {
-    yield othersTurn(part);
+    await othersTurn();
+    yield part;
   }
 }
 
