@@ -79,7 +79,7 @@ const productsFor = (
 ) => [
   ...new Set(
     codes.flatMap(code =>
-      productsWithCode(code).filter(
+      productsWithCode(field, code).filter(
         product => holds(product[field], code) && accepts(product),
       ),
     ),
@@ -87,7 +87,7 @@ const productsFor = (
 ];
 
 /**
- * `productsWithCode(code)` gives the products that have that very text as one of their codes.
+ * `productsWithCode(field, code)` gives at least the products that have that very text in that field.
  * The answer's `pack` is 'unit', 'case' or 'inner', and `field` is the one that matched.
  */
 export const matchCode = (code, productsWithCode) => {

@@ -1,6 +1,7 @@
 // The catalog, searchable in memory. The server and the app each keep one, a page at a
 // time, which is why a search or a scan gives the same answer online and off.
 import groupBy from 'lodash/groupBy.js';
+import { createBacklog } from './backlog.js';
 import { matchCode } from './barcodes.js';
 import { createCodeIndex } from './codeIndex.js';
 import { createDrugNames } from './search/drugNames.js';
@@ -34,23 +35,54 @@ const byName = products =>
     products: packages,
   }));
 
+const replace = (index, before, after) => {
+  before.forEach(index.remove);
+  after.forEach(index.add);
+};
+
+/** The index, with its changes put off until it is searched. */
+const putOff = index => {
+  const backlog = createBacklog();
+  return {
+    replace: (before, after) =>
+      backlog.add(() => replace(index, before, after)),
+    search: text => {
+      backlog.finish();
+      return index.search(text);
+    },
+    jobs: backlog.jobs,
+  };
+};
+
 export const createCatalogIndex = () => {
   const pages = new Map();
-  const codes = createCodeIndex();
   const names = createNameIndex();
-  const ndcs = createNdcIndex();
   const drugNames = createDrugNames();
+  // The soonest needed come first.
+  const codes = {
+    itemNumber: putOff(createCodeIndex('itemNumber')),
+    upc: putOff(createCodeIndex('upc')),
+    ndc: putOff(createCodeIndex('ndc')),
+    gtin: putOff(createCodeIndex('gtin')),
+    innerNdcs: putOff(createCodeIndex('innerNdcs')),
+    ndcStart: putOff(createNdcIndex()),
+  };
 
   /** Replaces whatever the page held before. */
   const setPage = (pageId, products) => {
-    for (const { add, remove } of [codes, names, ndcs]) {
-      pages.get(pageId)?.forEach(remove);
-      products.forEach(add);
-    }
+    const before = pages.get(pageId) ?? [];
+    replace(names, before, products);
+    Object.values(codes).forEach(index => index.replace(before, products));
     pages.set(pageId, products);
   };
 
-  const match = code => matchCode(code, codes.withCode);
+  /** What `setPage` has put off: see backlog.js. */
+  const jobs = () =>
+    [...Object.values(codes), names].flatMap(index => index.jobs());
+
+  const withCode = (field, code) => codes[field].search(code);
+
+  const match = code => matchCode(code, withCode);
 
   const find = (text, options) => {
     const isNumber = ONLY_DIGITS.test(text);
@@ -60,7 +92,7 @@ export const createCatalogIndex = () => {
       return { groups: byName(products).slice(0, options.count) };
     }
     return isNumber
-      ? { groups: byName(ndcs.search(code)).slice(0, options.count) }
+      ? { groups: byName(codes.ndcStart.search(code)).slice(0, options.count) }
       : findNames({ index: names, drugNames }, text, options);
   };
 
@@ -89,9 +121,10 @@ export const createCatalogIndex = () => {
   return {
     setPage,
     setDrugNames: drugNames.setPage,
+    jobs,
     families: names.families,
     match,
     search,
-    withCode: codes.withCode,
+    withCode,
   };
 };

@@ -35,3 +35,34 @@ test('a page that is set again forgets what it held', () => {
     ...namesFor('90117'),
   ]).toEqual([]);
 });
+
+describe('the jobs that it puts off', () => {
+  const { atorvastatin } = products;
+
+  test('leave nothing to do once they are run', () => {
+    index.jobs().forEach(job => job());
+
+    expect(index.jobs()).toEqual([]);
+  });
+
+  test('bring back no product when run after a scan has overtaken them', () => {
+    const overtaken = index.jobs();
+    index.setPage(0, []);
+    index.match(atorvastatin.upc);
+
+    overtaken.forEach(job => job());
+
+    expect(index.match(atorvastatin.upc).products).toEqual([]);
+  });
+
+  test("give a scan a code's new product when only some have run", () => {
+    const [first, second] = index.jobs();
+    const successor = { ...products.lisinopril, upc: atorvastatin.upc };
+    first();
+    second();
+
+    index.setPage(0, [successor]);
+
+    expect(index.match(atorvastatin.upc).products).toEqual([successor]);
+  });
+});

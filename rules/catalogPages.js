@@ -38,9 +38,12 @@ export const unpackRows = ({ fields, values, rows }) =>
     return record;
   });
 
+const columnsOf = fields =>
+  Object.fromEntries(fields.map((field, column) => [field, column]));
+
 /** As `unpackRows`. Written out, a product is quicker to make and to read, and takes less memory. */
 export const unpackProducts = ({ fields, values, rows }) => {
-  const at = Object.fromEntries(fields.map((field, column) => [field, column]));
+  const at = columnsOf(fields);
   return rows.map(row => ({
     rowNo: values[row[at.rowNo]],
     id: values[row[at.id]],
@@ -66,6 +69,16 @@ export const unpackProducts = ({ fields, values, rows }) => {
     refrigerated: values[row[at.refrigerated]],
     equivalenceGroup: values[row[at.equivalenceGroup]],
   }));
+};
+
+/** A page's unit prices, each at its row's place in the page. */
+export const unpackCosts = ({ fields, values, rows }) => {
+  const at = columnsOf(fields);
+  const prices = Array(PAGE_SIZE);
+  rows.forEach(row => {
+    prices[values[row[at.rowNo]] % PAGE_SIZE] = values[row[at.unitPrice]];
+  });
+  return prices;
 };
 
 /** Stock travels as one array of quantities for each page, in the order of the page's rows. */

@@ -1,32 +1,19 @@
-// Finds products by any of their codes, exactly as the catalog has it.
+// Finds products by one kind of code, exactly as the catalog has it.
 import castArray from 'lodash/castArray.js';
 import without from 'lodash/without.js';
 
-const forEachCode = (product, visit) => {
-  visit(product.upc, product);
-  visit(product.ndc, product);
-  visit(product.gtin, product);
-  visit(product.itemNumber, product);
-  product.innerNdcs.forEach(ndc => visit(ndc, product));
-};
-
-export const createCodeIndex = () => {
+/** A product's `field` holds its code, a list of them, or nothing. */
+export const createCodeIndex = field => {
   // Nearly every code has one product, and only the others get a list.
   const byCode = new Map();
 
-  const withCode = code => castArray(byCode.get(code) ?? []);
+  const search = code => castArray(byCode.get(code) ?? []);
 
-  const link = (code, product) => {
-    if (code) {
-      byCode.set(
-        code,
-        byCode.has(code) ? [...withCode(code), product] : product,
-      );
-    }
-  };
+  const link = (code, product) =>
+    byCode.set(code, byCode.has(code) ? [...search(code), product] : product);
 
   const unlink = (code, product) => {
-    const others = without(withCode(code), product);
+    const others = without(search(code), product);
     if (others.length > 0) {
       byCode.set(code, others);
     } else {
@@ -34,9 +21,14 @@ export const createCodeIndex = () => {
     }
   };
 
-  return {
-    add: product => forEachCode(product, link),
-    remove: product => forEachCode(product, unlink),
-    withCode,
+  const forEachCode = visit => product => {
+    const held = product[field];
+    if (Array.isArray(held)) {
+      held.forEach(code => visit(code, product));
+    } else if (held) {
+      visit(held, product);
+    }
   };
+
+  return { add: forEachCode(link), remove: forEachCode(unlink), search };
 };

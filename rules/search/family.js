@@ -37,24 +37,22 @@ export const createFamily = (name, words) => ({
   traits: null,
 });
 
-const setPackages = (family, products) => {
-  family.products = products;
+const forgetWhatWasRead = family => {
   family.genericName = null;
   family.ingredients = null;
   family.drugWords = null;
-  family.strengths = null;
   family.traits = null;
 };
 
-// `push` would make room for 16 more, and most families have one or two.
-export const addPackage = (family, product) =>
-  setPackages(family, family.products.concat(product));
+export const addPackage = (family, product) => {
+  family.products.push(product);
+  forgetWhatWasRead(family);
+};
 
-export const removePackage = (family, product) =>
-  setPackages(
-    family,
-    family.products.filter(other => other !== product),
-  );
+export const removePackage = (family, product) => {
+  family.products = family.products.filter(other => other !== product);
+  forgetWhatWasRead(family);
+};
 
 /** Thousands of families share their generic name, their description, or "10 MG TABLET". */
 const shared = read => Object.assign(memoize(read), { cache: new Map() });

@@ -2,8 +2,8 @@
 //
 // A catalog repeats those texts many times, so each distinct one, a phrase, is indexed once for its
 // field: word → phrases → families. No two families share a name, so its phrases are its words.
-import SearchableMap from 'minisearch/SearchableMap';
 import { addPackage, createFamily, removePackage } from './family.js';
+import { createVocabulary } from './vocabulary.js';
 import { wordsOf } from './words.js';
 
 export const DRUG_FIELDS = ['name', 'genericName', 'brandName'];
@@ -30,8 +30,9 @@ const createField = (noFamilies, onNewWord) => {
     const phrase = { text, families: noFamilies() };
     byText.set(text, phrase);
     wordsOf(text).forEach(word => {
-      if (byWord.has(word)) {
-        byWord.get(word).push(phrase);
+      const phrases = byWord.get(word);
+      if (phrases) {
+        phrases.push(phrase);
       } else {
         byWord.set(word, [phrase]);
         onNewWord(word);
@@ -45,16 +46,8 @@ const createField = (noFamilies, onNewWord) => {
 
 export const createNameIndex = () => {
   const families = new Map();
-  const vocabulary = new Set();
-  // The same words as a tree, which finds them by their start or spelling.
-  const tree = new SearchableMap();
-
-  const learn = word => {
-    if (!vocabulary.has(word)) {
-      vocabulary.add(word);
-      tree.set(word, true);
-    }
-  };
+  const vocabulary = createVocabulary();
+  const { learn } = vocabulary;
 
   // A family is linked to its name once, and to the others by each package.
   const fields = {
@@ -79,11 +72,21 @@ export const createNameIndex = () => {
     text && field.phraseOf(text).families.add(family);
 
   const add = product => {
-    const family = families.get(product.name) ?? addFamily(product.name);
+    const { name, brandName, manufacturer } = product;
+    const genericName = product.genericName ?? name;
+    const family = families.get(name) ?? addFamily(name);
+    // Most packages repeat the texts of the one before, which are linked already.
+    const before = family.products[family.products.length - 1];
     addPackage(family, product);
-    link(family, fields.genericName, product.genericName ?? product.name);
-    link(family, fields.brandName, product.brandName);
-    link(family, fields.manufacturer, product.manufacturer);
+    if (genericName !== before?.genericName) {
+      link(family, fields.genericName, genericName);
+    }
+    if (brandName !== before?.brandName) {
+      link(family, fields.brandName, brandName);
+    }
+    if (manufacturer !== before?.manufacturer) {
+      link(family, fields.manufacturer, manufacturer);
+    }
   };
 
   // Its phrases stay. They only nominate families, and each product is checked again.
@@ -94,6 +97,7 @@ export const createNameIndex = () => {
   return {
     add,
     remove,
+    jobs: vocabulary.jobs,
     families: () => withPackages(families.values()),
     /** Each is `{ text, families }`. */
     phrasesWith: (fieldNames, words) =>
@@ -102,10 +106,10 @@ export const createNameIndex = () => {
           words.map(word => phrasesIn(field, word)),
         ),
       ),
-    has: word => vocabulary.has(word),
+    has: vocabulary.has,
     /** Whether any product has the word in that field. */
     isUsedIn: (field, word) => fields[field].byWord.has(word),
-    wordsStarting: start => [...tree.atPrefix(start).keys()],
-    wordsWithin: (edits, word) => [...tree.fuzzyGet(word, edits).keys()],
+    wordsStarting: vocabulary.starting,
+    wordsWithin: vocabulary.within,
   };
 };

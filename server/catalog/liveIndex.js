@@ -35,9 +35,11 @@ const follow = (db, kind, setPage) => {
 
 export const createLiveIndex = db => {
   const index = createCatalogIndex();
-  const followProducts = follow(db, 'products', (pageNo, page) =>
-    index.setPage(pageNo, unpackProducts(page)),
-  );
+  const followProducts = follow(db, 'products', (pageNo, page) => {
+    index.setPage(pageNo, unpackProducts(page));
+    // A page at a time, so that no request is left to do them all.
+    index.jobs().forEach(job => job());
+  });
   const followDrugNames = follow(db, 'names', (pageNo, page) =>
     index.setDrugNames(pageNo, unpackRows(page)),
   );

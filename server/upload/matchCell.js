@@ -28,11 +28,7 @@ const asUpc = (catalog, code) =>
 
 const asItemNumber = (catalog, code) =>
   [code, ...paddedTo(code, range(LONGEST_ITEM_NUMBER + 1))]
-    .flatMap(itemNumber =>
-      catalog
-        .withCode(itemNumber)
-        .filter(product => product.itemNumber === itemNumber),
-    )
+    .flatMap(itemNumber => catalog.withCode('itemNumber', itemNumber))
     .map(({ id }) => ({ id, pack: 'unit', isItemNumber: true }));
 
 const asWritten = (catalog, code) => scanned(catalog, [code]);

@@ -13,6 +13,17 @@ import { createDeviceCatalog } from './deviceCatalog';
 // A timer waits for the next frame, so yielding after every page would mostly be waiting.
 const WORK_BETWEEN_FRAMES_MS = 30;
 
+const eachBetweenFrames = async (items, work) => {
+  let restedAt = Date.now();
+  for (const item of items) {
+    await work(item);
+    if (Date.now() - restedAt > WORK_BETWEEN_FRAMES_MS) {
+      await nextFrame();
+      restedAt = Date.now();
+    }
+  }
+};
+
 /** `onChange` hears `{ isComplete, pricesAsOf, stockAsOf, progress }`, where progress runs from 0 to 1. */
 export const createCatalogCopy = ({
   folder,
@@ -54,25 +65,25 @@ export const createCatalogCopy = ({
   const readSaved = async () => {
     state = (await folder.read('state')) ?? state;
     stock = await folder.read('stock');
-    let restedAt = Date.now();
-    for (const id of without(await folder.listKeys(), 'state', 'stock')) {
-      setPage(id, await folder.read(id));
-      if (Date.now() - restedAt > WORK_BETWEEN_FRAMES_MS) {
-        await nextFrame();
-        restedAt = Date.now();
-      }
-    }
+    await eachBetweenFrames(
+      without(await folder.listKeys(), 'state', 'stock'),
+      async id => setPage(id, await folder.read(id)),
+    );
   };
+
+  const finishIndexing = () => eachBetweenFrames(catalog.jobs(), job => job());
 
   // The copy holds nothing of the user's, so whatever can't be read is simply downloaded again.
   const load = once(async () => {
     await Promise.allSettled([readSaved()]);
     announce(state.pageIds ? checksums.size / (state.pageIds.length + 1) : 0);
+    // A search or a scan that has been waiting goes first.
+    nextFrame().then(finishIndexing);
   });
 
-  const replacePage = (id, page) => {
+  const replacePage = async (id, page) => {
     setPage(id, page);
-    return folder.write({ [id]: page });
+    await Promise.all([folder.write({ [id]: page }), finishIndexing()]);
   };
 
   const isStockDue = (asOf, stalePages) =>

@@ -3,8 +3,10 @@ import { ifAnyOffered } from '@amberline/rules/barcodes';
 import { todayIn } from '@amberline/rules/calendar';
 import { createCatalogIndex } from '@amberline/rules/catalogIndex';
 import {
+  PAGE_SIZE,
   pageNoOf,
   stockOf,
+  unpackCosts,
   unpackProducts,
   unpackRows,
 } from '@amberline/rules/catalogPages';
@@ -12,7 +14,8 @@ import { cheapestFirst } from '@amberline/rules/equivalents';
 import { bestOffer, isAvailable, stockStatus } from '@amberline/rules/prices';
 import { rowsOf } from '@amberline/rules/search/packages';
 import groupBy from 'lodash/groupBy';
-import keyBy from 'lodash/keyBy';
+
+const EMPTY_PAGE = { fields: [], values: [], rows: [] };
 
 export const createDeviceCatalog = timeZone => {
   const index = createCatalogIndex();
@@ -21,25 +24,24 @@ export const createDeviceCatalog = timeZone => {
   let stock = null;
 
   /** Without a `page`, that page no longer exists. */
-  const setPage = (id, page) => {
+  const setPage = (id, page = EMPTY_PAGE) => {
     const [kind, pageNo] = id.split('-');
-    const unpack = kind === 'products' ? unpackProducts : unpackRows;
-    const records = page ? unpack(page) : [];
     if (kind === 'products') {
-      pages.products.set(pageNo, records);
-      index.setPage(pageNo, records);
+      const products = unpackProducts(page);
+      pages.products.set(pageNo, products);
+      index.setPage(pageNo, products);
     } else if (kind === 'names') {
-      index.setDrugNames(pageNo, records);
+      index.setDrugNames(pageNo, unpackRows(page));
     } else if (kind === 'costs') {
-      pages.costs.set(Number(pageNo), keyBy(records, 'rowNo'));
+      pages.costs.set(Number(pageNo), unpackCosts(page));
     } else if (kind === 'offers') {
-      pages.offers.set(Number(pageNo), groupBy(records, 'rowNo'));
+      pages.offers.set(Number(pageNo), groupBy(unpackRows(page), 'rowNo'));
     }
   };
 
   const priceOf = ({ rowNo, discontinued }, today) => {
     const pageNo = pageNoOf(rowNo);
-    const unitPrice = pages.costs.get(pageNo)?.[rowNo]?.unitPrice;
+    const unitPrice = pages.costs.get(pageNo)?.[rowNo % PAGE_SIZE];
     if (!unitPrice || !stock || !pricesAsOf) {
       return null;
     }
@@ -123,6 +125,7 @@ export const createDeviceCatalog = timeZone => {
 
   return {
     setPage,
+    jobs: index.jobs,
     setPricesAsOf: instant => {
       pricesAsOf = instant;
     },
