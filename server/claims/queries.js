@@ -74,13 +74,17 @@ export const pageOfClaims = async (db, filter, { status, ...page }, order) => {
 
 export const packKey = ({ productId, serial }) => `${productId} ${serial}`;
 
-/** A Set with the `packKey` of each of these packs whose serial is on a claim that was not declined. */
-export const loadClaimedPacks = async (db, store, packs) => {
+/**
+ * A Set with the `packKey` of each of these packs whose serial is on a claim that was not declined.
+ * It takes the store's row, so that nobody claims one on another invoice before the caller is done.
+ */
+export const loadClaimedPacks = async (trx, store, packs) => {
   const serials = packs.map(pack => pack.serial).filter(Boolean);
   if (serials.length === 0) {
     return new Set();
   }
-  const claimed = await db('invoices')
+  await trx('stores').where({ id: store.id }).forUpdate().first('id');
+  const claimed = await trx('invoices')
     .select('productId', 'serial')
     .join('claims', 'invoiceId', 'invoices.id')
     .join('claim_lines', 'claimId', 'claims.id')
