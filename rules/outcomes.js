@@ -24,11 +24,20 @@ const NOT_ORDERED = 'not ordered';
 
 const qtyOf = billed => sumBy(billed, 'qtyShipped');
 
+/** A Map from each value that a field has among the lines, in order, to how many they bill. */
+const qtyBy = (field, billed) => {
+  const sums = new Map();
+  for (const line of billed) {
+    sums.set(line[field], (sums.get(line[field]) ?? 0) + line.qtyShipped);
+  }
+  return sums;
+};
+
 // A later credit takes nothing off what was shipped, and billing again after it adds nothing.
 const shippedQtyOf = billed => {
   let [soFar, most] = [0, 0];
-  for (const lines of Object.values(groupBy(billed, 'invoiceId'))) {
-    soFar += qtyOf(lines);
+  for (const qty of qtyBy('invoiceId', billed).values()) {
+    soFar += qty;
     most = Math.max(most, soFar);
   }
   return most;
@@ -39,8 +48,8 @@ const shareMissing = billed =>
 
 /** Each price that is billed and not credited, with how many are. */
 const standingPrices = billed =>
-  Object.entries(groupBy(billed, 'unitPrice'))
-    .map(([price, alike]) => ({ price, qty: qtyOf(alike) }))
+  [...qtyBy('unitPrice', billed)]
+    .map(([price, qty]) => ({ price, qty }))
     .filter(({ qty }) => qty > 0);
 
 const billedPriceOf = billed =>

@@ -50,15 +50,30 @@ const claimFor = (line, { ledger, inTotes, receiptsByTote }) => {
   return priceLosses(losses, billing).map(ledger.take);
 };
 
-/** Brings an invoice's open claims up to date, the oldest first. The caller holds the invoice's row. */
-export const followInvoice = async (trx, invoiceId) => {
-  const receipts = await withLines(
+const loadFirstReceipts = async (trx, invoiceId) =>
+  withLines(
     trx,
     await selectReceipts(trx)
       .join('totes', 'totes.id', 'toteId')
       .where({ invoiceId, isRecount: false }),
   );
-  const claims = await loadClaims(trx, { 'claims.invoiceId': invoiceId });
+
+/** By product id. */
+const loadInTotes = async (trx, invoiceId) =>
+  groupBy(
+    await loadExpectedLines(
+      trx,
+      await trx('totes').where({ invoiceId }).pluck('id'),
+    ),
+    'productId',
+  );
+
+/** Brings an invoice's open claims up to date, the oldest first. The caller holds the invoice's row. */
+export const followInvoice = async (trx, invoiceId) => {
+  const [receipts, claims] = await Promise.all([
+    loadFirstReceipts(trx, invoiceId),
+    loadClaims(trx, { 'claims.invoiceId': invoiceId }),
+  ]);
   const [open, settled] = partition(claims, { status: 'open' });
   const returns = open.filter(claim => !claim.receiptId);
   const claimOf = keyBy(claims, 'receiptId');
@@ -71,14 +86,10 @@ export const followInvoice = async (trx, invoiceId) => {
     return;
   }
 
-  const ledger = await openLedger(trx, invoiceId, settled);
-  const inTotes = groupBy(
-    await loadExpectedLines(
-      trx,
-      await trx('totes').where({ invoiceId }).pluck('id'),
-    ),
-    'productId',
-  );
+  const [ledger, inTotes] = await Promise.all([
+    openLedger(trx, invoiceId, settled),
+    loadInTotes(trx, invoiceId),
+  ]);
   const receiptsByTote = keyBy(receipts, 'toteId');
   // A return's packs go back whatever the invoice says, so only their worth follows it.
   const followReturn = claim =>

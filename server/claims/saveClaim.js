@@ -30,9 +30,5 @@ export const saveClaim = async (trx, claim, lines) => {
   );
 };
 
-/** The ids of invoices whose lines have changed since an open claim was worked out from them. */
-export const invoicesAheadOfClaims = db =>
-  db('claims')
-    .where({ status: 'open' })
-    .whereRaw(`invoiceChecksum <> ${INVOICE_CHECKSUM}`)
-    .pluck('invoiceId');
+/** SQL for whether a claim is open, and its invoice's lines have changed since it was worked out. */
+export const IS_BEHIND_INVOICE = `(status = 'open' AND invoiceChecksum <> ${INVOICE_CHECKSUM})`;

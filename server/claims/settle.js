@@ -4,7 +4,7 @@ import { followPortalInvoice } from '../invoices/followPortal.js';
 import { touchInvoice } from '../invoices/queries.js';
 import { followInvoice } from './followInvoice.js';
 import { loadClaim } from './queries.js';
-import { invoicesAheadOfClaims } from './saveClaim.js';
+import { IS_BEHIND_INVOICE } from './saveClaim.js';
 
 /** A settled claim stays as it was settled. Saying the same again is no fault. */
 const checkRepeat = (
@@ -24,17 +24,18 @@ const checkRepeat = (
   }
 };
 
-/** Takes the claim's invoice, and answers with the claim as that invoice now stands. */
+/** Takes the claim's invoice, and answers with the claim's row as that invoice now stands. */
 const lockClaim = async (trx, id) => {
-  const { invoiceId } = found(
-    await trx('claims').where({ id }).first(),
-    'claim',
-  );
-  await touchInvoice(trx, invoiceId);
-  if ((await invoicesAheadOfClaims(trx).where({ id })).length > 0) {
-    await followPortalInvoice(trx, invoiceId);
+  const claimRow = () => trx('claims').where({ id }).first('*');
+  await touchInvoice(trx, found(await claimRow(), 'claim').invoiceId);
+  const claim = await claimRow().select({
+    isBehind: trx.raw(IS_BEHIND_INVOICE),
+  });
+  if (!claim.isBehind) {
+    return claim;
   }
-  return loadClaim(trx, id);
+  await followPortalInvoice(trx, claim.invoiceId);
+  return claimRow();
 };
 
 export const settleClaim = async (trx, id, { seenAmount, ...outcome }) => {
@@ -47,7 +48,7 @@ export const settleClaim = async (trx, id, { seenAmount, ...outcome }) => {
       409,
       'claim_changed',
       `This claim is now for ${dollars(claim.amount)}, so it was not settled.`,
-      { claim },
+      { claim: await loadClaim(trx, id) },
     );
   }
 

@@ -2,7 +2,7 @@ import { todayIn } from '@amberline/rules/calendar';
 import { recentSince } from '@amberline/rules/receiving';
 import union from 'lodash/union.js';
 import { followInvoice } from '../claims/followInvoice.js';
-import { invoicesAheadOfClaims } from '../claims/saveClaim.js';
+import { IS_BEHIND_INVOICE } from '../claims/saveClaim.js';
 import { inTransaction } from '../database.js';
 import { isDatabaseDown } from '../databaseErrors.js';
 import { touchInvoice } from './queries.js';
@@ -19,7 +19,7 @@ export const followPortalInvoice = async (trx, id) => {
 export const followPortalInvoices = async ({ db, logOddRow }) => {
   for (const id of union(
     await invoicesWithLooseLines(db, recentSince(todayIn('UTC'))),
-    await invoicesAheadOfClaims(db),
+    await db('claims').whereRaw(IS_BEHIND_INVOICE).pluck('invoiceId'),
   )) {
     try {
       await inTransaction(db, trx => followPortalInvoice(trx, id));

@@ -36,6 +36,7 @@ const addLines = async (trx, store, orderId, quantities, seenPrices) => {
     trx,
     store,
     quantities.map(([productId]) => productId),
+    ['id', 'name', 'deaSchedule', 'discontinued'],
   );
   const lines = await mapInTurns(quantities, ([productId, qty]) => {
     const product = products.get(productId);
@@ -84,8 +85,9 @@ const checkConflicts = async (trx, lines, edits) => {
 const editLines = async (trx, store, orderId, edits) => {
   const productIds = edits.map(edit => edit.productId);
   const ofOrder = () => trx('order_lines').where({ orderId });
-  const lines = await ofOrder().whereIn('productId', productIds);
   const { lineCount } = await ofOrder().count({ lineCount: '*' }).first();
+  const lines =
+    lineCount > 0 ? await ofOrder().whereIn('productId', productIds) : [];
   await checkConflicts(trx, lines, edits);
   const quantities = quantitiesAfter(lines, edits);
   const problem = orderLimitProblem(quantities, lineCount - lines.length);

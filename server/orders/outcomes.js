@@ -65,38 +65,27 @@ const withMissing = (billed, claimed) => {
   });
 };
 
-const loadBilling = async (db, orders) => {
-  if (orders.length === 0) {
-    return { billed: [], products: {} };
-  }
-  const ids = orders.map(order => order.id);
-  const lines = orders.flatMap(order => order.lines);
-  const [billed, claimed] = await Promise.all([
+/** The orders of `rows`, with what `outcomeOf` finds. `withLines(rows)` is read beside their invoices. */
+export const loadOutcomes = async (db, rows, withLines) => {
+  const ids = rows.map(row => row.id);
+  const [orders, invoicedIds, billed, claimed] = await Promise.all([
+    withLines(rows),
+    invoicesOfOrders(db, ids).whereRaw(IS_ITEMIZED).pluck('orderId'),
     loadBilled(db, ids),
     loadClaimedShort(db, ids),
   ]);
-  return {
-    billed: withMissing(billed, claimed),
-    products: await loadUnmatchedProducts(db, lines, billed),
-  };
-};
-
-/** Gives orders that have their lines what `outcomeOf` finds. */
-export const withOutcomes = async (db, orders) => {
-  const ids = orders.map(order => order.id);
-  const invoicedIds = new Set(
-    await invoicesOfOrders(db, ids).whereRaw(IS_ITEMIZED).pluck('orderId'),
-  );
-  const { billed, products } = await loadBilling(
+  const hasInvoice = order => invoicedIds.includes(order.id);
+  const products = await loadUnmatchedProducts(
     db,
-    orders.filter(order => invoicedIds.has(order.id)),
+    orders.filter(hasInvoice).flatMap(order => order.lines),
+    billed,
   );
 
-  const billedByOrder = groupBy(billed, 'orderId');
+  const billedByOrder = groupBy(withMissing(billed, claimed), 'orderId');
   const outcomes = [];
   for (const order of orders) {
     const { ofLine, extras } = outcomeOf(
-      { ...order, hasInvoice: invoicedIds.has(order.id) },
+      { ...order, hasInvoice: hasInvoice(order) },
       billedByOrder[order.id] ?? [],
       products,
     );
@@ -109,7 +98,7 @@ export const withOutcomes = async (db, orders) => {
   return outcomes;
 };
 
-const loadOutcomes = async (db, rows) => {
+const withBareLines = async (db, rows) => {
   const lines = groupBy(
     await db('order_lines')
       .select('orderId', 'productId', 'qty', 'unitPrice')
@@ -120,10 +109,7 @@ const loadOutcomes = async (db, rows) => {
       ),
     'orderId',
   );
-  return withOutcomes(
-    db,
-    rows.map(row => ({ ...row, lines: lines[row.id] ?? [] })),
-  );
+  return rows.map(row => ({ ...row, lines: lines[row.id] ?? [] }));
 };
 
 const ORDERED_AND_BILLED = `(SELECT COUNT(*) FROM order_lines WHERE orderId = orders.id)
@@ -136,6 +122,6 @@ export async function* outcomesInGroups(db, rows) {
     table: 'orders',
     lineCount: ORDERED_AND_BILLED,
   })) {
-    yield loadOutcomes(db, group);
+    yield loadOutcomes(db, group, some => withBareLines(db, some));
   }
 }

@@ -9,7 +9,7 @@ import {
 } from '../catalog/products.js';
 import { found } from '../http/errors.js';
 import { loadInvoicesOfOrder } from '../invoices/queries.js';
-import { withOutcomes } from './outcomes.js';
+import { loadOutcomes } from './outcomes.js';
 
 /** The lines as stored: with the price and status of when each was added, or was submitted. */
 export const loadStoredLines = async (db, store, orderIds) => {
@@ -113,15 +113,13 @@ export const selectOrders = db =>
 export const storeOrders = (db, store) =>
   selectOrders(db).where({ storeId: store.id });
 
+const NOT_BILLED = { shippedQty: null, billedPrice: null };
+
 const withNoOutcome = draft => ({
   ...draft,
   invoices: [],
   extras: [],
-  lines: draft.lines.map(line => ({
-    shippedQty: null,
-    billedPrice: null,
-    ...line,
-  })),
+  lines: draft.lines.map(line => Object.assign(line, NOT_BILLED)),
 });
 
 const withProductsSentInstead = async (db, store, order) => {
@@ -145,7 +143,9 @@ const withProductsSentInstead = async (db, store, order) => {
 };
 
 const loadWithOutcome = async (db, store, row) => {
-  const [order] = await withOutcomes(db, await withLines(db, store, [row]));
+  const [order] = await loadOutcomes(db, [row], rows =>
+    withLines(db, store, rows),
+  );
   return withProductsSentInstead(db, store, order);
 };
 

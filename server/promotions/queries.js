@@ -1,9 +1,11 @@
 import groupBy from 'lodash/groupBy.js';
-import keyBy from 'lodash/keyBy.js';
 import { pageByDate } from '../http/paging.js';
 import { inBatches } from '../http/sendList.js';
 
 const CHARACTERS_PER_LINE = 50;
+
+const LINES_OF_PROMOTION =
+  '(SELECT COUNT(*) FROM promotion_items WHERE promotionId = promotions.id)';
 
 export const activePromotions = (db, store) =>
   db('promotions')
@@ -18,23 +20,20 @@ const linesOf = (db, promotions) =>
 
 /** One page of `query`, in `order` of their last days, for `sendList`. `withLines` is one of the two below. */
 export const pagePromotions = async (db, query, page, { order, withLines }) => {
-  const { items, nextCursor } = await pageByDate(query, page, {
-    table: 'promotions',
-    column: 'endsAt',
-    order,
-  });
-  const counts = keyBy(
-    await linesOf(db, items)
-      .select('promotionId')
-      .count({ lines: '*' })
-      .groupBy('promotionId'),
-    'promotionId',
+  const { items, nextCursor } = await pageByDate(
+    query.select('*', { lineCount: db.raw(LINES_OF_PROMOTION) }),
+    page,
+    { table: 'promotions', column: 'endsAt', order },
   );
   return {
     batches: inBatches(
       items,
-      ({ id }) => (counts[id]?.lines ?? 0) * CHARACTERS_PER_LINE,
-      batch => withLines(db, batch),
+      ({ lineCount }) => lineCount * CHARACTERS_PER_LINE,
+      batch =>
+        withLines(
+          db,
+          batch.map(({ lineCount, ...promotion }) => promotion),
+        ),
     ),
     nextCursor,
   };

@@ -91,7 +91,9 @@ export const completeTotes = async (db, store, totes) => {
     .filter(tote => !receipts[tote.id])
     .map(tote => tote.id);
   const expected = groupBy(
-    await describe(await loadExpectedLines(db, unreceived)),
+    unreceived.length > 0
+      ? await describe(await loadExpectedLines(db, unreceived))
+      : [],
     'toteId',
   );
 
