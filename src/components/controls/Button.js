@@ -3,6 +3,7 @@ import { colors } from '../../styles/colors';
 import { FIELD_HEIGHT, layout, radius, space } from '../../styles/layout';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
+import { memoControl } from './memoControl';
 import Touchable from './Touchable';
 
 const KINDS = {
@@ -66,7 +67,7 @@ const Button = ({
   );
 };
 
-export default Button;
+export default memoControl(Button, 'onPress');
 
 const styles = StyleSheet.create({
   button: {

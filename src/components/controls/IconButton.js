@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { radius } from '../../styles/layout';
 import Icon from '../display/Icon';
+import { memoControl } from './memoControl';
 import Touchable from './Touchable';
 
 const IconButton = ({ icon, label, color, fill, ...props }) => (
@@ -13,7 +14,7 @@ const IconButton = ({ icon, label, color, fill, ...props }) => (
   </Touchable>
 );
 
-export default IconButton;
+export default memoControl(IconButton, 'onPress');
 
 const styles = StyleSheet.create({
   button: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { colors } from '../../styles/colors';
 import { MAX_FONT_SCALE, type } from '../../styles/type';
@@ -16,4 +17,4 @@ const Text = ({
   />
 );
 
-export default Text;
+export default memo(Text);

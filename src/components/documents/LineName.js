@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../styles/colors';
 import { fonts } from '../../styles/type';
@@ -29,7 +30,7 @@ const LineName = ({ name, variant }) => (
   </Text>
 );
 
-export default LineName;
+export default memo(LineName);
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },

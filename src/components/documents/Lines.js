@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import useIsCramped from '../../hooks/device/useIsCramped';
 import { colors } from '../../styles/colors';
@@ -15,7 +15,7 @@ const Title = ({ children }) => (
   </Text>
 );
 
-const CardTop = ({ columns, caption }) => (
+const CardTop = memo(({ columns, caption }) => (
   <View style={styles.top}>
     <View style={layout.fill}>{caption ?? <Title>Product</Title>}</View>
     {useColumns(columns)?.map(({ key, title, style }) => (
@@ -24,7 +24,7 @@ const CardTop = ({ columns, caption }) => (
       </View>
     ))}
   </View>
-);
+));
 
 /**
  * A `view`'s lines as rows in one card, with `caption` at its top. `renderLine` answers with a Line.

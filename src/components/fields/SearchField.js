@@ -1,4 +1,5 @@
 import IconButton from '../controls/IconButton';
+import { memoControl } from '../controls/memoControl';
 import Field from './Field';
 
 const SearchField = ({ value, onChangeText, ...props }) => (
@@ -20,4 +21,4 @@ const SearchField = ({ value, onChangeText, ...props }) => (
   />
 );
 
-export default SearchField;
+export default memoControl(SearchField, 'onChangeText');

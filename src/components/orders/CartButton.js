@@ -1,6 +1,6 @@
 import { countOf } from '@amberline/rules/words';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import useIsWide from '../../hooks/device/useIsWide';
 import usePane from '../../hooks/screen/usePane';
 import { selectActiveDraft } from '../../redux/slices/copiesSlice';
@@ -10,16 +10,23 @@ import Touchable from '../controls/Touchable';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
 
+const selectCart = state => {
+  const draft = selectActiveDraft(state);
+  return (
+    draft && { id: draft.id, name: draft.name, lineCount: draft.lines.length }
+  );
+};
+
 /** The active draft and its line count. Opening another draft makes that the active one. */
 const CartButton = () => {
   const pane = usePane();
   const isWide = useIsWide();
-  const draft = useSelector(selectActiveDraft);
+  const draft = useSelector(selectCart, shallowEqual);
   return (
     <Touchable
       aria-label={
         draft
-          ? `Active order: ${draft.name}, ${countOf(draft.lines.length, 'line')}`
+          ? `Active order: ${draft.name}, ${countOf(draft.lineCount, 'line')}`
           : 'No active order'
       }
       onPress={() =>
@@ -42,7 +49,7 @@ const CartButton = () => {
       <Icon name="cart-outline" size={22} color={colors.orangeText} />
       {draft && (
         <Text variant="strong" color={colors.orangeText}>
-          {draft.lines.length}
+          {draft.lineCount}
         </Text>
       )}
     </Touchable>

@@ -1,9 +1,5 @@
-import {
-  countedLine,
-  receiveWhole,
-  totalCounted,
-} from '@amberline/rules/toteCount';
-import { useState } from 'react';
+import { receiveWhole, totalCounted } from '@amberline/rules/toteCount';
+import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 import { toteQuery } from '../../../../api/receiving';
@@ -73,6 +69,20 @@ const ToteCounter = ({ container, shipped }) => {
       receiveAll();
     }
   };
+
+  const renderLine = useCallback(
+    ({ product, expectedQty }) => (
+      <ToteRow
+        container={container}
+        product={product}
+        expectedQty={expectedQty}
+        today={today}
+        isReadOnly={Boolean(missingRole)}
+        onChange={change}
+      />
+    ),
+    [container, today, missingRole, change],
+  );
 
   const unknownItems = (
     <UnknownItems
@@ -144,16 +154,7 @@ const ToteCounter = ({ container, shipped }) => {
             {unknownItems}
           </>
         }
-        renderLine={({ product, expectedQty }) => (
-          <ToteRow
-            product={product}
-            expectedQty={expectedQty}
-            counted={countedLine(count, product.id)}
-            today={today}
-            isReadOnly={Boolean(missingRole)}
-            onChange={change}
-          />
-        )}
+        renderLine={renderLine}
       />
       {scanner.question ? (
         <ScanQuestion

@@ -1,6 +1,7 @@
 import { countInput } from '@amberline/rules/inputs';
 import { asCounted } from '@amberline/rules/receipts';
 import {
+  countedLine,
   countedQty,
   needsChoice,
   setDamaged,
@@ -9,11 +10,13 @@ import {
 } from '@amberline/rules/toteCount';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import IconButton from '../../../../components/controls/IconButton';
 import Stepper from '../../../../components/controls/Stepper';
 import Text from '../../../../components/display/Text';
 import ProductTitle from '../../../../components/products/ProductTitle';
 import NumberSheet from '../../../../components/sheets/NumberSheet';
+import { selectCountIn } from '../../../../redux/slices/countsSlice';
 import { colors } from '../../../../styles/colors';
 import { layout } from '../../../../styles/layout';
 import CountedLine from './CountedLine';
@@ -27,13 +30,16 @@ export const COUNTING_COLUMNS = [
 
 /** A scan changes one line's `counted`, and so redraws that row and no other. */
 const ToteRow = ({
+  container,
   product,
   expectedQty,
-  counted,
   today,
   isReadOnly,
   onChange,
 }) => {
+  const counted = useSelector(state =>
+    countedLine(selectCountIn(state, container), product.id),
+  );
   const [isAskingDamage, setIsAskingDamage] = useState(false);
   const [lowerQty, setLowerQty] = useState(null);
   const line = asCounted({ product, expectedQty }, counted);
