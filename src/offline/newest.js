@@ -3,11 +3,12 @@
 // their own waiting changes laid over it. `known` is `{ copies, entries }`: the read cache's copies
 // by path, and the outbox's entries.
 import { stockStatus } from '@amberline/rules/prices';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
 import orderBy from 'lodash/orderBy';
-import uniqBy from 'lodash/uniqBy';
-import { queryOf, withChanges } from './changes';
+import { entriesBySubject, queryOf, withChanges } from './changes';
 
 /** Null if the thing is gone, and undefined if the device doesn't know. */
 export const newestData = (
@@ -31,15 +32,28 @@ const isAheadOf = (list, listStamp) => thing =>
   thing.kind === list.kind &&
   thing.stamp > listStamp;
 
+// There are hundreds of copies, and every list on the screen asks at every scan.
+const copiesByKind = weakMapMemoize(copies =>
+  groupBy(
+    Object.entries(copies).map(([path, { kind, id, stamp }]) => ({
+      path,
+      kind,
+      id,
+      stamp,
+    })),
+    'kind',
+  ),
+);
+
 /** By id, the things of a list's kind that the device has fetched or changed since the list. */
 export const thingsAheadOf = (known, list) => {
-  const fetched = Object.entries(known.copies).map(
-    ([path, { kind, id, stamp }]) => ({ path, kind, id, stamp }),
+  const fetched = copiesByKind(known.copies)[list.kind] ?? [];
+  const changed = Object.values(entriesBySubject(known.entries)).map(
+    ([entry]) => ({
+      ...queryOf(entry),
+      stamp: Infinity,
+    }),
   );
-  const changed = uniqBy(known.entries, 'subject').map(entry => ({
-    ...queryOf(entry),
-    stamp: Infinity,
-  }));
   return Object.fromEntries(
     [...fetched, ...changed]
       .filter(isAheadOf(list, known.copies[list.path]?.stamp ?? 0))

@@ -19,6 +19,8 @@
  *   'discardAll' and the two moves also take the changes that the refused one holds up.
  *   'accept' is for when nothing is lost.
  */
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
 import { claimChanges } from './claims';
 import { labelChanges } from './labels';
 import { orderChanges } from './orders';
@@ -51,8 +53,17 @@ const applyEntry = (copy, { kind, payload }) => {
   return steps.get(payload).after;
 };
 
+// Every list and row on the screen asks at every scan, so these two answer once for them all.
+export const entriesBySubject = weakMapMemoize(entries =>
+  groupBy(entries, 'subject'),
+);
+
+const applyEntries = weakMapMemoize((entries, copy) =>
+  entries.filter(entry => entry.state !== 'refused').reduce(applyEntry, copy),
+);
+
 /** What the user should see: the server's copy, with their changes to it laid on top. */
-export const withChanges = (copy, subject, entries) =>
-  entries
-    .filter(entry => entry.subject === subject && entry.state !== 'refused')
-    .reduce(applyEntry, copy);
+export const withChanges = (copy, subject, entries) => {
+  const own = entriesBySubject(entries)[subject];
+  return own ? applyEntries(own, copy) : copy;
+};

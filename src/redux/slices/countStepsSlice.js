@@ -1,6 +1,6 @@
 // The latest steps of every count, for Undo. They are kept here because two screens may show one
 // tote. Each is the `key` of its count, what it held `before`, and the tote it was `madeIn`.
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 
 const UNDO_DEPTH = 100;
 
@@ -8,10 +8,8 @@ const slice = createSlice({
   name: 'countSteps',
   initialState: [],
   reducers: {
-    stepTaken: (steps, { payload }) => {
-      steps.push(payload);
-      steps.splice(0, steps.length - UNDO_DEPTH);
-    },
+    stepTaken: (steps, { payload }) =>
+      [...original(steps), payload].slice(-UNDO_DEPTH),
     stepUndone: (steps, { payload: key }) => {
       steps.splice(
         steps.findLastIndex(step => step.key === key),
