@@ -69,6 +69,13 @@ const WHOLESALER_AREAS = [
   articleWholesalerRoutes,
 ];
 
+// They share one, since a request waits a turn of the event loop for each router that it passes.
+const routerOf = (areas, context) => {
+  const router = express.Router();
+  areas.forEach(addRoutes => addRoutes(router, context));
+  return router;
+};
+
 const noStore = (_req, res, next) => {
   res.setHeader('Cache-Control', 'no-store');
   next();
@@ -99,23 +106,24 @@ export const createApp = context => {
     res.json({ status: 'ok' });
   });
 
-  app.use('/auth', express.json({ limit: '1mb' }), authRoutes(context));
-  app.use(appErrorRoutes(context));
+  app.use(
+    '/auth',
+    express.json({ limit: '1mb' }),
+    routerOf([authRoutes], context),
+  );
+  appErrorRoutes(app, context);
 
   // Every route below is guarded, and a body is read only once its sender is known.
   app.use(
     '/wholesaler',
     requireWholesaler(settings.WHOLESALER_API_KEY),
     jsonBody,
-    WHOLESALER_AREAS.map(area => area(context)),
+    routerOf(WHOLESALER_AREAS, context),
     noSuchRoute,
   );
 
   app.use(requireUser(sessions), queueBackgroundRequests(), jsonBody);
-  app.use(
-    STORE_AREAS.map(area => area(context)),
-    noSuchRoute,
-  );
+  app.use(routerOf(STORE_AREAS, context), noSuchRoute);
 
   app.use(answerError);
   return app;

@@ -1,6 +1,5 @@
 import { WEEKDAYS } from '@amberline/rules/calendar';
 import { ROLES } from '@amberline/rules/roles';
-import { Router } from 'express';
 import { v7 as uuid } from 'uuid';
 import { z } from 'zod';
 import { hashPassword, isPassword } from '../auth/passwords.js';
@@ -80,9 +79,7 @@ const save = (trx, table, key, fields) =>
     .onConflict()
     .merge(Object.keys(fields));
 
-export const accountWholesalerRoutes = ({ db, sessions, throttle }) => {
-  const router = Router();
-
+export const accountWholesalerRoutes = (router, { db, sessions, throttle }) => {
   router.get('/stores', async (req, res) => {
     const { items, nextCursor } = await pageByOffset(
       db('stores').orderBy('accountNumber'),
@@ -147,6 +144,4 @@ export const accountWholesalerRoutes = ({ db, sessions, throttle }) => {
     }
     res.json(toAccountUser(user));
   });
-
-  return router;
 };

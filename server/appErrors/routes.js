@@ -1,6 +1,6 @@
 // Where the app reports its own bugs. It needs no token, since a bug may be what stops a sign-in.
 import { MAX_ERROR_TEXT_LENGTH } from '@amberline/rules/limits';
-import express, { Router } from 'express';
+import express from 'express';
 import rateLimiter from 'rate-limiter-flexible';
 import { z } from 'zod';
 import { Refusal } from '../http/errors.js';
@@ -17,8 +17,7 @@ const reportBody = z.object({
   device: text.optional(),
 });
 
-export const appErrorRoutes = ({ logger }) => {
-  const router = Router();
+export const appErrorRoutes = (router, { logger }) => {
   const reports = new rateLimiter.RateLimiterMemory({
     points: REPORTS_PER_ADDRESS,
     duration: SECONDS,
@@ -39,6 +38,4 @@ export const appErrorRoutes = ({ logger }) => {
       res.status(204).end();
     },
   );
-
-  return router;
 };

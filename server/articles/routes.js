@@ -1,6 +1,5 @@
 import { countInput, textUpTo } from '@amberline/rules/inputs';
 import { MAX_SEARCH_LENGTH } from '@amberline/rules/limits';
-import { Router } from 'express';
 import { z } from 'zod';
 import { found } from '../http/errors.js';
 import { commaList, idInput, idOf, parse } from '../http/input.js';
@@ -38,9 +37,8 @@ const acknowledgementBody = z.object({
     .optional(),
 });
 
-export const articleRoutes = context => {
+export const articleRoutes = (router, context) => {
   const { db } = context;
-  const router = Router();
 
   router.get('/articles', async (req, res) => {
     await sendList(
@@ -81,6 +79,4 @@ export const articleRoutes = context => {
       batches: await openRecallBatches(db, req.store, query),
     });
   });
-
-  return router;
 };

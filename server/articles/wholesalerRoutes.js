@@ -1,5 +1,4 @@
 import { MAX_LINES } from '@amberline/rules/limits';
-import { Router } from 'express';
 import pick from 'lodash/pick.js';
 import { z } from 'zod';
 import { withProductIds } from '../catalog/products.js';
@@ -94,9 +93,7 @@ const saveArticle = async (trx, id, { itemNumbers, ...fields }) => {
   ]);
 };
 
-export const articleWholesalerRoutes = ({ db }) => {
-  const router = Router();
-
+export const articleWholesalerRoutes = (router, { db }) => {
   router.get('/articles', async (req, res) => {
     const { cursor, limit, ...wanted } = parse(listQuery, req.query);
     const { items, nextCursor } = await pageByDate(
@@ -134,6 +131,4 @@ export const articleWholesalerRoutes = ({ db }) => {
     await writeOnce(db, req, trx => withdraw(trx, id));
     res.status(204).end();
   });
-
-  return router;
 };

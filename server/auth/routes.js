@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { z } from 'zod';
 import { usernameInput } from '../accounts/accounts.js';
 import { Refusal } from '../http/errors.js';
@@ -12,9 +11,7 @@ const loginBody = z.object({
 });
 const refreshBody = z.object({ refreshToken: z.string().min(1).max(200) });
 
-export const authRoutes = ({ db, logger, sessions, throttle }) => {
-  const router = Router();
-
+export const authRoutes = (router, { db, logger, sessions, throttle }) => {
   router.post('/login', async (req, res) => {
     const { username, password } = parse(loginBody, req.body);
     const user = await db('users').where({ username }).first();
@@ -43,6 +40,4 @@ export const authRoutes = ({ db, logger, sessions, throttle }) => {
     await sessions.close(parse(refreshBody, req.body).refreshToken);
     res.status(204).end();
   });
-
-  return router;
 };

@@ -1,12 +1,9 @@
-import { Router } from 'express';
 import { loadSwaps } from '../catalog/equivalents.js';
 import { idOf } from '../http/input.js';
 import { loadOrder } from '../orders/queries.js';
 import { loadMostOrdered, loadProductHistory } from './history.js';
 
-export const buyingRoutes = ({ db, purchases }) => {
-  const router = Router();
-
+export const buyingRoutes = (router, { db, purchases }) => {
   router.get('/most-ordered', async (req, res) => {
     res.json({ items: await loadMostOrdered(db, req.store), nextCursor: null });
   });
@@ -27,6 +24,4 @@ export const buyingRoutes = ({ db, purchases }) => {
       nextCursor: null,
     });
   });
-
-  return router;
 };

@@ -1,6 +1,5 @@
 // For those who keep a copy of the catalog.
 import { packStock } from '@amberline/rules/catalogPages';
-import { Router } from 'express';
 import { z } from 'zod';
 import { found } from '../http/errors.js';
 import { parse } from '../http/input.js';
@@ -27,9 +26,8 @@ const readStock = async db => {
   return { asOf, pages: packStock(rows) };
 };
 
-export const catalogCopyRoutes = context => {
+export const catalogCopyRoutes = (router, context) => {
   const { db, sharedMs } = context;
-  const router = Router();
   const withStock = manifestWithStockLoader(context);
   const withoutStock = manifestWithoutStockLoader(context);
 
@@ -68,6 +66,4 @@ export const catalogCopyRoutes = context => {
   router.get('/stock', async (_req, res) => {
     res.type('json').send(await sharedStock());
   });
-
-  return router;
 };

@@ -4,7 +4,6 @@ import {
   MAX_SEARCH_LENGTH,
   MIN_SEARCH_LENGTH,
 } from '@amberline/rules/limits';
-import { Router } from 'express';
 import { z } from 'zod';
 import { found, Refusal } from '../http/errors.js';
 import { idOf, parse, requiredText } from '../http/input.js';
@@ -24,9 +23,10 @@ const searchQuery = offsetPage.extend({
 });
 const codeQuery = z.object({ code: requiredText(MAX_CODE_LENGTH) });
 
-export const catalogRoutes = ({ db, catalog, priceGuide, purchases }) => {
-  const router = Router();
-
+export const catalogRoutes = (
+  router,
+  { db, catalog, priceGuide, purchases },
+) => {
   const productIn = async req => {
     const [product] = await loadOffered(db, req.store, [idOf(req, 'product')]);
     return found(product, 'product');
@@ -80,6 +80,4 @@ export const catalogRoutes = ({ db, catalog, priceGuide, purchases }) => {
     const { items, nextCursor } = toOffsetPage(ids.slice(page.cursor), page);
     res.json({ items: await loadOffered(db, req.store, items), nextCursor });
   });
-
-  return router;
 };

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
@@ -79,9 +78,7 @@ const updateProducts = async (trx, given) => {
   }
 };
 
-export const catalogWholesalerRoutes = ({ db }) => {
-  const router = Router();
-
+export const catalogWholesalerRoutes = (router, { db }) => {
   router.patch('/products', async (req, res) => {
     const items = await parseEach(
       itemInput,
@@ -91,6 +88,4 @@ export const catalogWholesalerRoutes = ({ db }) => {
     await writeOnce(db, req, trx => updateProducts(trx, items));
     res.json({ updated: items.length });
   });
-
-  return router;
 };

@@ -2,7 +2,6 @@ import { CLAIM_STATUSES } from '@amberline/rules/claims';
 import { countInput, noteInput, textUpTo } from '@amberline/rules/inputs';
 import { MAX_CODE_LENGTH, MAX_RETURN_LINES } from '@amberline/rules/limits';
 import { RETURN_REASONS } from '@amberline/rules/returns';
-import { Router } from 'express';
 import { z } from 'zod';
 import { requireRole } from '../auth/guards.js';
 import {
@@ -49,8 +48,7 @@ const fromInvoiceBody = heading.extend({
 
 const fromShelfBody = heading.extend(packs.shape);
 
-export const claimRoutes = ({ db }) => {
-  const router = Router();
+export const claimRoutes = (router, { db }) => {
   const returner = requireRole('returner');
 
   const loadOwnClaim = (store, id) =>
@@ -102,6 +100,4 @@ export const claimRoutes = ({ db }) => {
       others: await loadClaims(db, { madeWithId: claim.id }),
     });
   });
-
-  return router;
 };

@@ -1,6 +1,5 @@
 import { CLAIM_STATUSES } from '@amberline/rules/claims';
 import { noteInput } from '@amberline/rules/inputs';
-import { Router } from 'express';
 import { z } from 'zod';
 import {
   clearable,
@@ -25,9 +24,7 @@ const statusBody = z.strictObject({
   note: clearable(noteInput),
 });
 
-export const claimWholesalerRoutes = ({ db }) => {
-  const router = Router();
-
+export const claimWholesalerRoutes = (router, { db }) => {
   router.get('/claims', async (req, res) => {
     res.json(await pageOfClaims(db, {}, parse(listQuery, req.query), 'asc'));
   });
@@ -38,6 +35,4 @@ export const claimWholesalerRoutes = ({ db }) => {
     await writeOnce(db, req, trx => settleClaim(trx, id, outcome));
     res.json(await loadClaim(db, id));
   });
-
-  return router;
 };

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { Router } from 'express';
 import { createSigner } from 'fast-jwt';
 
 const TICKET_MS = 60_000;
 
-export const communityRoutes = ({ settings }) => {
-  const router = Router();
+export const communityRoutes = (router, { settings }) => {
   const sign = createSigner({
     key: settings.COMMUNITY_SECRET,
     aud: 'amberline-community',
@@ -26,6 +24,4 @@ export const communityRoutes = ({ settings }) => {
     );
     res.json({ url: url.href });
   });
-
-  return router;
 };

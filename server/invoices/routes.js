@@ -1,7 +1,6 @@
 import { textUpTo } from '@amberline/rules/inputs';
 import { invoiceFileName, periodFileName } from '@amberline/rules/invoices';
 import { MAX_SEARCH_LENGTH } from '@amberline/rules/limits';
-import { Router } from 'express';
 import { z } from 'zod';
 import { dateInput, idOf, parse } from '../http/input.js';
 import { datedPage, pageByDate } from '../http/paging.js';
@@ -25,9 +24,7 @@ const filterQuery = z.object({
   number: textUpTo(MAX_SEARCH_LENGTH).optional(),
 });
 
-export const invoiceRoutes = ({ db, settings, workers }) => {
-  const router = Router();
-
+export const invoiceRoutes = (router, { db, settings, workers }) => {
   router.get('/invoices', async (req, res) => {
     const invoices = storeInvoices(
       db,
@@ -85,6 +82,4 @@ export const invoiceRoutes = ({ db, settings, workers }) => {
     });
     res.attachment(invoiceFileName(invoice)).send(pdf);
   });
-
-  return router;
 };

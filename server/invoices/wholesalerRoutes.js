@@ -1,6 +1,5 @@
 import { shippedInput } from '@amberline/rules/inputs';
 import { MAX_CHARGES, MAX_LINES } from '@amberline/rules/limits';
-import { Router } from 'express';
 import { z } from 'zod';
 import { storeWithAccount, withToday } from '../accounts/accounts.js';
 import { found } from '../http/errors.js';
@@ -46,9 +45,7 @@ const invoiceBody = z
     'Give lines, charges or both.',
   );
 
-export const invoiceWholesalerRoutes = ({ db }) => {
-  const router = Router();
-
+export const invoiceWholesalerRoutes = (router, { db }) => {
   router.put('/invoices/:number', async (req, res) => {
     const number = parse(requiredText(40), req.params.number);
     const invoice = parse(invoiceBody, req.body);
@@ -63,6 +60,4 @@ export const invoiceWholesalerRoutes = ({ db }) => {
     );
     await sendDocument(res, await loadInvoice(db, withToday(store), id));
   });
-
-  return router;
 };

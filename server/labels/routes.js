@@ -6,7 +6,6 @@ import {
 } from '@amberline/rules/inputs';
 import { BATCH_STATUSES } from '@amberline/rules/labels';
 import { MAX_LABELS } from '@amberline/rules/limits';
-import { Router } from 'express';
 import { z } from 'zod';
 import { requireRole } from '../auth/guards.js';
 import { createNamed } from '../http/createNamed.js';
@@ -65,8 +64,7 @@ const pricesBody = z.object({
   ),
 });
 
-export const labelRoutes = ({ db }) => {
-  const router = Router();
+export const labelRoutes = (router, { db }) => {
   const shelfManager = requireRole('shelf_manager');
 
   router.get('/label-batches', async (req, res) => {
@@ -135,6 +133,4 @@ export const labelRoutes = ({ db }) => {
       await sendList(res, { batches: retailPriceBatches(db, req.store) });
     }
   });
-
-  return router;
 };

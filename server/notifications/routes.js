@@ -7,7 +7,6 @@ import {
 } from '@amberline/rules/notifications';
 import { max, subDays } from 'date-fns';
 import { fromZonedTime } from 'date-fns-tz';
-import { Router } from 'express';
 import orderBy from 'lodash/orderBy.js';
 import { z } from 'zod';
 import { loadBoughtByArticle } from '../articles/purchases.js';
@@ -51,9 +50,7 @@ const listQuery = offsetPage.extend({
   topics: commaList(z.enum(Object.keys(TOPICS))).default(Object.keys(TOPICS)),
 });
 
-export const notificationRoutes = ({ db }) => {
-  const router = Router();
-
+export const notificationRoutes = (router, { db }) => {
   router.get('/notifications', async (req, res) => {
     const { topics, ...page } = parse(listQuery, req.query);
     const since = subDays(Date.now(), NOTIFICATION_DAYS);
@@ -69,6 +66,4 @@ export const notificationRoutes = ({ db }) => {
       ),
     );
   });
-
-  return router;
 };

@@ -8,7 +8,6 @@ import {
 import { MAX_LINES, MAX_WRITES_AT_ONCE } from '@amberline/rules/limits';
 import { ORDER_STATUSES } from '@amberline/rules/orders';
 import { STOCK_STATUSES } from '@amberline/rules/prices';
-import { Router } from 'express';
 import { z } from 'zod';
 import { requireRole } from '../auth/guards.js';
 import { createNamed } from '../http/createNamed.js';
@@ -95,8 +94,7 @@ const submitBody = z.object({
 });
 const submitQuery = z.object({ confirm: z.stringbool().optional() });
 
-export const orderRoutes = ({ db }) => {
-  const router = Router();
+export const orderRoutes = (router, { db }) => {
   const buyer = requireRole('buyer');
 
   router.get('/orders', async (req, res) => {
@@ -184,6 +182,4 @@ export const orderRoutes = ({ db }) => {
     await writeOnce(db, req, trx => submitOrder(trx, req.store, id, submit));
     await sendDocument(res, await loadOrder(db, req.store, id));
   });
-
-  return router;
 };

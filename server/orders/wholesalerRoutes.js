@@ -1,7 +1,6 @@
 import { countInput, noteInput, textUpTo } from '@amberline/rules/inputs';
 import { MAX_LINES } from '@amberline/rules/limits';
 import { ORDER_STATUSES } from '@amberline/rules/orders';
-import { Router } from 'express';
 import { z } from 'zod';
 import { toStore, withToday } from '../accounts/accounts.js';
 import { found } from '../http/errors.js';
@@ -58,9 +57,7 @@ const withStoresAndLines = async (db, rows) => {
   return rows.map(row => orders.get(row.id));
 };
 
-export const orderWholesalerRoutes = ({ db }) => {
-  const router = Router();
-
+export const orderWholesalerRoutes = (router, { db }) => {
   router.get('/orders', async (req, res) => {
     const { status, ...page } = parse(listQuery, req.query);
     const { items, nextCursor } = await pageByDate(
@@ -86,6 +83,4 @@ export const orderWholesalerRoutes = ({ db }) => {
     );
     res.json(found(order, 'order'));
   });
-
-  return router;
 };

@@ -1,6 +1,5 @@
 import { textUpTo } from '@amberline/rules/inputs';
 import { MAX_CODE_LENGTH } from '@amberline/rules/limits';
-import { Router } from 'express';
 import { withProducts } from '../catalog/products.js';
 import { idInput, parse } from '../http/input.js';
 import { offsetPage, pageByOffset } from '../http/paging.js';
@@ -12,9 +11,7 @@ const packsQuery = offsetPage.extend({
   productId: idInput.optional(),
 });
 
-export const packRoutes = ({ db }) => {
-  const router = Router();
-
+export const packRoutes = (router, { db }) => {
   router.get('/packs', async (req, res) => {
     const { q, productId, ...page } = parse(packsQuery, req.query);
     const ids = await findPackIds(db, req.store, q);
@@ -30,6 +27,4 @@ export const packRoutes = ({ db }) => {
   router.get('/packs/recent-serials', async (req, res) => {
     await sendList(res, { batches: serialBatches(db, req.store) });
   });
-
-  return router;
 };

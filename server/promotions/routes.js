@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import sortBy from 'lodash/sortBy.js';
 import { loadOffered } from '../catalog/products.js';
 import { found } from '../http/errors.js';
@@ -11,9 +10,7 @@ import {
   withProductIdLists,
 } from './queries.js';
 
-export const promotionRoutes = ({ db }) => {
-  const router = Router();
-
+export const promotionRoutes = (router, { db }) => {
   router.get('/promotions', async (req, res) => {
     const page = parse(datedPage, req.query);
     await sendList(
@@ -41,6 +38,4 @@ export const promotionRoutes = ({ db }) => {
       products: sortBy(await loadOffered(db, req.store, productIds), 'name'),
     });
   });
-
-  return router;
 };

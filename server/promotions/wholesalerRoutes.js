@@ -1,5 +1,4 @@
 import { MAX_LINES } from '@amberline/rules/limits';
-import { Router } from 'express';
 import { z } from 'zod';
 import { withProductIds } from '../catalog/products.js';
 import { insertAll } from '../database.js';
@@ -58,9 +57,7 @@ const savePromotion = async (trx, id, { items, ...fields }) => {
   await insertAll(trx, 'promotion_items', rows);
 };
 
-export const promotionWholesalerRoutes = ({ db }) => {
-  const router = Router();
-
+export const promotionWholesalerRoutes = (router, { db }) => {
   const loadPromotion = async id => {
     const [promotion] = await withItems(
       db,
@@ -99,6 +96,4 @@ export const promotionWholesalerRoutes = ({ db }) => {
     );
     res.status(204).end();
   });
-
-  return router;
 };

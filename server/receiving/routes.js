@@ -7,7 +7,6 @@ import {
 } from '@amberline/rules/limits';
 import { totesWithLabel } from '@amberline/rules/receiving';
 import { withCommas } from '@amberline/rules/words';
-import { Router } from 'express';
 import sumBy from 'lodash/sumBy.js';
 import { z } from 'zod';
 import { requireRole } from '../auth/guards.js';
@@ -93,8 +92,7 @@ const shipmentsQuery = datedPage.extend({
   lines: z.stringbool().default(true),
 });
 
-export const receivingRoutes = ({ db }) => {
-  const router = Router();
+export const receivingRoutes = (router, { db }) => {
   const receiver = requireRole('receiver');
 
   router.get('/shipments', async (req, res) => {
@@ -149,6 +147,4 @@ export const receivingRoutes = ({ db }) => {
     }
     await sendDocument(res, tote);
   });
-
-  return router;
 };

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
@@ -51,9 +50,7 @@ const loadReceipts = async (db, ids) => {
   );
 };
 
-export const receivingWholesalerRoutes = ({ db }) => {
-  const router = Router();
-
+export const receivingWholesalerRoutes = (router, { db }) => {
   router.get('/receipts', async (req, res) => {
     const { status, ...page } = parse(listQuery, req.query);
     const { items, nextCursor } = await pageByDate(
@@ -81,6 +78,4 @@ export const receivingWholesalerRoutes = ({ db }) => {
     );
     await answerWrite(req, res, async () => (await loadReceipts(db, [id]))[0]);
   });
-
-  return router;
 };

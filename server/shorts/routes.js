@@ -1,6 +1,5 @@
 import { countInput } from '@amberline/rules/inputs';
 import { MAX_LINES } from '@amberline/rules/limits';
-import { Router } from 'express';
 import { z } from 'zod';
 import { requireRole } from '../auth/guards.js';
 import { idInput, parse } from '../http/input.js';
@@ -16,8 +15,7 @@ const dismissal = z.object({
 
 const dismissBody = z.object({ items: z.array(dismissal).max(MAX_LINES) });
 
-export const shortRoutes = ({ db }) => {
-  const router = Router();
+export const shortRoutes = (router, { db }) => {
   const sendShorts = ({ store }, res) =>
     sendList(res, { batches: shortBatches(db, store) });
 
@@ -32,6 +30,4 @@ export const shortRoutes = ({ db }) => {
       await sendShorts(req, res);
     }
   });
-
-  return router;
 };

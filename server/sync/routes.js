@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { areaVersionsLoader } from './areas.js';
 import { OPEN_WORK } from './openWork.js';
 import {
@@ -6,8 +5,7 @@ import {
   noticeVersionsLoader,
 } from './recallVersions.js';
 
-export const syncRoutes = context => {
-  const router = Router();
+export const syncRoutes = (router, context) => {
   const loadAreaVersions = areaVersionsLoader(context);
   const lists = {
     ...OPEN_WORK,
@@ -27,6 +25,4 @@ export const syncRoutes = context => {
       });
     });
   }
-
-  return router;
 };

@@ -1,5 +1,4 @@
 import { MAX_UPLOAD_BYTES, UPLOAD_TOO_LARGE } from '@amberline/rules/limits';
-import { Router } from 'express';
 import multer from 'multer';
 import { z } from 'zod';
 import { badInput, Refusal } from '../http/errors.js';
@@ -26,9 +25,7 @@ const receiveFile = (req, res, next) =>
     }
   });
 
-export const uploadRoutes = context => {
-  const router = Router();
-
+export const uploadRoutes = (router, context) => {
   router.post('/orders/upload', receiveFile, async (req, res) => {
     res.json(
       await readOrderFile(
@@ -39,6 +36,4 @@ export const uploadRoutes = context => {
       ),
     );
   });
-
-  return router;
 };
