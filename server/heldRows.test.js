@@ -1,6 +1,12 @@
 // The portal shares the database, and may keep a transaction open on any row.
+import { randomUUID } from 'node:crypto';
 import times from 'lodash/times';
-import { givenDraft, givenInvoice, quantitiesOn } from '../test/given';
+import {
+  givenDraft,
+  givenInvoice,
+  givenReturn,
+  quantitiesOn,
+} from '../test/given';
 import { products } from '../test/products';
 import { setUpServer } from '../test/server';
 import { until } from '../test/time';
@@ -36,13 +42,13 @@ const hold = (table, ...rows) =>
 const add = (client, draft, { id: productId }) =>
   client.patch(`/orders/${draft.id}`, { lines: [{ productId, add: 1 }] });
 
+const statementsLike = pattern =>
+  portalDb('information_schema.processlist')
+    .whereRaw('db = DATABASE() AND id <> CONNECTION_ID()')
+    .where('info', 'like', pattern);
+
 const untilWaitingOn = table =>
-  until(() =>
-    portalDb('information_schema.processlist')
-      .whereRaw('db = DATABASE() AND id <> CONNECTION_ID()')
-      .where('info', 'like', `%\`${table}\`%`)
-      .first(),
-  );
+  until(() => statementsLike(`%\`${table}\`%`).first());
 
 const givenDrafts = count =>
   Promise.all(times(count, () => givenDraft(server.north)));
@@ -124,4 +130,56 @@ test('a sign-in to an account that stays held is told to try again', async () =>
   await portal('users').where({ username: 'north' }).forUpdate();
 
   expect((await server.signIn('north')).code).toBe('busy');
+});
+
+describe('a serial that two invoices could have brought', () => {
+  let first;
+  let second;
+
+  beforeEach(async () => {
+    first = await givenInvoice(server, [[atorvastatin, 1]], { number: 'A' });
+    second = await givenInvoice(server, [[atorvastatin, 1]], { number: 'B' });
+  });
+
+  const returnIt = invoice =>
+    givenReturn(server, invoice, atorvastatin, 1, { serial: 'S1' });
+
+  const receiveItExpired = ({ totes }) =>
+    server.north.post(`/totes/${totes[0].id}/receipt`, {
+      lines: [
+        {
+          productId: atorvastatin.id,
+          receivedQty: 1,
+          units: [{ serial: 'S1', claimReason: 'expired' }],
+        },
+      ],
+    });
+
+  test.each([
+    ['two returns', returnIt, returnIt],
+    ['a return and a receipt', returnIt, receiveItExpired],
+    ['two receipts', receiveItExpired, receiveItExpired],
+  ])('is claimed once by %s that overlap', async (_what, one, other) => {
+    await hold('products', atorvastatin);
+    const both = Promise.allSettled([one(first), other(second)]);
+    await until(async () => (await statementsLike('insert%')).length === 2);
+
+    await portal.commit();
+    await both;
+
+    expect(await server.db('claim_lines').pluck('serial')).toEqual(['S1']);
+  });
+
+  test("is returned while the portal is writing the store's next invoice", async () => {
+    const { storeId, date, total } = first;
+    await portal('invoices').insert({
+      id: randomUUID(),
+      number: 'C',
+      storeId,
+      date,
+      total,
+    });
+
+    expect(await returnIt(first)).toMatchObject({ status: 'open' });
+  });
 });

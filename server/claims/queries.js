@@ -76,14 +76,14 @@ export const packKey = ({ productId, serial }) => `${productId} ${serial}`;
 
 /**
  * A Set with the `packKey` of each of these packs whose serial is on a claim that was not declined.
- * It takes the store's row, so that nobody claims one on another invoice before the caller is done.
+ * Until the caller is done, nobody else at the store can claim a serial, whatever its invoice.
  */
 export const loadClaimedPacks = async (trx, store, packs) => {
   const serials = packs.map(pack => pack.serial).filter(Boolean);
   if (serials.length === 0) {
     return new Set();
   }
-  await trx('stores').where({ id: store.id }).forUpdate().first('id');
+  await trx('serial_locks').insert({ storeId: store.id }).onConflict().merge();
   const claimed = await trx('invoices')
     .select('productId', 'serial')
     .join('claims', 'invoiceId', 'invoices.id')

@@ -17,6 +17,7 @@ import recalls from './013_recalls.js';
 import outcomes from './014_outcomes.js';
 import countingAndCollecting from './015_counting_and_collecting.js';
 import fingerprints from './016_fingerprints.js';
+import serialLocks from './017_serial_locks.js';
 
 export const MIGRATIONS = {
   '001_accounts': accounts,
@@ -35,4 +36,5 @@ export const MIGRATIONS = {
   '014_outcomes': outcomes,
   '015_counting_and_collecting': countingAndCollecting,
   '016_fingerprints': fingerprints,
+  '017_serial_locks': serialLocks,
 };
