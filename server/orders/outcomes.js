@@ -65,14 +65,27 @@ const withMissing = (billed, claimed) => {
   });
 };
 
+const loadBilling = async (db, orderIds) => {
+  // First, or an invoice that arrives meanwhile could be seen without its lines, as all short.
+  const invoicedIds = await invoicesOfOrders(db, orderIds)
+    .whereRaw(IS_ITEMIZED)
+    .pluck('orderId');
+  if (invoicedIds.length === 0) {
+    return { invoicedIds, billed: [] };
+  }
+  const [billed, claimed] = await Promise.all([
+    loadBilled(db, invoicedIds),
+    loadClaimedShort(db, invoicedIds),
+  ]);
+  return { invoicedIds, billed: withMissing(billed, claimed) };
+};
+
 /** The orders of `rows`, with what `outcomeOf` finds. `withLines(rows)` is read beside their invoices. */
 export const loadOutcomes = async (db, rows, withLines) => {
   const ids = rows.map(row => row.id);
-  const [orders, invoicedIds, billed, claimed] = await Promise.all([
+  const [orders, { invoicedIds, billed }] = await Promise.all([
     withLines(rows),
-    invoicesOfOrders(db, ids).whereRaw(IS_ITEMIZED).pluck('orderId'),
-    loadBilled(db, ids),
-    loadClaimedShort(db, ids),
+    loadBilling(db, ids),
   ]);
   const hasInvoice = order => invoicedIds.includes(order.id);
   const products = await loadUnmatchedProducts(
@@ -81,7 +94,7 @@ export const loadOutcomes = async (db, rows, withLines) => {
     billed,
   );
 
-  const billedByOrder = groupBy(withMissing(billed, claimed), 'orderId');
+  const billedByOrder = groupBy(billed, 'orderId');
   const outcomes = [];
   for (const order of orders) {
     const { ofLine, extras } = outcomeOf(
