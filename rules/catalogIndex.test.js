@@ -66,3 +66,12 @@ describe('the jobs that it puts off', () => {
     expect(index.match(atorvastatin.upc).products).toEqual([successor]);
   });
 });
+
+test('an answer stays as it was when more packages of its name arrive', () => {
+  const [group] = index.search('atorvastatin 20').groups;
+  const before = [...group.products];
+
+  index.setPage(1, [{ ...products.atorvastatin, id: 'another' }]);
+
+  expect(group.products).toEqual(before);
+});

@@ -37,6 +37,7 @@ export const createFamily = (name, words) => ({
   traits: null,
 });
 
+// Its strengths come from its name alone.
 const forgetWhatWasRead = family => {
   family.genericName = null;
   family.ingredients = null;

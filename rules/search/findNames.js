@@ -67,7 +67,8 @@ const describeBrand = ({ brand, differences }) => ({
 });
 
 const toGroup = match => ({
-  products: match.products,
+  // A copy, since a server may index more packages while it reads these ones' prices.
+  products: [...match.products],
   sizes: match.sizes,
   why: {
     brand: match.brand && describeBrand(match),

@@ -49,7 +49,7 @@ export const createNameIndex = () => {
   const vocabulary = createVocabulary();
   const { learn } = vocabulary;
 
-  // A family is linked to its name once, and to the others by each package.
+  // A family is linked to its name once, but its packages may link it to another phrase again.
   const fields = {
     name: createField(() => [], learn),
     genericName: createField(() => new Set(), learn),
