@@ -36,7 +36,6 @@ const addLines = async (trx, store, orderId, quantities, seenPrices) => {
     trx,
     store,
     quantities.map(([productId]) => productId),
-    ['id', 'name', 'deaSchedule', 'discontinued'],
   );
   const lines = await mapInTurns(quantities, ([productId, qty]) => {
     const product = products.get(productId);
@@ -86,6 +85,7 @@ const editLines = async (trx, store, orderId, edits) => {
   const productIds = edits.map(edit => edit.productId);
   const ofOrder = () => trx('order_lines').where({ orderId });
   const { lineCount } = await ofOrder().count({ lineCount: '*' }).first();
+  // Even in an empty draft, MySQL takes its time over a long list of ids.
   const lines =
     lineCount > 0 ? await ofOrder().whereIn('productId', productIds) : [];
   await checkConflicts(trx, lines, edits);

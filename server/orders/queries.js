@@ -113,13 +113,15 @@ export const selectOrders = db =>
 export const storeOrders = (db, store) =>
   selectOrders(db).where({ storeId: store.id });
 
-const NOT_BILLED = { shippedQty: null, billedPrice: null };
-
 const withNoOutcome = draft => ({
   ...draft,
   invoices: [],
   extras: [],
-  lines: draft.lines.map(line => Object.assign(line, NOT_BILLED)),
+  lines: draft.lines.map(line => ({
+    shippedQty: null,
+    billedPrice: null,
+    ...line,
+  })),
 });
 
 const withProductsSentInstead = async (db, store, order) => {

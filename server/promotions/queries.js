@@ -21,18 +21,18 @@ const linesOf = (db, promotions) =>
 /** One page of `query`, in `order` of their last days, for `sendList`. `withLines` is one of the two below. */
 export const pagePromotions = async (db, query, page, { order, withLines }) => {
   const { items, nextCursor } = await pageByDate(
-    query.select('*', { lineCount: db.raw(LINES_OF_PROMOTION) }),
+    query.select('*', { itemCount: db.raw(LINES_OF_PROMOTION) }),
     page,
     { table: 'promotions', column: 'endsAt', order },
   );
   return {
     batches: inBatches(
       items,
-      ({ lineCount }) => lineCount * CHARACTERS_PER_LINE,
+      ({ itemCount }) => itemCount * CHARACTERS_PER_LINE,
       batch =>
         withLines(
           db,
-          batch.map(({ lineCount, ...promotion }) => promotion),
+          batch.map(({ itemCount, ...promotion }) => promotion),
         ),
     ),
     nextCursor,

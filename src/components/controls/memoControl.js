@@ -2,14 +2,14 @@ import { memo } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 /**
- * As `memo`, for a control: a new function for its `event` is called, but doesn't draw it again.
- * Each scan draws its screen again, and the screen's controls are most of that work.
+ * As `memo`, but the control isn't drawn again just because the handler for its `event` is a new
+ * function. Every scan draws its screen again, and controls would be most of that work.
  */
 export const memoControl = (Control, event) => {
-  const Drawn = memo(Control);
-  const Steady = props => {
+  const Memoized = memo(Control);
+  const WithLatestHandler = props => {
     const handler = { [event]: useLatestCallback(props[event]) };
-    return <Drawn {...props} {...handler} />;
+    return <Memoized {...props} {...handler} />;
   };
-  return Steady;
+  return WithLatestHandler;
 };

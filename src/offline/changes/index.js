@@ -54,6 +54,7 @@ const applyEntry = (copy, { kind, payload }) => {
 };
 
 // Every list and row on the screen asks at every scan, so these two answer once for them all.
+// The outbox replaces its entries at each change, and never edits them.
 export const entriesBySubject = weakMapMemoize(entries =>
   groupBy(entries, 'subject'),
 );

@@ -8,6 +8,7 @@ const slice = createSlice({
   name: 'countSteps',
   initialState: [],
   reducers: {
+    // Through Immer's draft, each scan would wrap all the earlier steps.
     stepTaken: (steps, { payload }) =>
       [...original(steps), payload].slice(-UNDO_DEPTH),
     stepUndone: (steps, { payload: key }) => {
