@@ -124,6 +124,8 @@ export const strengthsOf = family =>
 export const readAhead = family => {
   ingredientsOf(family);
   strengthsOf(family);
+  // `push` has left room for 16 more, and most families have one or two.
+  family.products = family.products.slice();
 };
 
 /**
