@@ -47,6 +47,8 @@ module.exports = {
       },
     ],
     'no-console': 'error',
+    // Each is hundreds of modules, which the app and every server thread would load. Name the function's own.
+    'no-restricted-imports': ['error', 'date-fns', 'date-fns-tz', 'lodash'],
     'no-unused-vars': [
       'error',
       { argsIgnorePattern: '^_', ignoreRestSiblings: true },

@@ -1,5 +1,5 @@
 // What became of the fixtures' orders, played through the API.
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { clientFor } from './client.js';
 import { dateIn, fixture } from './fixtures/index.js';
 import { ORIGIN } from './settings.js';

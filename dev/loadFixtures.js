@@ -1,5 +1,5 @@
 // Fills an empty database. The fixtures count in days from now, so they never go stale.
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { v7 as uuid } from 'uuid';
 import { importDrugNames } from '../server/catalog/importDrugNames.js';
 import { dateIn, fixture } from './fixtures/index.js';

@@ -1,5 +1,6 @@
-import { format, parseISO } from 'date-fns';
-import { formatInTimeZone } from 'date-fns-tz';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 
@@ -12,7 +13,7 @@ export const todayIn = (timeZone, now = Date.now()) => {
   if (lastAnswers.get(timeZone)?.minute !== minute) {
     lastAnswers.set(timeZone, {
       minute,
-      date: formatInTimeZone(now, timeZone, 'yyyy-MM-dd'),
+      date: format(toZonedTime(now, timeZone), 'yyyy-MM-dd'),
     });
   }
   return lastAnswers.get(timeZone).date;

@@ -1,5 +1,7 @@
 // Cuts a GS1 element string into its fields. An answer is their values by application identifier.
-import { endOfMonth, format, isExists } from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { isExists } from 'date-fns/isExists';
 import range from 'lodash/range.js';
 import { toGtin } from './gtin.js';
 

@@ -1,4 +1,7 @@
-import { addMonths, format, parseISO, subDays } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 import orderBy from 'lodash/orderBy.js';
 import uniqWith from 'lodash/uniqWith.js';
 import { cleanCode } from './barcodes.js';

@@ -1,5 +1,5 @@
 import { IDEMPOTENCY_DAYS } from '@amberline/rules/limits';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { followPortalInvoices } from './invoices/followPortal.js';
 
 const INDEX_EVERY_MS = 5_000;

@@ -1,5 +1,5 @@
 import { defaultMaxListeners } from 'node:events';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { apiClient } from '../test/client';
 import { givenDraft } from '../test/given';
 import { openLink } from '../test/link';

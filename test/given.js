@@ -1,6 +1,7 @@
 // Sets the scene for a test, through the API.
 import { randomUUID } from 'node:crypto';
-import { addDays, formatISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
 import { importDrugNames } from '../server/catalog/importDrugNames.js';
 import { bodyOf } from './client';
 import { fileWith } from './files';

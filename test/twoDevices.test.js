@@ -1,5 +1,5 @@
 // Two devices edit one draft over bad links. SEEDS=1000 runs it at length.
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import { orderQuery } from '../src/api/orders';

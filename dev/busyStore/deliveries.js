@@ -1,6 +1,9 @@
 // The rows of one day's order, with its invoice, totes and receipts.
 import { multiply, sum, toCents, toMoney } from '@amberline/rules/money';
-import { addHours, addYears, endOfQuarter, format } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addYears } from 'date-fns/addYears';
+import { endOfQuarter } from 'date-fns/endOfQuarter';
+import { format } from 'date-fns/format';
 import random from 'lodash/random.js';
 import times from 'lodash/times.js';
 import { v7 as uuid } from 'uuid';

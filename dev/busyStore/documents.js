@@ -1,5 +1,6 @@
 // The rows of the busy store's orders and label batches.
-import { format, subDays } from 'date-fns';
+import { format } from 'date-fns/format';
+import { subDays } from 'date-fns/subDays';
 import random from 'lodash/random.js';
 import { v7 as uuid } from 'uuid';
 import { pickProducts, usualQty } from './usualProducts.js';

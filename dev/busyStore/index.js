@@ -1,6 +1,9 @@
 // A store with a real year behind it, made from whichever catalog and recalls are loaded.
 import { todayIn } from '@amberline/rules/calendar';
-import { eachDayOfInterval, isWeekend, parseISO, subDays } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { isWeekend } from 'date-fns/isWeekend';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 import chunk from 'lodash/chunk.js';
 import times from 'lodash/times.js';
 import { insertAll } from '../../server/database.js';

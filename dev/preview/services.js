@@ -1,6 +1,7 @@
 import { TIMINGS } from '@amberline/rules/timings';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { v4 as uuid } from 'uuid';
 import { createZebraPrinter } from '../../src/printing/zebraPrinter';
 import { createErrorReporter } from '../../src/services/errorReporter';

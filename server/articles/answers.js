@@ -1,7 +1,7 @@
 // A store's answers to a recall. Each is kept with the recall's scope as its author saw it, and is
 // compared with the scope now, so a recall comes back whoever widens it and however they write.
 import { gainedSince, standingAnswers } from '@amberline/rules/recalls';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import { versionOf } from '../sync/checksums.js';
 
 const listIn = text =>

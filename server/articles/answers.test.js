@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { bodyOf } from '../../test/client';
 import { givenInvoice, givenRecall } from '../../test/given';
 import { products } from '../../test/products';

@@ -1,5 +1,6 @@
 // The ways that FDA's recall reports write a date.
-import { endOfMonth, format } from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
 import max from 'lodash/max.js';
 
 const MONTH_NAME =

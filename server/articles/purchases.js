@@ -2,7 +2,11 @@
 // invoices, so its cost doesn't grow with the number of stores.
 import { MAX_LINES } from '@amberline/rules/limits';
 import { lotsNamedBy } from '@amberline/rules/recalls';
-import { format, max, min, parseISO, subMonths } from 'date-fns';
+import { format } from 'date-fns/format';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
 import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { storePacks } from '../packs/queries.js';

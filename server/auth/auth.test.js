@@ -1,4 +1,5 @@
-import { addDays, addMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { NORTH, PASSWORD, setUpServer, SOUTH } from '../../test/server';
 import { travelTo } from '../../test/time';
 import { hashPassword } from './passwords.js';

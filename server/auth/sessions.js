@@ -1,7 +1,7 @@
 // A session is one sign-in on one device. Every request reads it with its user, so a
 // lock, a new password or a move to another store ends access at once, whoever wrote it.
 import { createHmac, hash, randomBytes } from 'node:crypto';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { v7 as uuid } from 'uuid';
 import { toStore, toUser } from '../accounts/accounts.js';

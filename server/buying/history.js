@@ -1,5 +1,5 @@
 import { ON_ORDER_STATUSES } from '@amberline/rules/orders';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { loadOffered } from '../catalog/products.js';
 
 const DAYS_BACK = 90;

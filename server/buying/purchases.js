@@ -2,7 +2,7 @@
 // up, so the sums are kept for as long as the store's orders and invoices stand as they were.
 import { setImmediate } from 'node:timers/promises';
 import { ON_ORDER_STATUSES } from '@amberline/rules/orders';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import maxBy from 'lodash/maxBy.js';

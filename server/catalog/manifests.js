@@ -1,7 +1,7 @@
 // A manifest lists the catalog's pages with their checksums, for one `pricing`: `{ priceTier, today }`.
 // Every store may have a tier of its own, so all that tiers have in common is read once for all.
 import { coalesce } from '@amberline/rules/coalesce';
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import isEqual from 'lodash/isEqual.js';
 import memoize from 'lodash/memoize.js';
 import { LRUCache } from 'lru-cache';

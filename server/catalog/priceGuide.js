@@ -4,7 +4,8 @@
 import { PAGE_SIZE, pageNoOf } from '@amberline/rules/catalogPages';
 import { coalesce } from '@amberline/rules/coalesce';
 import { bestOffer, stockStatus } from '@amberline/rules/prices';
-import { addDays, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subDays } from 'date-fns/subDays';
 import groupBy from 'lodash/groupBy.js';
 import { STOCK } from './products.js';
 

@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import express from 'express';
 import { createDecoder } from 'fast-jwt';
 import { communitySite } from '../../dev/communitySite';

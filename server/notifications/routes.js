@@ -5,8 +5,9 @@ import {
   NOTIFICATION_DAYS,
   recallNotifications,
 } from '@amberline/rules/notifications';
-import { max, subDays } from 'date-fns';
-import { fromZonedTime } from 'date-fns-tz';
+import { max } from 'date-fns/max';
+import { subDays } from 'date-fns/subDays';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import orderBy from 'lodash/orderBy.js';
 import { z } from 'zod';
 import { loadBoughtByArticle } from '../articles/purchases.js';

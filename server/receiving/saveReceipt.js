@@ -1,5 +1,5 @@
 import { isOverage } from '@amberline/rules/receiving';
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import keyBy from 'lodash/keyBy.js';
 import { v7 as uuid } from 'uuid';
 import { followInvoice } from '../claims/followInvoice.js';

@@ -1,5 +1,5 @@
 import { drugKey, SHORT_DAYS } from '@amberline/rules/shorts';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import chunk from 'lodash/chunk.js';
 import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';

@@ -1,7 +1,7 @@
 // The version of each area of what a store sees. A version is a checksum of rows, so it follows
 // the portal's writes too. Every device asks twice a minute, so these read little but indexes.
 import { NOTIFICATION_DAYS } from '@amberline/rules/notifications';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { sharedFor } from '../sharing.js';
 import { DRAFT, EVERY_RECALL, INVOICE_LINE, versionOf } from './checksums.js';
 

@@ -2,7 +2,7 @@
 // so a download resumes where it stopped, and later ones fetch only the pages that differ.
 // Stock moves by the minute, so it is fetched whole, and less often.
 import { coalesce } from '@amberline/rules/coalesce';
-import { differenceInMilliseconds } from 'date-fns';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import difference from 'lodash/difference';
 import once from 'lodash/once';
 import without from 'lodash/without';

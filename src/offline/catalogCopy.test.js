@@ -1,4 +1,5 @@
-import { addDays, addHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { bodyOf } from '../../test/client';
 import { dateIn, givenProductChange, givenPromotion } from '../../test/given';
 import { startHeadless } from '../../test/headlessDevice';

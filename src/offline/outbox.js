@@ -20,7 +20,7 @@
  */
 import { coalesce } from '@amberline/rules/coalesce';
 import { IDEMPOTENCY_DAYS, MAX_WRITES_AT_ONCE } from '@amberline/rules/limits';
-import { differenceInDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import keyBy from 'lodash/keyBy';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { givenDraft, givenInvoice, quantitiesOn } from '../../test/given';
 import { startHeadless } from '../../test/headlessDevice';
 import { page } from '../../test/link';

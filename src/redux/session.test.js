@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { givenDraft, quantitiesOn } from '../../test/given';
 import { startHeadless } from '../../test/headlessDevice';
 import { priced, products } from '../../test/products';

@@ -1,4 +1,6 @@
-import { format, isThisYear, isToday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
 
 /** An instant on the device's clock: "2:05 PM" today, with its date on any other day. */
 export const formatMoment = instant => {

@@ -1,7 +1,7 @@
 // An open screen follows what colleagues and the wholesaler do, with nobody touching it.
 import { TIMINGS } from '@amberline/rules/timings';
 import { screen } from '@testing-library/react-native';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { TOPICS } from '../../src/utils/topics';
 import {
   givenBatch,

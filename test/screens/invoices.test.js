@@ -1,6 +1,8 @@
 import { todayIn } from '@amberline/rules/calendar';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { format, parseISO, subMonths } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
 import { bodyOf } from '../client';
 import { givenInvoice, givenSubmitted } from '../given';
 import { products } from '../products';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { dateIn, givenDraft, givenPromotion } from '../given';
 import { products } from '../products';
 import { setUpServer } from '../server';

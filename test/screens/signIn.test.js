@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { showToast } from '../../src/utils/toast';
 import { givenDraft } from '../given';
 import { products } from '../products';

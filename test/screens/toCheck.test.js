@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import {
   givenDraft,
   givenPrice,

@@ -1,5 +1,6 @@
 import { formatDate } from '@amberline/rules/calendar';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import useServices from '../../hooks/device/useServices';

@@ -2,7 +2,7 @@ import { printedCode } from '@amberline/rules/barcodes';
 import { formatDate } from '@amberline/rules/calendar';
 import { dollars } from '@amberline/rules/money';
 import { recallOfPack } from '@amberline/rules/recalls';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import { recallWarning } from '../../scanning/packWarnings';

@@ -1,6 +1,7 @@
 // What the device knows of the store's orders, for naming a draft and checking its lines.
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { differenceInCalendarDays, isToday } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isToday } from 'date-fns/isToday';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import { shallowEqual } from 'react-redux';

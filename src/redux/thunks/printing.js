@@ -1,4 +1,4 @@
-import { differenceInDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { batchQuery, retailPricesQuery } from '../../api/labels';
 import { removalOf } from '../../offline/storage';
 import { layOutLabel } from '../../printing/labelLayout';

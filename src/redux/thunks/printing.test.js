@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { createFakeZebra, QUICK_TIMING } from '../../../test/fakeZebra';
 import { givenBatch, givenPrice } from '../../../test/given';
 import { startHeadless } from '../../../test/headlessDevice';

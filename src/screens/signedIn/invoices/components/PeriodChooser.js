@@ -1,4 +1,7 @@
-import { endOfMonth, format, parseISO, subMonths } from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
 import findKey from 'lodash/findKey';
 import keyBy from 'lodash/keyBy';
 import { View } from 'react-native';

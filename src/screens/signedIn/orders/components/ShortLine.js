@@ -3,7 +3,7 @@ import { whyNotOrderable } from '@amberline/rules/orders';
 import { priceOn } from '@amberline/rules/prices';
 import { isScheduleTwo } from '@amberline/rules/schedules';
 import { withCommas } from '@amberline/rules/words';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { View } from 'react-native';
 import Button from '../../../../components/controls/Button';
 import IconButton from '../../../../components/controls/IconButton';
