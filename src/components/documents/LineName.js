@@ -5,8 +5,11 @@ import { fonts } from '../../styles/type';
 import { shownName } from '../../utils/text';
 import Text from '../display/Text';
 
-const STRENGTH =
-  /(\.?\d[\d.,/\u2060-]*\s?(?:%|(?:MG|MCG|ML|GM?|GRAMS?|MEQ|UNITS?)\b)[^ ,]*)/i;
+const WITH_UNIT =
+  /\.?\d[\d.,/\u2060-]*\s?(?:%|(?:MG|MCG|ML|GM?|GRAMS?|MEQ|UNITS?)\b)[^ ,]*/;
+// A catalog may leave the unit off a combination: "25-250 TAB".
+const JOINED = /\d[\d.,]*(?:-\u2060\d[\d.,]*)+/;
+const STRENGTH = new RegExp(`(${WITH_UNIT.source}|${JOINED.source})`, 'i');
 
 /** A drug's name in full, with its strength in bold. */
 const LineName = ({ name, variant }) => (
