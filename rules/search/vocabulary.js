@@ -4,7 +4,7 @@ import { createBacklog } from '../backlog.js';
 
 export const createVocabulary = () => {
   const words = new Set();
-  const byInitial = {};
+  const byTwoLetters = {};
   // Only a misspelt word needs the tree.
   const tree = new SearchableMap();
   const treeBacklog = createBacklog();
@@ -12,14 +12,18 @@ export const createVocabulary = () => {
   const learn = word => {
     if (!words.has(word)) {
       words.add(word);
-      byInitial[word[0]] ??= [];
-      byInitial[word[0]].push(word);
+      const letters = word.slice(0, 2);
+      byTwoLetters[letters] ??= [];
+      byTwoLetters[letters].push(word);
       treeBacklog.add(() => tree.set(word, true));
     }
   };
 
-  const starting = start =>
-    (byInitial[start[0]] ?? []).filter(word => word.startsWith(start));
+  const starting = start => {
+    const likely =
+      start.length < 2 ? [...words] : byTwoLetters[start.slice(0, 2)];
+    return likely?.filter(word => word.startsWith(start)) ?? [];
+  };
 
   const within = (edits, word) => {
     treeBacklog.finish();
