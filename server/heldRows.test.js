@@ -11,6 +11,7 @@ import { products } from '../test/products';
 import { setUpServer } from '../test/server';
 import { until } from '../test/time';
 import { connect } from './database.js';
+import { followPortalInvoices } from './invoices/followPortal.js';
 
 const server = setUpServer();
 const { atorvastatin, lisinopril } = products;
@@ -182,4 +183,24 @@ describe('a serial that two invoices could have brought', () => {
 
     expect(await returnIt(first)).toMatchObject({ status: 'open' });
   });
+});
+
+test('a claim follows a correction that lands while it is being worked out', async () => {
+  const drug = { ...atorvastatin, unitPrice: '100.00' };
+  const { totes } = await givenInvoice(server, [[drug, 10]]);
+  const { body: tote } = await server.north.post(
+    `/totes/${totes[0].id}/receipt`,
+    { lines: [] },
+  );
+  await portalDb('invoice_lines').update({ qtyShipped: 5 });
+  await hold('claims', tote.claim);
+  const following = followPortalInvoices(server);
+  await until(() => statementsLike('%`claims`%`amount`%').first());
+
+  await portal('invoice_lines').update({ qtyShipped: 2 });
+  await portal.commit();
+  await following;
+  await followPortalInvoices(server);
+
+  expect(await server.db('claims').pluck('amount')).toEqual(['200.00']);
 });

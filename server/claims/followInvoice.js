@@ -6,17 +6,16 @@ import {
   priceLosses,
   upToQty,
 } from '@amberline/rules/claims';
-import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { v7 as uuid } from 'uuid';
-import { loadExpectedLines } from '../receiving/queries.js';
+import { expectedLinesOf } from '../receiving/expectedLines.js';
 import { selectReceipts, withLines } from '../receiving/receipts.js';
 import { mapInTurns } from '../workers/mapInTurns.js';
 import { openLedger } from './ledger.js';
 import { loadClaims } from './queries.js';
-import { saveClaim } from './saveClaim.js';
+import { addClaim, changeClaim } from './saveClaim.js';
 
 /**
  * What the invoice now bills for a tote's product. A line that has moved to a tote still to come
@@ -33,9 +32,9 @@ const billingOf = (billed, toteId, receiptsByTote) => {
   );
 };
 
-const claimFor = (line, { ledger, inTotes, receiptsByTote }) => {
+const claimFor = (line, { ledger, receiptsByTote }) => {
   const billing = billingOf(
-    inTotes[line.productId] ?? [],
+    expectedLinesOf(ledger.linesFor(line.productId)),
     line.toteId,
     receiptsByTote,
   );
@@ -58,16 +57,6 @@ const loadFirstReceipts = async (trx, invoiceId) =>
       .where({ invoiceId, isRecount: false }),
   );
 
-/** By product id. */
-const loadInTotes = async (trx, invoiceId) =>
-  groupBy(
-    await loadExpectedLines(
-      trx,
-      await trx('totes').where({ invoiceId }).pluck('id'),
-    ),
-    'productId',
-  );
-
 /** Brings an invoice's open claims up to date, the oldest first. The caller holds the invoice's row. */
 export const followInvoice = async (trx, invoiceId) => {
   const [receipts, claims] = await Promise.all([
@@ -86,28 +75,27 @@ export const followInvoice = async (trx, invoiceId) => {
     return;
   }
 
-  const [ledger, inTotes] = await Promise.all([
-    openLedger(trx, invoiceId, settled),
-    loadInTotes(trx, invoiceId),
-  ]);
+  const ledger = await openLedger(trx, invoiceId, settled);
+  const { invoiceChecksum } = ledger;
   const receiptsByTote = keyBy(receipts, 'toteId');
   // A return's packs go back whatever the invoice says, so only their worth follows it.
-  const followReturn = claim =>
-    saveClaim(
-      trx,
-      { id: claim.id, invoiceId },
-      claim.lines.map(ledger.takeShare),
-    );
+  const followReturn = ({ id, lines }) =>
+    changeClaim(trx, { id, invoiceChecksum }, lines.map(ledger.takeShare));
   const followReceipt = async receipt => {
     const claim = claimOf[receipt.id];
     const lines = (
       await mapInTurns(receipt.lines, line =>
-        claimFor(line, { ledger, inTotes, receiptsByTote }),
+        claimFor(line, { ledger, receiptsByTote }),
       )
     ).flat();
-    if (claim || claimAmount(lines) !== '0.00') {
-      const id = claim?.id ?? uuid();
-      await saveClaim(trx, { id, invoiceId, receiptId: receipt.id }, lines);
+    if (claim) {
+      await changeClaim(trx, { id: claim.id, invoiceChecksum }, lines);
+    } else if (claimAmount(lines) !== '0.00') {
+      await addClaim(
+        trx,
+        { id: uuid(), invoiceId, invoiceChecksum, receiptId: receipt.id },
+        lines,
+      );
     }
   };
 

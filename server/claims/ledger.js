@@ -2,13 +2,20 @@ import { toCents, toMoney } from '@amberline/rules/money';
 import { unclaimedOn, worthOf } from '@amberline/rules/returns';
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
+import sumBy from 'lodash/sumBy.js';
+import { INVOICE_LINE } from '../sync/checksums.js';
 
-/** Keeps count of what an invoice still has to give, once `claims` have had theirs. */
+/**
+ * Keeps count of what an invoice still has to give, once `claims` have had theirs. The portal may
+ * change its lines at any moment, so they are read once, with their `invoiceChecksum`.
+ */
 export const openLedger = async (db, invoiceId, claims) => {
-  const billed = groupBy(
-    await db('invoice_lines').where({ invoiceId }),
-    'productId',
-  );
+  const invoiceLines = await db('invoice_lines')
+    .select('toteId', 'productId', 'qtyShipped', 'unitPrice')
+    .select({ checksum: db.raw(INVOICE_LINE) })
+    .where({ invoiceId });
+  const billed = groupBy(invoiceLines, 'productId');
+  const linesFor = productId => billed[productId] ?? [];
   const claimed = groupBy(
     claims.flatMap(({ status, lines }) =>
       lines.map(line => ({ status, lines: [line] })),
@@ -19,7 +26,7 @@ export const openLedger = async (db, invoiceId, claims) => {
   /** A product's `{ qty, amount }`. */
   const left = memoize(productId =>
     unclaimedOn(
-      { lines: billed[productId] ?? [], claims: claimed[productId] ?? [] },
+      { lines: linesFor(productId), claims: claimed[productId] ?? [] },
       productId,
     ),
   );
@@ -37,5 +44,6 @@ export const openLedger = async (db, invoiceId, claims) => {
   const takeShare = line =>
     take({ ...line, amount: worthOf(line.qty, left(line.productId)) });
 
-  return { left, take, takeShare };
+  const invoiceChecksum = sumBy(invoiceLines, 'checksum');
+  return { invoiceChecksum, linesFor, left, take, takeShare };
 };

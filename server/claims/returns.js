@@ -11,7 +11,7 @@ import { badInput, found, Refusal } from '../http/errors.js';
 import { storeInvoices, touchInvoice } from '../invoices/queries.js';
 import { openLedger } from './ledger.js';
 import { loadClaimedPacks, loadClaims, packKey } from './queries.js';
-import { saveClaim } from './saveClaim.js';
+import { addClaim } from './saveClaim.js';
 import { loadBilled, loadSources } from './sources.js';
 
 const loadReturnable = async (trx, store, lines) => {
@@ -65,7 +65,8 @@ const claimOnInvoice = async (trx, { lines, ...claim }, products) => {
     checkQty(products.get(productId), qty, ledger.left(productId).qty);
     return ledger.takeShare(line);
   });
-  await saveClaim(trx, claim, priced);
+  const { invoiceChecksum } = ledger;
+  await addClaim(trx, { ...claim, invoiceChecksum }, priced);
   await touchInvoice(trx, invoiceId);
 };
 

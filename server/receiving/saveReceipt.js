@@ -8,7 +8,8 @@ import { insertAll } from '../database.js';
 import { badInput } from '../http/errors.js';
 import { touchInvoice } from '../invoices/queries.js';
 import { mapInTurns } from '../workers/mapInTurns.js';
-import { findTote, loadExpectedLines } from './queries.js';
+import { loadExpectedLines } from './expectedLines.js';
+import { findTote } from './queries.js';
 
 const checkedUnits = (product, { units, receivedQty }) => {
   if (!product) {
