@@ -74,17 +74,17 @@ const byProduct = billed =>
     .filter(({ shippedQty }) => shippedQty > 0);
 
 const areEquivalent = (a, b) =>
-  Boolean(a?.equivalenceGroup) && a.equivalenceGroup === b?.equivalenceGroup;
+  Boolean(a.equivalenceGroup) && a.equivalenceGroup === b.equivalenceGroup;
 
 /**
  * The invoices' lines by the ordered product that each fills. An equivalent that nobody ordered
  * fills a line that lacks some, and one of its own size before any other.
  */
-const groupByOrdered = (lines, billed, products) => {
+const groupByOrdered = (lines, billed) => {
   const ordered = keyBy(lines, 'productId');
   const own = groupBy(billed, 'productId');
-  const drugOf = ({ productId }) => products[productId]?.equivalenceGroup;
-  const sizeOf = line => `${drugOf(line)} ${products[line.productId]?.units}`;
+  const drugOf = line => line.product.equivalenceGroup;
+  const sizeOf = line => `${drugOf(line)} ${line.product.units}`;
   const lacking = sortBy(
     lines.filter(line => drugOf(line) && qtyOf(own[line.productId]) < line.qty),
     'productId',
@@ -111,18 +111,19 @@ const packsReplaced = (lackingQty, own, substitute, shippedQty) =>
     : shippedQty;
 
 /** @returns {LineOutcome} */
-const outcomeOfLine = (line, billed, { isFinal, products }) => {
+const outcomeOfLine = (line, billed, isFinal) => {
   const [own, others] = partition(
     billed,
     ({ productId }) => productId === line.productId,
   );
   const shippedQty = shippedQtyOf(own);
   const substitutes = byProduct(others);
+  const lineOf = keyBy(others, 'productId');
   const replacedQty = sumBy(substitutes, substitute =>
     packsReplaced(
       line.qty - shippedQty,
-      products[line.productId],
-      products[substitute.productId],
+      line.product,
+      lineOf[substitute.productId].product,
       substitute.shippedQty,
     ),
   );
@@ -143,17 +144,16 @@ const outcomeOfLine = (line, billed, { isFinal, products }) => {
 
 /**
  * `ofLine` gives a line's LineOutcome, and the `extras` are what came unasked. `billed` is the order's
- * invoices' lines, oldest first, each with its `missingQty`. `products` is by id, and needs only
- * those not billed as ordered.
+ * invoices' lines, oldest first, each with its `missingQty`. Of any line's `product`, only the
+ * `equivalenceGroup` and `units` are read.
  */
-export const outcomeOf = ({ status, hasInvoice, lines }, billed, products) => {
+export const outcomeOf = ({ status, hasInvoice, lines }, billed) => {
   // Until then, another invoice may bring the rest.
   const isFinal =
     status === 'cancelled' || (status === 'invoiced' && hasInvoice);
-  const filling = groupByOrdered(lines, billed, products);
+  const filling = groupByOrdered(lines, billed);
   return {
-    ofLine: line =>
-      outcomeOfLine(line, filling[line.productId] ?? [], { isFinal, products }),
+    ofLine: line => outcomeOfLine(line, filling[line.productId] ?? [], isFinal),
     extras: byProduct(filling[NOT_ORDERED]),
   };
 };

@@ -3,6 +3,7 @@ import { multiply, sum, toCents, toMoney } from '@amberline/rules/money';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { withProducts } from '../catalog/products.js';
 import { loadClaims } from '../claims/queries.js';
 import { containing } from '../database.js';
@@ -56,33 +57,31 @@ export const withItemCounts = async (db, invoices) => {
   }));
 };
 
-const loadTotes = (db, invoiceIds) =>
-  db('totes')
-    .whereIn('invoiceId', invoiceIds)
-    .whereRaw(TOTE_IS_IN_USE)
-    .orderBy('barcode');
+const loadTotes = (db, invoiceId) =>
+  db('totes').where({ invoiceId }).whereRaw(TOTE_IS_IN_USE).orderBy('barcode');
 
-/** Nothing stops the portal from giving an invoice another store's order, so that is checked here. */
-export const invoicesOfOrders = (db, orderIds) =>
-  db('invoices')
-    .whereIn('orderId', orderIds)
-    .whereRaw(
-      'storeId = (SELECT storeId FROM orders WHERE orders.id = orderId)',
-    );
+/** SQL for the invoices of `:orderIds`. Nothing stops the portal from giving one another store's order. */
+export const IS_OF_THE_ORDERS = `orderId IN (:orderIds)
+  AND storeId = (SELECT storeId FROM orders WHERE orders.id = orderId)`;
+
+const INVOICES_WITH_TOTES = `
+  SELECT invoices.id, number, date, total, totes.* FROM invoices
+  LEFT JOIN totes ON invoiceId = invoices.id AND ${TOTE_IS_IN_USE}
+  WHERE ${IS_OF_THE_ORDERS} ORDER BY date, invoices.id, barcode`;
 
 /** Oldest first, each with its totes. */
 export const loadInvoicesOfOrder = async (db, orderId) => {
-  const [invoices, totes] = await Promise.all([
-    invoicesOfOrders(db, [orderId])
-      .select('id', 'number', 'date', 'total')
-      .orderBy(['date', 'id']),
-    loadTotes(db, invoicesOfOrders(db, [orderId]).select('id')),
-  ]);
-  const totesOf = groupBy(totes, 'invoiceId');
-  return invoices.map(invoice => ({
-    ...invoice,
-    totes: totesOf[invoice.id] ?? [],
-  }));
+  const [rows] = await db
+    .raw(INVOICES_WITH_TOTES, { orderIds: [orderId] })
+    .options({ nestTables: true });
+  const totesOf = groupBy(
+    rows.map(row => row.totes),
+    'invoiceId',
+  );
+  return uniqBy(
+    rows.map(row => row.invoices),
+    'id',
+  ).map(invoice => ({ ...invoice, totes: totesOf[invoice.id] ?? [] }));
 };
 
 export const totalOf = ({ lines, charges }) =>
@@ -135,7 +134,7 @@ export const loadBill = async (db, store, id) =>
 
 export const loadInvoice = async (db, store, id) => ({
   ...(await loadBill(db, store, id)),
-  totes: await loadTotes(db, [id]),
+  totes: await loadTotes(db, id),
   claims: await loadClaims(db, { 'claims.invoiceId': id }),
 });
 

@@ -23,20 +23,17 @@ const reasonFor = (order, line) => {
     : line.reason;
 };
 
-const unsuppliedOf = order =>
-  order.lines
-    .filter(line => line.unsuppliedQty > 0)
-    .map(line => ({
-      id: idOf(line),
-      productId: line.productId,
-      qty: line.unsuppliedQty,
-      orderedQty: line.qty,
-      unitPrice: line.unitPrice,
-      reason: reasonFor(order, line),
-      orderId: order.id,
-      orderName: order.name,
-      orderedAt: order.listedAt,
-    }));
+const toShort = (order, line) => ({
+  id: idOf(line),
+  productId: line.productId,
+  qty: line.unsuppliedQty,
+  orderedQty: line.qty,
+  unitPrice: line.unitPrice,
+  reason: reasonFor(order, line),
+  orderId: order.id,
+  orderName: order.name,
+  orderedAt: order.listedAt,
+});
 
 const withoutDismissed = async (db, store, shorts) => {
   const dismissed = keyBy(
@@ -50,18 +47,6 @@ const withoutDismissed = async (db, store, shorts) => {
   );
 };
 
-/** A Map by product id, for all that is on the orders. */
-const loadDrugKeys = async (db, orders) => {
-  const products = await db('order_lines')
-    .select('products.id', 'equivalenceGroup')
-    .joinRaw('STRAIGHT_JOIN products ON products.id = productId')
-    .whereIn(
-      'orderId',
-      orders.map(order => order.id),
-    );
-  return new Map(products.map(product => [product.id, drugKey(product)]));
-};
-
 /** Yields what the store ordered lately, did not get, and has neither ordered again nor dismissed. The latest first. */
 export async function* shortBatches(db, store) {
   const rows = await storeOrders(db, store)
@@ -71,18 +56,19 @@ export async function* shortBatches(db, store) {
   const lastOrderedAt = new Map();
 
   for await (const orders of outcomesInGroups(db, rows)) {
-    const drugs = await loadDrugKeys(db, orders);
     for (const { lines, listedAt } of orders) {
-      for (const drug of lines.map(line => drugs.get(line.productId))) {
+      for (const drug of lines.map(line => drugKey(line.product))) {
         lastOrderedAt.set(drug, lastOrderedAt.get(drug) ?? listedAt);
       }
     }
-    const notReordered = orders
-      .flatMap(unsuppliedOf)
-      .filter(
-        short =>
-          short.orderedAt >= lastOrderedAt.get(drugs.get(short.productId)),
-      );
+    const notReordered = orders.flatMap(order =>
+      order.lines
+        .filter(line => line.unsuppliedQty > 0)
+        .filter(
+          line => order.listedAt >= lastOrderedAt.get(drugKey(line.product)),
+        )
+        .map(line => toShort(order, line)),
+    );
     const shorts = orderBy(
       await withProducts(
         db,
