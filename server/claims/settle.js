@@ -27,10 +27,11 @@ const checkRepeat = (
 /** Takes the claim's invoice, and answers with the claim's row as that invoice now stands. */
 const lockClaim = async (trx, id) => {
   const claimRow = () => trx('claims').where({ id }).first('*');
-  await touchInvoice(trx, found(await claimRow(), 'claim').invoiceId);
-  const claim = await claimRow().select({
-    isBehind: trx.raw(IS_BEHIND_INVOICE),
-  });
+  await touchInvoice(trx, trx('claims').select('invoiceId').where({ id }));
+  const claim = found(
+    await claimRow().select({ isBehind: trx.raw(IS_BEHIND_INVOICE) }),
+    'claim',
+  );
   if (!claim.isBehind) {
     return claim;
   }

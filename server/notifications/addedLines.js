@@ -6,9 +6,7 @@ const nameLines = ({ lineCount, qty, name }) =>
 
 /** Tells of what an invoice bills in a tote that was counted without it. It opens the `toteId`. */
 export const aboutAddedLines = async (db, store, since) => {
-  const byTote = findAddedLines(db, store, all =>
-    all.where('date', '>=', since),
-  )
+  const byTote = findAddedLines(db, store, 'date >= :since', { since })
     .joinRaw('STRAIGHT_JOIN products ON products.id = productId')
     .select('toteId')
     .count({ lineCount: '*' })

@@ -14,26 +14,24 @@ const ADDED_TO_INVOICE = `
     JOIN receipts ON receipts.toteId = totes.id JOIN receipt_lines ON receiptId = receipts.id
     WHERE invoiceId = added.invoiceId AND productId = added.productId AND NOT isRecount)`;
 
-/** A query of the `{ toteId, productId, qty }` of each, among the store's invoices and totes that `filter` picks. */
-export const findAddedLines = (db, store, filter) => {
-  const added = db('invoices')
-    .select('totes.invoiceId', 'receipts.toteId', 'invoice_lines.productId')
-    .select({ qty: db.raw(ADDED_TO_TOTE) })
-    .joinRaw('STRAIGHT_JOIN totes ON totes.invoiceId = invoices.id')
-    .joinRaw('STRAIGHT_JOIN receipts ON receipts.toteId = totes.id')
-    .joinRaw(
-      'STRAIGHT_JOIN invoice_lines FORCE INDEX (toteId) ON invoice_lines.toteId = totes.id',
-    )
-    .leftJoin('receipt_lines', {
-      'receipt_lines.receiptId': 'receipts.id',
-      'receipt_lines.productId': 'invoice_lines.productId',
+const addedLinesWhere = condition => `
+  SELECT toteId, productId, CAST(LEAST(qty, ${ADDED_TO_INVOICE}) AS SIGNED) AS qty FROM (
+    SELECT totes.invoiceId, receipts.toteId, invoice_lines.productId, ${ADDED_TO_TOTE} AS qty
+    FROM invoices
+    STRAIGHT_JOIN totes ON totes.invoiceId = invoices.id
+    STRAIGHT_JOIN receipts ON receipts.toteId = totes.id
+    STRAIGHT_JOIN invoice_lines FORCE INDEX (toteId) ON invoice_lines.toteId = totes.id
+    LEFT JOIN receipt_lines
+      ON receiptId = receipts.id AND receipt_lines.productId = invoice_lines.productId
+    WHERE storeId = :storeId AND NOT isRecount AND ${condition}
+    GROUP BY totes.invoiceId, receipts.toteId, invoice_lines.productId HAVING qty > 0
+  ) added`;
+
+/** A query of the `{ toteId, productId, qty }` of each, among the store's invoices and totes that meet the SQL `condition`. */
+export const findAddedLines = (db, store, condition, values) =>
+  db
+    .fromRaw(`(${addedLinesWhere(condition)}) capped`, {
+      storeId: store.id,
+      ...values,
     })
-    .where({ storeId: store.id, isRecount: false })
-    .where(filter)
-    .groupBy('totes.invoiceId', 'receipts.toteId', 'invoice_lines.productId')
-    .having('qty', '>', 0);
-  const lines = db.from(added.as('added')).select('toteId', 'productId', {
-    qty: db.raw(`CAST(LEAST(qty, ${ADDED_TO_INVOICE}) AS SIGNED)`),
-  });
-  return db.from(lines.as('capped')).where('qty', '>', 0);
-};
+    .where('qty', '>', 0);

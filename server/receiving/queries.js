@@ -121,10 +121,12 @@ const loadAddedLines = async (db, store, { id, invoiceId }) =>
   withProducts(
     db,
     store,
-    await findAddedLines(db, store, {
-      'invoices.id': invoiceId,
-      'totes.id': id,
-    }),
+    await findAddedLines(
+      db,
+      store,
+      'invoices.id = :invoiceId AND totes.id = :id',
+      { invoiceId, id },
+    ),
   );
 
 const loadSharers = async (db, store, tote) =>

@@ -8,6 +8,9 @@ export const selectReceipts = db =>
     .select('receipts.*', { receivedBy: 'users.displayName' })
     .join('users', 'users.id', 'receipts.userId');
 
+export const isRecount = async (db, { id }) =>
+  Boolean(await db('receipts').where({ id, isRecount: true }).first('id'));
+
 /** SQL for how much there is to a receipt, in lines. An unknown item takes at least 20 bytes. */
 export const LINES_OF_RECEIPT = `(SELECT COUNT(*) FROM receipt_lines WHERE receiptId = receipts.id)
   + (SELECT COUNT(*) FROM packs WHERE receiptId = receipts.id) + LENGTH(unknownItems) DIV 20`;
@@ -22,15 +25,15 @@ const toUnit = ({ lot, serial, expiry, qty, claimReason }) => ({
   ...(claimReason && { claimReason }),
 });
 
-/** Gives rows of `selectReceipts` their lines. `describe` adds to each line what names its product. */
-export const withLines = async (db, rows, describe = lines => lines) => {
+/** Gives rows of `selectReceipts` their lines. */
+export const withLines = async (db, rows) => {
   if (rows.length === 0) {
     return [];
   }
   const ids = rows.map(row => row.id);
   const ofReceipts = table => db(table).whereIn('receiptId', ids).orderBy('id');
   const [lines, packs] = await Promise.all([
-    ofReceipts('receipt_lines').then(describe),
+    ofReceipts('receipt_lines'),
     ofReceipts('packs'),
   ]);
   const packsByLine = groupBy(packs, lineKey);
@@ -52,18 +55,23 @@ export const withLines = async (db, rows, describe = lines => lines) => {
   return receipts;
 };
 
-/** As `withLines`, and with each receipt's `claim`. */
+/** As `withLines`, and with each receipt's `claim`. `describe` adds to each line what names its product. */
 export const completeReceipts = async (db, rows, describe) => {
   if (rows.length === 0) {
     return [];
   }
   const ids = rows.map(row => row.id);
-  // One after the other, since each can be 20,000 rows, and others get a turn between.
-  const receipts = await withLines(db, rows, describe);
-  const claims = await loadClaims(db, all => all.whereIn('receiptId', ids));
+  // Packs and then claims, since each can be 20,000 rows, and others get a turn between.
+  const receipts = await withLines(db, rows);
+  const [lines, claims] = await Promise.all([
+    describe(receipts.flatMap(receipt => receipt.lines)),
+    loadClaims(db, all => all.whereIn('receiptId', ids)),
+  ]);
+  const linesOf = groupBy(lines, 'receiptId');
   const claimOf = keyBy(claims, 'receiptId');
   return receipts.map(receipt => ({
     ...receipt,
+    lines: linesOf[receipt.id] ?? [],
     claim: claimOf[receipt.id] ?? null,
   }));
 };

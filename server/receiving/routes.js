@@ -26,6 +26,7 @@ import { sendDocument } from '../http/sendList.js';
 import { answerWrite, newIdFor, writeOnce } from '../http/writeOnce.js';
 import { touchInvoice } from '../invoices/queries.js';
 import { findTote, loadTote, totesLabelledLike } from './queries.js';
+import { isRecount } from './receipts.js';
 import { saveReceipt } from './saveReceipt.js';
 import { pageOfShipments } from './shipments.js';
 
@@ -137,11 +138,9 @@ export const receivingRoutes = (router, { db }) => {
     };
     await writeOnce(db, req, trx => saveReceipt(trx, req, receipt));
 
-    const [tote, recount] = await Promise.all([
-      loadTote(db, req.store, receipt.toteId),
-      db('receipts').where({ id: receipt.id, isRecount: true }).first('id'),
-    ]);
-    if (recount) {
+    const tote = await loadTote(db, req.store, receipt.toteId);
+    // A tote lists only its latest recounts.
+    if (tote.recounts.length > 0 && (await isRecount(db, receipt))) {
       const message = `${tote.receivedBy ?? 'Someone'} had already received this tote. Your counts are kept as a recount.`;
       throw new Refusal(409, 'tote_received', message, { tote });
     }

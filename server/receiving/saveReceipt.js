@@ -1,6 +1,7 @@
 import { isOverage } from '@amberline/rules/receiving';
 import { min } from 'date-fns/min';
 import keyBy from 'lodash/keyBy.js';
+import partition from 'lodash/partition.js';
 import { v7 as uuid } from 'uuid';
 import { followInvoice } from '../claims/followInvoice.js';
 import { loadClaimedPacks, packKey } from '../claims/queries.js';
@@ -40,27 +41,43 @@ const loadSeenLines = async (trx, toteId, shown) => {
     .filter(line => line.expectedQty > 0);
 };
 
+const withCheckedUnits = async (trx, lines) => {
+  if (lines.length === 0) {
+    return [];
+  }
+  const rows = await trx('products')
+    .select('id', 'name', 'serialized')
+    .whereIn(
+      'id',
+      lines.map(line => line.productId),
+    );
+  const products = new Map(rows.map(row => [row.id, row]));
+  return mapInTurns(lines, line => ({
+    ...line,
+    units: checkedUnits(products.get(line.productId), line),
+  }));
+};
+
 // An expected product that the receipt doesn't name was not received.
 const compareWithExpected = async (trx, toteId, { lines, shown }) => {
   const expected = keyBy(await loadSeenLines(trx, toteId, shown), 'productId');
-  const counted = keyBy(lines, 'productId');
-  const ids = Object.keys({ ...expected, ...counted });
-  const rows = await trx('products')
-    .select('id', 'name', 'serialized')
-    .whereIn('id', ids);
-  const products = new Map(rows.map(row => [row.id, row]));
-  return mapInTurns(ids, productId => {
-    const line = {
-      productId,
-      expectedQty: 0,
-      receivedQty: 0,
-      damagedQty: 0,
-      units: [],
-      ...expected[productId],
-      ...counted[productId],
-    };
-    return { ...line, units: checkedUnits(products.get(productId), line) };
-  });
+  const [plain, others] = partition(
+    lines,
+    line => Object.hasOwn(expected, line.productId) && line.units.length === 0,
+  );
+  const counted = keyBy(
+    [...plain, ...(await withCheckedUnits(trx, others))],
+    'productId',
+  );
+  return mapInTurns(Object.keys({ ...expected, ...counted }), productId => ({
+    productId,
+    expectedQty: 0,
+    receivedQty: 0,
+    damagedQty: 0,
+    units: [],
+    ...expected[productId],
+    ...counted[productId],
+  }));
 };
 
 /** A recount claims nothing, and no serial is claimed twice. */
