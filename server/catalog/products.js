@@ -39,9 +39,10 @@ export const STORE_PRICE =
 
 export const STOCK = 'COALESCE(stock.qtyAvailable, 0)';
 
+// NULLIF spares a store on the standard tier from looking each price up twice.
 export const COST_JOINS = `
   LEFT JOIN prices tierPrice
-    ON tierPrice.productId = products.id AND tierPrice.tier = :priceTier
+    ON tierPrice.productId = products.id AND tierPrice.tier = NULLIF(:priceTier, 'standard')
   LEFT JOIN prices standardPrice
     ON standardPrice.productId = products.id AND standardPrice.tier = 'standard'`;
 
@@ -130,12 +131,18 @@ export const selectProducts = async (db, store, condition, values, fields) => {
   return toPricedProducts(rows, store);
 };
 
-/** A Map by id. */
-export const loadProducts = async (db, store, ids) => {
+/** A Map by id. `fields` is as for `selectProducts`. */
+export const loadProducts = async (db, store, ids, fields) => {
   const products = [];
   for (const some of chunk(ids, PRODUCTS_PER_QUERY)) {
     products.push(
-      ...(await selectProducts(db, store, 'products.id IN (:some)', { some })),
+      ...(await selectProducts(
+        db,
+        store,
+        'products.id IN (:some)',
+        { some },
+        fields,
+      )),
     );
   }
   return new Map(products.map(product => [product.id, product]));

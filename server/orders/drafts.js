@@ -36,6 +36,7 @@ const addLines = async (trx, store, orderId, quantities, seenPrices) => {
     trx,
     store,
     quantities.map(([productId]) => productId),
+    ['id', 'name', 'deaSchedule', 'discontinued'],
   );
   const lines = await mapInTurns(quantities, ([productId, qty]) => {
     const product = products.get(productId);
