@@ -39,36 +39,36 @@ const ownNdcDigits = product => {
   return gtin && ndcDigitsOf(gtin);
 };
 
-// Each step is a way to match, tried in turn: the spec's order, then inner packs.
-const matchingSteps = (text, gtin) => {
+// Each step is a way to match, tried in turn: the spec's order, then inner packs. Most scans need only the first.
+function* matchingSteps(text, gtin) {
+  const gtins = gtin ? gtinSpellings(gtin) : [];
+  yield { field: 'upc', codes: gtins };
+
   const ndc11 = toNdc11(text);
   const tenDigits = /^\d{10}$/.test(text) ? text : gtin && ndcDigitsOf(gtin);
   const printed = tenDigits ? printedSpellings(tenDigits) : [];
   const ndcs = ndc11 ? ndcSpellings(ndc11) : printed;
   const paddings = printed.flatMap(ndc => paddedSpellings(toNdc11(ndc)));
-  const gtins = gtin ? gtinSpellings(gtin) : [];
 
   // A catalog that holds only 11 digits has lost the printed form, so each padding may
   // be the one, unless the product's own barcode shows other digits.
   const mayHaveTheseDigits = product =>
     (ownNdcDigits(product) ?? tenDigits) === tenDigits;
 
-  return [
-    { field: 'upc', codes: gtins },
-    { field: 'ndc', codes: ndcs },
-    { field: 'gtin', codes: gtins },
-    { field: 'ndc', codes: paddings, accepts: mayHaveTheseDigits },
-    { field: 'itemNumber', codes: [text] },
-    { field: 'innerNdcs', codes: [...ndcs, ...paddings], pack: 'inner' },
-  ];
-};
+  yield { field: 'ndc', codes: ndcs };
+  yield { field: 'gtin', codes: gtins };
+  yield { field: 'ndc', codes: paddings, accepts: mayHaveTheseDigits };
+  yield { field: 'itemNumber', codes: [text] };
+  yield { field: 'innerNdcs', codes: [...ndcs, ...paddings], pack: 'inner' };
+}
 
-const caseSteps = gtin => {
+function* withCaseSteps(text, gtin) {
+  yield* matchingSteps(text, gtin);
   const unitGtin = gtin && unitGtinOf(gtin);
-  return unitGtin
-    ? matchingSteps('', unitGtin).map(step => ({ ...step, pack: 'case' }))
-    : [];
-};
+  for (const step of unitGtin ? matchingSteps('', unitGtin) : []) {
+    yield { ...step, pack: 'case' };
+  }
+}
 
 const holds = (value, code) =>
   Array.isArray(value) ? value.includes(code) : value === code;
@@ -97,7 +97,7 @@ export const matchCode = (code, productsWithCode) => {
   const gtin = gs1.gtin ?? toGtin(text);
   const scan = { lot, serial, expiry };
 
-  for (const step of [...matchingSteps(text, gtin), ...caseSteps(gtin)]) {
+  for (const step of withCaseSteps(text, gtin)) {
     const products = productsFor(step, productsWithCode);
     if (products.length > 0) {
       products.sort((a, b) => (a.itemNumber < b.itemNumber ? -1 : 1));
