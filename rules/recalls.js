@@ -1,3 +1,5 @@
+import once from 'lodash/once.js';
+
 // A notice and a barcode may write one lot differently: "ac-016581" and "AC016581".
 const lotKey = lot =>
   lot
@@ -10,8 +12,9 @@ const lookOf = lot => lotKey(lot.replace(/o/gi, '0').replace(/[il]/gi, '1'));
 
 /** Answers a function that says whether the recall names a lot. */
 export const lotsNamedBy = ({ lotNumbers }, keyOf = lotKey) => {
-  const keys = new Set(lotNumbers.map(keyOf));
-  return lot => Boolean(lot) && keys.has(keyOf(lot));
+  // Most recalls are never asked about one.
+  const keys = once(() => new Set(lotNumbers.map(keyOf)));
+  return lot => Boolean(lot) && keys().has(keyOf(lot));
 };
 
 /**

@@ -27,8 +27,8 @@ export const toStore = row => ({
 });
 
 export const withToday = store => ({
-  ...store,
   today: todayIn(store.timeZone),
+  ...store,
 });
 
 export const storeWithAccount = async (db, accountNumber) => {

@@ -22,23 +22,23 @@ const SIZE_OF_FACTS = `COALESCE(LENGTH(lotNumbers), 0) +
 const published = db =>
   db('articles').where('publishedAt', '<=', new Date(Date.now()));
 
+const ongoingRecalls = db =>
+  published(db).where({ kind: 'recall', isTerminated: false });
+
 /** The recalls that are not terminated and name a product in the catalog, or this one. */
 export const openRecalls = (db, productId) =>
-  published(db)
-    .where({ kind: 'recall', isTerminated: false })
-    .whereIn(
-      'id',
-      db('article_products')
-        .select('articleId')
-        .where(productId ? { productId } : {}),
-    );
+  ongoingRecalls(db).whereIn(
+    'id',
+    db('article_products')
+      .select('articleId')
+      .where(productId ? { productId } : {}),
+  );
 
 /** A Set of those among the products that an open recall names. */
 export const loadRecalledIds = async (db, productIds) =>
   new Set(
-    await published(db)
+    await ongoingRecalls(db)
       .join('article_products', 'articleId', 'articles.id')
-      .where({ kind: 'recall', isTerminated: false })
       .whereIn('productId', productIds)
       .pluck('productId'),
   );
@@ -78,17 +78,25 @@ const withRecallFacts = async (db, store, rows) => {
   const linksOf = groupBy(allLinks, 'articleId');
   const answersOf = groupBy(answers, 'articleId');
 
-  return rows.map(({ updatedAt, ...row }) => {
+  return rows.map(row => {
     const links = linksOf[row.id] ?? [];
     const scope = scopeOf(
       row,
       links.map(link => link.productId),
     );
-    const recall = { ...row, ...scope, updatedAt, links };
+    const recall = { links, ...row, ...scope };
     return {
-      ...row,
-      ...scope,
+      id: row.id,
+      kind: row.kind,
+      title: row.title,
+      publishedAt: row.publishedAt,
+      createdAt: row.createdAt,
+      recallNumber: row.recallNumber,
+      classification: row.classification,
       isTerminated: Boolean(row.isTerminated),
+      lastExpiry: row.lastExpiry,
+      lotNumbers: scope.lotNumbers,
+      productIds: scope.productIds,
       checkAllLots: row.kind === 'recall' && scope.checkAllLots,
       ...weighPurchases(recall, bought, received),
       ...weighAnswers(recall, answersOf[row.id] ?? []),
@@ -112,9 +120,9 @@ const loadArticles = async ({ db, workers }, store, ids) => {
   const bodies = await workers.run(
     SANITIZER,
     'sanitizeAll',
-    articles.map(article => article.body),
+    articles.map(({ id }) => rows[id].body),
   );
-  return articles.map((article, at) => ({ ...article, body: bodies[at] }));
+  return articles.map((article, at) => ({ body: bodies[at], ...article }));
 };
 
 export const loadArticle = async (context, store, id) =>
@@ -179,12 +187,15 @@ export const listArticles = async (
   };
 };
 
-/** Those of `ids` that are open recalls, with no more than a scan needs. */
+/** The open recalls among these articles, which each name a product, with no more than a scan needs. */
 export const listOpenRecalls = async (db, store, { ids }) => {
-  const rows = await openRecalls(db).select(allButBody(db)).whereIn('id', ids);
-  return (await withRecallFacts(db, store, rows)).map(
-    ({ purchases, ...recall }) => recall,
-  );
+  const rows = await ongoingRecalls(db)
+    .select(allButBody(db))
+    .whereIn('id', ids);
+  return (await withRecallFacts(db, store, rows)).map(recall => ({
+    ...recall,
+    purchases: undefined,
+  }));
 };
 
 /** For `sendList`: every open recall, or those of one product or with these `ids`. */

@@ -33,11 +33,12 @@ const VERSION = `
   UNION ALL
   SELECT NULL, MAX(updatedAt) FROM invoices WHERE storeId = :storeId`;
 
-const toPurchase = quantities => ({
+const toPurchase = (quantities, onOrder) => ({
   productId: quantities[0].productId,
   times: sumBy(quantities, 'times'),
   usualQty: Number(maxBy(quantities, 'times').qty),
   largestQty: Number(quantities.at(-1).qty),
+  onOrderQty: Number(onOrder[quantities[0].productId]?.qty ?? 0),
 });
 
 export const createPurchases = db => {
@@ -56,14 +57,14 @@ export const createPurchases = db => {
       return known;
     }
 
-    const [rows] = await db.raw(TIMES_BY_QUANTITY, values);
-    const onOrder = keyBy((await db.raw(ON_ORDER, values))[0], 'productId');
-    const items = Object.values(groupBy(rows, 'productId'))
-      .map(toPurchase)
-      .map(item => ({
-        ...item,
-        onOrderQty: Number(onOrder[item.productId]?.qty ?? 0),
-      }));
+    const [[rows], [onOrderRows]] = await Promise.all([
+      db.raw(TIMES_BY_QUANTITY, values),
+      db.raw(ON_ORDER, values),
+    ]);
+    const onOrder = keyBy(onOrderRows, 'productId');
+    const items = Object.values(groupBy(rows, 'productId')).map(quantities =>
+      toPurchase(quantities, onOrder),
+    );
     const timesBought = new Map(
       items.map(item => [item.productId, item.times]),
     );

@@ -113,8 +113,8 @@ export const withBilling = async (db, store, invoice) => {
     lineCount: lines.length,
     itemCount: sumBy(lines, 'qtyShipped'),
     lines: lines.map(line => ({
-      ...line,
       extendedPrice: multiply(line.unitPrice, line.qtyShipped),
+      ...line,
     })),
     charges: rest
       ? [...charges, { description: 'Not itemized', amount: toMoney(rest) }]
