@@ -1,21 +1,22 @@
-import { toCents, toMoney } from '@amberline/rules/money';
-import groupBy from 'lodash/groupBy.js';
-import sumBy from 'lodash/sumBy.js';
-
-const centsOf = line => line.qtyShipped * toCents(line.unitPrice);
+import { multiply, sum } from '@amberline/rules/money';
 
 /** What invoice lines say is in each tote, a row for each product. A negative line takes from the others. */
-export const expectedLinesOf = invoiceLines =>
-  Object.values(
-    groupBy(invoiceLines, line => `${line.toteId} ${line.productId}`),
-  )
-    .map(alike => ({
-      toteId: alike[0].toteId,
-      productId: alike[0].productId,
-      expectedQty: sumBy(alike, 'qtyShipped'),
-      billed: toMoney(Math.max(sumBy(alike, centsOf), 0)),
-    }))
-    .filter(line => line.expectedQty > 0);
+export const expectedLinesOf = invoiceLines => {
+  const lines = new Map();
+  for (const { toteId, productId, qtyShipped, unitPrice } of invoiceLines) {
+    const key = `${toteId} ${productId}`;
+    const { expectedQty = 0, billed = '0.00' } = lines.get(key) ?? {};
+    lines.set(key, {
+      toteId,
+      productId,
+      expectedQty: expectedQty + qtyShipped,
+      billed: sum([billed, multiply(unitPrice, qtyShipped)]),
+    });
+  }
+  return [...lines.values()]
+    .filter(line => line.expectedQty > 0)
+    .map(line => (line.billed < 0 ? { ...line, billed: '0.00' } : line));
+};
 
 export const loadExpectedLines = async (db, toteIds) =>
   expectedLinesOf(
