@@ -1,6 +1,8 @@
 import { isCreditMemo } from '@amberline/rules/invoices';
 import { paddedSpellings, toNdc11 } from '@amberline/rules/ndc';
 import Papa from 'papaparse';
+import { groupByLines } from '../manyLines.js';
+import { mapInTurns } from '../workers/mapInTurns.js';
 import { withBilling } from './queries.js';
 
 // Without it, Excel doesn't read the file as UTF-8.
@@ -48,10 +50,17 @@ const rowsOf = invoice =>
     ...invoice.charges.map(charge => ({ invoice, charge })),
   ].map(row => Object.values(COLUMNS).map(cellOf => cellOf(row)));
 
-/** The text of the file, an invoice at a time, so that a long period takes no more memory than a short one. */
+const LINES_AND_CHARGES = `(SELECT COUNT(*) FROM invoice_lines WHERE invoiceId = invoices.id)
+  + (SELECT COUNT(*) FROM invoice_charges WHERE invoiceId = invoices.id)`;
+
+/** The text of the file, a group of invoices at a time, so that a long period takes no more memory than a short one. */
 export async function* writeInvoicesCsv(db, store, invoices) {
   yield BYTE_ORDER_MARK + toText([Object.keys(COLUMNS)]);
-  for (const invoice of invoices) {
-    yield toText(rowsOf(await withBilling(db, store, invoice)));
+  for (const group of await groupByLines(db, invoices, {
+    table: 'invoices',
+    lineCount: LINES_AND_CHARGES,
+  })) {
+    const bills = await withBilling(db, store, group);
+    yield* await mapInTurns(bills, bill => toText(rowsOf(bill)));
   }
 }

@@ -90,24 +90,9 @@ export const totalOf = ({ lines, charges }) =>
     ...charges.map(charge => charge.amount),
   ]);
 
-/** Gives an invoice's row its `lines` and `charges`, which always come to its total. */
-export const withBilling = async (db, store, invoice) => {
-  const lines = await withProducts(
-    db,
-    store,
-    await db('invoice_lines')
-      .select('invoice_lines.*', 'substituteFor', { substituteForName: 'name' })
-      .leftJoin('products', 'itemNumber', 'substituteFor')
-      .where({ invoiceId: invoice.id })
-      .orderBy('lineNo'),
-  );
-  const charges = await db('invoice_charges')
-    .select('description', 'amount')
-    .where({ invoiceId: invoice.id })
-    .orderBy('lineNo');
+const toBill = (invoice, lines, charges) => {
   // The portal may write a total, and not say what is in it besides the lines.
   const rest = toCents(invoice.total) - toCents(totalOf({ lines, charges }));
-
   return {
     ...invoice,
     lineCount: lines.length,
@@ -122,15 +107,42 @@ export const withBilling = async (db, store, invoice) => {
   };
 };
 
-export const loadBill = async (db, store, id) =>
-  withBilling(
+/** Gives each invoice's row its `lines` and `charges`, which always come to its total. */
+export const withBilling = async (db, store, invoices) => {
+  const ids = invoices.map(invoice => invoice.id);
+  const lines = await withProducts(
     db,
     store,
-    found(
-      await storeInvoices(db, store).where({ id }).first(INVOICE_COLUMNS),
-      'invoice',
+    await db('invoice_lines')
+      .select('invoice_lines.*', 'substituteFor', { substituteForName: 'name' })
+      .leftJoin('products', 'itemNumber', 'substituteFor')
+      .whereIn('invoiceId', ids)
+      .orderBy(['invoiceId', 'lineNo']),
+  );
+  const charges = await db('invoice_charges')
+    .whereIn('invoiceId', ids)
+    .orderBy('lineNo');
+  const linesOf = groupBy(lines, 'invoiceId');
+  const chargesOf = groupBy(charges, 'invoiceId');
+  return invoices.map(invoice =>
+    toBill(
+      invoice,
+      linesOf[invoice.id] ?? [],
+      (chargesOf[invoice.id] ?? []).map(({ description, amount }) => ({
+        description,
+        amount,
+      })),
     ),
   );
+};
+
+export const loadBill = async (db, store, id) => {
+  const invoice = await storeInvoices(db, store)
+    .where({ id })
+    .first(INVOICE_COLUMNS);
+  const [bill] = await withBilling(db, store, [found(invoice, 'invoice')]);
+  return bill;
+};
 
 export const loadInvoice = async (db, store, id) => ({
   ...(await loadBill(db, store, id)),
