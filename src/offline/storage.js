@@ -109,14 +109,14 @@ export const createFolder = (storage, name, { onWrite, onUnreadable } = {}) => {
     for (const some of chunk(parts.flat(), KEYS_PER_CALL)) {
       Object.assign(texts, await storage.getMany(some));
     }
-    return Object.fromEntries(
-      keys
-        .map((key, index) => [
-          key,
-          parse(key, parts[index].map(part => texts[part]).join('')),
-        ])
-        .filter(([, value]) => value !== undefined),
-    );
+    const values = {};
+    keys.forEach((key, index) => {
+      const value = parse(key, parts[index].map(part => texts[part]).join(''));
+      if (value !== undefined) {
+        values[key] = value;
+      }
+    });
+    return values;
   };
 
   const listKeys = async (start = '') => {
