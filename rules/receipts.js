@@ -15,11 +15,8 @@ import {
 import { isReceived, problemOfPack } from './receiving.js';
 import { countedLine, isMarked, packsOf, receivedQtyOf } from './toteCount.js';
 
-/** What the totes should hold between them. Those still to be received come first. */
-export const containerOf = totes => ({
-  barcode: totes[0].barcode,
-  totes: sortBy(totes, isReceived, 'invoiceNumber'),
-  lines: Object.values(
+const expectedLinesOf = totes =>
+  Object.values(
     groupBy(
       totes.flatMap(tote => tote.lines).filter(line => line.expectedQty > 0),
       'productId',
@@ -28,19 +25,27 @@ export const containerOf = totes => ({
     productId: lines[0].productId,
     product: lines[0].product,
     expectedQty: sumBy(lines, 'expectedQty'),
-  })),
-});
+  }));
 
-export const expectedIn = ({ lines }, productId) =>
-  lines.find(line => line.productId === productId)?.expectedQty ?? 0;
+/** What the totes should hold between them. Those still to be received come first. */
+export const containerOf = totes => {
+  const lines = expectedLinesOf(totes);
+  return {
+    barcode: totes[0].barcode,
+    totes: sortBy(totes, isReceived, 'invoiceNumber'),
+    lines,
+    lineOf: keyBy(lines, 'productId'),
+  };
+};
+
+export const expectedIn = ({ lineOf }, productId) =>
+  lineOf[productId]?.expectedQty ?? 0;
 
 /** The products that were counted though the container shouldn't hold them. */
-export const unexpectedProducts = (count, container) => {
-  const expected = new Set(container.lines.map(line => line.productId));
-  return Object.values(count?.lines ?? {})
-    .filter(line => !expected.has(line.product.id) && receivedQtyOf(line) > 0)
+export const unexpectedProducts = (count, { lineOf }) =>
+  Object.values(count?.lines ?? {})
+    .filter(line => !lineOf[line.product.id] && receivedQtyOf(line) > 0)
     .map(line => line.product);
-};
 
 export const withUnexpected = (container, products) => [
   ...products.map(product => ({

@@ -174,18 +174,21 @@ test('a user who is no buyer is offered no way to change a line', async () => {
   expect(screen.queryByLabelText(/^One more/)).toBeNull();
 });
 
+// As a screen reader does, since a test can't swipe.
+const deleteLineOf = async product =>
+  fireEvent(
+    (await lineOf(product)).getByRole('button', { name: product.name }),
+    'accessibilityAction',
+    { nativeEvent: { actionName: 'delete' } },
+  );
+
 test('a line can be deleted', async () => {
   const { draft } = await openDraftOf(server, [
     [atorvastatin, 3],
     [lisinopril, 1],
   ]);
-  const row = (await lineOf(atorvastatin)).getByRole('button', {
-    name: atorvastatin.name,
-  });
 
-  fireEvent(row, 'accessibilityAction', {
-    nativeEvent: { actionName: 'delete' },
-  });
+  await deleteLineOf(atorvastatin);
 
   await waitFor(async () =>
     expect(await quantitiesOn(server.north, draft)).toEqual({
@@ -202,6 +205,18 @@ test('deleting a line can be undone', async () => {
   await tap('Undo');
 
   expect(await quantity(atorvastatin, 1)).toBeOnTheScreen();
+});
+
+test('a line that is deleted after a scan comes back with that scan', async () => {
+  await openDraftOf(server, [[atorvastatin, 1]]);
+  await scanWithKeyboard(atorvastatin.upc);
+  await quantity(atorvastatin, 2);
+  await deleteLineOf(atorvastatin);
+  await text('Nothing on this order yet');
+
+  await tap('Undo');
+
+  expect(await quantity(atorvastatin, 2)).toBeOnTheScreen();
 });
 
 test('the PO number and note reach the server', async () => {

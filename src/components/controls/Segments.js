@@ -2,31 +2,44 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { space } from '../../styles/layout';
 import Text from '../display/Text';
+import { memoControl } from './memoControl';
 import Touchable from './Touchable';
+
+const Segment = memoControl(
+  ({ label, isChosen, isSmall, onPress }) => (
+    <Touchable
+      role="tab"
+      aria-selected={isChosen}
+      onPress={onPress}
+      style={[
+        styles.segment,
+        isSmall && styles.small,
+        isChosen && styles.chosen,
+      ]}
+    >
+      <Text
+        variant="strong"
+        align="center"
+        color={isChosen ? colors.orangeText : colors.secondary}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  ),
+  'onPress',
+);
 
 /** `options` is labels by value. Small ones share a row, as in LinesBar. */
 const Segments = ({ options, value, isSmall, onChange }) => (
   <View role="tablist" style={[styles.segments, isSmall && styles.inRow]}>
     {Object.entries(options).map(([option, label]) => (
-      <Touchable
+      <Segment
         key={option}
-        role="tab"
-        aria-selected={option === value}
+        label={label}
+        isChosen={option === value}
+        isSmall={isSmall}
         onPress={() => onChange(option)}
-        style={[
-          styles.segment,
-          isSmall && styles.small,
-          option === value && styles.chosen,
-        ]}
-      >
-        <Text
-          variant="strong"
-          align="center"
-          color={option === value ? colors.orangeText : colors.secondary}
-        >
-          {label}
-        </Text>
-      </Touchable>
+      />
     ))}
   </View>
 );

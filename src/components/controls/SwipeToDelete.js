@@ -1,8 +1,10 @@
+import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors } from '../../styles/colors';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
+import { memoControl } from './memoControl';
 import Touchable from './Touchable';
 
 /** Screen readers can't swipe, so the row's main control takes these props to offer the same. */
@@ -11,7 +13,11 @@ export const deleteAction = onDelete => ({
   onAccessibilityAction: onDelete,
 });
 
-const SwipeToDelete = ({ name, onDelete, children }) => {
+// A Swipeable is slow to draw, and new children would draw it again at every change to its row.
+const RowContext = createContext(null);
+const Row = () => useContext(RowContext);
+
+const SwipeableRow = memoControl(({ name, onDelete }) => {
   const renderAction = () => (
     <Touchable
       aria-label={`Delete ${name}`}
@@ -26,10 +32,16 @@ const SwipeToDelete = ({ name, onDelete, children }) => {
   );
   return (
     <Swipeable renderRightActions={renderAction} overshootRight={false}>
-      {children}
+      <Row />
     </Swipeable>
   );
-};
+}, 'onDelete');
+
+const SwipeToDelete = ({ name, onDelete, children }) => (
+  <RowContext value={children}>
+    <SwipeableRow name={name} onDelete={onDelete} />
+  </RowContext>
+);
 
 export default SwipeToDelete;
 

@@ -9,14 +9,19 @@ const priceLine = weakMapMemoize((line, onDevice, today) =>
   }),
 );
 
+// The draft, its row in the list and Today all ask at every scan.
+const priceOnce = weakMapMemoize((order, onDevice, today) =>
+  pricedOn(today, order, (day, line) =>
+    priceLine(line, onDevice?.[line.productId], day),
+  ),
+);
+
 /**
  * As `pricedOn`, but a line is priced once, and stays the same object until it is edited.
  * `onDevice` is the catalog copy's products by id, which a draft follows where they are newer.
  */
 export const priceOrder = (today, order, onDevice) =>
-  pricedOn(today, order, (day, line) =>
-    priceLine(line, onDevice?.[line.productId], day),
-  );
+  priceOnce(order, onDevice, today);
 
 /** The `total` and `lineCount` of a summary from a list, or of a whole order that the device knows better. */
 export const totalsOf = (today, order) =>

@@ -1,5 +1,6 @@
 import Button from '../../../../components/controls/Button';
 import IconButton from '../../../../components/controls/IconButton';
+import { memoControl } from '../../../../components/controls/memoControl';
 import useIsWide from '../../../../hooks/device/useIsWide';
 import { colors } from '../../../../styles/colors';
 
@@ -20,4 +21,4 @@ const ReceiveAllButton = ({ onPress }) =>
     />
   );
 
-export default ReceiveAllButton;
+export default memoControl(ReceiveAllButton, 'onPress');

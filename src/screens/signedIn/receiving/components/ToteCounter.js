@@ -2,23 +2,19 @@ import { receiveWhole, totalCounted } from '@amberline/rules/toteCount';
 import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
-import { toteQuery } from '../../../../api/receiving';
 import Lines from '../../../../components/documents/Lines';
-import Notice from '../../../../components/feedback/Notice';
 import Screen from '../../../../components/frame/Screen';
 import ConfirmSheet from '../../../../components/sheets/ConfirmSheet';
-import SetAsideNotice from '../../../../components/sync/SetAsideNotice';
 import useToday from '../../../../hooks/device/useToday';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
 import useMissingRole from '../../../../hooks/tasks/useMissingRole';
 import { selectCountIn } from '../../../../redux/slices/countsSlice';
 import { selectSettings } from '../../../../redux/slices/settingsSlice';
 import { takeStep } from '../../../../redux/thunks/counts';
-import ClosedNotice from './ClosedNotice';
 import { invoicesOf } from './containerWords';
 import CountFooter from './CountFooter';
+import CountNotices from './CountNotices';
 import FinishSheet from './FinishSheet';
-import OthersCounting from './OthersCounting';
 import ReceiveAllButton from './ReceiveAllButton';
 import ScanQuestion from './ScanQuestion';
 import StartSheet from './StartSheet';
@@ -92,30 +88,8 @@ const ToteCounter = ({ container, shipped }) => {
     />
   );
 
-  const sheets = {
-    start: (
-      <StartSheet
-        container={container}
-        mode={mode}
-        onReceiveAll={askToReceiveAll}
-        onClose={close}
-      />
-    ),
-    finish: (
-      <FinishSheet container={container} count={count} onClose={close}>
-        {unknownItems}
-      </FinishSheet>
-    ),
-    receiveAll: (
-      <ConfirmSheet
-        title="Replace your counts?"
-        message="Every expected line will be set to its invoiced quantity. Unexpected items stay as you counted them."
-        confirmLabel="Receive everything"
-        onConfirm={receiveAll}
-        onClose={close}
-      />
-    ),
-  };
+  // A scan's question comes before any other sheet.
+  const shown = scanner.question ? 'question' : sheet;
 
   return (
     <Screen
@@ -145,25 +119,40 @@ const ToteCounter = ({ container, shipped }) => {
         columns={COUNTING_COLUMNS}
         header={
           <>
-            {missingRole && <Notice title={missingRole} />}
-            <ClosedNotice container={container} />
-            <OthersCounting container={container} />
-            {container.totes.map(({ id }) => (
-              <SetAsideNotice key={id} query={toteQuery(id)} />
-            ))}
+            <CountNotices container={container} missingRole={missingRole} />
             {unknownItems}
           </>
         }
         renderLine={renderLine}
       />
-      {scanner.question ? (
+      {shown === 'question' && (
         <ScanQuestion
           question={scanner.question}
           answer={scanner.answer}
           container={container}
         />
-      ) : (
-        sheets[sheet]
+      )}
+      {shown === 'start' && (
+        <StartSheet
+          container={container}
+          mode={mode}
+          onReceiveAll={askToReceiveAll}
+          onClose={close}
+        />
+      )}
+      {shown === 'finish' && (
+        <FinishSheet container={container} count={count} onClose={close}>
+          {unknownItems}
+        </FinishSheet>
+      )}
+      {shown === 'receiveAll' && (
+        <ConfirmSheet
+          title="Replace your counts?"
+          message="Every expected line will be set to its invoiced quantity. Unexpected items stay as you counted them."
+          confirmLabel="Receive everything"
+          onConfirm={receiveAll}
+          onClose={close}
+        />
       )}
       {notedCode !== null && (
         <UnknownNoteSheet
