@@ -279,6 +279,24 @@ describe('a substitute', () => {
       expect(await lineAfter(6, [[large, 1]])).toMatchObject({ shortQty: 1 });
     });
 
+    test('makes good by what it holds a line that was billed and never came', async () => {
+      const ordered = [[atorvastatin, 5]];
+      const { order, invoice } = await givenDelivered(server, ordered, ordered);
+      await server.north.post(`/totes/${invoice.totes[0].id}/receipt`, {
+        lines: [],
+      });
+
+      await givenInvoice(server, [[inPlaceOf(atorvastatin, large), 1]], {
+        orderId: order.id,
+        number: '9002',
+      });
+
+      expect(await firstLineOf(order)).toMatchObject({
+        missingQty: 5,
+        unsuppliedQty: 0,
+      });
+    });
+
     test.each([
       [
         'fills its line though it was also ordered',

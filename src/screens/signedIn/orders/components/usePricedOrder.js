@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { orderQuery } from '../../../../api/orders';
 import useDeviceCatalog from '../../../../hooks/data/useDeviceCatalog';
@@ -14,7 +15,10 @@ const usePricedOrder = (id, today) => {
   const fetched = useSelector(state => state.copies[orderQuery(id).path]?.data);
   const onDevice = useDeviceCatalog(productsOnDevice, query.error && fetched);
 
-  const order = query.data && priceOrder(today, query.data, onDevice);
+  const order = useMemo(
+    () => query.data && priceOrder(today, query.data, onDevice),
+    [today, query.data, onDevice],
+  );
   return { order, query };
 };
 
