@@ -6,11 +6,12 @@ import {
   priceLosses,
   upToQty,
 } from '@amberline/rules/claims';
+import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { v7 as uuid } from 'uuid';
-import { expectedLinesOf } from '../receiving/expectedLines.js';
+import { loadExpectedLines } from '../receiving/queries.js';
 import { selectReceipts, withLines } from '../receiving/receipts.js';
 import { mapInTurns } from '../workers/mapInTurns.js';
 import { openLedger } from './ledger.js';
@@ -32,9 +33,9 @@ const billingOf = (billed, toteId, receiptsByTote) => {
   );
 };
 
-const claimFor = (line, { ledger, receiptsByTote }) => {
+const claimFor = (line, { ledger, inTotes, receiptsByTote }) => {
   const billing = billingOf(
-    expectedLinesOf(ledger.linesFor(line.productId)),
+    inTotes[line.productId] ?? [],
     line.toteId,
     receiptsByTote,
   );
@@ -57,6 +58,16 @@ const loadFirstReceipts = async (trx, invoiceId) =>
       .where({ invoiceId, isRecount: false }),
   );
 
+/** By product id. Only a tote that was received can have a claim. */
+const loadInTotes = async (trx, receipts) =>
+  groupBy(
+    await loadExpectedLines(
+      trx,
+      receipts.map(receipt => receipt.toteId),
+    ),
+    'productId',
+  );
+
 /** Brings an invoice's open claims up to date, the oldest first. The caller holds the invoice's row. */
 export const followInvoice = async (trx, invoiceId) => {
   const [receipts, claims] = await Promise.all([
@@ -75,7 +86,9 @@ export const followInvoice = async (trx, invoiceId) => {
     return;
   }
 
+  // First, so that a change which lands after any of this reading leaves the claims behind their invoice.
   const ledger = await openLedger(trx, invoiceId, settled);
+  const inTotes = await loadInTotes(trx, receipts);
   const { invoiceChecksum } = ledger;
   const receiptsByTote = keyBy(receipts, 'toteId');
   // A return's packs go back whatever the invoice says, so only their worth follows it.
@@ -85,7 +98,7 @@ export const followInvoice = async (trx, invoiceId) => {
     const claim = claimOf[receipt.id];
     const lines = (
       await mapInTurns(receipt.lines, line =>
-        claimFor(line, { ledger, receiptsByTote }),
+        claimFor(line, { ledger, inTotes, receiptsByTote }),
       )
     ).flat();
     if (claim) {

@@ -7,15 +7,14 @@ import { INVOICE_LINE } from '../sync/checksums.js';
 
 /**
  * Keeps count of what an invoice still has to give, once `claims` have had theirs. The portal may
- * change its lines at any moment, so they are read once, with their `invoiceChecksum`.
+ * change its lines at any moment, so the `invoiceChecksum` is of this very reading.
  */
 export const openLedger = async (db, invoiceId, claims) => {
   const invoiceLines = await db('invoice_lines')
-    .select('toteId', 'productId', 'qtyShipped', 'unitPrice')
+    .select('productId', 'qtyShipped', 'unitPrice')
     .select({ checksum: db.raw(INVOICE_LINE) })
     .where({ invoiceId });
   const billed = groupBy(invoiceLines, 'productId');
-  const linesFor = productId => billed[productId] ?? [];
   const claimed = groupBy(
     claims.flatMap(({ status, lines }) =>
       lines.map(line => ({ status, lines: [line] })),
@@ -26,7 +25,7 @@ export const openLedger = async (db, invoiceId, claims) => {
   /** A product's `{ qty, amount }`. */
   const left = memoize(productId =>
     unclaimedOn(
-      { lines: linesFor(productId), claims: claimed[productId] ?? [] },
+      { lines: billed[productId] ?? [], claims: claimed[productId] ?? [] },
       productId,
     ),
   );
@@ -45,5 +44,5 @@ export const openLedger = async (db, invoiceId, claims) => {
     take({ ...line, amount: worthOf(line.qty, left(line.productId)) });
 
   const invoiceChecksum = sumBy(invoiceLines, 'checksum');
-  return { invoiceChecksum, linesFor, left, take, takeShare };
+  return { invoiceChecksum, left, take, takeShare };
 };

@@ -23,7 +23,7 @@ const addedLinesWhere = condition => `
     STRAIGHT_JOIN invoice_lines FORCE INDEX (toteId) ON invoice_lines.toteId = totes.id
     LEFT JOIN receipt_lines
       ON receiptId = receipts.id AND receipt_lines.productId = invoice_lines.productId
-    WHERE storeId = :storeId AND NOT isRecount AND ${condition}
+    WHERE storeId = :storeId AND NOT isRecount AND (${condition})
     GROUP BY totes.invoiceId, receipts.toteId, invoice_lines.productId HAVING qty > 0
   ) added`;
 

@@ -11,7 +11,6 @@ import { containing } from '../database.js';
 import { found } from '../http/errors.js';
 import { groupByLines } from '../manyLines.js';
 import { findAddedLines } from './addedLines.js';
-import { loadExpectedLines } from './expectedLines.js';
 import {
   completeReceipts,
   LINES_OF_RECEIPT,
@@ -24,6 +23,18 @@ const NOT_RECEIVED = {
   note: null,
   unknownItems: [],
   claim: null,
+};
+
+/** What the invoice says is in each tote, a row for each product. A negative line takes from the others. */
+export const loadExpectedLines = async (db, toteIds) => {
+  const rows = await db('invoice_lines')
+    .select('toteId', 'productId')
+    .sum({ expectedQty: 'qtyShipped' })
+    .select({ billed: db.raw('GREATEST(SUM(qtyShipped * unitPrice), 0)') })
+    .whereIn('toteId', toteIds)
+    .groupBy('toteId', 'productId')
+    .having('expectedQty', '>', 0);
+  return rows.map(row => ({ ...row, expectedQty: Number(row.expectedQty) }));
 };
 
 /**

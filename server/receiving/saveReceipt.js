@@ -9,8 +9,7 @@ import { insertAll } from '../database.js';
 import { badInput } from '../http/errors.js';
 import { touchInvoice } from '../invoices/queries.js';
 import { mapInTurns } from '../workers/mapInTurns.js';
-import { loadExpectedLines } from './expectedLines.js';
-import { findTote } from './queries.js';
+import { findTote, loadExpectedLines } from './queries.js';
 
 const checkedUnits = (product, { units, receivedQty }) => {
   if (!product) {
@@ -61,6 +60,7 @@ const withCheckedUnits = async (trx, lines) => {
 // An expected product that the receipt doesn't name was not received.
 const compareWithExpected = async (trx, toteId, { lines, shown }) => {
   const expected = keyBy(await loadSeenLines(trx, toteId, shown), 'productId');
+  // An expected product is in the catalog, so without units it has nothing to check.
   const [plain, others] = partition(
     lines,
     line => Object.hasOwn(expected, line.productId) && line.units.length === 0,
