@@ -1,5 +1,5 @@
 import { draftLine, pricedOn } from '@amberline/rules/orders';
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { withNewestPrice } from '../../../../offline/newest';
 
 const priceLine = weakMapMemoize((line, onDevice, today) =>
@@ -10,10 +10,12 @@ const priceLine = weakMapMemoize((line, onDevice, today) =>
 );
 
 // The draft, its row in the list and Today all ask at every scan.
-const priceOnce = weakMapMemoize((order, onDevice, today) =>
-  pricedOn(today, order, (day, line) =>
-    priceLine(line, onDevice?.[line.productId], day),
-  ),
+const priceOnce = lruMemoize(
+  (today, order, onDevice) =>
+    pricedOn(today, order, (day, line) =>
+      priceLine(line, onDevice?.[line.productId], day),
+    ),
+  { maxSize: 10 },
 );
 
 /**
@@ -21,7 +23,7 @@ const priceOnce = weakMapMemoize((order, onDevice, today) =>
  * `onDevice` is the catalog copy's products by id, which a draft follows where they are newer.
  */
 export const priceOrder = (today, order, onDevice) =>
-  priceOnce(order, onDevice, today);
+  priceOnce(today, order, onDevice);
 
 /** The `total` and `lineCount` of a summary from a list, or of a whole order that the device knows better. */
 export const totalsOf = (today, order) =>
