@@ -12,10 +12,10 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { v7 as uuid } from 'uuid';
 import { loadExpectedLines } from '../receiving/queries.js';
-import { selectReceipts, withLines } from '../receiving/receipts.js';
 import { mapInTurns } from '../workers/mapInTurns.js';
+import { loadFirstReceipts } from './firstReceipts.js';
 import { openLedger } from './ledger.js';
-import { loadClaims } from './queries.js';
+import { loadBareClaims } from './queries.js';
 import { addClaim, changeClaim } from './saveClaim.js';
 
 /**
@@ -50,14 +50,6 @@ const claimFor = (line, { ledger, inTotes, receiptsByTote }) => {
   return priceLosses(losses, billing).map(ledger.take);
 };
 
-const loadFirstReceipts = async (trx, invoiceId) =>
-  withLines(
-    trx,
-    await selectReceipts(trx)
-      .join('totes', 'totes.id', 'toteId')
-      .where({ invoiceId, isRecount: false }),
-  );
-
 /** By product id. Only a tote that was received can have a claim. */
 const loadInTotes = async (trx, receipts) =>
   groupBy(
@@ -72,7 +64,7 @@ const loadInTotes = async (trx, receipts) =>
 export const followInvoice = async (trx, invoiceId) => {
   const [receipts, claims] = await Promise.all([
     loadFirstReceipts(trx, invoiceId),
-    loadClaims(trx, { 'claims.invoiceId': invoiceId }),
+    loadBareClaims(trx, invoiceId),
   ]);
   const [open, settled] = partition(claims, { status: 'open' });
   const returns = open.filter(claim => !claim.receiptId);

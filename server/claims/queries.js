@@ -51,6 +51,10 @@ export const loadClaims = async (db, filter) =>
       .orderBy(['claims.createdAt', 'claims.id']),
   );
 
+/** An invoice's claims with their lines, in no order and without the names that a reader needs. */
+export const loadBareClaims = async (db, invoiceId) =>
+  withLines(db, await db('claims').where({ invoiceId }));
+
 /** Refuses with 404 unless `filter` picks it. */
 export const loadClaim = async (db, id, filter) => {
   const [claim] = await loadClaims(db, { 'claims.id': id, ...filter });

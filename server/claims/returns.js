@@ -10,7 +10,7 @@ import { loadProducts, unknownProduct } from '../catalog/products.js';
 import { badInput, found, Refusal } from '../http/errors.js';
 import { storeInvoices, touchInvoice } from '../invoices/queries.js';
 import { openLedger } from './ledger.js';
-import { loadClaimedPacks, loadClaims, packKey } from './queries.js';
+import { loadBareClaims, loadClaimedPacks, packKey } from './queries.js';
 import { addClaim } from './saveClaim.js';
 import { loadBilled, loadSources } from './sources.js';
 
@@ -58,7 +58,7 @@ const claimOnInvoice = async (trx, { lines, ...claim }, products) => {
   const ledger = await openLedger(
     trx,
     invoiceId,
-    await loadClaims(trx, { 'claims.invoiceId': invoiceId }),
+    await loadBareClaims(trx, invoiceId),
   );
   const priced = lines.map(line => {
     const { productId, qty } = line;

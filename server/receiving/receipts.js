@@ -25,53 +25,56 @@ const toUnit = ({ lot, serial, expiry, qty, claimReason }) => ({
   ...(claimReason && { claimReason }),
 });
 
-/** Gives rows of `selectReceipts` their lines. */
-export const withLines = async (db, rows) => {
-  if (rows.length === 0) {
-    return [];
-  }
-  const ids = rows.map(row => row.id);
-  const ofReceipts = table => db(table).whereIn('receiptId', ids).orderBy('id');
+const LINE_COLUMNS = [
+  'id',
+  'expectedQty',
+  'receivedQty',
+  'damagedQty',
+  'overage',
+  'note',
+];
+const PACK_COLUMNS = ['lot', 'serial', 'expiry', 'qty', 'claimReason'];
+
+const loadLines = async (db, receipts) => {
+  const toteIds = new Map(receipts.map(({ id, toteId }) => [id, toteId]));
+  const ofReceipts = (table, columns) =>
+    db(table)
+      .select('receiptId', 'productId', ...columns)
+      .whereIn('receiptId', [...toteIds.keys()])
+      .orderBy('id');
   const [lines, packs] = await Promise.all([
-    ofReceipts('receipt_lines'),
-    ofReceipts('packs'),
+    ofReceipts('receipt_lines', LINE_COLUMNS),
+    ofReceipts('packs', PACK_COLUMNS),
   ]);
-  const packsByLine = groupBy(packs, lineKey);
-  const linesByReceipt = groupBy(lines, 'receiptId');
-  const receipts = [];
-  for (const row of rows) {
-    receipts.push({
-      ...row,
-      isRecount: Boolean(row.isRecount),
-      unknownItems: JSON.parse(row.unknownItems),
-      lines: await mapInTurns(linesByReceipt[row.id] ?? [], line => ({
-        toteId: row.toteId,
-        ...line,
-        overage: Boolean(line.overage),
-        units: (packsByLine[lineKey(line)] ?? []).map(toUnit),
-      })),
-    });
-  }
-  return receipts;
+  const units = new Map(lines.map(line => [lineKey(line), []]));
+  packs.forEach(pack => units.get(lineKey(pack))?.push(toUnit(pack)));
+  return mapInTurns(lines, line => ({
+    toteId: toteIds.get(line.receiptId),
+    ...line,
+    overage: Boolean(line.overage),
+    units: units.get(lineKey(line)),
+  }));
 };
 
-/** As `withLines`, and with each receipt's `claim`. `describe` adds to each line what names its product. */
+/** Gives rows of `selectReceipts` their `lines` and `claim`. `describe` adds to each line what names its product. */
 export const completeReceipts = async (db, rows, describe) => {
   if (rows.length === 0) {
     return [];
   }
   const ids = rows.map(row => row.id);
   // Packs and then claims, since each can be 20,000 rows, and others get a turn between.
-  const receipts = await withLines(db, rows);
+  const bareLines = await loadLines(db, rows);
   const [lines, claims] = await Promise.all([
-    describe(receipts.flatMap(receipt => receipt.lines)),
+    describe(bareLines),
     loadClaims(db, all => all.whereIn('receiptId', ids)),
   ]);
   const linesOf = groupBy(lines, 'receiptId');
   const claimOf = keyBy(claims, 'receiptId');
-  return receipts.map(receipt => ({
-    ...receipt,
-    lines: linesOf[receipt.id] ?? [],
-    claim: claimOf[receipt.id] ?? null,
+  return rows.map(row => ({
+    lines: linesOf[row.id] ?? [],
+    claim: claimOf[row.id] ?? null,
+    ...row,
+    isRecount: Boolean(row.isRecount),
+    unknownItems: JSON.parse(row.unknownItems),
   }));
 };
