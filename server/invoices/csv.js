@@ -1,9 +1,12 @@
 import { isCreditMemo } from '@amberline/rules/invoices';
 import { paddedSpellings, toNdc11 } from '@amberline/rules/ndc';
+import chunk from 'lodash/chunk.js';
 import Papa from 'papaparse';
 import { groupByLines } from '../manyLines.js';
 import { mapInTurns } from '../workers/mapInTurns.js';
 import { withBilling } from './queries.js';
+
+const ROWS_AT_ONCE = 250;
 
 // Without it, Excel doesn't read the file as UTF-8.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -61,6 +64,7 @@ export async function* writeInvoicesCsv(db, store, invoices) {
     lineCount: LINES_AND_CHARGES,
   })) {
     const bills = await withBilling(db, store, group);
-    yield* await mapInTurns(bills, bill => toText(rowsOf(bill)));
+    const rows = (await mapInTurns(bills, rowsOf)).flat();
+    yield* await mapInTurns(chunk(rows, ROWS_AT_ONCE), toText);
   }
 }
