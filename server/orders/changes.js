@@ -1,5 +1,6 @@
 // What a buyer must see before an order goes in.
 import keyBy from 'lodash/keyBy.js';
+import { mapInTurns } from '../workers/mapInTurns.js';
 
 const factsOf = ({ qty, unitPrice, status }) => ({ qty, unitPrice, status });
 
@@ -39,13 +40,20 @@ const changeIn = ({ now, added, seen, confirm }) => {
  * Compares the draft's `lines` at today's prices with the `stored` ones, as they were added,
  * and with those `shown` to the buyer. A caller that sends no `shown` has seen today's lines.
  */
-export const findChanges = ({ lines, stored, shown = lines, confirm }) => {
-  const [current, added, seen] = [lines, stored, shown].map(list =>
-    keyBy(list, 'productId'),
+export const findChanges = async ({
+  lines,
+  stored,
+  shown = lines,
+  confirm,
+}) => {
+  const [current, added, seen] = await mapInTurns(
+    [lines, stored, shown],
+    list => keyBy(list, 'productId'),
   );
 
-  const changed = lines.map(({ productId, product, ...line }) => {
-    const now = { ...factsOf(line), qtyAvailable: product.price.qtyAvailable };
+  const changed = await mapInTurns(lines, line => {
+    const { productId, product } = line;
+    const now = { qtyAvailable: product.price.qtyAvailable, ...factsOf(line) };
     return {
       productId,
       now,

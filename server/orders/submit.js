@@ -79,7 +79,12 @@ export const submitOrder = async (
 
   const order = toOrder(row, stored, store);
   checkSubmittable(order);
-  const changes = findChanges({ lines: order.lines, stored, shown, confirm });
+  const changes = await findChanges({
+    lines: order.lines,
+    stored,
+    shown,
+    confirm,
+  });
   if (changes.length > 0 || changedDetails.length > 0) {
     throw new Refusal(
       409,
