@@ -51,7 +51,7 @@ export const loadClaims = async (db, filter) =>
       .orderBy(['claims.createdAt', 'claims.id']),
   );
 
-/** An invoice's claims with their lines, in no order and without the names that a reader needs. */
+/** An invoice's claims with their lines, in no order and without their tote, store or author. */
 export const loadBareClaims = async (db, invoiceId) =>
   withLines(db, await db('claims').where({ invoiceId }));
 

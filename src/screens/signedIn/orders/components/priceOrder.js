@@ -9,7 +9,7 @@ const priceLine = weakMapMemoize((line, onDevice, today) =>
   }),
 );
 
-// The draft, its row in the list and Today all ask at every scan.
+// The draft, its row in the list and Today all ask at every scan. To share an answer, each gives three arguments.
 const priceOnce = lruMemoize(
   (today, order, onDevice) =>
     pricedOn(today, order, (day, line) =>
