@@ -123,3 +123,17 @@ test('an invoice for an order that is still a draft is refused, with the reason'
     givenInvoice(server, [[blisters, 1]], { orderId: id }),
   ).rejects.toThrow(/409.*still a draft/);
 });
+
+test("an invoice opens whatever id the portal gave it, even a property's name", async () => {
+  const { storeId, date } = await givenInvoice(server, [
+    [products.atorvastatin, 1],
+  ]);
+  await server
+    .db('invoices')
+    .insert({ id: 'constructor', number: 'C', storeId, date, total: '0.00' });
+
+  expect(await server.north.get('/invoices/constructor')).toMatchObject({
+    status: 200,
+    body: { lines: [], charges: [] },
+  });
+});

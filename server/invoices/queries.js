@@ -90,6 +90,8 @@ export const totalOf = ({ lines, charges }) =>
     ...charges.map(charge => charge.amount),
   ]);
 
+const byInvoice = rows => new Map(Object.entries(groupBy(rows, 'invoiceId')));
+
 const toBill = (invoice, lines, charges) => {
   // The portal may write a total, and not say what is in it besides the lines.
   const rest = toCents(invoice.total) - toCents(totalOf({ lines, charges }));
@@ -122,13 +124,13 @@ export const withBilling = async (db, store, invoices) => {
   const charges = await db('invoice_charges')
     .whereIn('invoiceId', ids)
     .orderBy('lineNo');
-  const linesOf = groupBy(lines, 'invoiceId');
-  const chargesOf = groupBy(charges, 'invoiceId');
+  const linesOf = byInvoice(lines);
+  const chargesOf = byInvoice(charges);
   return invoices.map(invoice =>
     toBill(
       invoice,
-      linesOf[invoice.id] ?? [],
-      (chargesOf[invoice.id] ?? []).map(({ description, amount }) => ({
+      linesOf.get(invoice.id) ?? [],
+      (chargesOf.get(invoice.id) ?? []).map(({ description, amount }) => ({
         description,
         amount,
       })),

@@ -1,7 +1,6 @@
 // What orders' invoices bill, and how much of that was then claimed as short.
 import clamp from 'lodash/clamp.js';
 import groupBy from 'lodash/groupBy.js';
-import mapValues from 'lodash/mapValues.js';
 import { IS_OF_THE_ORDERS } from '../invoices/queries.js';
 
 // An invoice without lines says that nothing shipped, and has a row with no product. But it says
@@ -26,7 +25,7 @@ const CLAIMED_SHORT = `
 
 const keyOf = ({ invoiceId, productId }) => `${invoiceId} ${productId}`;
 
-/** The billed lines that `outcomeOf` takes, by the id of each order that has an invoice. */
+/** A Map from the id of each order that has an invoice to the billed lines that `outcomeOf` takes. */
 export const loadBilling = async (db, orderIds) => {
   const [[billed], [claimed]] = await Promise.all([
     db.raw(BILLED, { orderIds }),
@@ -50,7 +49,10 @@ export const loadBilling = async (db, orderIds) => {
     substituteForId: row.substituteForId,
     missingQty: takeMissing(row),
   });
-  return mapValues(groupBy(billed, 'orderId'), rows =>
-    rows.filter(row => row.productId).map(toLine),
+  return new Map(
+    Object.entries(groupBy(billed, 'orderId')).map(([orderId, rows]) => [
+      orderId,
+      rows.filter(row => row.productId).map(toLine),
+    ]),
   );
 };

@@ -19,8 +19,8 @@ export const loadOutcomes = async (db, rows, withLines) => {
   const outcomes = [];
   for (const order of orders) {
     const { ofLine, extras } = outcomeOf(
-      { ...order, hasInvoice: Boolean(billing[order.id]) },
-      billing[order.id] ?? [],
+      { ...order, hasInvoice: billing.has(order.id) },
+      billing.get(order.id) ?? [],
     );
     // Node takes ten times as long to add fields to a spread copy, and a month has thousands of lines.
     const lines = await mapInTurns(order.lines, line =>
