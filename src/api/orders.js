@@ -114,7 +114,7 @@ export const orderHistoryQuery = () => ({
 export const orderQuery = id => ({
   path: `/orders/${id}`,
   schema: orderSchema,
-  changesWith: ['orders'],
+  changesWith: ['orders', 'deliveries'],
   kind: 'order',
   id,
   isOpenWork: isDraft,

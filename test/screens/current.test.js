@@ -5,6 +5,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { TOPICS } from '../../src/utils/topics';
 import {
   givenBatch,
+  givenDelivered,
   givenDraft,
   givenInvoice,
   givenPrice,
@@ -14,6 +15,7 @@ import {
 import { products } from '../products';
 import { setUpServer } from '../server';
 import { travelTo } from '../time';
+import { openSubmitted } from './buyer';
 import { openApp } from './device';
 import {
   openDraft,
@@ -69,9 +71,7 @@ test("a batch shows a colleague's labels", async () => {
 test('an order shows its new status', async () => {
   const order = await givenSubmitted(server.north, [[atorvastatin, 1]]);
   await open();
-  await openTab('Orders');
-  await tap('Submitted', 'tab');
-  await tap(order.name);
+  await openSubmitted();
   await text('Buy again');
 
   await server.wholesaler.post(`/orders/${order.id}/status`, {
@@ -79,6 +79,18 @@ test('an order shows its new status', async () => {
   });
 
   expect(await text(/The wholesaler cancelled/)).toBeOnTheScreen();
+});
+
+test('an order shows its corrected invoice', async () => {
+  const lines = [[atorvastatin, 3]];
+  const { order } = await givenDelivered(server, lines, lines);
+  await open();
+  await openSubmitted();
+  await text('Invoice 9001');
+
+  await givenInvoice(server, [[atorvastatin, 1]], { orderId: order.id });
+
+  expect(await text('2 short')).toBeOnTheScreen();
 });
 
 test('Receiving shows that a colleague has started a tote', async () => {
