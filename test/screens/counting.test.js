@@ -3,7 +3,7 @@ import { givenRecall } from '../given';
 import { caseCode, dataMatrix, products, UNKNOWN_UPC } from '../products';
 import { setUpServer } from '../server';
 import { travelTo } from '../time';
-import { lastScan, openTote } from './clerk';
+import { lastScan, markDamaged, openTote } from './clerk';
 import {
   lineOf,
   pressKeys,
@@ -151,6 +151,37 @@ test('an item from another tote of the delivery can be counted there', async () 
   await scanWithKeyboard('TOTE-B');
 
   expect(await quantity(lisinopril, 1)).toBeOnTheScreen();
+});
+
+describe('with one product in two totes', () => {
+  beforeEach(() =>
+    openTote(server, [
+      [atorvastatin, 1],
+      [atorvastatin, 1, 'TOTE-B'],
+    ]),
+  );
+
+  test.each([
+    ['taken on trust', () => tap('Receive entire container')],
+    ['marked damaged', () => markDamaged(atorvastatin, 1)],
+  ])('a scan of the pack that was %s stays in its tote', async (_how, step) => {
+    await step();
+
+    await scanWithKeyboard(dataMatrix(atorvastatin, { serial: 'S1' }));
+
+    expect(
+      await (await lineOf(atorvastatin)).findByText(/AB17/),
+    ).toBeOnTheScreen();
+  });
+
+  test('a scan too many is offered to the other tote', async () => {
+    await tap('Receive entire container');
+
+    await scanWithKeyboard(atorvastatin.upc);
+    await scanWithKeyboard(atorvastatin.upc);
+
+    expect(await text('Count it in TOTE-B')).toBeOnTheScreen();
+  });
 });
 
 test('after "Receive entire container" is undone, the tote opens with its prompt again', async () => {

@@ -1,5 +1,6 @@
 import { expectedIn } from '@amberline/rules/receipts';
 import { addScan, countedLine, countedQty } from '@amberline/rules/toteCount';
+import sumBy from 'lodash/sumBy';
 import uniqueId from 'lodash/uniqueId';
 import without from 'lodash/without';
 import { useRef, useState } from 'react';
@@ -30,8 +31,10 @@ const usePackCounter = ({ container, shipped, change, report }) => {
   useQuery(recentSerialsQuery());
 
   const countIn = where => selectCountIn(store.getState(), where);
-  const stillExpects = (where, { id }) =>
-    countedQty(countIn(where), id) < expectedIn(where, id);
+  const packsIn = (where, { id }) => countedLine(countIn(where), id).packs;
+  // A pack that was taken on trust or marked damaged has yet to be scanned.
+  const stillExpects = (where, product) =>
+    sumBy(packsIn(where, product), 'qty') < expectedIn(where, product.id);
 
   const ask = question => {
     const id = uniqueId();
@@ -99,9 +102,7 @@ const usePackCounter = ({ container, shipped, change, report }) => {
 
   // A lot that is already counted in this tote settles how the next pack's code reads.
   const takeNew = found => {
-    const lots = countedLine(countIn(container), found.product.id).packs.map(
-      pack => pack.lot,
-    );
+    const lots = packsIn(container, found.product).map(pack => pack.lot);
     const settled =
       found.readings.length > 1
         ? found.readings.filter(({ lot }) => lot && lots.includes(lot))
