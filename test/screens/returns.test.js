@@ -111,6 +111,19 @@ test("a recall doesn't offer to return what a colleague has returned", async () 
   expect(await text('1 pack found and not yet claimed')).toBeOnTheScreen();
 });
 
+test("a return of another recall's lot leaves this recall's packs to claim", async () => {
+  await givenRecall(server, drug);
+  await givenReturn(server, invoice, drug, 3, {
+    reason: 'recalled',
+    lot: 'ZZ99',
+  });
+  await openApp(server);
+
+  await findTwoRecalled();
+
+  expect(await text('2 packs found and not yet claimed')).toBeOnTheScreen();
+});
+
 test('a pack scanned offline is returned with its lot, its serial and its fault', async () => {
   const device = await openApp(server);
   device.goOffline();

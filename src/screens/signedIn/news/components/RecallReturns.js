@@ -1,4 +1,5 @@
 import { MAX_QTY } from '@amberline/rules/limits';
+import { recallOfPack } from '@amberline/rules/recalls';
 import { countOf } from '@amberline/rules/words';
 import sumBy from 'lodash/sumBy';
 import unionBy from 'lodash/unionBy';
@@ -22,13 +23,13 @@ const onlyLotOf = ({ receivedLots, lotNumbers, checkAllLots }, product) => {
   return lots.length === 1 && !checkAllLots ? lots[0] : null;
 };
 
-/** The store's claims for a recall's products since it was published, and how many packs they cover. */
+/** The store's claims for what a recall may cover since it was published, and their number of packs. */
 const useClaimsOf = recall => {
   const { items } = useList(recallClaimsQuery());
   // These are on the device even if it has never asked for the others.
   const open = useSavedList(openClaimsQuery()).items;
-  const isOfRecall = ({ reason, productId }) =>
-    reason === 'recalled' && recall.productIds.includes(productId);
+  const isOfRecall = ({ reason, productId, lot }) =>
+    reason === 'recalled' && recallOfPack([recall], productId, lot);
 
   const claims = unionBy(items, open, 'id').filter(
     ({ createdAt, lines }) =>
