@@ -1,6 +1,7 @@
 import { isReceived } from '@amberline/rules/receiving';
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
 
 const isDone = tote => isReceived(tote) && !tote.isUnsent;
 
@@ -13,13 +14,12 @@ export const inWorkingOrder = totes =>
   );
 
 /** Shipped totes by invoice, in the order they came in. */
-export const shipmentsOf = totes =>
-  Object.values(groupBy(totes, 'invoiceId')).map(ofInvoice => {
-    const [{ invoiceId, invoiceNumber, invoiceDate }] = ofInvoice;
-    return {
-      id: invoiceId,
-      number: invoiceNumber,
-      date: invoiceDate,
-      totes: ofInvoice,
-    };
-  });
+export const shipmentsOf = totes => {
+  const byInvoice = groupBy(totes, 'invoiceId');
+  return uniqBy(totes, 'invoiceId').map(first => ({
+    id: first.invoiceId,
+    number: first.invoiceNumber,
+    date: first.invoiceDate,
+    totes: byInvoice[first.invoiceId],
+  }));
+};
