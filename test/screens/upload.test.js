@@ -18,11 +18,12 @@ const server = setUpServer();
 const { atorvastatin, lisinopril } = products;
 
 const upload = async content => {
-  await openApp(server, {
+  const device = await openApp(server, {
     pickFile: async () => new File([content], 'reorder.csv'),
   });
   await openTab('Orders');
   await tap('Upload');
+  return device;
 };
 
 const choose = async (question, name) =>
@@ -64,6 +65,16 @@ test('the buyer finds a product for a row that matched none', async () => {
   await tap('Add 2 rows to the order');
 
   expect(await quantity(lisinopril, 4)).toBeOnTheScreen();
+});
+
+test("a scan that picks a row's product is heard", async () => {
+  const { sounds } = await upload('NDC,Qty\n9.16E+10,4');
+
+  await tap('Find a product');
+  await pickProduct(lisinopril);
+  await text('1 row matched');
+
+  expect(sounds).toEqual(['counted']);
 });
 
 test('the buyer enters a quantity that could not be read', async () => {

@@ -4,10 +4,12 @@ import ProductPicker from '../../../../components/products/ProductPicker';
 import ProductTitle from '../../../../components/products/ProductTitle';
 import NumberSheet from '../../../../components/sheets/NumberSheet';
 import CandidatesSheet from '../../../../scanning/components/CandidatesSheet';
+import useSignal from '../../../../scanning/hooks/useSignal';
 import { layout } from '../../../../styles/layout';
 
 /** Asks for what a row needs. The `remedy` is to `choose` or `find` its product, or to `count` it. */
 const RowSheet = ({ row, remedy, onFix, onClose }) => {
+  const signal = useSignal();
   const fix = changes => {
     onClose();
     onFix(changes);
@@ -28,7 +30,10 @@ const RowSheet = ({ row, remedy, onFix, onClose }) => {
       <ProductPicker
         title={`Product for row ${row.row}`}
         initialText={row.description}
-        onPick={pick}
+        onPick={product => {
+          signal('counted');
+          pick(product);
+        }}
         onClose={onClose}
       />
     );
