@@ -74,7 +74,7 @@ describe('with a line that is out of stock', () => {
 
   test.each([
     ['confirmation', [], 'Submit order'],
-    ['review', ['Submit order'], 'Accept changes and submit'],
+    ['review', ['Submit order'], 'Submit anyway'],
   ])('it can be swapped in the submit %s', async (_step, taps, lastTap) => {
     for (const label of ['Submit', ...taps]) {
       await tap(label);
@@ -100,6 +100,16 @@ test('a short line can be lowered to what there is', async () => {
   await tap(`Make it 4: ${ibuprofen.name}`);
 
   expect(await text('To check 0')).toBeOnTheScreen();
+});
+
+test('a line that was short all along is not called a change at submit', async () => {
+  await givenProductChange(server, ibuprofen, { qtyAvailable: 4 });
+  await openDraftOf(server, [[ibuprofen, 6]]);
+
+  await tap('Submit');
+  await tap('Submit order');
+
+  expect(await text('Not enough in stock')).toBeOnTheScreen();
 });
 
 describe.each([

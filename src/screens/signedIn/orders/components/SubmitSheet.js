@@ -25,6 +25,17 @@ const OFFLINE = {
     "The order is saved on this device. Submit it when you're back online.",
 };
 
+/** The server also asks about a line that has been short all along. */
+const wordsFor = ({ changes, changedDetails }) => {
+  if (!changes) {
+    return { title: 'Submit this order?', button: 'Submit order' };
+  }
+  const reasons = changes.flatMap(change => change.reasons);
+  return [...reasons, ...changedDetails].every(reason => reason === 'short')
+    ? { title: 'Not enough in stock', button: 'Submit anyway' }
+    : { title: 'The order has changed', button: 'Accept changes and submit' };
+};
+
 // What is sent is the order as the sheet has shown it, with the buyer's own fixes. Any other change,
 // even one that the device has heard of meanwhile, comes back from the server to be reviewed.
 const withFixes = ({ order, fixedIds }, draft) => {
@@ -80,12 +91,13 @@ const SubmitSheet = ({ draft, checked, today, onFinished, onClose }) => {
     onClose();
   };
 
+  const words = wordsFor(shown);
   const caption = `Total, ${countOf(order.lines.length, 'line')}`;
   const total = dollars(sum(order.lines.map(line => line.extendedPrice)));
   const notice = status.notice || (!isOnline && OFFLINE) || lastFix;
   return (
     <Sheet
-      title={isReview ? 'The order has changed' : 'Submit this order?'}
+      title={words.title}
       onClose={close}
       actions={
         <>
@@ -99,7 +111,7 @@ const SubmitSheet = ({ draft, checked, today, onFinished, onClose }) => {
             <Text variant="display">{total}</Text>
           </View>
           <Button
-            label={isReview ? 'Accept changes and submit' : 'Submit order'}
+            label={words.button}
             disabled={!isOnline || draft.lines.some(blocksSubmit)}
             isBusy={status.isSending}
             onPress={submit}
