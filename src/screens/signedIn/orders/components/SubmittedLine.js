@@ -13,7 +13,7 @@ const EACH = { key: 'unitPrice', title: 'Each', width: 100 };
 const TOTAL = { key: 'total', title: 'Total', width: 130, corner: 'top' };
 const CONFIRMED = { key: 'confirmedQty', title: 'Confirmed', width: 100 };
 const SHIPPED = { key: 'shippedQty', title: 'Shipped', width: 80 };
-const BILLED = { key: 'billedPrice', title: 'Billed', width: 100 };
+const BILLED = { key: 'billedPrice', title: 'Billed each', width: 100 };
 
 /** A column is there once something is known for it. */
 export const columnsFor = lines => {
