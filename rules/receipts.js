@@ -3,6 +3,7 @@
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
+import pick from 'lodash/pick.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {
@@ -163,8 +164,14 @@ const deal = (packs, damagedQty, expectedQtys) => {
   });
 };
 
+const claimLinesOf = line => {
+  // A tote that 1.0 saved on the device has no `claimableQty`.
+  const { expectedQty, claimableQty = expectedQty } = line;
+  return priceLosses(upToQty(lossesOf(line), claimableQty), line);
+};
+
 const claimOf = receiptLines => {
-  const lines = receiptLines.flatMap(line => priceLosses(lossesOf(line), line));
+  const lines = receiptLines.flatMap(claimLinesOf);
   const amount = claimAmount(lines);
   return amount === '0.00' ? null : { amount, status: 'open', lines };
 };
@@ -187,7 +194,7 @@ export const receiptsOf = (count, container, checks) => {
         productId,
         product,
         expectedQty: expected[at],
-        billed: invoiced[at][productId]?.billed,
+        ...pick(invoiced[at][productId], 'billed', 'claimableQty'),
         ...share,
       }));
     },

@@ -4,6 +4,7 @@ import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import sumBy from 'lodash/sumBy.js';
 import { INVOICE_LINE } from '../sync/checksums.js';
+import { loadBareClaims } from './queries.js';
 
 /**
  * Keeps count of what an invoice still has to give, once `claims` have had theirs. The portal may
@@ -46,3 +47,7 @@ export const openLedger = async (db, invoiceId, claims) => {
   const invoiceChecksum = sumBy(invoiceLines, 'checksum');
   return { invoiceChecksum, left, take, takeShare };
 };
+
+/** The ledger once all of the invoice's claims have had theirs. */
+export const loadLedger = async (db, invoiceId) =>
+  openLedger(db, invoiceId, await loadBareClaims(db, invoiceId));

@@ -9,8 +9,8 @@ import { v7 as uuid } from 'uuid';
 import { loadProducts, unknownProduct } from '../catalog/products.js';
 import { badInput, found, Refusal } from '../http/errors.js';
 import { storeInvoices, touchInvoice } from '../invoices/queries.js';
-import { openLedger } from './ledger.js';
-import { loadBareClaims, loadClaimedPacks, packKey } from './queries.js';
+import { loadLedger } from './ledger.js';
+import { loadClaimedPacks, packKey } from './queries.js';
 import { addClaim } from './saveClaim.js';
 import { loadBilled, loadSources } from './sources.js';
 
@@ -55,11 +55,7 @@ const checkSerials = async (trx, store, lines) => {
 
 const claimOnInvoice = async (trx, { lines, ...claim }, products) => {
   const { invoiceId } = claim;
-  const ledger = await openLedger(
-    trx,
-    invoiceId,
-    await loadBareClaims(trx, invoiceId),
-  );
+  const ledger = await loadLedger(trx, invoiceId);
   const priced = lines.map(line => {
     const { productId, qty } = line;
     checkQty(products.get(productId), qty, ledger.left(productId).qty);

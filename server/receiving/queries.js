@@ -7,6 +7,7 @@ import groupBy from 'lodash/groupBy.js';
 import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { withProducts } from '../catalog/products.js';
+import { loadLedger } from '../claims/ledger.js';
 import { containing } from '../database.js';
 import { found } from '../http/errors.js';
 import { groupByLines } from '../manyLines.js';
@@ -147,13 +148,22 @@ const loadSharers = async (db, store, tote) =>
       .whereNot({ invoiceId: tote.invoiceId })
   ).filter(other => shareContainer(tote, other));
 
+/** A return may have claimed some of a line before its tote is received. */
+const withClaimable = (lines, ledger) =>
+  lines.map(line => ({
+    ...line,
+    claimableQty: Math.min(line.expectedQty, ledger.left(line.productId).qty),
+  }));
+
 export const loadTote = async (db, store, id) => {
   const row = await findTote(db, store, id);
-  const [[tote], counters, addedLines, sharedWith] = await Promise.all([
+  const [[tote], ledger, counters, addedLines, sharedWith] = await Promise.all([
     completeTotes(db, store, [row]),
+    isReceived(row) ? null : loadLedger(db, row.invoiceId),
     row.status === 'in_progress' ? loadCounters(db, row) : [],
     isReceived(row) ? loadAddedLines(db, store, row) : [],
     loadSharers(db, store, row),
   ]);
-  return { ...tote, counters, addedLines, sharedWith };
+  const lines = ledger ? withClaimable(tote.lines, ledger) : tote.lines;
+  return { ...tote, lines, counters, addedLines, sharedWith };
 };

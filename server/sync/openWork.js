@@ -33,6 +33,9 @@ const totes = async (db, store) =>
         counters: db.raw(
           '(SELECT COUNT(*) FROM tote_counters WHERE toteId = totes.id)',
         ),
+        claims: db.raw(
+          '(SELECT SUM(CRC32(CONCAT(id, status))) FROM claims WHERE claims.invoiceId = totes.invoiceId)',
+        ),
       })
       .whereNot({ status: 'received' })
       .whereRaw(TOTE_IS_IN_USE)

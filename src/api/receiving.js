@@ -16,6 +16,7 @@ const lineSchema = z.object({
   product: productSchema,
   expectedQty: z.number(),
   billed: money.optional(),
+  claimableQty: z.number().optional(),
   receivedQty: z.number().optional(),
   damagedQty: z.number().optional(),
   units: z
@@ -97,7 +98,7 @@ export const toteQuery = id => ({
 
 const headingsSchema = listOf(headingSchema);
 
-/** Every tote of the store's that has had this label, received or not. */
+/** Every tote of the store's with this label, received or not. */
 export const fetchTotesWithLabel = async (http, label) =>
   (await http.get(withParams('/totes', { label }), headingsSchema)).items;
 

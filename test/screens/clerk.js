@@ -23,9 +23,10 @@ export const scanToteLabel = async () => {
   await scanWithKeyboard('TOTE-A');
 };
 
-export const openTote = async (server, lines = FIVE_LINES) => {
+/** `lines` are givenInvoice's, and `options` are openApp's. */
+export const openTote = async (server, lines = FIVE_LINES, options) => {
   const invoice = await givenInvoice(server, lines);
-  const device = await openApp(server);
+  const device = await openApp(server, options);
   await scanToteLabel();
   await tap('Count item by item');
   return { device, tote: invoice.totes[0] };

@@ -1,6 +1,7 @@
 // What Finish shows of a tote's problems, and what the app then says of its receipt.
+import { TIMINGS } from '@amberline/rules/timings';
 import { screen } from '@testing-library/react-native';
-import { givenInvoice, givenRecall } from '../given';
+import { givenInvoice, givenRecall, givenReturn } from '../given';
 import { dataMatrix, products } from '../products';
 import { setUpServer } from '../server';
 import { travelTo } from '../time';
@@ -47,6 +48,20 @@ describe('8 of 10, of which one is damaged', () => {
   test('is said to claim all three', async () => {
     expect(await text(/Saving claims \$13\.50/)).toBeOnTheScreen();
   });
+});
+
+test('a damaged pack that a colleague has returned is not said to be claimed again', async () => {
+  const { device, tote } = await openTote(server, [[atorvastatin, 2]], {
+    timings: { ...TIMINGS, syncMs: 150 },
+  });
+  await givenReturn(server, { id: tote.invoiceId }, atorvastatin, 1);
+  await device.untilStored('"claimableQty":1');
+
+  await markDamaged(atorvastatin, 2);
+  await tap('Finish');
+
+  expect(await text(/Saving claims \$4\.50/)).toBeOnTheScreen();
+  expect(await claimSaved()).toMatchObject({ amount: '4.50' });
 });
 
 describe('a pack of a recalled lot', () => {

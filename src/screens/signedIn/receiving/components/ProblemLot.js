@@ -62,7 +62,9 @@ const ProblemLot = ({ problem, count, container, checks, onChange }) => {
           }
         />
       ) : (
-        <Text variant="detail">An overage or a recount claims nothing.</Text>
+        <Text variant="detail">
+          Nothing is claimed for an overage, a recount or a returned pack.
+        </Text>
       )}
     </Card>
   );
