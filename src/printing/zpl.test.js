@@ -10,6 +10,9 @@ import { toZpl } from './zpl';
 const { atorvastatin } = products;
 const SMALL = { labelSize: '2x1', dpi: 203 };
 
+// The renderer's runtime keeps setting timers, and can't be stopped. Real ones would outlive this file.
+jest.useFakeTimers();
+
 // Left to itself, zxing-wasm would download this.
 prepareZXingModule({
   overrides: {
