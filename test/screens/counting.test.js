@@ -182,6 +182,17 @@ describe('with one product in two totes', () => {
 
     expect(await text('Count it in TOTE-B')).toBeOnTheScreen();
   });
+
+  test('a scan too many is an overage if the other tote was taken on trust', async () => {
+    await tap('Receive entire container');
+    await scanWithKeyboard('TOTE-B');
+    await tap('Count item by item');
+
+    await scanWithKeyboard(atorvastatin.upc);
+    await scanWithKeyboard(atorvastatin.upc);
+
+    expect(await text('Overage of 1')).toBeOnTheScreen();
+  });
 });
 
 test('after "Receive entire container" is undone, the tote opens with its prompt again', async () => {

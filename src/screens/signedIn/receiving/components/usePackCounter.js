@@ -31,10 +31,12 @@ const usePackCounter = ({ container, shipped, change, report }) => {
   useQuery(recentSerialsQuery());
 
   const countIn = where => selectCountIn(store.getState(), where);
-  const packsIn = (where, { id }) => countedLine(countIn(where), id).packs;
-  // A pack that was taken on trust or marked damaged has yet to be scanned.
-  const stillExpects = (where, product) =>
-    sumBy(packsIn(where, product), 'qty') < expectedIn(where, product.id);
+  const packsHere = ({ id }) => countedLine(countIn(container), id).packs;
+  const stillExpects = (where, { id }) =>
+    countedQty(countIn(where), id) < expectedIn(where, id);
+  // A pack that was taken on trust or marked damaged is counted, and has yet to be scanned.
+  const awaitsScan = product =>
+    sumBy(packsHere(product), 'qty') < expectedIn(container, product.id);
 
   const ask = question => {
     const id = uniqueId();
@@ -86,7 +88,7 @@ const usePackCounter = ({ container, shipped, change, report }) => {
 
   const place = item => {
     const other =
-      !stillExpects(container, item.product) &&
+      !awaitsScan(item.product) &&
       otherContainers().find(where => stillExpects(where, item.product));
     return other
       ? ask({ kind: 'whichTote', item, other })
@@ -102,7 +104,7 @@ const usePackCounter = ({ container, shipped, change, report }) => {
 
   // A lot that is already counted in this tote settles how the next pack's code reads.
   const takeNew = found => {
-    const lots = packsIn(container, found.product).map(pack => pack.lot);
+    const lots = packsHere(found.product).map(pack => pack.lot);
     const settled =
       found.readings.length > 1
         ? found.readings.filter(({ lot }) => lot && lots.includes(lot))
