@@ -67,15 +67,21 @@ test('the buyer finds a product for a row that matched none', async () => {
   expect(await quantity(lisinopril, 4)).toBeOnTheScreen();
 });
 
-test("a scan that picks a row's product is heard", async () => {
-  const { sounds } = await upload('NDC,Qty\n9.16E+10,4');
+test.each([
+  ['counted', lisinopril],
+  ['caution', products.scheduleTwo],
+])(
+  "a scan that picks a row's product is heard as %s",
+  async (sound, product) => {
+    const { sounds } = await upload('NDC,Qty\n9.16E+10,4');
 
-  await tap('Find a product');
-  await pickProduct(lisinopril);
-  await text('1 row matched');
+    await tap('Find a product');
+    await pickProduct(product);
+    await text(product.name);
 
-  expect(sounds).toEqual(['counted']);
-});
+    expect(sounds).toEqual([sound]);
+  },
+);
 
 test('the buyer enters a quantity that could not be read', async () => {
   await upload(`NDC,Qty\n${atorvastatin.ndc},1\n${lisinopril.ndc},a few`);

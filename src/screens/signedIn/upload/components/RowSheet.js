@@ -6,6 +6,7 @@ import NumberSheet from '../../../../components/sheets/NumberSheet';
 import CandidatesSheet from '../../../../scanning/components/CandidatesSheet';
 import useSignal from '../../../../scanning/hooks/useSignal';
 import { layout } from '../../../../styles/layout';
+import { whyUnusable } from './withNeeds';
 
 /** Asks for what a row needs. The `remedy` is to `choose` or `find` its product, or to `count` it. */
 const RowSheet = ({ row, remedy, onFix, onClose }) => {
@@ -31,7 +32,7 @@ const RowSheet = ({ row, remedy, onFix, onClose }) => {
         title={`Product for row ${row.row}`}
         initialText={row.description}
         onPick={product => {
-          signal('counted');
+          signal(whyUnusable(product) ? 'caution' : 'counted');
           pick(product);
         }}
         onClose={onClose}

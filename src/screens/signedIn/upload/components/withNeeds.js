@@ -2,6 +2,10 @@ import { MAX_LINES, MAX_QTY } from '@amberline/rules/limits';
 import { whyNotOrderable } from '@amberline/rules/orders';
 import { withCommas } from '@amberline/rules/words';
 
+export const whyUnusable = product =>
+  whyNotOrderable(product)?.message ??
+  (product.discontinued ? 'This product is discontinued.' : null);
+
 // A row's `problem` is the server's, and holds until the buyer has given it another product.
 const needOf = ({
   product,
@@ -18,12 +22,8 @@ const needOf = ({
       reason: asRead ?? 'This row needs a product.',
     };
   }
-  if (product.discontinued || whyNotOrderable(product)) {
-    return {
-      remedy: 'find',
-      reason:
-        whyNotOrderable(product)?.message ?? 'This product is discontinued.',
-    };
+  if (whyUnusable(product)) {
+    return { remedy: 'find', reason: whyUnusable(product) };
   }
   return qty
     ? null
