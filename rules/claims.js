@@ -44,12 +44,22 @@ export const lossesOf = line => {
   );
 };
 
-/** Gives one product's losses their share of `billed`, which is the charge for all of `expectedQty`. */
-export const priceLosses = (losses, { expectedQty, billed }) => {
+/**
+ * Gives one product's losses their share of `billed`, which is the charge for all of `expectedQty`.
+ * They never pass the `qty` and `amount` that are `unclaimed` on the invoice, where those are known.
+ */
+export const priceLosses = (
+  losses,
+  { expectedQty, billed, unclaimed = { qty: expectedQty, amount: billed } },
+) => {
   // Rounding the running total keeps the shares from adding up to more than the whole.
-  const centsFor = qty => Math.round((toCents(billed) * qty) / expectedQty);
+  const centsFor = qty =>
+    Math.min(
+      Math.round((toCents(billed) * qty) / expectedQty),
+      toCents(unclaimed.amount),
+    );
   let qtySoFar = 0;
-  return losses.map(loss => {
+  return upToQty(losses, unclaimed.qty).map(loss => {
     const before = centsFor(qtySoFar);
     qtySoFar += loss.qty;
     return { amount: toMoney(centsFor(qtySoFar) - before), ...loss };
@@ -57,6 +67,12 @@ export const priceLosses = (losses, { expectedQty, billed }) => {
 };
 
 export const claimAmount = lines => sum(lines.map(line => line.amount));
+
+export const isSerialClaimed = (claims, productId, serial) =>
+  Boolean(serial) &&
+  claims.some(({ lines }) =>
+    lines.some(line => line.productId === productId && line.serial === serial),
+  );
 
 export const isPartlyCredited = ({ status, amount, creditedAmount }) =>
   status === 'credited' && toCents(creditedAmount) < toCents(amount);

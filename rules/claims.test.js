@@ -27,3 +27,13 @@ test('three thirds of $20.00 are $20.00', () => {
 
   expect(claimAmount(thirds)).toBe('20.00');
 });
+
+test('losses take no more money than their invoice has left', () => {
+  const lines = priceLosses([{ qty: 1 }], {
+    expectedQty: 1,
+    billed: '10.00',
+    unclaimed: { qty: 1, amount: '6.00' },
+  });
+
+  expect(claimAmount(lines)).toBe('6.00');
+});

@@ -8,12 +8,14 @@ import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {
   claimAmount,
+  isSerialClaimed,
   lossesOf,
   PACK_REASONS,
   priceLosses,
   upToQty,
 } from './claims.js';
 import { isReceived, problemOfPack } from './receiving.js';
+import { leftAfter } from './returns.js';
 import { countedLine, isMarked, packsOf, receivedQtyOf } from './toteCount.js';
 
 const expectedLinesOf = totes =>
@@ -164,19 +166,26 @@ const deal = (packs, damagedQty, expectedQtys) => {
   });
 };
 
-const claimLinesOf = line => {
-  // A tote that 1.0 saved on the device has no `claimableQty`.
-  const { expectedQty, claimableQty = expectedQty } = line;
-  return priceLosses(upToQty(lossesOf(line), claimableQty), line);
-};
-
-const claimOf = receiptLines => {
-  const lines = receiptLines.flatMap(claimLinesOf);
+/** The returns that wait on this device will reach the server before the receipt does. */
+const claimOf = (receiptLines, { invoiceId }, openClaims) => {
+  const waiting = openClaims
+    .filter(claim => claim.isUnsent && claim.invoiceId === invoiceId)
+    .flatMap(claim => claim.lines);
+  const lines = receiptLines.flatMap(line => {
+    const returned = waiting.filter(
+      ({ productId }) => productId === line.productId,
+    );
+    const unclaimed = line.unclaimed && leftAfter(line.unclaimed, returned);
+    return priceLosses(lossesOf(line), { ...line, unclaimed });
+  });
   const amount = claimAmount(lines);
   return amount === '0.00' ? null : { amount, status: 'open', lines };
 };
 
-/** Each of the container's totes as it will be once this count is saved. A recount claims nothing. */
+/**
+ * Each of the container's totes as it will be once this count is saved. A recount claims nothing.
+ * `checks` are those of `problemLots`, and the store's `openClaims`.
+ */
 export const receiptsOf = (count, container, checks) => {
   const invoiced = container.totes.map(tote => keyBy(tote.lines, 'productId'));
 
@@ -185,7 +194,10 @@ export const receiptsOf = (count, container, checks) => {
       const packs = packsOf(countedLine(count, productId)).map(pack => {
         const { isClaimed, reason } =
           judge(count, checks, productId, pack) ?? {};
-        return isClaimed ? { ...pack, claimReason: reason } : pack;
+        return isClaimed &&
+          !isSerialClaimed(checks.openClaims, productId, pack.serial)
+          ? { ...pack, claimReason: reason }
+          : pack;
       });
       const expected = invoiced.map(
         lines => lines[productId]?.expectedQty ?? 0,
@@ -194,7 +206,7 @@ export const receiptsOf = (count, container, checks) => {
         productId,
         product,
         expectedQty: expected[at],
-        ...pick(invoiced[at][productId], 'billed', 'claimableQty'),
+        ...pick(invoiced[at][productId], 'billed', 'unclaimed'),
         ...share,
       }));
     },
@@ -211,7 +223,7 @@ export const receiptsOf = (count, container, checks) => {
       note: count.note,
       unknownItems: at === 0 ? count.unknownItems : [],
       lines,
-      claim: isReceived(tote) ? null : claimOf(lines),
+      claim: isReceived(tote) ? null : claimOf(lines, tote, checks.openClaims),
     };
   });
 };

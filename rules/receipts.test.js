@@ -5,7 +5,7 @@ import { containerOf, doubtfulDamage, receiptsOf } from './receipts.js';
 import { addScan, countedQty, EMPTY_COUNT, setDamaged } from './toteCount.js';
 
 const product = { id: 'p', serialized: false };
-const CHECKS = { openRecalls: [], today: '2027-01-07' };
+const CHECKS = { openRecalls: [], openClaims: [], today: '2027-01-07' };
 
 const story = fc.record({
   expectedQtys: fc.array(fc.nat(4), { minLength: 2, maxLength: 3 }),

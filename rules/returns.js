@@ -31,6 +31,15 @@ export const whyNotReturnable = product => {
   return null;
 };
 
+/** What is left of a `qty` and an `amount` once these claim lines have had theirs. */
+export const leftAfter = ({ qty, amount }, lines) => {
+  const cents = toCents(amount) - sumBy(lines, line => toCents(line.amount));
+  return {
+    qty: Math.max(qty - sumBy(lines, 'qty'), 0),
+    amount: toMoney(Math.max(cents, 0)),
+  };
+};
+
 /** The `qty` and `amount` of a product that an invoice bills, less those on its claims. A declined claim takes nothing. */
 export const unclaimedOn = ({ lines, claims }, productId) => {
   const ofProduct = all => all.filter(line => line.productId === productId);
@@ -38,13 +47,14 @@ export const unclaimedOn = ({ lines, claims }, productId) => {
   const claimed = claims
     .filter(claim => claim.status !== 'declined')
     .flatMap(claim => ofProduct(claim.lines));
-  const cents =
-    sumBy(billed, line => line.qtyShipped * toCents(line.unitPrice)) -
-    sumBy(claimed, line => toCents(line.amount));
-  return {
-    qty: Math.max(sumBy(billed, 'qtyShipped') - sumBy(claimed, 'qty'), 0),
-    amount: toMoney(Math.max(cents, 0)),
-  };
+  const cents = sumBy(
+    billed,
+    line => line.qtyShipped * toCents(line.unitPrice),
+  );
+  return leftAfter(
+    { qty: sumBy(billed, 'qtyShipped'), amount: toMoney(cents) },
+    claimed,
+  );
 };
 
 /** What `qty` packs of the `unclaimed` are worth. Any beyond those are worth nothing. */

@@ -1,11 +1,6 @@
 // An open claim is worked out again whenever its invoice changes, and a settled one never is.
 // Between them, an invoice's claims for a product never pass what it bills for that product.
-import {
-  claimAmount,
-  lossesOf,
-  priceLosses,
-  upToQty,
-} from '@amberline/rules/claims';
+import { claimAmount, lossesOf, priceLosses } from '@amberline/rules/claims';
 import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import partition from 'lodash/partition.js';
@@ -43,11 +38,9 @@ const claimFor = (line, { ledger, inTotes, receiptsByTote }) => {
     return [];
   }
   const expectedQty = Math.min(line.expectedQty, billing.expectedQty);
-  const losses = upToQty(
-    lossesOf({ ...line, expectedQty }),
-    ledger.left(line.productId).qty,
-  );
-  return priceLosses(losses, billing).map(ledger.take);
+  const losses = lossesOf({ ...line, expectedQty });
+  const unclaimed = ledger.left(line.productId);
+  return priceLosses(losses, { ...billing, unclaimed }).map(ledger.take);
 };
 
 /** By product id. Only a tote that was received can have a claim. */

@@ -1,5 +1,4 @@
-import { toCents, toMoney } from '@amberline/rules/money';
-import { unclaimedOn, worthOf } from '@amberline/rules/returns';
+import { leftAfter, unclaimedOn, worthOf } from '@amberline/rules/returns';
 import groupBy from 'lodash/groupBy.js';
 import memoize from 'lodash/memoize.js';
 import sumBy from 'lodash/sumBy.js';
@@ -31,13 +30,11 @@ export const openLedger = async (db, invoiceId, claims) => {
     ),
   );
 
-  /** Uses up a claim's line, and answers with it, cut down to the amount that was left. */
+  /** Uses up a claim's line, and answers with it. */
   const take = line => {
     const rest = left(line.productId);
-    const cents = Math.min(toCents(line.amount), toCents(rest.amount));
-    rest.qty = Math.max(rest.qty - line.qty, 0);
-    rest.amount = toMoney(toCents(rest.amount) - cents);
-    return { ...line, amount: toMoney(cents) };
+    Object.assign(rest, leftAfter(rest, [line]));
+    return line;
   };
 
   /** As `take`, for a line that is worth its share of what is left. */

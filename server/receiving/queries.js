@@ -149,11 +149,8 @@ const loadSharers = async (db, store, tote) =>
   ).filter(other => shareContainer(tote, other));
 
 /** A return may have claimed some of a line before its tote is received. */
-const withClaimable = (lines, ledger) =>
-  lines.map(line => ({
-    ...line,
-    claimableQty: Math.min(line.expectedQty, ledger.left(line.productId).qty),
-  }));
+const withUnclaimed = (lines, ledger) =>
+  lines.map(line => ({ ...line, unclaimed: ledger.left(line.productId) }));
 
 export const loadTote = async (db, store, id) => {
   const row = await findTote(db, store, id);
@@ -164,6 +161,6 @@ export const loadTote = async (db, store, id) => {
     isReceived(row) ? loadAddedLines(db, store, row) : [],
     loadSharers(db, store, row),
   ]);
-  const lines = ledger ? withClaimable(tote.lines, ledger) : tote.lines;
+  const lines = ledger ? withUnclaimed(tote.lines, ledger) : tote.lines;
   return { ...tote, lines, counters, addedLines, sharedWith };
 };

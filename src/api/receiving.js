@@ -16,7 +16,7 @@ const lineSchema = z.object({
   product: productSchema,
   expectedQty: z.number(),
   billed: money.optional(),
-  claimableQty: z.number().optional(),
+  unclaimed: z.object({ qty: z.number(), amount: money }).optional(),
   receivedQty: z.number().optional(),
   damagedQty: z.number().optional(),
   units: z

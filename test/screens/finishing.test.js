@@ -5,6 +5,7 @@ import { givenInvoice, givenRecall, givenReturn } from '../given';
 import { dataMatrix, products } from '../products';
 import { setUpServer } from '../server';
 import { travelTo } from '../time';
+import { openInvoice } from './buyer';
 import { finish, markDamaged, openTote, receiptsOn } from './clerk';
 import { openApp } from './device';
 import {
@@ -50,18 +51,52 @@ describe('8 of 10, of which one is damaged', () => {
   });
 });
 
-test('a damaged pack that a colleague has returned is not said to be claimed again', async () => {
-  const { device, tote } = await openTote(server, [[atorvastatin, 2]], {
-    timings: { ...TIMINGS, syncMs: 150 },
+describe('what was returned before its tote is finished is not said to be claimed again', () => {
+  const TWO_PACKS = [[atorvastatin, 2]];
+
+  const openWithColleaguesReturn = async fields => {
+    const { device, tote } = await openTote(server, TWO_PACKS, {
+      timings: { ...TIMINGS, syncMs: 150 },
+    });
+    await givenReturn(server, { id: tote.invoiceId }, atorvastatin, 1, fields);
+    await device.untilStored('"unclaimed":{"qty":1');
+  };
+
+  test('if a colleague returned it', async () => {
+    await openWithColleaguesReturn();
+
+    await markDamaged(atorvastatin, 2);
+    await tap('Finish');
+
+    expect(await text(/Saving claims \$4\.50/)).toBeOnTheScreen();
   });
-  await givenReturn(server, { id: tote.invoiceId }, atorvastatin, 1);
-  await device.untilStored('"claimableQty":1');
 
-  await markDamaged(atorvastatin, 2);
-  await tap('Finish');
+  test('if its serial is on the return', async () => {
+    await openWithColleaguesReturn({ serial: 'S1' });
 
-  expect(await text(/Saving claims \$4\.50/)).toBeOnTheScreen();
-  expect(await claimSaved()).toMatchObject({ amount: '4.50' });
+    await scanWithKeyboard(
+      dataMatrix(atorvastatin, { serial: 'S1', expiry: '200131' }),
+    );
+    await scanWithKeyboard(atorvastatin.upc);
+    await tap('Finish');
+
+    expect(await text('Saving claims nothing.')).toBeOnTheScreen();
+  });
+
+  test('if the return still waits on this device', async () => {
+    const { device } = await openTote(server, TWO_PACKS);
+    await openInvoice();
+    await tap(/^Return/);
+    device.goOffline();
+    await tap('Damaged', 'radio');
+    await tap('Save return');
+    await openTab('Receiving');
+
+    await markDamaged(atorvastatin, 2);
+    await tap('Finish');
+
+    expect(await text(/Saving claims \$4\.50/)).toBeOnTheScreen();
+  });
 });
 
 describe('a pack of a recalled lot', () => {

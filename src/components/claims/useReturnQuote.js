@@ -1,4 +1,4 @@
-import { claimAmount } from '@amberline/rules/claims';
+import { claimAmount, isSerialClaimed } from '@amberline/rules/claims';
 import { unclaimedOn, spreadOver, whyTooMany } from '@amberline/rules/returns';
 import sumBy from 'lodash/sumBy';
 import { openClaimsQuery, returnableQuery } from '../../api/claims';
@@ -16,10 +16,8 @@ const useReturnQuote = ({ product, invoice, qty, lot, serial }) => {
     invoice ? null : returnableQuery(product.id, { lot: settledLot, serial }),
   );
   const openClaims = useSavedList(openClaimsQuery()).items ?? [];
-  const isThisPack = line =>
-    line.productId === product.id && line.serial === serial;
 
-  if (serial && openClaims.some(claim => claim.lines.some(isThisPack))) {
+  if (isSerialClaimed(openClaims, product.id, serial)) {
     return { problem: 'This pack is already claimed.' };
   }
   if (!invoice && !returnable.isFresh) {

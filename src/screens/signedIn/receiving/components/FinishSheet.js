@@ -12,6 +12,7 @@ import { EMPTY_COUNT } from '@amberline/rules/toteCount';
 import { countOf } from '@amberline/rules/words';
 import sumBy from 'lodash/sumBy';
 import { useDispatch, useSelector } from 'react-redux';
+import { openClaimsQuery } from '../../../../api/claims';
 import { describeLosses } from '../../../../components/claims/claimWords';
 import Button from '../../../../components/controls/Button';
 import Text from '../../../../components/display/Text';
@@ -19,6 +20,7 @@ import ErrorNotice from '../../../../components/feedback/ErrorNotice';
 import Notice from '../../../../components/feedback/Notice';
 import Field from '../../../../components/fields/Field';
 import Sheet from '../../../../components/sheets/Sheet';
+import useSavedList from '../../../../hooks/data/useSavedList';
 import useToday from '../../../../hooks/device/useToday';
 import useAttempt from '../../../../hooks/tasks/useAttempt';
 import useTask from '../../../../hooks/tasks/useTask';
@@ -62,6 +64,7 @@ const FinishSheet = ({ container, count = EMPTY_COUNT, onClose, children }) => {
   const attempt = useAttempt();
   const checks = {
     openRecalls: useSelector(selectOpenRecalls),
+    openClaims: useSavedList(openClaimsQuery()).items ?? [],
     today: useToday(),
   };
   const receipts = receiptsOf(count, container, checks);
