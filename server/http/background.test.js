@@ -1,8 +1,9 @@
+import { TIMINGS } from '@amberline/rules/timings';
 import express from 'express';
 import times from 'lodash/times';
 import { apiClient } from '../../test/client';
 import { openLink } from '../../test/link';
-import { until } from '../../test/time';
+import { travelTo, until } from '../../test/time';
 import { queueBackgroundRequests } from './background';
 import { answerError } from './errors';
 
@@ -19,7 +20,7 @@ beforeEach(async () => {
   link = await openLink(
     express()
       .use('/left', (_req, res, next) => res.destroy().once('close', next))
-      .use(queueBackgroundRequests({ atOnce: 1, longestLine: 1 }))
+      .use(queueBackgroundRequests({ atOnce: 1 }))
       .get('/slow', (_req, res) => held.push(res))
       .get('/quick', (_req, res) => res.json({}))
       .use(answerError),
@@ -44,8 +45,13 @@ test("a user's request does not wait behind them", async () => {
   expect((await client.get('/quick')).status).toBe(200);
 });
 
-test('one that finds the line too long is turned away', async () => {
-  expect((await client.get('/quick', BACKGROUND)).body.code).toBe('busy');
+test('one that has waited too long is turned away, before its device gives up on it', async () => {
+  travelTo(Date.now() + TIMINGS.requestMs / 2);
+
+  held[0].json({});
+
+  const replies = (await requests).map(({ value }) => value.status);
+  expect(replies.sort()).toEqual([200, 429]);
 });
 
 test.each(['end', 'destroy'])(
