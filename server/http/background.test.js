@@ -22,7 +22,9 @@ beforeEach(async () => {
       .use('/left', (_req, res, next) => res.destroy().once('close', next))
       .use(queueBackgroundRequests({ atOnce: 1 }))
       .get('/slow', (_req, res) => held.push(res))
-      .get('/quick', (_req, res) => res.json({}))
+      .get(['/quick', '/sync/recalls', '/open-recalls'], (_req, res) =>
+        res.json({}),
+      )
       .use(answerError),
   );
   client = apiClient(link.url);
@@ -44,6 +46,13 @@ test('background requests take turns', () => {
 test("a user's request does not wait behind them", async () => {
   expect((await client.get('/quick')).status).toBe(200);
 });
+
+test.each(['/sync/recalls', '/open-recalls?ids=1'])(
+  'a new recall does not wait behind them at %s',
+  async path => {
+    expect((await client.get(path, BACKGROUND)).status).toBe(200);
+  },
+);
 
 test('one that has waited too long is turned away, before its device gives up on it', async () => {
   travelTo(Date.now() + TIMINGS.requestMs / 2);
