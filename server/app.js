@@ -122,7 +122,8 @@ export const createApp = context => {
     noSuchRoute,
   );
 
-  app.use(requireUser(sessions), queueBackgroundRequests(), jsonBody);
+  // The line comes first, so that turning a fleet away asks nothing of the database.
+  app.use(queueBackgroundRequests(), requireUser(sessions), jsonBody);
   app.use(routerOf(STORE_AREAS, context), noSuchRoute);
 
   app.use(answerError);

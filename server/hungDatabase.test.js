@@ -50,6 +50,18 @@ describe('when the database hangs', () => {
     );
   });
 
+  test('turning a background request away does not wait for it', async () => {
+    const replies = times(MORE_THAN_THE_POOL, () =>
+      buyer.get('/orders', { Priority: 'u=7' }),
+    );
+
+    const first = await Promise.race(replies);
+    link.close();
+    await Promise.all(replies);
+
+    expect(first.body.code).toBe('busy');
+  });
+
   test('the server recovers with it, though its old connections never answer', async () => {
     await readMany();
 
