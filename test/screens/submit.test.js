@@ -73,6 +73,15 @@ describe('a price that changes during the confirmation', () => {
   });
 });
 
+test("a colleague's new PO number is called a change", async () => {
+  await tap('Submit');
+  await server.colleague.patch(`/orders/${draft.id}`, { poNumber: 'PO-7' });
+
+  await tap('Submit order');
+
+  expect(await text('The order has changed')).toBeOnTheScreen();
+});
+
 test('a line added offline is reviewed against the price that it was added at', async () => {
   device.goOffline();
   await givenPrice(server, lisinopril, '43.50');

@@ -31,7 +31,9 @@ const wordsFor = ({ changes, changedDetails }) => {
     return { title: 'Submit this order?', button: 'Submit order' };
   }
   const reasons = changes.flatMap(change => change.reasons);
-  return [...reasons, ...changedDetails].every(reason => reason === 'short')
+  const isOnlyShort =
+    changedDetails.length === 0 && reasons.every(reason => reason === 'short');
+  return isOnlyShort
     ? { title: 'Not enough in stock', button: 'Submit anyway' }
     : { title: 'The order has changed', button: 'Accept changes and submit' };
 };
