@@ -167,20 +167,29 @@ const deal = (packs, damagedQty, expectedQtys) => {
 };
 
 /** The returns that wait on this device will reach the server before the receipt does. */
-const claimOf = (receiptLines, { invoiceId }, openClaims) => {
+const claimLinesOf = ({ lines, invoiceId }, openClaims) => {
   const waiting = openClaims
     .filter(claim => claim.isUnsent && claim.invoiceId === invoiceId)
     .flatMap(claim => claim.lines);
-  const lines = receiptLines.flatMap(line => {
+  return lines.flatMap(line => {
     const returned = waiting.filter(
       ({ productId }) => productId === line.productId,
     );
     const unclaimed = line.unclaimed && leftAfter(line.unclaimed, returned);
     return priceLosses(lossesOf(line), { ...line, unclaimed });
   });
+};
+
+const claimOf = (receipt, openClaims) => {
+  const lines = claimLinesOf(receipt, openClaims);
   const amount = claimAmount(lines);
   return amount === '0.00' ? null : { amount, status: 'open', lines };
 };
+
+/** How many of a receipt's losses its claim leaves out, because a return has them. */
+export const qtyAlreadyReturned = (receipt, openClaims) =>
+  sumBy(receipt.lines.flatMap(lossesOf), 'qty') -
+  sumBy(claimLinesOf(receipt, openClaims), 'qty');
 
 /**
  * Each of the container's totes as it will be once this count is saved. A recount claims nothing.
@@ -223,7 +232,9 @@ export const receiptsOf = (count, container, checks) => {
       note: count.note,
       unknownItems: at === 0 ? count.unknownItems : [],
       lines,
-      claim: isReceived(tote) ? null : claimOf(lines, tote, checks.openClaims),
+      claim: isReceived(tote)
+        ? null
+        : claimOf({ ...tote, lines }, checks.openClaims),
     };
   });
 };

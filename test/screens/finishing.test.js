@@ -71,6 +71,15 @@ describe('what was returned before its tote is finished is not said to be claime
     expect(await text(/Saving claims \$4\.50/)).toBeOnTheScreen();
   });
 
+  test('and the clerk is told why the claim is smaller', async () => {
+    await openWithColleaguesReturn();
+
+    await markDamaged(atorvastatin, 2);
+    await tap('Finish');
+
+    expect(await text(/1 pack is already on a return/)).toBeOnTheScreen();
+  });
+
   test('if its serial is on the return', async () => {
     await openWithColleaguesReturn({ serial: 'S1' });
 

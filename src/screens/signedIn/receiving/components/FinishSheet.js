@@ -5,11 +5,13 @@ import {
   countedLines,
   doubtfulDamage,
   problemLots,
+  qtyAlreadyReturned,
   receiptsOf,
 } from '@amberline/rules/receipts';
 import { hasDiscrepancy } from '@amberline/rules/receiving';
 import { EMPTY_COUNT } from '@amberline/rules/toteCount';
 import { countOf } from '@amberline/rules/words';
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import { useDispatch, useSelector } from 'react-redux';
 import { openClaimsQuery } from '../../../../api/claims';
@@ -41,9 +43,12 @@ const LISTED = 50;
 
 const COLUMNS = [{ key: 'progress', width: 0, corner: 'top' }];
 
-const describeSaving = receipts => {
+const describeSaving = (receipts, openClaims) => {
   const claimed = receipts.flatMap(({ claim }) => claim?.lines ?? []);
-  const recounts = receipts.filter(receipt => receipt.isRecount);
+  const [recounts, firsts] = partition(receipts, 'isRecount');
+  const returnedQty = sumBy(firsts, receipt =>
+    qtyAlreadyReturned(receipt, openClaims),
+  );
   return [
     receipts.length > 1 &&
       `${invoicesOf({ totes: receipts })} each get a receipt.`,
@@ -51,6 +56,8 @@ const describeSaving = receipts => {
       `${invoicesOf({ totes: recounts })} already has this tote's receipt. Yours is a recount, and claims nothing.`,
     claimed.length > 0 &&
       `Saving claims ${dollars(claimAmount(claimed))} for ${describeLosses(claimed)}.`,
+    returnedQty > 0 &&
+      `${countOf(returnedQty, 'pack is', 'packs are')} already on a return, and can't be claimed again.`,
   ]
     .filter(Boolean)
     .join(' ');
@@ -79,7 +86,7 @@ const FinishSheet = ({ container, count = EMPTY_COUNT, onClose, children }) => {
     anyOf(discrepancies.length, 'discrepancy', 'discrepancies'),
     anyOf(count.unknownItems.length, 'unknown code'),
   );
-  const saving = describeSaving(receipts);
+  const saving = describeSaving(receipts, checks.openClaims);
   const isRecount = receipts.every(receipt => receipt.isRecount);
   const noteProblem = problemWith(noteInput, count.note);
 
