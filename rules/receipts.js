@@ -200,11 +200,16 @@ export const receiptsOf = (count, container, checks) => {
 
   const linesByProduct = countedLines(count, container).map(
     ({ productId, product, damagedQty }) => {
+      const claimedSerials = new Set(
+        invoiced.flatMap(lines => lines[productId]?.claimedSerials ?? []),
+      );
+      const isTaken = ({ serial }) =>
+        claimedSerials.has(serial) ||
+        isSerialClaimed(checks.openClaims, productId, serial);
       const packs = packsOf(countedLine(count, productId)).map(pack => {
         const { isClaimed, reason } =
           judge(count, checks, productId, pack) ?? {};
-        return isClaimed &&
-          !isSerialClaimed(checks.openClaims, productId, pack.serial)
+        return isClaimed && !isTaken(pack)
           ? { ...pack, claimReason: reason }
           : pack;
       });

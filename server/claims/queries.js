@@ -76,10 +76,20 @@ export const pageOfClaims = async (db, filter, { status, ...page }, order) => {
   return { items: await withLines(db, items), nextCursor };
 };
 
+/** The `productId` and `serial` of each pack on a claim of the store's that was not declined. */
+export const claimedPacks = (db, store) =>
+  db('invoices')
+    .select('productId', 'serial')
+    .join('claims', 'invoiceId', 'invoices.id')
+    .joinRaw('STRAIGHT_JOIN claim_lines ON claimId = claims.id')
+    .where({ storeId: store.id })
+    .whereNot({ status: 'declined' })
+    .whereNotNull('serial');
+
 export const packKey = ({ productId, serial }) => `${productId} ${serial}`;
 
 /**
- * A Set with the `packKey` of each of these packs whose serial is on a claim that was not declined.
+ * A Set with the `packKey` of each of these packs that is among the `claimedPacks`.
  * Until the caller is done, nobody else at the store can claim a serial, whatever its invoice.
  */
 export const loadClaimedPacks = async (trx, store, packs) => {
@@ -88,12 +98,6 @@ export const loadClaimedPacks = async (trx, store, packs) => {
     return new Set();
   }
   await trx('serial_locks').insert({ storeId: store.id }).onConflict().merge();
-  const claimed = await trx('invoices')
-    .select('productId', 'serial')
-    .join('claims', 'invoiceId', 'invoices.id')
-    .join('claim_lines', 'claimId', 'claims.id')
-    .where({ storeId: store.id })
-    .whereNot({ status: 'declined' })
-    .whereIn('serial', serials);
+  const claimed = await claimedPacks(trx, store).whereIn('serial', serials);
   return new Set(claimed.map(packKey));
 };

@@ -132,6 +132,24 @@ describe('against an invoice for 10 at $100', () => {
   });
 
   test.each([
+    ['credited', ['S1']],
+    ['declined', []],
+  ])(
+    "once a serial's return is %s, another invoice's tote lists %j as claimed",
+    async (status, claimedSerials) => {
+      await givenSettled(server, await giveBack(1, { serial: 'S1' }), status);
+
+      const { totes } = await givenInvoice(server, [[drug, 1, 'TOTE-B']], {
+        number: '9002',
+      });
+
+      expect(
+        await bodyOf(server.north.get(`/totes/${totes[0].id}`)),
+      ).toMatchObject({ lines: [{ claimedSerials }] });
+    },
+  );
+
+  test.each([
     ['repriced', '200.00', [[{ ...drug, unitPrice: '50.00' }, 10]]],
     ['corrected to 3', '300.00', [[drug, 3]]],
     ['emptied', '0.00', []],

@@ -8,6 +8,7 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { withProducts } from '../catalog/products.js';
 import { loadLedger } from '../claims/ledger.js';
+import { claimedPacks } from '../claims/queries.js';
 import { containing } from '../database.js';
 import { found } from '../http/errors.js';
 import { groupByLines } from '../manyLines.js';
@@ -149,18 +150,30 @@ const loadSharers = async (db, store, tote) =>
   ).filter(other => shareContainer(tote, other));
 
 /** A return may have claimed some of a line before its tote is received. */
-const withUnclaimed = (lines, ledger) =>
-  lines.map(line => ({ ...line, unclaimed: ledger.left(line.productId) }));
+const withReturns = async (db, store, { invoiceId, lines }) => {
+  const productIds = lines.map(line => line.productId);
+  const [ledger, packs] = await Promise.all([
+    loadLedger(db, invoiceId),
+    claimedPacks(db, store).whereIn('productId', productIds),
+  ]);
+  const packsOf = groupBy(packs, 'productId');
+  return lines.map(line => ({
+    ...line,
+    unclaimed: ledger.left(line.productId),
+    claimedSerials: (packsOf[line.productId] ?? []).map(pack => pack.serial),
+  }));
+};
 
 export const loadTote = async (db, store, id) => {
   const row = await findTote(db, store, id);
-  const [[tote], ledger, counters, addedLines, sharedWith] = await Promise.all([
+  const [[tote], counters, addedLines, sharedWith] = await Promise.all([
     completeTotes(db, store, [row]),
-    isReceived(row) ? null : loadLedger(db, row.invoiceId),
     row.status === 'in_progress' ? loadCounters(db, row) : [],
     isReceived(row) ? loadAddedLines(db, store, row) : [],
     loadSharers(db, store, row),
   ]);
-  const lines = ledger ? withUnclaimed(tote.lines, ledger) : tote.lines;
+  const lines = isReceived(row)
+    ? tote.lines
+    : await withReturns(db, store, tote);
   return { ...tote, lines, counters, addedLines, sharedWith };
 };

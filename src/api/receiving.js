@@ -17,6 +17,7 @@ const lineSchema = z.object({
   expectedQty: z.number(),
   billed: money.optional(),
   unclaimed: z.object({ qty: z.number(), amount: money }).optional(),
+  claimedSerials: z.array(z.string()).optional(),
   receivedQty: z.number().optional(),
   damagedQty: z.number().optional(),
   units: z

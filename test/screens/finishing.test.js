@@ -1,7 +1,7 @@
 // What Finish shows of a tote's problems, and what the app then says of its receipt.
 import { TIMINGS } from '@amberline/rules/timings';
 import { screen } from '@testing-library/react-native';
-import { givenInvoice, givenRecall, givenReturn } from '../given';
+import { givenInvoice, givenRecall, givenReturn, givenSettled } from '../given';
 import { dataMatrix, products } from '../products';
 import { setUpServer } from '../server';
 import { travelTo } from '../time';
@@ -82,6 +82,28 @@ describe('what was returned before its tote is finished is not said to be claime
 
   test('if its serial is on the return', async () => {
     await openWithColleaguesReturn({ serial: 'S1' });
+
+    await scanWithKeyboard(
+      dataMatrix(atorvastatin, { serial: 'S1', expiry: '200131' }),
+    );
+    await scanWithKeyboard(atorvastatin.upc);
+    await tap('Finish');
+
+    expect(await text('Saving claims nothing.')).toBeOnTheScreen();
+  });
+
+  test('if its serial is on a return that is already credited', async () => {
+    const { device, tote } = await openTote(server, TWO_PACKS, {
+      timings: { ...TIMINGS, syncMs: 150 },
+    });
+    device.goOffline();
+    const invoice = { id: tote.invoiceId };
+    const claim = await givenReturn(server, invoice, atorvastatin, 1, {
+      serial: 'S1',
+    });
+    await givenSettled(server, claim, 'credited');
+    device.goOnline();
+    await device.untilStored('"unclaimed":{"qty":1');
 
     await scanWithKeyboard(
       dataMatrix(atorvastatin, { serial: 'S1', expiry: '200131' }),
