@@ -166,6 +166,15 @@ const deal = (packs, damagedQty, expectedQtys) => {
   });
 };
 
+/** The line as the server takes it, which claims no serial twice. */
+const withoutClaimedSerials = (line, openClaims) => {
+  const claimedSerials = new Set(line.claimedSerials);
+  const isClaimed = ({ serial }) =>
+    claimedSerials.has(serial) ||
+    isSerialClaimed(openClaims, line.productId, serial);
+  return { ...line, units: line.units.filter(unit => !isClaimed(unit)) };
+};
+
 /** The returns that wait on this device will reach the server before the receipt does. */
 const claimLinesOf = ({ lines, invoiceId }, openClaims) => {
   const waiting = openClaims
@@ -176,7 +185,8 @@ const claimLinesOf = ({ lines, invoiceId }, openClaims) => {
       ({ productId }) => productId === line.productId,
     );
     const unclaimed = line.unclaimed && leftAfter(line.unclaimed, returned);
-    return priceLosses(lossesOf(line), { ...line, unclaimed });
+    const losses = lossesOf(withoutClaimedSerials(line, openClaims));
+    return priceLosses(losses, { ...line, unclaimed });
   });
 };
 
@@ -200,18 +210,10 @@ export const receiptsOf = (count, container, checks) => {
 
   const linesByProduct = countedLines(count, container).map(
     ({ productId, product, damagedQty }) => {
-      const claimedSerials = new Set(
-        invoiced.flatMap(lines => lines[productId]?.claimedSerials ?? []),
-      );
-      const isTaken = ({ serial }) =>
-        claimedSerials.has(serial) ||
-        isSerialClaimed(checks.openClaims, productId, serial);
       const packs = packsOf(countedLine(count, productId)).map(pack => {
         const { isClaimed, reason } =
           judge(count, checks, productId, pack) ?? {};
-        return isClaimed && !isTaken(pack)
-          ? { ...pack, claimReason: reason }
-          : pack;
+        return isClaimed ? { ...pack, claimReason: reason } : pack;
       });
       const expected = invoiced.map(
         lines => lines[productId]?.expectedQty ?? 0,
@@ -220,7 +222,12 @@ export const receiptsOf = (count, container, checks) => {
         productId,
         product,
         expectedQty: expected[at],
-        ...pick(invoiced[at][productId], 'billed', 'unclaimed'),
+        ...pick(
+          invoiced[at][productId],
+          'billed',
+          'unclaimed',
+          'claimedSerials',
+        ),
         ...share,
       }));
     },
