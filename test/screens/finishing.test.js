@@ -54,10 +54,11 @@ describe('8 of 10, of which one is damaged', () => {
 describe('what was returned before its tote is finished is not said to be claimed again', () => {
   const TWO_PACKS = [[atorvastatin, 2]];
 
+  const openSyncingOften = () =>
+    openTote(server, TWO_PACKS, { timings: { ...TIMINGS, syncMs: 150 } });
+
   const openWithColleaguesReturn = async fields => {
-    const { device, tote } = await openTote(server, TWO_PACKS, {
-      timings: { ...TIMINGS, syncMs: 150 },
-    });
+    const { device, tote } = await openSyncingOften();
     await givenReturn(server, { id: tote.invoiceId }, atorvastatin, 1, fields);
     await device.untilStored('"unclaimed":{"qty":1');
   };
@@ -97,9 +98,8 @@ describe('what was returned before its tote is finished is not said to be claime
   });
 
   test('if its serial is on a return that is already credited', async () => {
-    const { device, tote } = await openTote(server, TWO_PACKS, {
-      timings: { ...TIMINGS, syncMs: 150 },
-    });
+    const { device, tote } = await openSyncingOften();
+    // So that the device never holds the return among its open claims.
     device.goOffline();
     const invoice = { id: tote.invoiceId };
     const claim = await givenReturn(server, invoice, atorvastatin, 1, {
