@@ -4,6 +4,7 @@ import pTimeout from 'p-timeout';
 import { createApp } from './app.js';
 import { createContext } from './context.js';
 import { explainFailure } from './databaseErrors.js';
+import { httpServerFor } from './http/httpServer.js';
 import { startJobs } from './jobs.js';
 import { refuseOldSchema } from './migrations/migrate.js';
 import { readSettings, serverSettings } from './settings.js';
@@ -20,7 +21,7 @@ const serve = async () => {
   await refuseOldSchema(db);
   await Promise.all([catalog.refresh(), priceGuide.refresh()]);
 
-  const server = createApp(context).listen(settings.PORT);
+  const server = httpServerFor(createApp(context)).listen(settings.PORT);
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   const terminator = createHttpTerminator({
     server,

@@ -5,6 +5,7 @@ import { createApp } from '../server/app';
 import { hashPassword } from '../server/auth/passwords';
 import { createContext } from '../server/context';
 import { insertAll } from '../server/database';
+import { httpServerFor } from '../server/http/httpServer';
 import { createLogger } from '../server/http/logging';
 import { migrate } from '../server/migrations/migrate';
 import { apiClient } from './client';
@@ -103,7 +104,7 @@ export const setUpEmptyServer = () => {
 
   beforeAll(async () => {
     await createDatabase(settings.DATABASE_URL);
-    listener = await listen(server.app);
+    listener = await listen(server.app, httpServerFor);
     server.url = listener.url;
     server.stranger = apiClient(server.url);
     server.wholesaler = apiClient(
@@ -184,7 +185,7 @@ export const setUpServer = () => {
 /** A second server beside a test's own, with the `options` of its context. Answers `{ url, stop }`. */
 export const startSecondServer = async (settings, options) => {
   const context = createContext(settings, options);
-  const { url, close } = await listen(createApp(context));
+  const { url, close } = await listen(createApp(context), httpServerFor);
   return {
     url,
     stop: () => {
