@@ -93,6 +93,18 @@ test('a page of drafts ends at 5,000 lines, since their totals need every price'
   expect(await pageSizes(server.north, '/orders?lines=false')).toEqual([1, 1]);
 });
 
+test('an edit that would take a draft past 5,000 lines is refused', async () => {
+  const others = times(2500, at => makeProduct(`N${at}`, `OTHER ${at}`, null));
+  await server.addProducts(others);
+  const { id } = await givenDraft(server.north, LINES);
+
+  const { body } = await server.north.patch(`/orders/${id}`, {
+    lines: others.map(product => ({ productId: product.id, add: 1 })),
+  });
+
+  expect(body.message).toMatch(/An order holds up to 5,000 lines/);
+});
+
 describe('with two long invoices', () => {
   let invoices;
 

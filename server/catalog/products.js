@@ -6,7 +6,7 @@ import difference from 'lodash/difference.js';
 import { badInput, Refusal } from '../http/errors.js';
 
 // Other requests get their turns between queries.
-const PRODUCTS_PER_QUERY = 500;
+export const PRODUCTS_PER_QUERY = 500;
 
 export const PRODUCT_FIELDS = [
   'id',

@@ -9,12 +9,12 @@ import { priceOn } from '@amberline/rules/prices';
 import { findConflict } from '@amberline/rules/sharedDrafts';
 import minBy from 'lodash/minBy.js';
 import { v7 as uuid } from 'uuid';
-import { loadProducts, unknownProduct } from '../catalog/products.js';
+import { unknownProduct } from '../catalog/products.js';
 import { insertAll, upsertAll } from '../database.js';
-import { Refusal } from '../http/errors.js';
+import { found, Refusal } from '../http/errors.js';
 import { mapInTurns } from '../workers/mapInTurns.js';
 import { findChangedDetails } from './changes.js';
-import { lockOrder } from './queries.js';
+import { loadForEditing, lockOrder, storeOrders } from './queries.js';
 
 export const notDraft = order =>
   new Refusal(
@@ -23,56 +23,28 @@ export const notDraft = order =>
     `“${order.name}” has already been ${order.status === 'cancelled' ? 'cancelled' : 'submitted'}, so it can't be changed.`,
   );
 
-const lockDraft = async (trx, store, id) => {
-  const order = await lockOrder(trx, store, id);
-  if (order.status !== 'draft') {
-    throw notDraft(order);
+const orderable = (products, productId) => {
+  const product = products.get(productId);
+  if (!product) {
+    throw unknownProduct(productId);
   }
-  return order;
-};
-
-const addLines = async (trx, store, orderId, quantities, seenPrices) => {
-  const products = await loadProducts(
-    trx,
-    store,
-    quantities.map(([productId]) => productId),
-    ['id', 'name', 'deaSchedule', 'discontinued'],
-  );
-  const lines = await mapInTurns(quantities, ([productId, qty]) => {
-    const product = products.get(productId);
-    if (!product) {
-      throw unknownProduct(productId);
-    }
-    const reason = whyNotOrderable(product);
-    if (reason) {
-      throw new Refusal(422, reason.code, reason.message, {
-        productIds: [productId],
-      });
-    }
-    const unitPrice =
-      seenPrices.get(productId) ?? priceOn(store.today, product.price);
-    return {
-      id: uuid(),
-      orderId,
-      productId,
-      qty,
-      unitPrice,
-      status: product.price.status,
-    };
-  });
-  await insertAll(trx, 'order_lines', lines);
+  const reason = whyNotOrderable(product);
+  if (reason) {
+    throw new Refusal(422, reason.code, reason.message, {
+      productIds: [productId],
+    });
+  }
+  return product;
 };
 
 const draftChanged = (message, productIds) =>
   new Refusal(409, 'draft_changed', message, { productIds });
 
-const checkConflicts = async (trx, lines, edits) => {
+const checkConflicts = (products, lines, edits) => {
   const quantities = quantitiesOf(lines);
   const { productId } = findConflict(quantities, edits) ?? {};
   if (productId) {
-    const { name } = (await trx('products')
-      .where({ id: productId })
-      .first('name')) ?? { name: 'this product' };
+    const name = products.get(productId)?.name ?? 'this product';
     throw draftChanged(
       quantities.has(productId)
         ? `A colleague has changed ${name} to ${quantities.get(productId)}, so it was left as it is.`
@@ -83,13 +55,13 @@ const checkConflicts = async (trx, lines, edits) => {
 };
 
 const editLines = async (trx, store, orderId, edits) => {
-  const productIds = edits.map(edit => edit.productId);
-  const ofOrder = () => trx('order_lines').where({ orderId });
-  const { lineCount } = await ofOrder().count({ lineCount: '*' }).first();
-  // Even in an empty draft, MySQL takes its time over a long list of ids.
-  const lines =
-    lineCount > 0 ? await ofOrder().whereIn('productId', productIds) : [];
-  await checkConflicts(trx, lines, edits);
+  const { products, lines, lineCount } = await loadForEditing(
+    trx,
+    store,
+    orderId,
+    edits.map(edit => edit.productId),
+  );
+  checkConflicts(products, lines, edits);
   const quantities = quantitiesAfter(lines, edits);
   const problem = orderLimitProblem(quantities, lineCount - lines.length);
   if (problem) {
@@ -129,26 +101,41 @@ const editLines = async (trx, store, orderId, edits) => {
   await upsertAll(trx, 'order_lines', changed, ['qty', 'unitPrice']);
 
   const present = new Set(lines.map(line => line.productId));
-  await addLines(
-    trx,
-    store,
-    orderId,
+  const added = await mapInTurns(
     [...quantities].filter(([productId]) => !present.has(productId)),
-    seenPrices,
+    ([productId, qty]) => {
+      const { price } = orderable(products, productId);
+      const unitPrice =
+        seenPrices.get(productId) ?? priceOn(store.today, price);
+      return {
+        id: uuid(),
+        orderId,
+        productId,
+        qty,
+        unitPrice,
+        status: price.status,
+      };
+    },
   );
+  await insertAll(trx, 'order_lines', added);
 };
 
 /** Makes each edit in turn. */
 export const editDraft = async (trx, store, id, edits) => {
-  await lockDraft(trx, store, id);
-  const details = { updatedAt: new Date() };
-  for (const { lines, ...fields } of edits) {
-    if (lines) {
-      await editLines(trx, store, id, lines);
-    }
-    Object.assign(details, fields);
+  const order = () => storeOrders(trx, store).where({ id });
+  const details = edits.map(({ lines, ...fields }) => fields);
+  // This comes first, since it also locks the order.
+  const isDraft = await order()
+    .where({ status: 'draft' })
+    .update(Object.assign({ updatedAt: new Date() }, ...details));
+  if (!isDraft) {
+    throw notDraft(
+      found(await order().whereNot({ status: 'draft' }).first(), 'order'),
+    );
   }
-  await trx('orders').where({ id }).update(details);
+  for (const { lines } of edits.filter(edit => edit.lines)) {
+    await editLines(trx, store, id, lines);
+  }
 };
 
 /** A draft stays if it holds more than was `shown`, by product id, or its PO number or note is not as in `shownDetails`. */
@@ -158,7 +145,10 @@ export const deleteDraft = async (
   id,
   { shown, shownDetails } = {},
 ) => {
-  const order = await lockDraft(trx, store, id);
+  const order = await lockOrder(trx, store, id);
+  if (order.status !== 'draft') {
+    throw notDraft(order);
+  }
   const lines = shown ? await trx('order_lines').where({ orderId: id }) : [];
   const unseen = lines.filter(line => line.qty > (shown[line.productId] ?? 0));
   if (unseen.length > 0) {

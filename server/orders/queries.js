@@ -1,9 +1,12 @@
 import { multiply } from '@amberline/rules/money';
 import { pricedOn } from '@amberline/rules/orders';
+import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
+import uniq from 'lodash/uniq.js';
 import {
   PRICE_JOINS,
   pricedColumns,
+  PRODUCTS_PER_QUERY,
   toPricedProducts,
   loadProducts,
 } from '../catalog/products.js';
@@ -48,6 +51,45 @@ export const loadStoredLines = async (db, store, orderIds) => {
       reason,
     };
   });
+};
+
+const FOR_EDITING = `
+  SELECT line.id AS lineId, qty, line.unitPrice, status,
+    (SELECT COUNT(*) FROM order_lines WHERE orderId = :orderId) AS lineCount,
+    ${pricedColumns(['id', 'name', 'deaSchedule', 'discontinued'])}
+  FROM products ${PRICE_JOINS}
+  LEFT JOIN order_lines line ON line.orderId = :orderId AND line.productId = products.id
+  WHERE products.id IN (:ids)`;
+
+/** What an edit that names these products needs: a Map of them by id, the draft's `lines` for them, and its whole `lineCount`. */
+export const loadForEditing = async (db, store, orderId, productIds) => {
+  const { priceTier, today } = store;
+  const rows = [];
+  for (const ids of chunk(uniq(productIds), PRODUCTS_PER_QUERY)) {
+    const [some] = await db.raw(FOR_EDITING, {
+      priceTier,
+      today,
+      orderId,
+      ids,
+    });
+    rows.push(...some);
+  }
+  return {
+    products: new Map(
+      toPricedProducts(rows, store).map(product => [product.id, product]),
+    ),
+    lines: rows
+      .filter(row => row.lineId)
+      .map(({ lineId, id, qty, unitPrice, status }) => ({
+        id: lineId,
+        orderId,
+        productId: id,
+        qty,
+        unitPrice,
+        status,
+      })),
+    lineCount: rows[0]?.lineCount ?? 0,
+  };
 };
 
 const headerOf = row => ({

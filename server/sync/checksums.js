@@ -1,8 +1,8 @@
 // SQL for the checksum of one row, and of the rows that belong to it.
 import { hash } from 'node:crypto';
 
-// The portal may edit a draft's lines and leave the order's own row alone.
-export const DRAFT = `CRC32(CONCAT_WS(' ', orders.id, updatedAt,
+// Two edits may have one updatedAt, and the portal may edit the lines and leave the order's row alone.
+export const DRAFT = `CRC32(CONCAT_WS(' ', orders.id, updatedAt, name, poNumber, note,
   (SELECT SUM(CRC32(productId) * qty) FROM order_lines WHERE orderId = orders.id)))`;
 
 export const INVOICE_LINE =

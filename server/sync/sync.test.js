@@ -58,6 +58,14 @@ test.each([
         .update({ qty: 2 }),
   ],
   [
+    "a draft's new name in the same millisecond as another edit",
+    'drafts',
+    () =>
+      db('orders')
+        .where({ status: 'draft' })
+        .update({ name: 'Flu season', updatedAt: db.ref('updatedAt') }),
+  ],
+  [
     "the portal's new order status",
     'orders',
     () =>
