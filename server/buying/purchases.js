@@ -1,6 +1,5 @@
 // What a store has bought in the last year. Every search asks, and a year of lines is slow to add
 // up, so the sums are kept for as long as the store's orders and invoices stand as they were.
-import { setImmediate } from 'node:timers/promises';
 import { ON_ORDER_STATUSES } from '@amberline/rules/orders';
 import { subDays } from 'date-fns/subDays';
 import groupBy from 'lodash/groupBy.js';
@@ -33,55 +32,48 @@ const VERSION = `
   UNION ALL
   SELECT NULL, MAX(updatedAt) FROM invoices WHERE storeId = :storeId`;
 
-const toPurchase = (quantities, onOrder) => ({
+const toPurchase = quantities => ({
   productId: quantities[0].productId,
   times: sumBy(quantities, 'times'),
   usualQty: Number(maxBy(quantities, 'times').qty),
   largestQty: Number(quantities.at(-1).qty),
-  onOrderQty: Number(onOrder[quantities[0].productId]?.qty ?? 0),
 });
 
 export const createPurchases = db => {
   const kept = new LRUCache({ max: STORES_KEPT });
 
-  /** `{ items, timesBought }`, where the second is a Map by product id. */
-  const of = async ({ id: storeId, today }) => {
-    const values = {
-      storeId,
-      since: subDays(today, DAYS_BACK),
-      onOrder: ON_ORDER_STATUSES,
-    };
+  const sumsOf = async ({ id: storeId, today }) => {
+    const values = { storeId, since: subDays(today, DAYS_BACK) };
     const version = JSON.stringify([today, (await db.raw(VERSION, values))[0]]);
     const known = kept.get(storeId);
     if (known?.version === version) {
       return known;
     }
 
-    const [[rows], [onOrderRows]] = await Promise.all([
-      db.raw(TIMES_BY_QUANTITY, values),
-      db.raw(ON_ORDER, values),
-    ]);
-    const onOrder = keyBy(onOrderRows, 'productId');
-    const items = Object.values(groupBy(rows, 'productId')).map(quantities =>
-      toPurchase(quantities, onOrder),
-    );
+    const [rows] = await db.raw(TIMES_BY_QUANTITY, values);
+    const items = Object.values(groupBy(rows, 'productId')).map(toPurchase);
     const timesBought = new Map(
       items.map(item => [item.productId, item.times]),
     );
-    kept.set(storeId, { version, items, timesBought });
-    return { items, timesBought };
+    const sums = { version, items, timesBought };
+    kept.set(storeId, sums);
+    return sums;
   };
 
-  /** Answers `work(purchases)`. It starts on the kept sums while they are checked, and runs again if they had changed. */
-  const using = async (store, work) => {
-    const known = kept.get(store.id);
-    const [current, answer] = await Promise.all([
-      // Once the work has sent its own query.
-      setImmediate().then(() => of(store)),
-      known && work(known),
+  /** A Map by product id. */
+  const timesBoughtBy = async store => (await sumsOf(store)).timesBought;
+
+  const listFor = async store => {
+    const [{ items }, [onOrderRows]] = await Promise.all([
+      sumsOf(store),
+      db.raw(ON_ORDER, { storeId: store.id, onOrder: ON_ORDER_STATUSES }),
     ]);
-    return current === known ? answer : work(current);
+    const onOrder = keyBy(onOrderRows, 'productId');
+    return items.map(item => ({
+      ...item,
+      onOrderQty: Number(onOrder[item.productId]?.qty ?? 0),
+    }));
   };
 
-  return { of, using };
+  return { timesBoughtBy, listFor };
 };

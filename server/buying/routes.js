@@ -9,8 +9,7 @@ export const buyingRoutes = (router, { db, purchases }) => {
   });
 
   router.get('/purchases', async (req, res) => {
-    const { items } = await purchases.of(req.store);
-    res.json({ items, nextCursor: null });
+    res.json({ items: await purchases.listFor(req.store), nextCursor: null });
   });
 
   router.get('/products/:id/history', async (req, res) => {

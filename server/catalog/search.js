@@ -39,12 +39,12 @@ const loadRows = async (context, store, timesBought, placed, until) => {
 
 const itemsOf = rows => rows.map(({ item }) => item);
 
-const searchFor = async (
+export const searchProducts = async (
   context,
   store,
-  timesBought,
   { q, name, perName = Infinity, cursor, limit },
 ) => {
+  const timesBought = await context.purchases.timesBoughtBy(store);
   const rowsFor = (placed, until = Infinity) =>
     loadRows(context, store, timesBought, placed, until);
 
@@ -73,8 +73,3 @@ const searchFor = async (
     }
   }
 };
-
-export const searchProducts = (context, store, query) =>
-  context.purchases.using(store, ({ timesBought }) =>
-    searchFor(context, store, timesBought, query),
-  );
