@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@amberline/rules/catalogPages';
 import { bodyOf } from '../../test/client';
 import { givenProductChange, givenPromotion } from '../../test/given';
 import {
@@ -218,4 +219,16 @@ test('a product update that names an unknown item changes nothing', async () => 
 
   expect(reply.body.message).toBe('No product has the item number NOPE.');
   expect((await priceFor(server.north)).unitPrice).toBe('4.50');
+});
+
+test('a product that moves to the same place of another page is found there', async () => {
+  const moved = server.db('products').where({ id: atorvastatin.id });
+  await moved.clone().increment('rowNo', PAGE_SIZE);
+  const { rowNo } = await moved.first();
+
+  await server.catalog.refresh();
+
+  expect(server.catalog.match(atorvastatin.upc).products).toMatchObject([
+    { rowNo },
+  ]);
 });

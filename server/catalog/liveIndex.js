@@ -7,18 +7,23 @@ import { readAhead } from '@amberline/rules/search/family';
 import chunk from 'lodash/chunk.js';
 import union from 'lodash/union.js';
 import { mapInTurns } from '../workers/mapInTurns.js';
-import { listPages, loadPage } from './pages.js';
+import { listPages, loadPage, stillHasPages } from './pages.js';
 
 const PAGES_AT_ONCE = 3;
+// The checksum of a page that has lost its rows, and so is not listed.
+const EMPTY = '0';
 
 /** Answers a function that hands `setPage` each page of a kind that has changed since it last ran, and says if any had. */
 const follow = (db, kind, setPage) => {
   const checksums = new Map();
   return async () => {
+    if (await stillHasPages(db, kind, checksums)) {
+      return false;
+    }
     const pages = await listPages(db, kind);
     const current = new Map(pages.map(page => [page.pageNo, page.checksum]));
     const changed = union([...current.keys()], [...checksums.keys()]).filter(
-      pageNo => current.get(pageNo) !== checksums.get(pageNo),
+      pageNo => (current.get(pageNo) ?? EMPTY) !== checksums.get(pageNo),
     );
     for (const pageNos of chunk(changed, PAGES_AT_ONCE)) {
       const loaded = await Promise.all(
@@ -26,7 +31,7 @@ const follow = (db, kind, setPage) => {
       );
       pageNos.forEach((pageNo, at) => {
         setPage(pageNo, loaded[at]);
-        checksums.set(pageNo, current.get(pageNo));
+        checksums.set(pageNo, loaded[at].checksum);
       });
     }
     return changed.length > 0;

@@ -82,6 +82,19 @@ export const listPages = (db, kind, store = {}) => {
   return sumByPage(db, `SUM(${weighted(rowChecksum)})`, from, store);
 };
 
+/** Whether `listPages` would give these `checksums`, a Map by page number. One sum takes a third as long. */
+export const stillHasPages = async (db, kind, checksums) => {
+  const { from, rowChecksum } = KINDS[kind];
+  const [[{ total }]] = await db.raw(
+    `SELECT SUM(${weighted(rowChecksum)} * (rowNo DIV ${PAGE_SIZE} + 1)) AS total FROM ${from}`,
+  );
+  const expected = [...checksums].reduce(
+    (sum, [pageNo, checksum]) => sum + BigInt(checksum) * BigInt(pageNo + 1),
+    0n,
+  );
+  return BigInt(total ?? 0) === expected;
+};
+
 /**
  * A tier's pages of prices or costs, from the `standardPages`. A checksum is a sum, so it takes
  * only the rows that the tier has its own price for.
