@@ -155,6 +155,33 @@ test('many right passwords at once all sign in', async () => {
   expect(replies.filter(reply => reply.status !== 200)).toEqual([]);
 });
 
+describe('of two tokens that are checked at the same moment', () => {
+  const checkBoth = async meanwhile => {
+    const signIns = [
+      await server.signIn('south'),
+      await server.signIn('north'),
+    ];
+    await meanwhile?.();
+    return Promise.allSettled(
+      signIns.map(({ token }) => server.sessions.forToken(token)),
+    );
+  };
+
+  test('each gets its own store', async () => {
+    expect(await checkBoth()).toMatchObject([
+      { value: { store: { id: SOUTH.id } } },
+      { value: { store: { id: NORTH.id } } },
+    ]);
+  });
+
+  test('only a locked account is refused', async () => {
+    expect(await checkBoth(() => putUser({ locked: true }))).toMatchObject([
+      { status: 'fulfilled' },
+      { reason: { code: 'account_locked' } },
+    ]);
+  });
+});
+
 test('a token lasts 15 minutes', async () => {
   await statusOfARead();
   travelTo(addMinutes(Date.now(), 16));

@@ -1,6 +1,7 @@
 // A session is one sign-in on one device. Every request reads it with its user, so a
 // lock, a new password or a move to another store ends access at once, whoever wrote it.
 import { createHmac, hash, randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { addDays } from 'date-fns/addDays';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { v7 as uuid } from 'uuid';
@@ -47,11 +48,20 @@ export const createSessions = (db, { TOKEN_SECRET }) => {
       .where({ userId })
       .update({ expiresAt: new Date(0) });
 
-  const load = async (condition, values) => {
-    const [[row]] = await db.raw(
-      `${SELECT_SESSION} WHERE ${condition}`,
-      values,
-    );
+  const select = async (condition, values) =>
+    (await db.raw(`${SELECT_SESSION} WHERE ${condition}`, values))[0];
+
+  // Requests that arrive together share one query.
+  const rowsById = new DataLoader(
+    async ids => {
+      const rows = await select('sessions.id IN (:ids)', { ids });
+      const bySession = new Map(rows.map(row => [row.sessionId, row]));
+      return ids.map(id => bySession.get(id));
+    },
+    { cache: false, batchScheduleFn: dispatch => setImmediate(dispatch) },
+  );
+
+  const admit = async row => {
     if (row?.locked) {
       await endAll(row.id);
       throw accountLocked();
@@ -69,6 +79,8 @@ export const createSessions = (db, { TOKEN_SECRET }) => {
       store: toStore({ ...row, id: row.storeId }),
     };
   };
+
+  const load = async id => admit(await rowsById.load(id));
 
   const signInReply = ({ id, user, store }, refreshToken) => ({
     token: sign({ sid: id }),
@@ -89,7 +101,7 @@ export const createSessions = (db, { TOKEN_SECRET }) => {
       tokenHash: sha256(refreshToken),
       expiresAt: addDays(Date.now(), REFRESH_TOKEN_DAYS),
     });
-    return signInReply(await load('sessions.id = ?', [id]), refreshToken);
+    return signInReply(await load(id), refreshToken);
   };
 
   // A refresh token works until its successor is used, and always has the same
@@ -100,7 +112,8 @@ export const createSessions = (db, { TOKEN_SECRET }) => {
       'tokenHash = :given OR previousTokenHash = :given',
       { given },
     ];
-    const session = await load(...heldBy);
+    const [row] = await select(...heldBy);
+    const session = await admit(row);
     const successor = createHmac('sha256', TOKEN_SECRET)
       .update(`refresh ${refreshToken}`)
       .digest('base64url');
@@ -122,7 +135,7 @@ export const createSessions = (db, { TOKEN_SECRET }) => {
     }
   };
 
-  const forToken = token => load('sessions.id = ?', [sessionIdIn(token) ?? '']);
+  const forToken = token => load(sessionIdIn(token) ?? '');
 
   const close = refreshToken =>
     db('sessions')
