@@ -82,7 +82,10 @@ export const listPages = (db, kind, store = {}) => {
   return sumByPage(db, `SUM(${weighted(rowChecksum)})`, from, store);
 };
 
-/** Whether `listPages` would give these `checksums`, a Map by page number. One sum takes a third as long. */
+/**
+ * Whether `listPages` would give these `checksums`, a Map by page number. One sum takes a third as
+ * long. Each page is weighted by its number, so a row that moves to another still changes the sum.
+ */
 export const stillHasPages = async (db, kind, checksums) => {
   const { from, rowChecksum } = KINDS[kind];
   const [[{ total }]] = await db.raw(

@@ -131,18 +131,12 @@ export const selectProducts = async (db, store, condition, values, fields) => {
   return toPricedProducts(rows, store);
 };
 
-/** A Map by id. `fields` is as for `selectProducts`. */
-export const loadProducts = async (db, store, ids, fields) => {
+/** A Map by id. */
+export const loadProducts = async (db, store, ids) => {
   const products = [];
   for (const some of chunk(ids, PRODUCTS_PER_QUERY)) {
     products.push(
-      ...(await selectProducts(
-        db,
-        store,
-        'products.id IN (:some)',
-        { some },
-        fields,
-      )),
+      ...(await selectProducts(db, store, 'products.id IN (:some)', { some })),
     );
   }
   return new Map(products.map(product => [product.id, product]));

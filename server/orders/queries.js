@@ -210,7 +210,7 @@ export const loadOrder = async (db, store, id) => {
   return { ...order, invoices };
 };
 
-/** Edits and submits take this lock, and so happen one after another. */
+/** An edit locks the same row by updating it, so edits, deletes and submits happen one after another. */
 export const lockOrder = async (trx, store, id) =>
   found(
     await storeOrders(trx, store).where({ id }).forUpdate().first(),
